@@ -1,0 +1,56 @@
+import { addMonths } from 'date-fns/addMonths';
+import { differenceInMonths } from 'date-fns/differenceInMonths';
+import { isExists } from 'date-fns/isExists';
+import { lightFormat } from 'date-fns/lightFormat';
+import { parseISO } from 'date-fns/parseISO';
+
+import type { Issue } from './issues';
+import type { CalendarDay } from './types';
+
+const DAY_SHAPE = /^(19|2\d)\d\d-\d\d-\d\d$/;
+
+export function dayOf(moment: Date): CalendarDay {
+  return lightFormat(moment, 'yyyy-MM-dd');
+}
+
+/** Noon on the phone's clock, which no daylight-saving change can move to another day. */
+export function noonOf(day: CalendarDay): Date {
+  return parseISO(`${day}T12:00`);
+}
+
+export function currentDay(): CalendarDay {
+  return dayOf(new Date());
+}
+
+export function isCalendarDay(text: string): boolean {
+  if (!DAY_SHAPE.test(text)) return false;
+  const month = +text.slice(5, 7);
+  const day = +text.slice(8);
+  // Building a Date is the slow part of an import, and only a month's last days need one.
+  return month >= 1 && month <= 12 && day >= 1 && (day <= 28 || isExists(+text.slice(0, 4), month - 1, day));
+}
+
+export function ageInMonths(birthDate: CalendarDay, today: CalendarDay): number {
+  return Math.max(0, differenceInMonths(noonOf(today), noonOf(birthDate)));
+}
+
+function monthNumber(day: CalendarDay): number {
+  return +day.slice(0, 4) * 12 + +day.slice(5, 7);
+}
+
+export function isMonthsBefore(earlier: CalendarDay, later: CalendarDay, months: number): boolean {
+  const apart = monthNumber(later) - monthNumber(earlier);
+  return apart === months ? addMonths(noonOf(earlier), months) <= noonOf(later) : apart > months;
+}
+
+/** A real day, not after today and not before the animal's birth. */
+export function checkPastDay(
+  day: CalendarDay | null,
+  today: CalendarDay,
+  birthDate: CalendarDay | null = null,
+): Issue | undefined {
+  if (day === null) return undefined;
+  if (!isCalendarDay(day)) return { code: 'notADate' };
+  if (day > today) return { code: 'futureDate' };
+  return birthDate !== null && day < birthDate ? { code: 'beforeBirth', birthDate } : undefined;
+}

@@ -1,0 +1,54 @@
+export const BREEDS = ['Huacaya', 'Suri'] as const;
+export type Breed = (typeof BREEDS)[number];
+
+export const SEXES = ['F', 'M'] as const;
+export type Sex = (typeof SEXES)[number];
+
+export const STATUSES = ['Active', 'Sold', 'Dead', 'Culled'] as const;
+export type Status = (typeof STATUSES)[number];
+
+export const CATEGORIES = ['Cria', 'Tui', 'Adult Male', 'Adult Female', 'Herdsire', 'Wether'] as const;
+export type Category = (typeof CATEGORIES)[number];
+
+export const REPRO_STATUSES = [
+  'NotApplicable',
+  'Open',
+  'Bred',
+  'Pregnant',
+  'Lactating',
+  'ActiveSire',
+] as const;
+export type ReproStatus = (typeof REPRO_STATUSES)[number];
+
+export const PARENT_ROLES = ['sire', 'dam'] as const;
+export type ParentRole = (typeof PARENT_ROLES)[number];
+
+export const CURRENCIES = ['PEN', 'BOB', 'CLP', 'ARS', 'USD', 'EUR'] as const;
+export type Currency = (typeof CURRENCIES)[number];
+
+export const CONDITION_SCORES: readonly number[] = [1, 1.5, 2, 2.5, 3, 3.5, 4, 4.5, 5];
+
+export const FIBER_MEASURES = [
+  'fleeceWeightKg',
+  'micron',
+  'sdMicron',
+  'comfortFactorPct',
+  'stapleLengthMm',
+] as const;
+export type FiberMeasure = (typeof FIBER_MEASURES)[number];
+
+/** Stored under these names and translated for display. */
+export const NATURAL_COLORS = [
+  'White',
+  'Beige',
+  'Light fawn',
+  'Fawn',
+  'Light brown',
+  'Brown',
+  'Dark brown',
+  'Gray',
+  'Rose gray',
+  'Black',
+  'Spotted',
+] as const;
+export type NaturalColor = (typeof NATURAL_COLORS)[number];

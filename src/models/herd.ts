@@ -1,0 +1,89 @@
+import { tagKey, tagOrder } from './earTag';
+import { Pedigree } from './pedigree/pedigree';
+import { fold } from './text';
+import type { Animal } from './types';
+
+/** An animal with the keys that finding and sorting need, worked out once. */
+export interface HerdEntry {
+  animal: Animal;
+  order: string;
+  searchText: string;
+}
+
+function toEntry(animal: Animal): HerdEntry {
+  const { earTag, name } = animal;
+  // The tag also stands without hyphens, which are a keyboard page away on a phone.
+  const searchText = fold(`${earTag} ${earTag.replaceAll('-', '')} ${name ?? ''}`);
+  return { animal, order: tagOrder(earTag), searchText };
+}
+
+function mergeInOrder(sorted: readonly HerdEntry[], added: HerdEntry[]): HerdEntry[] {
+  added.sort((a, b) => (a.order < b.order ? -1 : 1));
+  const merged: HerdEntry[] = [];
+  let next = 0;
+  for (const entry of sorted) {
+    while (next < added.length && added[next].order < entry.order) merged.push(added[next++]);
+    merged.push(entry);
+  }
+  return merged.concat(added.slice(next));
+}
+
+/** Every animal, in tag order. A herd never changes, so nothing derived from one can go stale. */
+export class Herd {
+  static readonly empty = new Herd([]);
+
+  readonly animals: readonly Animal[];
+  private byId?: Map<string, Animal>;
+  private byTag?: Map<string, Animal>;
+
+  private constructor(
+    readonly entries: readonly HerdEntry[],
+    private links?: Pedigree,
+  ) {
+    this.animals = entries.map((entry) => entry.animal);
+  }
+
+  static of(animals: readonly Animal[]): Herd {
+    return Herd.empty.changed(animals, []);
+  }
+
+  get pedigree(): Pedigree {
+    return (this.links ??= new Pedigree(this.animals));
+  }
+
+  get hasDemo(): boolean {
+    return this.animals.some((animal) => animal.isDemo);
+  }
+
+  get(id: string | null): Animal | undefined {
+    this.byId ??= this.indexBy((animal) => animal.id);
+    return id === null ? undefined : this.byId.get(id);
+  }
+
+  withTag(earTag: string): Animal | undefined {
+    this.byTag ??= this.indexBy((animal) => tagKey(animal.earTag));
+    return this.byTag.get(tagKey(earTag));
+  }
+
+  offspringOf(id: string): Animal[] {
+    return this.animals.filter((animal) => animal.sireId === id || animal.damId === id);
+  }
+
+  /** The herd after a write. Coefficients carry over only if no animal or link came or went. */
+  changed(saved: readonly Animal[], removedIds: readonly string[]): Herd {
+    const replaced = new Set([...removedIds, ...saved.map((animal) => animal.id)]);
+    const kept = this.entries.filter((entry) => !replaced.has(entry.animal.id));
+    const keepsLinks =
+      removedIds.length === 0 &&
+      saved.every(
+        ({ id, sireId, damId }) => this.get(id)?.sireId === sireId && this.get(id)?.damId === damId,
+      );
+    return new Herd(mergeInOrder(kept, saved.map(toEntry)), keepsLinks ? this.links : undefined);
+  }
+
+  private indexBy(keyOf: (animal: Animal) => string): Map<string, Animal> {
+    const index = new Map<string, Animal>();
+    for (const animal of this.animals) index.set(keyOf(animal), animal);
+    return index;
+  }
+}

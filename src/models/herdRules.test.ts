@@ -1,0 +1,146 @@
+import { describe, expect, test } from 'vitest';
+
+import { anAnimal, female, inputOf, male, TODAY } from '@test/animals';
+
+import { completeFields, suggestCategory } from './animalRules';
+import { ageInMonths, dayOf, noonOf } from './dates';
+import { Herd } from './herd';
+import { checkAnimal } from './herdRules';
+import { checkConditionEntry, checkFiberRecord, NO_HISTORY } from './historyRules';
+import { parseDecimal } from './numbers';
+
+const herd = Herd.of([
+  male('S', null, null, { birthDate: '2018-03-15' }),
+  female('D', null, null, { birthDate: '2020-02-29' }),
+  male('C', 'S', 'D', { birthDate: '2022-01-10', name: 'Inti' }),
+  male('G', 'C'),
+  female('Ñ-1', 'unreadable'),
+]);
+
+const codes = (issues) =>
+  Object.fromEntries(
+    Object.entries(issues).flatMap(([field, issue]) => (issue ? [[field, issue.code]] : [])),
+  );
+
+function check(id, fields, history = NO_HISTORY) {
+  const input = inputOf({ ...(herd.get(id) ?? anAnimal('NEW')), ...fields });
+  return checkAnimal(id, input, { herd, history, today: TODAY });
+}
+
+describe('an animal', () => {
+  test.each([
+    [{ earTag: '' }, { earTag: 'required' }],
+    [{ earTag: 'ñ-1' }, { earTag: 'tagUsed' }],
+    [{ earTag: 'N-1' }, {}],
+    [{ earTag: 'A 1' }, { earTag: 'tagCharacters' }],
+    [{ earTag: 'A'.repeat(20) }, {}],
+    [{ earTag: 'A'.repeat(21) }, { earTag: 'tooLong' }],
+    [
+      { breed: null, sex: null },
+      { breed: 'required', sex: 'required' },
+    ],
+    [{ birthDate: TODAY }, {}],
+    [{ birthDate: '2026-06-16' }, { birthDate: 'futureDate' }],
+    [{ birthDate: '2021-02-29' }, { birthDate: 'notADate' }],
+    [{ category: 'Wether' }, { category: 'onlyForSex' }],
+    [{ reproStatus: 'ActiveSire' }, { reproStatus: 'onlyForSex' }],
+    [{ sex: 'M', category: null, reproStatus: 'Lactating' }, { reproStatus: 'onlyForSex' }],
+    [{ reproStatus: 'Bred', birthDate: '2020-01-01', bredDate: '2019-01-01' }, { bredDate: 'beforeBirth' }],
+    [{ valueAmount: -1 }, { valueAmount: 'badAmount' }],
+    [{ valueAmount: NaN }, { valueAmount: 'badAmount' }],
+    [{ valueAmount: 0 }, {}],
+    [
+      { sireId: 'D', damId: 'S' },
+      { sireId: 'parentSex', damId: 'parentSex' },
+    ],
+    [{ sireId: 'S', birthDate: '2019-03-15' }, {}],
+    [{ sireId: 'S', birthDate: '2019-03-14' }, { sireId: 'parentTooYoung' }],
+    [{ damId: 'D', birthDate: '2021-02-28' }, {}],
+    [{ damId: 'D', birthDate: '2021-02-27' }, { damId: 'parentTooYoung' }],
+    [{ sireId: 'nobody' }, { sireId: 'parentGone' }],
+  ])('%j gives %j', (fields, expected) => {
+    expect(codes(check('new', fields))).toEqual(expected);
+  });
+
+  test('cannot descend from itself', () => {
+    expect(codes(check('S', { sireId: 'S' }))).toEqual({ sireId: 'parentLoop' });
+    expect(codes(check('S', { sireId: 'G' }))).toEqual({ sireId: 'parentLoop' });
+  });
+
+  test('keeps its link to a record that is damaged', () => {
+    expect(codes(check('Ñ-1', { name: 'Killa' }))).toEqual({});
+  });
+
+  test('is checked against its offspring and records when edited', () => {
+    expect(check('S', { sex: 'F', category: null }).sex).toEqual({
+      code: 'sexAgainstOffspring',
+      role: 'sire',
+      offspring: ['C – Inti'],
+    });
+    expect(check('D', { birthDate: '2021-06-01' }).birthDate.offspring).toEqual(['C – Inti']);
+    const history = { ...NO_HISTORY, fiberRecords: [{ shearDate: '2020-11-01' }] };
+    expect(check('D', { birthDate: '2020-12-01' }, history).birthDate.code).toBe('bornAfterRecords');
+  });
+
+  test.each([
+    ['Sold', 'NotApplicable', null],
+    ['Dead', 'NotApplicable', null],
+    ['Active', 'Pregnant', '2026-02-01'],
+  ])('%s while pregnant is %s', (status, reproStatus, bredDate) => {
+    const input = inputOf(anAnimal('A', { status, reproStatus: 'Pregnant', bredDate: '2026-02-01' }));
+    expect(completeFields(input, TODAY)).toMatchObject({ reproStatus, bredDate });
+  });
+
+  test.each([
+    ['2025-10-16', 'Cria'],
+    ['2025-10-15', 'Tui'],
+    ['2024-06-16', 'Tui'],
+    ['2024-06-15', 'Adult Male'],
+    [null, 'Adult Male'],
+  ])('born %s is suggested as %s', (birthDate, category) => {
+    expect(suggestCategory('M', birthDate, TODAY)).toBe(category);
+  });
+});
+
+test('fiber and condition records keep to their ranges and to the animal’s life', () => {
+  const dam = herd.get('D');
+  const fiber = { fleeceWeightKg: 10, micron: 10, sdMicron: null, comfortFactorPct: 0, stapleLengthMm: 90 };
+  expect(codes(checkFiberRecord({ ...fiber, shearDate: TODAY }, dam, TODAY))).toEqual({});
+  const wrong = {
+    ...fiber,
+    fleeceWeightKg: 10.1,
+    micron: 9.9,
+    comfortFactorPct: NaN,
+    shearDate: '2019-01-01',
+  };
+  expect(codes(checkFiberRecord(wrong, dam, TODAY))).toEqual({
+    shearDate: 'beforeBirth',
+    fleeceWeightKg: 'outOfRange',
+    micron: 'outOfRange',
+    comfortFactorPct: 'outOfRange',
+  });
+  expect(codes(checkConditionEntry({ date: '', score: 3.2 }, dam, TODAY))).toEqual({
+    date: 'required',
+    score: 'badScore',
+  });
+});
+
+test.each([
+  ['12,5', 12.5],
+  [' 12.50 ', 12.5],
+  [',5', 0.5],
+  ['', null],
+  ['1,200', NaN],
+  ['-1', NaN],
+  ['1e3', NaN],
+  ['.', NaN],
+])('the typed number "%s" is %s', (text, expected) => {
+  expect(parseDecimal(text, 2)).toBe(expected);
+});
+
+test('a calendar day stays that day in Lima', () => {
+  expect(new Date('2024-01-15').getDate()).toBe(14);
+  expect(dayOf(noonOf('2024-01-15'))).toBe('2024-01-15');
+  expect(ageInMonths('2024-01-15', '2024-02-14')).toBe(0);
+  expect(ageInMonths('2024-01-15', '2024-02-15')).toBe(1);
+});

@@ -1,0 +1,61 @@
+import { UNKNOWN, type Lineage } from './lineage';
+
+/**
+ * A way to get the inbreeding of the offspring of one parent with each of its mates.
+ * It may rely on `inbreeding` being filled in for that parent and its ancestors.
+ */
+export interface Method {
+  offspring(parent: number, mates: readonly number[]): number[];
+}
+
+export type CreateMethod<M extends Method> = (lineage: Lineage, inbreeding: Float64Array) => M;
+
+/** One method's coefficients, worked out when first asked for and then kept. */
+export class Coefficients<M extends Method = Method> {
+  readonly method: M;
+  private readonly inbreeding: Float64Array;
+  private readonly isKnown: Uint8Array;
+
+  constructor(
+    private readonly lineage: Lineage,
+    createMethod: CreateMethod<M>,
+  ) {
+    this.inbreeding = new Float64Array(lineage.size);
+    this.isKnown = new Uint8Array(lineage.size);
+    this.method = createMethod(lineage, this.inbreeding);
+  }
+
+  of(animals: readonly number[]): number[] {
+    this.settle(animals);
+    return animals.map((animal) => this.inbreeding[animal]);
+  }
+
+  ofOffspring(parent: number, mates: readonly number[]): number[] {
+    this.settle([parent]);
+    return this.method.offspring(parent, mates);
+  }
+
+  /** Works sire by sire, oldest first: both methods do most of their work once for all of a sire's mates. */
+  private settle(animals: readonly number[]): void {
+    const { inbreeding, isKnown, method } = this;
+    const { sires, dams, ancestry } = this.lineage;
+    const order = ancestry(animals.filter((animal) => !isKnown[animal]));
+    const families = new Map<number, number[]>();
+    for (let i = 0; i < order.length; i++) {
+      const animal = order[i];
+      if (isKnown[animal]) continue;
+      isKnown[animal] = 1;
+      if (sires[animal] === UNKNOWN || dams[animal] === UNKNOWN) continue;
+      const family = families.get(sires[animal]);
+      if (family) family.push(animal);
+      else families.set(sires[animal], [animal]);
+    }
+    for (let i = 0; i < order.length; i++) {
+      const family = families.get(order[i]);
+      if (!family) continue;
+      const mates = family.map((child) => dams[child]);
+      const results = method.offspring(order[i], mates);
+      for (let child = 0; child < family.length; child++) inbreeding[family[child]] = results[child];
+    }
+  }
+}

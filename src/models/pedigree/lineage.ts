@@ -1,0 +1,54 @@
+/** The number of an unknown parent. Animals are numbered from 1. */
+export const UNKNOWN = 0;
+
+/** Parent links by animal number: the form that the calculations run on. */
+export interface Lineage {
+  /** One more than the number of animals: the length of any array indexed by animal. */
+  size: number;
+  sires: Int32Array;
+  dams: Int32Array;
+  /** The given animals and all their ancestors, parents before offspring, the first animal's line first. */
+  ancestry(animals: readonly number[]): Int32Array;
+}
+
+export function createLineage(sires: Int32Array, dams: Int32Array): Lineage {
+  const size = sires.length;
+  const seenIn = new Int32Array(size);
+  const stack = new Int32Array(size);
+  const order = new Int32Array(size);
+  let walks = 0;
+
+  // Its own stack, not recursion: a line can be thousands of generations deep.
+  function ancestry(animals: readonly number[]): Int32Array {
+    const walk = ++walks;
+    seenIn[UNKNOWN] = walk;
+    let count = 0;
+    for (let i = 0; i < animals.length; i++) {
+      let animal = animals[i];
+      if (seenIn[animal] === walk) continue;
+      seenIn[animal] = walk;
+      for (let depth = 0; ;) {
+        let parent = sires[animal];
+        if (seenIn[parent] === walk) parent = dams[animal];
+        if (seenIn[parent] !== walk) {
+          seenIn[parent] = walk;
+          stack[depth++] = animal;
+          animal = parent;
+        } else {
+          order[count++] = animal;
+          if (depth === 0) break;
+          animal = stack[--depth];
+        }
+      }
+    }
+    return order.slice(0, count);
+  }
+
+  return { size, sires, dams, ancestry };
+}
+
+export function everyAnimal({ size }: Lineage): number[] {
+  const animals: number[] = [];
+  for (let animal = 1; animal < size; animal++) animals.push(animal);
+  return animals;
+}
