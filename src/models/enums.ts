@@ -52,3 +52,7 @@ export const NATURAL_COLORS = [
   'Spotted',
 ] as const;
 export type NaturalColor = (typeof NATURAL_COLORS)[number];
+
+/** The places where the app keeps data, which Delete all empties and checks. */
+export const DATA_PLACES = ['records', 'settings', 'files'] as const;
+export type DataPlace = (typeof DATA_PLACES)[number];

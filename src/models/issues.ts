@@ -1,7 +1,7 @@
 import type { ParentRole, Sex } from './enums';
 import type { CalendarDay } from './types';
 
-type NoDetails = object;
+export type NoDetails = object;
 
 /** Every way to break a rule, with the details its message needs. `i18n/` words them. */
 export interface IssueDetails {

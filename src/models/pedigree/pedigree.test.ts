@@ -116,7 +116,7 @@ test('5,000 generations of brother and sister do not overflow the stack', () => 
   expect(pedigree.inbreedingOf('D5000').allGenerations).toBeCloseTo(1, 9);
   expect(pedigree.inbreedingOf('D5000').sixGenerations).toBeGreaterThan(0.9);
   expect(pedigree.lineOf('S0').size).toBe(10_001);
-  expect(pedigree.completeGenerations('S5000', 'D5000')).toBe(5001);
+  expect(pedigree.completeness('S5000', 'D5000').generations).toBe(5001);
 });
 
 test('a generation is complete only with every ancestor in it', () => {
@@ -126,9 +126,9 @@ test('a generation is complete only with every ancestor in it', () => {
     female('D', 'GS', 'GD2'),
     female('E', 'GS'),
   ]);
-  expect(pedigree.completeGenerations('S', 'D')).toBe(2);
-  expect(pedigree.completeGenerations('S', 'E')).toBe(1);
-  expect(pedigree.completeGenerations('S', null)).toBe(0);
+  expect(pedigree.completeness('S', 'D').generations).toBe(2);
+  expect(pedigree.completeness('S', 'E').generations).toBe(1);
+  expect(pedigree.completeness('S', null).generations).toBe(0);
 });
 
 test('loops are exactly the animals that reach themselves', () => {

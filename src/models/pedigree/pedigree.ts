@@ -1,6 +1,7 @@
 import type { Animal } from '../types';
 import { Coefficients } from './coefficients';
 import { createColumnMethod } from './columnMethod';
+import type { Completeness } from './completeness';
 import { createLineage, everyAnimal, UNKNOWN, type Lineage } from './lineage';
 import { createPathMethod, type PathMethod } from './pathMethod';
 import type { Inbreeding } from './risk';
@@ -61,14 +62,21 @@ export class Pedigree {
       .map(([ancestor, share]) => ({ id: this.ids[ancestor - 1], share }));
   }
 
-  /** How many generations have every ancestor known, for an offspring of these parents. */
-  completeGenerations(sireId: string | null, damId: string | null): number {
+  /** How much is known of the pedigree of an offspring of these parents. */
+  completeness(sireId: string | null, damId: string | null): Completeness {
     const { size, sires, dams, ancestry } = this.lineage;
-    const parents = [this.numberOf(sireId), this.numberOf(damId)];
+    const sire = this.numberOf(sireId);
+    const dam = this.numberOf(damId);
     const depth = new Int32Array(size);
-    for (const animal of ancestry(parents))
+    for (const animal of ancestry([sire, dam])) {
       depth[animal] = 1 + Math.min(depth[sires[animal]], depth[dams[animal]]);
-    return Math.min(depth[parents[0]], depth[parents[1]]);
+    }
+    const unknownAbove = (parent: number) =>
+      parent === UNKNOWN ? 'self' : [sires[parent], dams[parent]].filter((above) => above === UNKNOWN).length;
+    return {
+      generations: Math.min(depth[sire], depth[dam]),
+      unknownAbove: { sire: unknownAbove(sire), dam: unknownAbove(dam) },
+    };
   }
 
   /** The animal and all its descendants: those that can't be its parent. */

@@ -1,0 +1,32 @@
+import type { IssueDetails } from '@/models/issues';
+
+import { firstNames, type Wording } from '../phrases';
+
+export const issues: Wording<IssueDetails> = {
+  required: () => 'This is required.',
+  tooLong: ({ max }) => `Use at most ${max} characters.`,
+  tagCharacters: () => 'Use only letters, digits and "-", with no spaces.',
+  tagUsed: () => 'Ear tag already used',
+  notADate: () => 'There is no such date. Check the day, month and year.',
+  futureDate: () => 'The date must not be in the future.',
+  beforeBirth: ({ birthDate }, day) => `The date must not be before the birth, on ${day(birthDate)}.`,
+  bornAfterRecords: ({ earliest }, day) =>
+    `The birth must not be after this animal's record of ${day(earliest)}.`,
+  onlyForSex: ({ sex }) => `This is only for ${sex === 'M' ? 'males' : 'females'}. Change it or the sex.`,
+  badAmount: () => 'Use a number from 0 to 999999999, with up to 2 decimals and no thousands marks.',
+  badScore: () => 'Choose a score from 1 to 5.',
+  outOfRange: ({ min, max, decimals }) =>
+    `Use a number from ${min} to ${max}, with up to ${decimals} decimals.`,
+  parentGone: () => 'This animal is no longer in the herd.',
+  parentSex: ({ role, parent }) =>
+    role === 'sire'
+      ? `The sire must be male, and ${parent} is female.`
+      : `The dam must be female, and ${parent} is male.`,
+  parentTooYoung: ({ parent }) => `${parent} must be born at least 12 months before its offspring.`,
+  parentLoop: () => "An animal can't be its own ancestor.",
+  sexAgainstOffspring: ({ role, offspring }) =>
+    `The sex can't change: this animal is the ${role} of ${firstNames(offspring)}.`,
+  birthAgainstOffspring: ({ offspring }) =>
+    `The birth must be at least 12 months before that of its offspring: ${firstNames(offspring)}.`,
+  colorListed: () => 'This color is already in the list.',
+};

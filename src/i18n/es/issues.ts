@@ -1,0 +1,32 @@
+import type { issues as english } from '../en/issues';
+import { firstNames } from '../phrases';
+
+export const issues: typeof english = {
+  required: () => 'Este dato es obligatorio.',
+  tooLong: ({ max }) => `Use como máximo ${max} caracteres.`,
+  tagCharacters: () => 'Use solo letras, números y "-", sin espacios.',
+  tagUsed: () => 'Ese arete ya está en uso',
+  notADate: () => 'Esa fecha no existe. Revise el día, el mes y el año.',
+  futureDate: () => 'La fecha no puede ser futura.',
+  beforeBirth: ({ birthDate }, day) => `La fecha no puede ser anterior al nacimiento (${day(birthDate)}).`,
+  bornAfterRecords: ({ earliest }, day) =>
+    `El nacimiento no puede ser posterior a su registro del ${day(earliest)}.`,
+  onlyForSex: ({ sex }) =>
+    `Esto es solo para ${sex === 'M' ? 'machos' : 'hembras'}. Cambie este dato o el sexo.`,
+  badAmount: () => 'Use un número de 0 a 999999999, con hasta 2 decimales y sin separador de miles.',
+  badScore: () => 'Elija un puntaje de 1 a 5.',
+  outOfRange: ({ min, max, decimals }) =>
+    `Use un número de ${min} a ${max}, con hasta ${decimals} decimales.`,
+  parentGone: () => 'Este animal ya no está en el rebaño.',
+  parentSex: ({ role, parent }) =>
+    role === 'sire'
+      ? `El padre debe ser macho, y ${parent} es hembra.`
+      : `La madre debe ser hembra, y ${parent} es macho.`,
+  parentTooYoung: ({ parent }) => `${parent} debe haber nacido al menos 12 meses antes que su cría.`,
+  parentLoop: () => 'Un animal no puede ser su propio ancestro.',
+  sexAgainstOffspring: ({ role, offspring }) =>
+    `No se puede cambiar el sexo: es ${role === 'sire' ? 'padre' : 'madre'} de ${firstNames(offspring)}.`,
+  birthAgainstOffspring: ({ offspring }) =>
+    `Debe haber nacido al menos 12 meses antes que sus crías: ${firstNames(offspring)}.`,
+  colorListed: () => 'Ese color ya está en la lista.',
+};

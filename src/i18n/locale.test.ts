@@ -1,0 +1,49 @@
+import { expect, test } from 'vitest';
+
+import { createLocale } from './locale';
+import { describeCompleteness } from './pedigreeNotes';
+
+test.each([
+  ['es-PE', 'es'],
+  ['qu-BO', 'es'],
+  ['quz-PE', 'es'],
+  ['ay', 'es'],
+  ['es-419', 'es'],
+  ['pt-BR', 'en'],
+  ['et-EE', 'en'],
+])('a %s phone reads %s', (tag, language) => {
+  expect(createLocale(tag).language).toBe(language);
+});
+
+test('dates and numbers follow the phone’s region', () => {
+  const { format: peru } = createLocale('qu-PE');
+  const { format: bolivia } = createLocale('es-BO');
+  expect(peru.day('2024-01-15')).toMatch(/^15 ene\.? 2024$/);
+  expect(createLocale('en-US').format.day('2024-01-15')).toBe('Jan 15, 2024');
+  expect([peru.percent(0.03125), bolivia.percent(0.25), bolivia.number(3.5)]).toEqual([
+    '3.13%',
+    '25,00%',
+    '3,5',
+  ]);
+  expect(peru.money(1200.5, 'PEN')).toMatch(/^S\/\s1,200\.50$/);
+  expect(bolivia.money(1200.5, 'CLP')).toContain('1.200,50');
+});
+
+test('age is in months until two years', () => {
+  const { age } = createLocale('en-US');
+  const ages = ['2026-05-15', '2024-06-16', '2024-06-15'].map((born) => age(born, '2026-06-15'));
+  expect(ages).toEqual(['1 month', '23 months', '2 years']);
+});
+
+test.each([
+  [3, 0, 0, '3 complete generations.'],
+  [0, 'self', 'self', '0 complete generations. Both parents are unknown. The true figure may be higher.'],
+  [
+    1,
+    2,
+    1,
+    "1 complete generation. The sire's parents are unknown. One of the dam's parents is unknown. The true figure may be higher.",
+  ],
+])('completeness %s, %s, %s', (generations, sire, dam, text) => {
+  expect(describeCompleteness({ generations, unknownAbove: { sire, dam } }, createLocale('en').t)).toBe(text);
+});

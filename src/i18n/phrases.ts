@@ -1,0 +1,20 @@
+/** One message for each code, given its details and a way to write dates. */
+export type Wording<Details> = {
+  [Code in keyof Details]: (details: Details[Code], day: (date: string) => string) => string;
+};
+
+const MAX_NAMED = 10;
+
+export function counted(one: string, many: string): (count: number) => string {
+  return (count) => `${count} ${count === 1 ? one : many}`;
+}
+
+export function alternatives(words: readonly string[], or: string): string {
+  return `${words.slice(0, -1).join(', ')} ${or} ${words[words.length - 1]}`;
+}
+
+/** "A, B, C", or the first ten and "(+5)". */
+export function firstNames(names: readonly string[], total = names.length): string {
+  const named = names.slice(0, MAX_NAMED);
+  return named.join(', ') + (total > named.length ? ` (+${total - named.length})` : '');
+}
