@@ -1,0 +1,56 @@
+import { palette } from '@/theme';
+
+import { Html } from './html';
+
+// The phone's own fonts, because Android prints without waiting for others to load.
+const SERIF = `Lora, Georgia, 'Noto Serif', serif`;
+const SANS = `Inter, Roboto, 'Helvetica Neue', Arial, sans-serif`;
+const LINE = `1px solid ${palette.border}`;
+
+export const SHEET_STYLE = new Html(`
+@page { size: A4; margin: 14mm; }
+* { box-sizing: border-box; -webkit-print-color-adjust: exact; print-color-adjust: exact; }
+body { margin: 0; color: ${palette.text}; font: 13px/1.35 ${SANS}; overflow-wrap: break-word; }
+p, h1, h2, dl, dd { margin: 0; }
+header { display: flex; justify-content: space-between; align-items: flex-end; padding-bottom: 8px;
+  border-bottom: 3px solid ${palette.action}; }
+.farm { min-width: 0; color: ${palette.action}; font: 600 20px ${SERIF}; }
+.issued { flex: none; margin-left: 16px; text-align: right; }
+h1 { margin: 16px 0 12px; font: 600 30px/1.15 ${SERIF}; }
+h2 { margin: 18px 0 8px; color: ${palette.action}; font: 600 17px ${SERIF}; break-after: avoid; }
+dt, th, .note, .issued, footer { color: ${palette.secondaryText}; font-size: 11px; font-weight: 400; }
+
+.facts { display: flex; flex-wrap: wrap; padding: 6px 4px; border-radius: 12px; background: ${palette.card}; }
+.facts div { width: 25%; padding: 5px 12px; }
+dd { font-weight: 600; }
+
+.whole { break-inside: avoid; }
+.generations, .branch, .inbreeding { display: flex; align-items: center; }
+.generations span { flex: 1; padding: 0 0 2px 20px; }
+.generations span:first-child { padding-left: 0; }
+.parents { flex: none; }
+.box { flex: none; width: 30%; padding: 5px 10px; border: ${LINE}; border-radius: 8px; }
+.box b { display: block; }
+.box.unknown { border-style: dashed; color: ${palette.secondaryText}; }
+.box.repeated { border: 2px solid ${palette.onCaution}; background: ${palette.caution}; }
+.branch { position: relative; }
+.branch > .box { margin: 2px 0; }
+.branch > .stub { flex: none; width: 10px; border-top: ${LINE}; }
+.branch > .parents { flex: 1; min-width: 0; }
+.parents > .branch { padding-left: 10px; }
+.parents > .branch::before { content: ''; position: absolute; left: 0; width: 10px; height: 50%; border-left: ${LINE}; }
+.parents > .branch:first-child::before { top: 50%; border-top: ${LINE}; }
+.parents > .branch:last-child::before { top: 0; border-bottom: ${LINE}; }
+.parents > .branch > .box { width: 47.5%; }
+.parents .parents > .branch > .box { width: 100%; }
+
+.figure { flex: none; margin-right: 16px; padding: 6px 16px; border-radius: 12px; background: ${palette.selected};
+  color: ${palette.onSelected}; font: 600 26px ${SERIF}; }
+
+table { width: 100%; border-collapse: collapse; }
+th, td { padding: 5px 8px; border-bottom: 1px solid ${palette.hairline}; text-align: right; }
+th { border-bottom: ${LINE}; vertical-align: bottom; }
+th:first-child, td:first-child { padding-left: 0; text-align: left; white-space: nowrap; }
+tr { break-inside: avoid; }
+footer { margin-top: 16px; }
+`);

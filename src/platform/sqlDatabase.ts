@@ -1,0 +1,13 @@
+export const DATABASE_NAME = 'herd.db';
+
+/** Without this, expo-sqlite can hand back its connection to a file that Delete all has removed. */
+export const OPEN_OPTIONS = { useNewConnection: true };
+
+/** The part of expo-sqlite's database that the app uses. */
+export interface SqlDatabase {
+  execAsync(sql: string): Promise<void>;
+  runAsync(sql: string, values: (string | null)[]): Promise<unknown>;
+  getAllAsync<Row>(sql: string, values: (string | null)[]): Promise<Row[]>;
+  withTransactionAsync(work: () => Promise<void>): Promise<void>;
+  closeAsync(): Promise<void>;
+}

@@ -1,0 +1,49 @@
+import type { Breed, ParentRole, Sex, Status } from '@/models/enums';
+import type { Herd, HerdEntry } from '@/models/herd';
+import { PARENT_SEX } from '@/models/parentRules';
+import { fold } from '@/models/text';
+import type { Animal } from '@/models/types';
+
+export interface Filters {
+  status: Status | null;
+  sex: Sex | null;
+  breed: Breed | null;
+}
+
+export const NO_FILTERS: Filters = { status: null, sex: null, breed: null };
+
+/** The entries whose tag or name holds every word typed. A tag typed in full comes first. */
+export function search<Entry extends HerdEntry>(entries: readonly Entry[], query: string): readonly Entry[] {
+  const words = fold(query)
+    .split(/[\s–]+/)
+    .filter(Boolean);
+  if (words.length === 0) return entries;
+  const found = words.reduce(
+    (left, word) => left.filter((entry) => entry.searchText.includes(word)),
+    entries,
+  );
+  const wholeTag = `${words[0]} `;
+  const exactAt = found.findIndex((entry) => entry.searchText.startsWith(wholeTag));
+  return exactAt > 0 ? [found[exactAt], ...found.filter((_, index) => index !== exactAt)] : found;
+}
+
+export function filterHerd({ entries }: Herd, { status, sex, breed }: Filters): readonly HerdEntry[] {
+  if (!status && !sex && !breed) return entries;
+  return entries.filter(
+    ({ animal }) =>
+      (!status || animal.status === status) &&
+      (!sex || animal.sex === sex) &&
+      (!breed || animal.breed === breed),
+  );
+}
+
+/** Those of the parent's sex, less the animal itself and its descendants. */
+export function parentCandidates(herd: Herd, animalId: string, role: ParentRole): HerdEntry[] {
+  const line = herd.get(animalId) ? herd.pedigree.lineOf(animalId) : undefined;
+  return herd.entries.filter(({ animal }) => animal.sex === PARENT_SEX[role] && !line?.has(animal.id));
+}
+
+export function entriesOf(herd: Herd, animals: readonly Animal[]): HerdEntry[] {
+  const wanted = new Set(animals);
+  return herd.entries.filter((entry) => wanted.has(entry.animal));
+}

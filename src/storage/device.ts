@@ -1,0 +1,23 @@
+import type { SqlDatabase } from '@/platform/sqlDatabase';
+
+/** Somewhere data rests, as Delete all sees it. */
+export interface Erasable {
+  destroy(): Promise<void>;
+  exists(): Promise<boolean>;
+}
+
+export interface KeyValueStore {
+  getItem(key: string): Promise<string | null>;
+  setItem(key: string, value: string): Promise<void>;
+  removeItem(key: string): Promise<void>;
+}
+
+/** Everything on the phone that the app stores data in. */
+export interface Device {
+  database: Erasable & { open(): Promise<SqlDatabase | 'inUse'> };
+  keyValues: KeyValueStore;
+  files: Erasable;
+  /** Exists from the moment Delete all is confirmed until it has been checked. */
+  eraseMarker: Erasable & { create(): Promise<void> };
+  createId(): string;
+}
