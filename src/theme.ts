@@ -28,6 +28,7 @@ export const tones = {
   caution: { backgroundColor: palette.caution, color: palette.onCaution },
   error: { backgroundColor: palette.errorGround, color: palette.onErrorGround },
   muted: { backgroundColor: palette.muted, color: palette.text },
+  plain: { backgroundColor: palette.page, color: palette.text },
 } as const;
 export type Tone = keyof typeof tones;
 
@@ -56,6 +57,7 @@ export const size = {
   chip: 40,
   icon: 24,
   smallIcon: 20,
+  tick: 16,
   avatar: 44,
   largeAvatar: 64,
   fab: 60,

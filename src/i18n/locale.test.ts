@@ -30,8 +30,10 @@ test('dates and numbers follow the phone’s region', () => {
 });
 
 test('age is in months until two years', () => {
-  const { age } = createLocale('en-US');
-  const ages = ['2026-05-15', '2024-06-16', '2024-06-15'].map((born) => age(born, '2026-06-15'));
+  const { ageOf } = createLocale('en-US');
+  const ages = ['2026-05-15', '2024-06-16', '2024-06-15'].map((birthDate) =>
+    ageOf({ birthDate }, '2026-06-15'),
+  );
   expect(ages).toEqual(['1 month', '23 months', '2 years']);
 });
 

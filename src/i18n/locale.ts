@@ -1,6 +1,6 @@
 import { ageInMonths } from '@/models/dates';
 import type { ImportIssue, Refusal } from '@/models/importIssues';
-import type { CalendarDay } from '@/models/types';
+import type { Animal, CalendarDay } from '@/models/types';
 
 import { english, type Messages } from './en';
 import { spanish } from './es';
@@ -14,7 +14,8 @@ export interface Locale {
   language: 'en' | 'es';
   t: Messages;
   format: Formats;
-  age(birthDate: CalendarDay, today: CalendarDay): string;
+  /** Null without a birth date, and for a dead animal, which has stopped aging. */
+  ageOf(animal: Pick<Animal, 'birthDate' | 'status'>, today: CalendarDay): string | null;
   color(stored: string): string;
   issue(issue: ImportIssue): string;
   refusal(refusal: Refusal): string;
@@ -39,7 +40,8 @@ export function createLocale(phoneTag: string): Locale {
     language,
     t,
     format,
-    age(birthDate, today) {
+    ageOf({ birthDate, status }, today) {
+      if (birthDate === null || status === 'Dead') return null;
       const months = ageInMonths(birthDate, today);
       return months < YEARS_FROM_MONTHS ? t.months(months) : t.years(Math.floor(months / 12));
     },

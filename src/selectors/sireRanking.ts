@@ -18,7 +18,7 @@ export interface RankedSire extends HerdEntry {
   rank: number;
 }
 
-function unfitnessOf({ status, category }: Animal): Unfitness | null {
+export function unfitnessOf({ status, category }: Animal): Unfitness | null {
   if (status !== 'Active') return status;
   if (category === 'Wether') return category;
   return category === 'Cria' || category === 'Tui' ? 'tooYoung' : null;

@@ -1,5 +1,5 @@
-import type { ImportPlan } from '@/documents/csv/plan';
-import { planTable } from '@/documents/csv/plan';
+import type { ImportContext } from '@/documents/csv/importRow';
+import { planTable, type ImportPlan } from '@/documents/csv/plan';
 import { completeFields, type AnimalInput, type AnimalIssues } from '@/models/animalRules';
 import { checkAnimal } from '@/models/herdRules';
 import { checkScore, NO_HISTORY } from '@/models/historyRules';
@@ -61,16 +61,17 @@ export function deleteAnimal(book: HerdBook, id: string): Promise<Done | Failed 
   });
 }
 
+export function importContextOf({ herd, settings, today, now, createId }: Turn): ImportContext {
+  return { herd, preferences: settings, today, now, createId };
+}
+
 /** Adds a plan's valid rows. If the herd has changed since the preview, the rows are checked again. */
 export function importAnimals(
   book: HerdBook,
   previewed: ImportPlan,
 ): Promise<{ kind: 'done'; plan: ImportPlan } | Failed> {
   return book.act(async (turn) => {
-    const plan =
-      previewed.herd === turn.herd
-        ? previewed
-        : planTable(previewed.table, { ...turn, preferences: turn.settings });
+    const plan = previewed.herd === turn.herd ? previewed : planTable(previewed.table, importContextOf(turn));
     await turn.commit({ animals: { save: plan.animals } });
     return { kind: 'done' as const, plan };
   });

@@ -27,11 +27,11 @@ export interface SheetSource {
 function facts({ animal, history, today, locale }: SheetSource): Html {
   const { t, format } = locale;
   const [condition] = conditionNewestFirst(history);
-  const rows: [label: string, value: string | null | false | undefined][] = [
+  const rows: [label: string, value: string | null | undefined][] = [
     [t.field.breed, animal.breed],
     [t.field.sex, t.sex[animal.sex]],
     [t.field.birthDate, animal.birthDate ? format.day(animal.birthDate) : BLANK],
-    [t.field.age, animal.status !== 'Dead' && animal.birthDate && locale.age(animal.birthDate, today)],
+    [t.field.age, locale.ageOf(animal, today)],
     [t.field.fiberColor, locale.color(animal.fiberColor) || BLANK],
     [t.field.category, t.category[animal.category]],
     [t.field.status, t.status[animal.status]],

@@ -4,6 +4,7 @@ export const list = {
   title: 'Herd',
   menu: 'Menu',
   searchHint: 'Ear tag or name',
+  clearText: 'Clear text',
   count: (shown: number, total: number) => `${shown} of ${total}`,
   emptyTitle: 'No animals yet',
   emptyText: 'Register your first alpaca, or bring in the spreadsheet that you already keep.',
@@ -42,6 +43,7 @@ export const detail = {
   noOffspring: 'No offspring recorded.',
   showAll: (count: number) => `Show all ${count}`,
   reproduction: 'Reproduction',
+  facts: 'Details',
   deleteTitle: (animal: string) => `Delete ${animal}?`,
   deleteText: "Its fiber records and condition entries go with it. This can't be undone.",
   deleted: (animal: string) => `${animal} was deleted.`,
@@ -110,6 +112,8 @@ export const breeding = {
   commonAncestors: 'Common ancestors',
   noCommonAncestors: 'None is recorded within 6 generations.',
   anotherSire: 'Choose another sire',
+  unfitSire: 'The sire is not fit to breed:',
+  sharesKey: 'What each one adds to the figure.',
 };
 
 export const sheet = {

@@ -72,6 +72,7 @@ export const terms = {
     clear: (field: string) => `Clear: ${field}`,
     close: 'Close',
     delete: 'Delete',
+    dismiss: 'Dismiss',
     done: 'Done',
     edit: 'Edit',
     retry: 'Retry',

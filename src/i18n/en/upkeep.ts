@@ -22,6 +22,8 @@ export const settings = {
 export const demo = {
   title: 'Demo data',
   load: 'Load demo data',
+  loadText:
+    'Adds a sample herd to try the app with. Its ear tags start with DEMO-, and you can remove it in Settings.',
   loaded: 'Demo data loaded.',
   remove: 'Remove demo data',
   removeTitle: 'Remove demo data?',

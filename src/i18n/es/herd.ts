@@ -5,6 +5,7 @@ export const list: typeof english.list = {
   title: 'Rebaño',
   menu: 'Menú',
   searchHint: 'Arete o nombre',
+  clearText: 'Borrar texto',
   count: (shown, total) => `${shown} de ${total}`,
   emptyTitle: 'Aún no hay animales',
   emptyText: 'Registre su primera alpaca o traiga la hoja de cálculo que ya lleva.',
@@ -43,6 +44,7 @@ export const detail: typeof english.detail = {
   noOffspring: 'No tiene crías registradas.',
   showAll: (count) => `Ver las ${count}`,
   reproduction: 'Reproducción',
+  facts: 'Datos',
   deleteTitle: (animal) => `¿Eliminar ${animal}?`,
   deleteText: 'También se eliminan sus registros de fibra y de condición. No se puede deshacer.',
   deleted: (animal) => `Se eliminó ${animal}.`,
@@ -112,6 +114,8 @@ export const breeding: typeof english.breeding = {
   commonAncestors: 'Ancestros comunes',
   noCommonAncestors: 'No hay ninguno registrado en 6 generaciones.',
   anotherSire: 'Elegir otro padrillo',
+  unfitSire: 'El macho no es apto para empadre:',
+  sharesKey: 'Lo que aporta cada uno a la cifra.',
 };
 
 export const sheet: typeof english.sheet = {

@@ -71,6 +71,7 @@ export const terms: typeof english = {
     clear: (field) => `Quitar: ${field}`,
     close: 'Cerrar',
     delete: 'Eliminar',
+    dismiss: 'Salir',
     done: 'Listo',
     edit: 'Editar',
     retry: 'Reintentar',

@@ -21,6 +21,8 @@ export const settings: typeof english.settings = {
 export const demo: typeof english.demo = {
   title: 'Datos de ejemplo',
   load: 'Cargar datos de ejemplo',
+  loadText:
+    'Agrega un rebaño de muestra para probar la aplicación. Sus aretes empiezan con DEMO- y puede quitarlo en Ajustes.',
   loaded: 'Datos de ejemplo cargados.',
   remove: 'Quitar datos de ejemplo',
   removeTitle: '¿Quitar los datos de ejemplo?',

@@ -1,0 +1,44 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { faintShadow, palette, radius, space } from '@/theme';
+
+import { Words } from './Words';
+
+export function Card({ title, children }: { title: string; children: ReactNode }): ReactElement {
+  return (
+    <View style={styles.card}>
+      <Words kind="title" role="heading" aria-level={2}>
+        {title}
+      </Words>
+      {children}
+    </View>
+  );
+}
+
+/** A label and its value, side by side where they fit. */
+export function Fact({ label, value }: { label: string; value: string }): ReactElement {
+  return (
+    <View style={styles.fact}>
+      <Words color={palette.secondaryText}>{label}</Words>
+      <Words kind="strong">{value}</Words>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    gap: space.sm,
+    padding: space.lg,
+    borderRadius: radius.card,
+    backgroundColor: palette.card,
+    ...faintShadow,
+  },
+  fact: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: space.md,
+  },
+});

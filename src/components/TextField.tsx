@@ -1,0 +1,48 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { TextInput } from 'react-native-paper';
+
+import { palette, radius, size, space } from '@/theme';
+
+import { Field, type FieldProps } from './Field';
+
+const KEYBOARDS = {
+  code: { autoCapitalize: 'characters', autoCorrect: false },
+  name: { autoCapitalize: 'words', autoCorrect: false },
+  number: { inputMode: 'decimal' },
+  prose: { multiline: true },
+} as const;
+
+interface Props extends FieldProps {
+  value: string;
+  onChange(text: string): void;
+  onSubmit?(): void;
+  keyboard: keyof typeof KEYBOARDS;
+}
+
+export function TextField({ value, onChange, onSubmit, keyboard, ...field }: Props): ReactElement {
+  return (
+    <Field {...field}>
+      <TextInput
+        mode="outlined"
+        aria-label={field.label}
+        value={value}
+        onChangeText={onChange}
+        onSubmitEditing={onSubmit}
+        error={Boolean(field.issue)}
+        autoComplete="off"
+        importantForAutofill="no"
+        style={styles.input}
+        contentStyle={keyboard === 'prose' && styles.prose}
+        outlineStyle={styles.outline}
+        {...KEYBOARDS[keyboard]}
+      />
+    </Field>
+  );
+}
+
+const styles = StyleSheet.create({
+  input: { backgroundColor: palette.raised },
+  prose: { minHeight: size.notes, paddingTop: space.md, paddingBottom: space.md },
+  outline: { borderRadius: radius.field },
+});

@@ -1,0 +1,17 @@
+import { createContext, useContext } from 'react';
+import { useStore } from 'zustand';
+
+import type { Phase, Session } from '@/storage/session';
+
+export type { Phase };
+
+export const SessionContext = createContext<Session | null>(null);
+
+export function useSession(): { phase: Phase; retry(): void; deleteAll(): void } {
+  const session = useContext(SessionContext)!;
+  return {
+    phase: useStore(session.store),
+    retry: () => void session.start(),
+    deleteAll: () => void session.deleteAll(),
+  };
+}

@@ -1,0 +1,39 @@
+import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import type { ReactElement } from 'react';
+
+import { AnimalDetailScreen } from '@/screens/AnimalDetailScreen';
+import { AnimalFormScreen } from '@/screens/AnimalFormScreen';
+import { ConditionFormScreen } from '@/screens/ConditionFormScreen';
+import { FiberFormScreen } from '@/screens/FiberFormScreen';
+import { HerdListScreen } from '@/screens/HerdListScreen';
+import { ImportScreen } from '@/screens/ImportScreen';
+import { MatingCheckScreen } from '@/screens/MatingCheckScreen';
+import { MatingResultScreen } from '@/screens/MatingResultScreen';
+import { PedigreeScreen } from '@/screens/PedigreeScreen';
+import { SettingsScreen } from '@/screens/SettingsScreen';
+import { palette } from '@/theme';
+
+import type { Routes } from './routes';
+
+const Stack = createNativeStackNavigator<Routes>();
+const THEME = { ...DefaultTheme, colors: { ...DefaultTheme.colors, background: palette.page } };
+
+export function HerdStack(): ReactElement {
+  return (
+    <NavigationContainer theme={THEME} documentTitle={{ enabled: false }}>
+      <Stack.Navigator screenOptions={{ headerShown: false }}>
+        <Stack.Screen name="HerdList" component={HerdListScreen} />
+        <Stack.Screen name="AnimalForm" component={AnimalFormScreen} />
+        <Stack.Screen name="AnimalDetail" component={AnimalDetailScreen} />
+        <Stack.Screen name="Pedigree" component={PedigreeScreen} />
+        <Stack.Screen name="FiberForm" component={FiberFormScreen} />
+        <Stack.Screen name="ConditionForm" component={ConditionFormScreen} />
+        <Stack.Screen name="MatingCheck" component={MatingCheckScreen} />
+        <Stack.Screen name="MatingResult" component={MatingResultScreen} />
+        <Stack.Screen name="Import" component={ImportScreen} />
+        <Stack.Screen name="Settings" component={SettingsScreen} />
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,48 @@
+import type { ReactElement } from 'react';
+import { Keyboard, StyleSheet } from 'react-native';
+
+import { AnimalGone } from '@/components/AnimalGone';
+import { Page } from '@/components/Page';
+import { SearchableList } from '@/components/SearchableList';
+import { Words } from '@/components/Words';
+import { useLocale } from '@/hooks/useLocale';
+import { useSireRanking } from '@/hooks/useMatingCheck';
+import { animalLabel } from '@/models/earTag';
+import { palette, space } from '@/theme';
+
+import { SireRow } from './mating-check/SireRow';
+import type { ScreenProps } from './screenProps';
+
+export function MatingCheckScreen({ navigation, route }: ScreenProps<'MatingCheck'>): ReactElement {
+  const { t } = useLocale();
+  const { damId } = route.params;
+  const ranking = useSireRanking(damId);
+  if (!ranking) return <AnimalGone onBack={navigation.goBack} />;
+
+  function showResult(sireId: string): void {
+    Keyboard.dismiss();
+    navigation.navigate('MatingResult', { damId, sireId });
+  }
+
+  return (
+    <Page title={t.breeding.matingCheck} onBack={navigation.goBack}>
+      <SearchableList
+        entries={ranking.sires}
+        emptyText={t.form.noCandidates.sire}
+        header={<Words>{t.breeding.chooseSire(animalLabel(ranking.dam))}</Words>}
+        renderEntry={(sire, previous) => (
+          <>
+            {sire.group !== previous?.group && (
+              <Words kind="strong" role="heading" aria-level={2} color={palette.action} style={styles.group}>
+                {t.breeding.group[sire.group]}
+              </Words>
+            )}
+            <SireRow sire={sire} onPress={showResult} />
+          </>
+        )}
+      />
+    </Page>
+  );
+}
+
+const styles = StyleSheet.create({ group: { paddingTop: space.md, paddingBottom: space.sm } });

@@ -1,0 +1,55 @@
+import { useState, type ReactElement } from 'react';
+
+import { Action } from '@/components/Actions';
+import { AnimalPicker } from '@/components/AnimalPicker';
+import { Card, Fact } from '@/components/Card';
+import { AnimalLink } from '@/components/LinkRow';
+import { Words } from '@/components/Words';
+import type { AnimalDetail } from '@/hooks/useAnimalDetail';
+import { useLocale } from '@/hooks/useLocale';
+import { PARENT_ROLES } from '@/models/enums';
+
+/** A herdsire can have hundreds, so the rest open in a list of their own. */
+const OFFSPRING_ON_CARD = 5;
+
+export function FamilyCards({
+  detail: { parents, offspring },
+  onOpen,
+}: {
+  detail: AnimalDetail;
+  onOpen(animalId: string): void;
+}): ReactElement {
+  const { t } = useLocale();
+  const [showsAll, setShowsAll] = useState(false);
+  return (
+    <>
+      <Card title={t.detail.parents}>
+        {PARENT_ROLES.map((role) =>
+          parents[role] ? (
+            <AnimalLink key={role} caption={t.field[role]} animal={parents[role]} onOpen={onOpen} />
+          ) : (
+            <Fact key={role} label={t.field[role]} value={t.unknown} />
+          ),
+        )}
+      </Card>
+      <Card title={t.detail.offspring}>
+        {offspring.length === 0 && <Words>{t.detail.noOffspring}</Words>}
+        {offspring.slice(0, OFFSPRING_ON_CARD).map(({ animal }) => (
+          <AnimalLink key={animal.id} animal={animal} onOpen={onOpen} />
+        ))}
+        {offspring.length > OFFSPRING_ON_CARD && (
+          <Action label={t.detail.showAll(offspring.length)} onPress={() => setShowsAll(true)} />
+        )}
+      </Card>
+      {showsAll && (
+        <AnimalPicker
+          title={t.detail.offspring}
+          entries={offspring}
+          emptyText={t.detail.noOffspring}
+          onPick={onOpen}
+          onClose={() => setShowsAll(false)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,38 @@
+import { useState, type ReactElement } from 'react';
+
+import { AnimalPicker } from '@/components/AnimalPicker';
+import { Field } from '@/components/Field';
+import { PickerBox } from '@/components/PickerBox';
+import type { AnimalForm } from '@/hooks/useAnimalForm';
+import { useLocale } from '@/hooks/useLocale';
+import { animalLabel } from '@/models/earTag';
+import type { ParentRole } from '@/models/enums';
+import { PARENT_FIELD } from '@/models/parentRules';
+
+export function ParentField({ role, form }: { role: ParentRole; form: AnimalForm }): ReactElement {
+  const { t } = useLocale();
+  const [isPicking, setPicking] = useState(false);
+  const parent = form.parent(role);
+  const setParent = (id: string | null) => form.change({ [PARENT_FIELD[role]]: id });
+  return (
+    <Field label={t.field[role]} issue={form.issues[PARENT_FIELD[role]]}>
+      <PickerBox
+        label={t.field[role]}
+        icon={role === 'sire' ? 'gender-male' : 'gender-female'}
+        value={parent === 'damaged' ? t.form.damagedParent : parent && animalLabel(parent)}
+        placeholder={t.form.chooseParent[role]}
+        onOpen={() => setPicking(true)}
+        onClear={() => setParent(null)}
+      />
+      {isPicking && (
+        <AnimalPicker
+          title={t.form.chooseParent[role]}
+          entries={form.candidates(role)}
+          emptyText={t.form.noCandidates[role]}
+          onPick={setParent}
+          onClose={() => setPicking(false)}
+        />
+      )}
+    </Field>
+  );
+}

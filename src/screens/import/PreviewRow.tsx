@@ -1,0 +1,71 @@
+import { memo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Pill, PillRow } from '@/components/Pill';
+import { Words } from '@/components/Words';
+import { rowStatus, type ImportRow } from '@/documents/csv/importRow';
+import type { ImportPlan } from '@/documents/csv/plan';
+import { describeProblem, excerpt } from '@/documents/csv/report';
+import { useLocale } from '@/hooks/useLocale';
+import type { Locale } from '@/i18n/locale';
+import { animalLabel } from '@/models/earTag';
+import { PARENT_ROLES } from '@/models/enums';
+import type { Animal } from '@/models/types';
+import { palette, radius, space } from '@/theme';
+
+const TONES = { ok: 'good', warning: 'caution', error: 'error' } as const;
+
+/** Every field as the app understood it, in the app's own words. */
+function understood(row: ImportRow, animal: Animal, { t, format, color }: Locale): string {
+  return [
+    t.sex[animal.sex],
+    animal.breed,
+    animal.birthDate && format.day(animal.birthDate),
+    color(animal.fiberColor),
+    t.status[animal.status],
+    t.category[animal.category],
+    animal.reproStatus !== 'NotApplicable' && t.reproStatus[animal.reproStatus],
+    animal.valueAmount !== null && format.money(animal.valueAmount, animal.valueCurrency),
+    ...PARENT_ROLES.map((role) => row[role] && `${t.field[role]}: ${animalLabel(row[role])}`),
+    animal.notes && excerpt(animal.notes),
+  ]
+    .filter(Boolean)
+    .join(' · ');
+}
+
+export const PreviewRow = memo(function PreviewRow({
+  plan,
+  row,
+}: {
+  plan: ImportPlan;
+  row: ImportRow;
+}): ReactElement {
+  const locale = useLocale();
+  const { csv } = locale.t;
+  const status = rowStatus(row);
+  return (
+    <View testID="import-row" style={styles.row}>
+      <PillRow>
+        <Pill label={csv.level[status]} tone={TONES[status]} />
+        <Words kind="small">{csv.row(row.rowNumber)}</Words>
+        <Words kind="strong">{row.animal ? animalLabel(row.animal) : excerpt(row.earTag)}</Words>
+      </PillRow>
+      {row.animal && <Words kind="small">{understood(row, row.animal, locale)}</Words>}
+      {row.problems.map((problem, index) => (
+        <Words key={index} color={problem.level === 'error' ? palette.error : palette.onCaution}>
+          {describeProblem(plan, row, problem, locale)}
+        </Words>
+      ))}
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  row: {
+    gap: space.xs,
+    marginBottom: space.sm,
+    padding: space.md,
+    borderRadius: radius.field,
+    backgroundColor: palette.card,
+  },
+});

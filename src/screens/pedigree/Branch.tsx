@@ -1,0 +1,78 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { Tappable } from '@/components/Tappable';
+import { Words } from '@/components/Words';
+import { useLocale } from '@/hooks/useLocale';
+import { animalLabel } from '@/models/earTag';
+import type { TreeNode } from '@/selectors/ancestorTree';
+import { palette, radius, size, space } from '@/theme';
+
+interface Props {
+  node: TreeNode;
+  onOpen(animalId: string): void;
+}
+
+function Box({ node: { animal, role, isRepeated }, onOpen }: Props): ReactElement {
+  const { t } = useLocale();
+  const width = size.treeBox * useWindowDimensions().fontScale;
+  const caption = [role && t.field[role], isRepeated && t.breeding.repeated].filter(Boolean).join(' · ');
+  const text = (
+    <>
+      {caption !== '' && <Words kind="small">{caption}</Words>}
+      <Words kind={animal ? 'label' : 'small'}>{animal ? animalLabel(animal) : t.unknown}</Words>
+    </>
+  );
+  if (!animal) return <View style={[styles.box, styles.unknown, { width }]}>{text}</View>;
+  return (
+    <Tappable
+      onPress={() => onOpen(animal.id)}
+      style={[styles.box, !role && styles.subject, isRepeated && styles.repeated, { width }]}
+    >
+      {text}
+    </Tappable>
+  );
+}
+
+/** An animal's box, joined by lines to its sire's branch above and its dam's below. */
+export function Branch({ node, onOpen }: Props): ReactElement {
+  const parents = node.animal ? node.parents : [];
+  return (
+    <View style={styles.branch}>
+      {node.role && (
+        <View style={styles.elbow}>
+          <View style={[styles.half, node.role === 'dam' && styles.fromAbove]} />
+          <View style={[styles.half, node.role === 'sire' && styles.fromBelow]} />
+        </View>
+      )}
+      <Box node={node} onOpen={onOpen} />
+      {parents.length > 0 && <View style={styles.stub} />}
+      <View>
+        {parents.map((parent) => (
+          <Branch key={parent.role} node={parent} onOpen={onOpen} />
+        ))}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  branch: { flexDirection: 'row', alignItems: 'center' },
+  elbow: { alignSelf: 'stretch', width: space.md },
+  half: { flex: 1, borderColor: palette.border },
+  fromAbove: { borderLeftWidth: size.line, borderBottomWidth: size.line, borderBottomLeftRadius: space.sm },
+  fromBelow: { borderLeftWidth: size.line, borderTopWidth: size.line, borderTopLeftRadius: space.sm },
+  stub: { width: space.sm, height: size.line, backgroundColor: palette.border },
+  box: {
+    marginVertical: space.xs,
+    paddingHorizontal: space.sm,
+    paddingVertical: space.xs,
+    borderWidth: 1,
+    borderColor: palette.border,
+    borderRadius: radius.field,
+    backgroundColor: palette.card,
+  },
+  subject: { borderColor: palette.action, backgroundColor: palette.selected },
+  repeated: { borderWidth: size.line, borderColor: palette.onCaution, backgroundColor: palette.caution },
+  unknown: { borderStyle: 'dashed', backgroundColor: palette.page },
+});

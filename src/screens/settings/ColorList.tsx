@@ -1,0 +1,38 @@
+import type { ReactElement } from 'react';
+
+import { Action } from '@/components/Actions';
+import { Chip, ChipRow } from '@/components/Chips';
+import { Field } from '@/components/Field';
+import { TextField } from '@/components/TextField';
+import { useLocale } from '@/hooks/useLocale';
+import type { SettingsForm } from '@/hooks/useSettingsForm';
+
+export function ColorList({ form }: { form: SettingsForm }): ReactElement {
+  const { t, color } = useLocale();
+  return (
+    <>
+      <Field label={t.settings.colors} hint={t.settings.colorsHint}>
+        <ChipRow>
+          {form.draft.fiberColors.map((listed) => (
+            <Chip
+              key={listed}
+              role="button"
+              label={color(listed)}
+              removeLabel={t.settings.removeColor(color(listed))}
+              onPress={() => form.removeColor(listed)}
+            />
+          ))}
+        </ChipRow>
+      </Field>
+      <TextField
+        label={t.settings.newColor}
+        keyboard="name"
+        value={form.draft.newColor}
+        issue={form.issues.newColor}
+        onChange={(newColor) => form.change({ newColor })}
+        onSubmit={form.addColor}
+      />
+      <Action icon="plus" label={t.settings.addColor} onPress={form.addColor} />
+    </>
+  );
+}
