@@ -1,0 +1,77 @@
+import { expect, test } from './app';
+
+test('a Spanish sheet saved by Excel on Windows imports by the breeder’s choice', async ({ app, page }) => {
+  const sheet = [
+    'Inventario de alpacas;;;;;;',
+    'N° Arete;Nombre;Raza;Sexo;F. Nac.;Padre;Precio;Corral',
+    'P-2;Ñusta;Huacayo;H;3/04/2021;p-1;1.200,50;2',
+    'P-1;Cóndor;SURI;Macho;14/02/2018;S/A;S/ 4.500;1',
+  ];
+  await app.tap('Import CSV');
+  await app.pick(Buffer.from(sheet.join('\r\n'), 'latin1'));
+  await expect(app.text(/not UTF-8/)).toBeVisible();
+  await app.tap('Read as Excel (Windows) text');
+  await expect(app.text('1 female, 1 male')).toBeVisible();
+  await expect(app.text('Ignored columns: Corral')).toBeVisible();
+  await expect(page.getByTestId('import-row').first()).toContainText(/P-2 – Ñusta.*Apr 3, 2021.*1,200.50 · Sire: P-1 – Cóndor/);
+  await app.tap('Import valid rows');
+  await expect(app.text('2 added, 0 skipped')).toBeVisible();
+});
+
+test('the preview scrolls through 5,000 rows, and can show the problems alone', async ({ app, page }) => {
+  const rows = Array.from({ length: 4999 }, (_, i) => `A-${i},Suri,F,${i < 120 ? 'S' : ''}`);
+  await app.tap('Import CSV');
+  await app.pick(['ear_tag,breed,sex,sire_tag', ...rows, 'S,Llama,M,'].join('\n'));
+  await expect(app.text(/Fix row 5001 first, or 120 animals lose their sire/)).toBeVisible();
+  await app.chip('Problems only').click();
+  await page.mouse.move(180, 500);
+  const scrollTo = (text) =>
+    expect(async () => {
+      await page.mouse.wheel(0, 100_000);
+      await expect(app.text(text)).toBeVisible({ timeout: 50 });
+    }).toPass({ intervals: [0] });
+  await scrollTo('Row 5001');
+  await page.mouse.wheel(0, -100_000);
+  await app.chip('Problems only').click();
+  await scrollTo('A-130');
+  expect(await page.getByTestId('import-row').count()).toBeLessThan(100);
+  await app.tap('Import valid rows');
+  await page.mouse.move(180, 500);
+  await expect(app.text('4999 added, 1 skipped')).toBeInViewport();
+});
+
+test('the template downloads with the spec’s header', async ({ app }) => {
+  await app.tap('Import CSV');
+  expect(await app.download('Download template')).toEqual({
+    name: 'herd-template.csv',
+    text: '\ufeffear_tag,name,breed,sex,fiber_color,birth_date,status,category,sire_tag,dam_tag,repro_status,value\r\n',
+  });
+});
+
+test('the sheet has the farm and the pedigree but not the value or notes, and flows on for many shearings', async ({ app }) => {
+  await app.tap('Load demo data');
+  await app.menu('Settings');
+  await app.field('Farm name').fill('Fundo <Alto> & Co');
+  await app.tap('Save');
+  await app.open('DEMO-22');
+  await app.tap('Edit');
+  await app.field('Value (PEN)').fill('7777');
+  await app.field('Notes').fill('Private remark');
+  await app.tap('Save');
+  const { pages } = await app.printed();
+  expect(pages).toHaveLength(1);
+  for (const text of ['Fundo <Alto> & Co', 'DEMO-16 – Rumi', 'DEMO-09 – Tupaq', 'DEMO-01 – Inti', '9.38%']) {
+    expect(pages[0]).toContain(text);
+  }
+  expect(pages[0]).not.toMatch(/7,?777|Private/);
+
+  for (let micron = 20; micron < 36; micron++) {
+    await app.tap('Add fiber record');
+    await app.field('Micron (µm)').fill(`${micron}.25`);
+    await app.tap('Save');
+  }
+  const long = await app.printed();
+  expect(long.pages).toHaveLength(2);
+  expect(long.pages[1]).toContain('Micron (µm)');
+  expect(long.pages.join().match(/ \d\d\.25 /g)).toHaveLength(16);
+});

@@ -1,0 +1,176 @@
+// Visits every screen, dialog and empty state, checks each, and leaves its picture in .build/screens.
+import { readFileSync, writeFileSync } from 'node:fs';
+
+import { createLocale } from '@/i18n/locale';
+
+import { expect, test } from './app';
+
+const AXE = readFileSync('node_modules/axe-core/axe.min.js', 'utf8');
+const LONG_TAG = 'WM-2024-0000000001-W';
+const LONG_NAME = 'Ñusta Sumaq Tika de la Cordillera Vilcanota';
+const SHEET = `Arete;Nombre;Raza;Sexo;Padre;Madre;Corral
+${LONG_TAG};${LONG_NAME};Suri;H;DEMO-16;DEMO-15;1
+P-1;;Llama;M;;;1
+P-2;Sumaq;Suri;H;P-1;;2`;
+
+const wordsOf = (messages) =>
+  typeof messages === 'object' ? Object.values(messages).flatMap(wordsOf) : (String(messages).toLowerCase().match(/\p{L}{3,}/gu) ?? []);
+const spanishWords = new Set(wordsOf(createLocale('es').t));
+const englishOnly = new Set(wordsOf(createLocale('en').t).filter((word) => !spanishWords.has(word)));
+englishOnly.delete('delete');
+
+/** A browser has no system text size, so this scales the app's own font rules as a phone would. */
+function enlargeText(scale) {
+  const rules = [...document.styleSheets].flatMap((sheet) => [...sheet.cssRules]);
+  for (const { style } of rules) {
+    for (const property of ['fontSize', 'lineHeight']) {
+      if (style?.[property].endsWith('px')) style[property] = `${parseFloat(style[property]) * scale}px`;
+    }
+  }
+}
+
+/** Text that runs off the screen or out of its box, and controls too small for a thumb. */
+function findLayoutFaults(scrollsSideways) {
+  const faults = [];
+  for (const element of document.querySelectorAll('[dir=auto], [role=button], [role=radio], [role=checkbox], [role=menuitem]')) {
+    const { width, height, left, right } = element.getBoundingClientRect();
+    if (!width) continue;
+    const isControl = element.matches('[role=button], [role=radio], [role=checkbox], [role=menuitem]');
+    if (isControl && Math.min(width, height) < 47.5) faults.push(`small: ${element.textContent}`);
+    if (!scrollsSideways && (left < 0 || right > innerWidth + 1)) faults.push(`off screen: ${element.textContent}`);
+    if (element.scrollWidth > element.clientWidth + 1) faults.push(`clipped: ${element.textContent}`);
+  }
+  return faults;
+}
+
+for (const [tag, width, textScale] of [
+  ['en-US', 412, 1],
+  ['es-PE', 412, 1],
+  ['en-US', 320, 1],
+  ['es-BO', 320, 1.5],
+]) {
+  test.describe(`${tag} at ${width} dp with text at ${textScale}`, () => {
+    test.use({ locale: tag, viewport: { width, height: width * 2 } });
+
+    test('every screen is accessible, fits, and speaks one language', async ({ app, page }) => {
+      const { t, language } = createLocale(tag);
+      const folder = `.build/screens/${tag}-${width}`;
+      let count = 0;
+      async function see(name, shown, { scrollsSideways = false } = {}) {
+        await expect(app.text(shown).first()).toBeVisible();
+        await page.screenshot({ path: `${folder}/${String(++count).padStart(2, '0')}-${name}.png` });
+        const { violations } = await page.evaluate(() => axe.run({ runOnly: ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'] }));
+        expect.soft(violations.map(({ id, nodes }) => `${id}: ${nodes[0].html}`), name).toEqual([]);
+        expect.soft(await page.evaluate(findLayoutFaults, scrollsSideways), name).toEqual([]);
+        const text = await page.evaluate(
+          () => document.body.innerText + [...document.querySelectorAll('[aria-label]')].map((element) => ` ${element.ariaLabel}`),
+        );
+        expect.soft(text, name).not.toMatch(/[0-9a-f]{8}-[0-9a-f]{4}-|undefined|null|NaN/);
+        if (language === 'es') expect.soft(wordsOf(text).filter((word) => englishOnly.has(word)), name).toEqual([]);
+      }
+      const scrollTo = (locator) => locator.first().evaluate((element) => element.scrollIntoView({ block: 'start' }));
+
+      await app.text(t.list.emptyTitle).waitFor();
+      await page.evaluate(AXE);
+      await page.evaluate(enlargeText, textScale);
+      await see('empty', t.list.emptyTitle);
+      await app.tap(t.list.menu);
+      await see('menu', t.demo.title);
+      await page.getByRole('menuitem', { name: t.demo.title }).click();
+      await see('demo', t.demo.loadText);
+      await app.tapInDialog(t.demo.load);
+      await expect(app.text(t.demo.loaded)).toBeVisible();
+      await expect(app.text(t.demo.loaded)).toBeHidden();
+      await see('list', t.list.count(25, 25));
+      await app.chip(t.status.Culled).click();
+      await app.chip('Suri').click();
+      await see('no-match', t.list.noMatch);
+      await app.tap(t.list.clearFilters);
+
+      await app.menu(t.csv.title);
+      await see('import', t.csv.intro);
+      await app.pick(Buffer.from(SHEET, 'latin1'), t.csv.pickFile);
+      await see('import-refused', t.csv.readAsWindows);
+      await app.tap(t.csv.readAsWindows);
+      await see('import-preview', t.csv.totals(2, 1));
+      await scrollTo(page.getByTestId('import-row'));
+      await see('import-rows', t.csv.level.ok);
+      await app.tap(t.csv.importValid);
+      await see('import-summary', t.csv.summary(2, 1));
+      await app.tap(t.action.done);
+
+      await app.open(LONG_TAG);
+      await see('detail-long', t.history.noFiber);
+      writeFileSync(`${folder}/sheet-long.pdf`, (await app.printed(t.detail.exportPdf)).pdf);
+      await app.tap(t.breeding.pedigree);
+      await see('pedigree', t.breeding.repeatedKey, { scrollsSideways: true });
+      await app.tap(t.action.back);
+      await app.tap(t.action.delete);
+      await see('delete', t.detail.deleteText);
+      await app.tapInDialog(t.action.cancel);
+      await app.tap(t.detail.toList);
+
+      await app.open('DEMO-15');
+      await see('detail', t.history.latest);
+      writeFileSync(`${folder}/sheet.pdf`, (await app.printed(t.detail.print)).pdf);
+      await scrollTo(app.text(t.detail.offspring));
+      await see('detail-family', t.detail.offspring);
+      await scrollTo(app.text(t.history.condition));
+      await see('detail-history', t.history.fiber);
+      await app.tap(t.action.delete);
+      await see('delete-blocked', t.detail.blockedTitle);
+      await app.tapInDialog(t.action.close);
+      await app.tap(t.breeding.matingCheck);
+      await see('mating', t.breeding.group.documented);
+      await app.open('Rumi');
+      await see('mating-result', t.breeding.commonAncestors);
+      await app.tap(t.breeding.anotherSire);
+      await app.tap(t.action.back);
+
+      await app.tap(t.history.addFiber);
+      await app.field(t.measure.micron).fill('99');
+      await app.tap(t.action.save);
+      await see('fiber-form', t.form.fixFields);
+      await app.tap(t.action.cancel);
+      await see('discard', t.form.discardTitle);
+      await app.tapInDialog(t.form.discard);
+      await app.tapRow(/^\D*30\D.*\d{4}|^Mar 30/);
+      await see('condition-form', t.history.editCondition);
+      await app.tap(t.action.delete);
+      await see('delete-record', t.history.deleteTitle);
+      await app.tapInDialog(t.action.cancel);
+      await app.tap(t.action.cancel);
+
+      await app.tap(t.action.edit);
+      await see('form', t.form.editAnimal);
+      await scrollTo(app.text(t.field.sire));
+      await see('form-parents', t.field.dam);
+      await app.radio(t.reproStatus.Pregnant).click();
+      await scrollTo(app.text(t.field.reproStatus));
+      await see('form-end', t.field.bredDate);
+      await app.tapRow('Tupaq');
+      await see('picker', t.form.chooseParent.sire);
+      await app.open('Kuntur');
+      await app.tap(t.action.save);
+      await app.tap(t.detail.toList);
+
+      await app.menu(t.settings.title);
+      await see('settings', t.settings.currency);
+      await scrollTo(app.text(t.settings.yourData));
+      await see('settings-data', t.settings.onlyCopy);
+      await app.tap(t.demo.remove);
+      await see('remove-demo', t.demo.removeTitle);
+      await app.tapInDialog(t.action.cancel);
+      await app.tap(t.erase.title);
+      await see('delete-all', `• ${t.erase.animals(27)}`);
+      await app.field(t.erase.typeWord('DELETE')).fill('DELETE');
+      await app.tap(t.erase.confirm);
+      await see('deleted', t.erase.done);
+
+      const second = await page.context().newPage();
+      await second.goto('/');
+      await second.getByText(t.trouble.title).waitFor();
+      await second.screenshot({ path: `${folder}/${count + 1}-blocked.png` });
+    });
+  });
+}
