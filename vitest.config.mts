@@ -11,6 +11,7 @@ export default defineConfig({
   test: {
     include: ['{src,plugins,scripts}/**/*.test.ts'],
     setupFiles: ['./test/seedProperties.ts'],
-    testTimeout: 120_000,
+    globalSetup: ['./test/temporaryFolder.ts'],
+    testTimeout: 600_000,
   },
 });

@@ -12,7 +12,12 @@ const drawing = readFileSync('assets/alpaca.svg', 'utf8');
 const PICTURES = [
   { name: 'icon', side: 1024, ground: `background: ${SAGE}`, inset: '2% 0 -2%' },
   { name: 'adaptive-icon', side: 1024, ground: '', inset: '19% 17% 15%' },
-  { name: 'splash', side: 512, ground: `background: ${SAGE}; border-radius: 50%`, inset: '4% 0 -4%' },
+  {
+    name: 'splash',
+    side: 512,
+    ground: `background: ${SAGE}; border: 16px solid ${SAGE}; border-radius: 50%`,
+    inset: '4% 0 -4%',
+  },
 ];
 
 const browser = await chromium.launch({ executablePath: findChromium() });

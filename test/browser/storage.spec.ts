@@ -56,7 +56,11 @@ test('a Delete all that was cut short finishes at the next start', async ({ app,
   expect(await app.storedBytes()).not.toContain('ZQTAG');
 });
 
-test('a second tab is turned away without Delete all, and opens once the first is closed', async ({ app, page, context }) => {
+test('a second tab is turned away without Delete all, and opens once the first is closed', async ({
+  app,
+  page,
+  context,
+}) => {
   await app.add({ tag: 'A-1' });
   const secondPage = await context.newPage();
   await secondPage.goto('/');

@@ -14,7 +14,11 @@ P-1;;Llama;M;;;1
 P-2;Sumaq;Suri;H;P-1;;2`;
 
 const wordsOf = (messages) =>
-  typeof messages === 'object' ? Object.values(messages).flatMap(wordsOf) : (String(messages).toLowerCase().match(/\p{L}{3,}/gu) ?? []);
+  typeof messages === 'object'
+    ? Object.values(messages).flatMap(wordsOf)
+    : (String(messages)
+        .toLowerCase()
+        .match(/\p{L}{3,}/gu) ?? []);
 const spanishWords = new Set(wordsOf(createLocale('es').t));
 const englishOnly = new Set(wordsOf(createLocale('en').t).filter((word) => !spanishWords.has(word)));
 englishOnly.delete('delete');
@@ -32,12 +36,15 @@ function enlargeText(scale) {
 /** Text that runs off the screen or out of its box, and controls too small for a thumb. */
 function findLayoutFaults(scrollsSideways) {
   const faults = [];
-  for (const element of document.querySelectorAll('[dir=auto], [role=button], [role=radio], [role=checkbox], [role=menuitem]')) {
+  for (const element of document.querySelectorAll(
+    '[dir=auto], [role=button], [role=radio], [role=checkbox], [role=menuitem]',
+  )) {
     const { width, height, left, right } = element.getBoundingClientRect();
     if (!width) continue;
     const isControl = element.matches('[role=button], [role=radio], [role=checkbox], [role=menuitem]');
     if (isControl && Math.min(width, height) < 47.5) faults.push(`small: ${element.textContent}`);
-    if (!scrollsSideways && (left < 0 || right > innerWidth + 1)) faults.push(`off screen: ${element.textContent}`);
+    if (!scrollsSideways && (left < 0 || right > innerWidth + 1))
+      faults.push(`off screen: ${element.textContent}`);
     if (element.scrollWidth > element.clientWidth + 1) faults.push(`clipped: ${element.textContent}`);
   }
   return faults;
@@ -59,16 +66,32 @@ for (const [tag, width, textScale] of [
       async function see(name, shown, { scrollsSideways = false } = {}) {
         await expect(app.text(shown).first()).toBeVisible();
         await page.screenshot({ path: `${folder}/${String(++count).padStart(2, '0')}-${name}.png` });
-        const { violations } = await page.evaluate(() => axe.run({ runOnly: ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'] }));
-        expect.soft(violations.map(({ id, nodes }) => `${id}: ${nodes[0].html}`), name).toEqual([]);
+        const { violations } = await page.evaluate(() =>
+          axe.run({ runOnly: ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'] }),
+        );
+        expect
+          .soft(
+            violations.map(({ id, nodes }) => `${id}: ${nodes[0].html}`),
+            name,
+          )
+          .toEqual([]);
         expect.soft(await page.evaluate(findLayoutFaults, scrollsSideways), name).toEqual([]);
         const text = await page.evaluate(
-          () => document.body.innerText + [...document.querySelectorAll('[aria-label]')].map((element) => ` ${element.ariaLabel}`),
+          () =>
+            document.body.innerText +
+            [...document.querySelectorAll('[aria-label]')].map((element) => ` ${element.ariaLabel}`),
         );
         expect.soft(text, name).not.toMatch(/[0-9a-f]{8}-[0-9a-f]{4}-|undefined|null|NaN/);
-        if (language === 'es') expect.soft(wordsOf(text).filter((word) => englishOnly.has(word)), name).toEqual([]);
+        if (language === 'es')
+          expect
+            .soft(
+              wordsOf(text).filter((word) => englishOnly.has(word)),
+              name,
+            )
+            .toEqual([]);
       }
-      const scrollTo = (locator) => locator.first().evaluate((element) => element.scrollIntoView({ block: 'start' }));
+      const scrollTo = (locator) =>
+        locator.first().evaluate((element) => element.scrollIntoView({ block: 'start' }));
 
       await app.text(t.list.emptyTitle).waitFor();
       await page.evaluate(AXE);

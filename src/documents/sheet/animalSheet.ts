@@ -61,7 +61,7 @@ function branch({ animal, role, isRepeated, parents }: TreeNode, locale: Locale)
 
 function pedigree({ animal, herd, locale }: SheetSource): Html {
   const { breeding } = locale.t;
-  const headings = breeding.generation.slice(0, GENERATIONS).map((name) => markup`<span>${name}</span>`);
+  const headings = breeding.generation.map((name) => markup`<span>${name}</span>`);
   return markup`<section class="whole">
     <h2>${breeding.pedigree}</h2>
     <div class="generations note">${headings}</div>

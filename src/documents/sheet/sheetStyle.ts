@@ -29,7 +29,7 @@ dd { font-weight: 600; }
 .generations span { flex: 1; padding: 0 0 2px 20px; }
 .generations span:first-child { padding-left: 0; }
 .parents { flex: none; }
-.box { flex: none; width: 30%; padding: 5px 10px; border: ${LINE}; border-radius: 8px; }
+.box { flex: none; width: 30%; padding: 4px 10px; border: ${LINE}; border-radius: 8px; }
 .box b { display: block; }
 .box.unknown { border-style: dashed; color: ${palette.secondaryText}; }
 .box.repeated { border: 2px solid ${palette.onCaution}; background: ${palette.caution}; }
@@ -42,13 +42,16 @@ dd { font-weight: 600; }
 .parents > .branch:first-child::before { top: 50%; border-top: ${LINE}; }
 .parents > .branch:last-child::before { top: 0; border-bottom: ${LINE}; }
 .parents > .branch > .box { width: 47.5%; }
-.parents .parents > .branch > .box { width: 100%; }
+.parents .parents > .branch > .box { display: flex; flex-direction: row-reverse; flex-wrap: wrap-reverse;
+  justify-content: space-between; align-items: center; width: 100%; padding: 4px 8px; font-size: 12px; }
+.parents .parents b { flex: auto; min-width: 0; }
+.parents .parents .note { font-size: 9px; }
 
-.figure { flex: none; margin-right: 16px; padding: 6px 16px; border-radius: 12px; background: ${palette.selected};
-  color: ${palette.onSelected}; font: 600 26px ${SERIF}; }
+.figure { flex: none; margin-right: 16px; padding: 6px 16px; border-radius: 12px; background: ${palette.card};
+  font: 600 26px ${SERIF}; }
 
 table { width: 100%; border-collapse: collapse; }
-th, td { padding: 5px 8px; border-bottom: 1px solid ${palette.hairline}; text-align: right; }
+th, td { padding: 4px 8px; border-bottom: 1px solid ${palette.hairline}; text-align: right; }
 th { border-bottom: ${LINE}; vertical-align: bottom; }
 th:first-child, td:first-child { padding-left: 0; text-align: left; white-space: nowrap; }
 tr { break-inside: avoid; }

@@ -74,7 +74,7 @@ const generations = counted('complete generation', 'complete generations');
 
 export const breeding = {
   pedigree: 'Pedigree',
-  generation: ['Parents', 'Grandparents', 'Great-grandparents', 'Great-great-grandparents'],
+  generation: ['Parents', 'Grandparents', 'Great-grandparents'],
   repeated: 'Repeated',
   repeatedKey: 'Marked ancestors appear more than once.',
   inbreeding: 'Inbreeding coefficient',

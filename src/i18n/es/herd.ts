@@ -75,7 +75,7 @@ const generations = counted('generación completa', 'generaciones completas');
 
 export const breeding: typeof english.breeding = {
   pedigree: 'Genealogía',
-  generation: ['Padres', 'Abuelos', 'Bisabuelos', 'Tatarabuelos'],
+  generation: ['Padres', 'Abuelos', 'Bisabuelos'],
   repeated: 'Repetido',
   repeatedKey: 'Los ancestros marcados aparecen más de una vez.',
   inbreeding: 'Consanguinidad',

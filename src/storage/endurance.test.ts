@@ -1,0 +1,137 @@
+import { spawn } from 'node:child_process';
+import { once } from 'node:events';
+import { join } from 'node:path';
+
+import { buildSync } from 'esbuild';
+import fc from 'fast-check';
+import { expect, test } from 'vitest';
+
+import { inputOf } from '@test/animals';
+import { add, aFiberRecord, importText } from '@test/bookActions';
+import { bytesIn, freshFolder, launch, storedRecords } from '@test/folderDevice';
+import { expectSoundHerd } from '@test/herdChecks';
+import { enumeratePaths } from '@test/pathEnumeration';
+
+import { currentDay } from '@/models/dates';
+
+import { deleteAnimal, saveAnimal } from './animalActions';
+import { loadDemo, removeDemo } from './demoActions';
+import { readHistory, saveFiberRecord } from './historyActions';
+
+const IS_LONG_RUN = import.meta.env.MODE === 'long';
+const KILLS = IS_LONG_RUN ? 200 : 18;
+const ACTIONS = IS_LONG_RUN ? 10_000 : 1000;
+
+/** Animals, condition entries, fiber records and farm name before each of the killed process's six actions. */
+const STATES = [
+  '0 0 0 null',
+  '1 1 0 null',
+  '1001 1 0 null',
+  '1026 40 50 null',
+  '1001 1 0 null',
+  '1001 1 0 Fundo',
+];
+
+test(`killed ${KILLS} times, each action is whole or absent and every finished one is there`, async () => {
+  const outfile = join('.build', 'killedProcess.cjs');
+  buildSync({
+    entryPoints: ['test/killedProcess.ts'],
+    outfile,
+    bundle: true,
+    platform: 'node',
+    external: ['better-sqlite3'],
+  });
+  const interrupted = new Set();
+  for (const [run, microseconds] of fc.sample(fc.noBias(fc.nat(6000)), KILLS).entries()) {
+    const root = freshFolder();
+    const child = spawn(process.execPath, [outfile, root], { stdio: ['ignore', 'pipe', 'inherit'] });
+    // Imports take longest, so their kills are spread wider.
+    const target = run % STATES.length;
+    const delay = (microseconds / 1000) * (target === 1 ? 10 : 1);
+    let output = '';
+    child.stdout.on('data', (chunk) => {
+      output += chunk;
+      if (child.killed || !output.includes(`${target}\n`)) return;
+      Atomics.wait(new Int32Array(new SharedArrayBuffer(4)), 0, 0, delay);
+      child.kill('SIGKILL');
+    });
+    expect(await once(child, 'close')).toEqual([null, 'SIGKILL']);
+
+    const begun = Number(output.trim().split('\n').at(-1)) % STATES.length;
+    interrupted.add(begun);
+    const { book, device } = await launch(root);
+    const { herd, settings } = book.state;
+    const counts = Object.values(storedRecords(device)).map((records) => records.length);
+    expect([STATES[begun], STATES[(begun + 1) % STATES.length]]).toContain(
+      `${counts.join(' ')} ${settings.farmName}`,
+    );
+    expect(settings.demoLoaded).toBe(herd.hasDemo);
+    expect(device.sql.raw.pragma('integrity_check', { simple: true })).toBe('ok');
+    if (begun === 5 && counts[0] === 0) expect(bytesIn(root)).not.toMatch(/SAVED|Fundo/);
+    device.sql.raw.close();
+  }
+  expect(interrupted.size).toBeGreaterThan(1);
+});
+
+test(`${ACTIONS} random actions keep the herd sound and its coefficients fresh`, async () => {
+  let app = await launch();
+  const outcomes = new Set();
+  const rolls = fc.sample(fc.array(fc.noBias(fc.nat(9999)), { minLength: 5, maxLength: 5 }), ACTIONS);
+  for (const [step, [kind, a, b, c, d]] of rolls.entries()) {
+    const { book } = app;
+    const { animals } = book.state.herd;
+    const pick = (roll, among = animals) => among[roll % (among.length + 1)];
+    const ofSex = (sex) => animals.filter((animal) => animal.sex === sex || d % 10 === 0);
+    const parents = { sireId: pick(b, ofSex('M'))?.id ?? null, damId: pick(c, ofSex('F'))?.id ?? null };
+    const own = { earTag: `${d % 2 ? 'T' : 't'}-${b % 40}`, sex: a % 2 ? 'M' : 'F', category: null };
+    const target = pick(a);
+    const edit = (fields) =>
+      target && saveAnimal(book, target.id, { ...inputOf(target), ...fields }, 1 + (d % 5));
+    const row = (n) => `T-${n % 40},Suri,${n % 2 ? 'M' : 'H'},T-${(n + a) % 40},${pick(n + d)?.earTag ?? ''}`;
+    const actions = [
+      [4, 'add', () => add(book, `id-${step}`, { ...own, ...parents })],
+      [2, 'edit', () => edit({ ...own, birthDate: c % 2 ? null : `20${10 + (c % 15)}-01-01` })],
+      [5, 'relink', () => edit(parents)],
+      [
+        1,
+        'import',
+        () => importText(book, ['arete,raza,sexo,padre,madre', ...[b, c, d].map(row)].join('\n')),
+      ],
+      [4, 'delete', () => target && deleteAnimal(book, target.id)],
+      [1, 'fiber', () => target && saveFiberRecord(book, aFiberRecord(`f-${step}`, target.id))],
+      [1, 'demo', () => (a % 2 ? loadDemo : removeDemo)(book)],
+      [
+        1,
+        'reopen',
+        () => app.device.sql.closeAsync().then(async () => void (app = await launch(app.device.root))),
+      ],
+    ].flatMap((action) => Array(action[0]).fill(action));
+    const [, name, action] = actions[kind % actions.length];
+    outcomes.add(`${name} ${(await action())?.kind}`);
+
+    const { herd } = app.book.state;
+    const stored = storedRecords(app.device);
+    expect([...herd.animals].sort((x, y) => (x.id < y.id ? -1 : 1))).toEqual(stored.animals);
+    expectSoundHerd(stored.animals, currentDay());
+    const records = [...stored.conditionEntries, ...stored.fiberRecords];
+    expect(records.filter((record) => !herd.get(record.animalId))).toEqual([]);
+    const literal = enumeratePaths(stored.animals);
+    const ids = stored.animals.map(({ id }) => id);
+    const figures = herd.pedigree.sixGenerations(ids);
+    expect(ids.filter((id, index) => Math.abs(figures[index] - literal.inbreeding(id)) > 1e-12)).toEqual([]);
+    if (target && herd.get(target.id)) {
+      const held = Object.values((await readHistory(app.book, target.id)).history).flat();
+      expect(new Set(held)).toEqual(new Set(records.filter((record) => record.animalId === target.id)));
+    }
+  }
+  const expected = [
+    'add done',
+    'add invalid',
+    'relink done',
+    'relink invalid',
+    'delete done',
+    'delete isParent',
+  ];
+  expect([...outcomes]).toEqual(expect.arrayContaining(expected));
+  expect([...outcomes].join()).not.toContain('failed');
+});

@@ -1,0 +1,159 @@
+import { cpSync, rmSync, writeFileSync } from 'node:fs';
+import { join } from 'node:path';
+
+import { beforeAll, expect, test } from 'vitest';
+
+import { add, aFiberRecord, csvOf, importText, planOf } from '@test/bookActions';
+import { bytesIn, filesIn, freshFolder, launch } from '@test/folderDevice';
+
+import { DEFAULT_SETTINGS } from '@/models/settings';
+
+import { deleteAnimal, importAnimals } from './animalActions';
+import { loadDemo } from './demoActions';
+import { saveConditionEntry, saveFiberRecord } from './historyActions';
+import { COLLECTION_NAMES } from './repository';
+
+const MARKERS = ['ZQTAG', 'ZQNOTE', 'ZQIMPORT', 'ZQFIBER', 'ZQSCORE', 'ZQFARM', 'ZQCOLOR', 'ZQFILE', 'DEMO-'];
+const markersIn = (root) => MARKERS.filter((marker) => bytesIn(root).includes(marker));
+const fail = () => Promise.reject(new Error('fault'));
+
+let filledFolder;
+let steps;
+
+async function launchFilled() {
+  const root = freshFolder();
+  cpSync(filledFolder, root, { recursive: true });
+  return launch(root);
+}
+
+function expectAsInstalled({ session, device }) {
+  const { herd, settings, histories } = session.phase.book.state;
+  expect([herd.animals, settings, histories.size]).toEqual([[], DEFAULT_SETTINGS, 0]);
+  expect(markersIn(device.root)).toEqual([]);
+  expect(filesIn(device.root)).toEqual([join('database', 'herd.db')]);
+}
+
+beforeAll(async () => {
+  const { book, device } = await launch();
+  await add(book, 'ZQTAG', { notes: 'ZQNOTE '.repeat(1000) });
+  await importText(book, csvOf('ZQIMPORT', 200));
+  await saveFiberRecord(book, aFiberRecord('ZQFIBER', 'ZQTAG'));
+  await saveConditionEntry(book, { id: 'ZQSCORE', animalId: 'ZQTAG', date: '2025-01-01', score: 3 });
+  await book.savePreferences({ farmName: 'ZQFARM', currency: 'BOB', fiberColors: ['ZQCOLOR'] });
+  await loadDemo(book);
+  writeFileSync(join(device.files.path, 'sheet.pdf'), 'ZQFILE');
+  filledFolder = device.root;
+
+  const rehearsal = await launchFilled();
+  steps = [];
+  rehearsal.device.before = (name) => steps.push(name);
+  await rehearsal.session.deleteAll();
+  steps.length = steps.indexOf('database open');
+});
+
+test('every marker is in the raw bytes before, and none after', async () => {
+  const app = await launchFilled();
+  expect(markersIn(app.device.root)).toEqual(MARKERS);
+  await app.session.deleteAll();
+  expect(app.session.phase.wasErased).toBe(true);
+  expectAsInstalled(app);
+});
+
+test('every table in the database is cleared', async () => {
+  const { device } = await launchFilled();
+  const tables = device.sql.raw.prepare("SELECT name FROM sqlite_master WHERE type = 'table'").pluck().all();
+  expect(tables).toHaveLength(COLLECTION_NAMES.length);
+  for (const table of tables) expect(steps).toContain(`DELETE FROM ${table}`);
+});
+
+test('a single deleted animal leaves no bytes either', async () => {
+  const { book, device } = await launchFilled();
+  await deleteAnimal(book, 'ZQTAG');
+  expect(bytesIn(device.root)).not.toMatch(/ZQTAG|ZQNOTE|ZQFIBER|ZQSCORE/);
+});
+
+test('with a fault at any step it succeeds truthfully, or says so and succeeds on Retry', async () => {
+  const unfinished = [];
+  for (const [faulty, name] of steps.entries()) {
+    const app = await launchFilled();
+    let count = 0;
+    app.device.before = () => count++ === faulty && fail();
+    await app.session.deleteAll();
+    if (app.session.phase.kind === 'eraseUnfinished') {
+      unfinished.push(`${name}: ${app.session.phase.left}`);
+      await app.session.start();
+    }
+    expectAsInstalled(app);
+  }
+  expect(unfinished).toEqual([
+    'files destroy: files',
+    'database destroy: records',
+    'value remove: settings',
+    'database exists: records',
+    'value get: settings',
+    'files exists: files',
+    'marker destroy: ',
+    'marker exists: ',
+  ]);
+});
+
+test('cut short at any step after the marker, it finishes at the next start before showing anything', async () => {
+  expect(steps[0]).toBe('marker create');
+  for (let cut = 1; cut < steps.length; cut++) {
+    const { device, session } = await launchFilled();
+    await new Promise((stop) => {
+      let count = 0;
+      device.before = () => count++ === cut && new Promise(() => stop());
+      void session.deleteAll();
+    });
+    // A copy keeps a half-done transaction and its journal as a killed process would leave them.
+    const root = freshFolder();
+    cpSync(device.root, root, { recursive: true });
+    expectAsInstalled(await launch(root));
+  }
+});
+
+test('a step that quietly does nothing is caught', async () => {
+  const { device, session } = await launchFilled();
+  device.files.destroy = async () => {};
+  await session.deleteAll();
+  expect(session.phase).toEqual({ kind: 'eraseUnfinished', left: ['files'] });
+});
+
+test('it works on a disk that takes no write until the database is gone', async () => {
+  const app = await launchFilled();
+  let isFull = true;
+  app.device.before = (name) => {
+    if (name === 'database destroy') isFull = false;
+    return isFull && /^(marker create|value set|DELETE|COMMIT)/.test(name) && fail();
+  };
+  await app.session.deleteAll();
+  expectAsInstalled(app);
+});
+
+test('a save or import in flight cannot bring data back', async () => {
+  const app = await launchFilled();
+  const plan = await planOf(app.book, csvOf('ZQIMPORT-B', 50));
+  let erasing;
+  app.device.before = (name) => void (name.startsWith('INSERT') && (erasing ??= app.session.deleteAll()));
+  const results = await Promise.all([
+    importAnimals(app.book, plan),
+    add(app.book, 'ZQTAG-2'),
+    app.book.savePreferences({ ...DEFAULT_SETTINGS, farmName: 'ZQFARM' }),
+  ]);
+  await erasing;
+  expect(results.map(({ kind }) => kind)).toEqual(['done', 'failed', 'failed']);
+  expect(await add(app.book, 'ZQTAG-3')).toEqual({ kind: 'failed' });
+  expectAsInstalled(app);
+});
+
+test('it removes a damaged database with its journal', async () => {
+  const { device } = await launchFilled();
+  rmSync(device.databaseFile);
+  writeFileSync(device.databaseFile, 'ZQTAG '.repeat(2000));
+  const app = await launch(device.root);
+  writeFileSync(`${device.databaseFile}-journal`, 'ZQNOTE');
+  expect(app.session.phase).toEqual({ kind: 'blocked', reason: 'damaged' });
+  await app.session.deleteAll();
+  expectAsInstalled(app);
+});

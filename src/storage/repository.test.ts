@@ -1,0 +1,60 @@
+import { join } from 'node:path';
+
+import { describe, expect, test } from 'vitest';
+
+import { anAnimal } from '@test/animals';
+import { freshFolder } from '@test/folderDevice';
+import { openNodeSqlite } from '@test/nodeSqlite';
+
+import { createMemoryRepository } from './memoryRepository';
+import { openSqliteRepository } from './sqliteRepository';
+
+const entry = (id, animalId, score = 3) => ({ id, animalId, date: '2025-01-01', score });
+
+describe.each([
+  ['in memory', createMemoryRepository],
+  ['on SQLite', () => openSqliteRepository(openNodeSqlite(join(freshFolder(), 'herd.db')))],
+])('a repository %s', (_, open) => {
+  test('gives back exactly what was saved', async () => {
+    const { animals } = await open();
+    const animal = anAnimal("'); DROP TABLE animals;--", {
+      notes: 'Ñ "q" \\ \n\u0000 🦙 \ud800',
+      valueAmount: 0.1,
+    });
+    await animals.save([animal]);
+    expect(await animals.get(animal.id)).toEqual(animal);
+    expect(await animals.list()).toEqual({ records: [animal], damagedIds: [] });
+    expect(await animals.get('other')).toBeUndefined();
+  });
+
+  test('replaces by id, keeps the order first saved, and lists by animal', async () => {
+    const { conditionEntries } = await open();
+    await conditionEntries.save([entry('z', 'A'), entry('m', 'B'), entry('a', 'A')]);
+    await conditionEntries.save([entry('z', 'A', 5)]);
+    expect((await conditionEntries.list('A')).records).toEqual([entry('z', 'A', 5), entry('a', 'A')]);
+    expect((await conditionEntries.list(null)).records).toEqual([]);
+    expect(await conditionEntries.count()).toBe(3);
+  });
+
+  test('removes and clears within one collection', async () => {
+    const { animals, conditionEntries } = await open();
+    await animals.save([anAnimal('007'), anAnimal('7')]);
+    await conditionEntries.save([entry('7', '7')]);
+    await animals.remove(['7', 'missing']);
+    expect((await animals.list()).records).toEqual([anAnimal('007')]);
+    await animals.clear();
+    expect([await animals.count(), await conditionEntries.count()]).toEqual([0, 1]);
+  });
+
+  test('keeps all of a transaction or none', async () => {
+    const repository = await open();
+    await repository.transaction(() => repository.animals.save([anAnimal('A')]));
+    const failing = repository.transaction(async () => {
+      await repository.animals.clear();
+      await repository.conditionEntries.save([entry('e', 'A')]);
+      throw new Error('stop');
+    });
+    await expect(failing).rejects.toThrow('stop');
+    expect([await repository.animals.count(), await repository.conditionEntries.count()]).toEqual([1, 0]);
+  });
+});

@@ -1,0 +1,26 @@
+// Does one action after another on the folder it is given, saying when each begins and ends, until it is killed.
+import { writeSync } from 'node:fs';
+
+import { loadDemo, removeDemo } from '@/storage/demoActions';
+
+import { add, csvOf, importText } from './bookActions';
+import { launch } from './folderDevice';
+
+async function work() {
+  const { session } = await launch(process.argv[2]);
+  const actions = [
+    (book) => add(book, 'SAVED', {}, 3),
+    (book) => importText(book, csvOf('I', 1000)),
+    loadDemo,
+    removeDemo,
+    (book) => book.savePreferences({ farmName: 'Fundo', currency: 'PEN', fiberColors: [] }),
+    () => session.deleteAll(),
+  ];
+  for (let done = 0; done < 600; done++) {
+    writeSync(1, `${done}\n`);
+    const result = await actions[done % actions.length](session.phase.book);
+    if (result && result.kind !== 'done') throw new Error(`Action ${done} ended as ${result.kind}`);
+  }
+}
+
+void work();
