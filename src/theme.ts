@@ -1,4 +1,4 @@
-/** Every color, size and font of the app and its PDF. LOOK.md says why. */
+/** Every color, size and font of the screens. LOOK.md says why. */
 export const palette = {
   page: '#FDFBF7',
   card: '#F4EFE0',
@@ -18,7 +18,7 @@ export const palette = {
   muted: '#E4DDD0',
   border: '#8B7355',
   hairline: '#DDD4C5',
-  pressed: 'rgba(74, 55, 40, 0.16)',
+
   backdrop: 'rgba(46, 34, 24, 0.55)',
 } as const;
 

@@ -1,6 +1,6 @@
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { useState, type ReactElement } from 'react';
-import { Platform } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 
 import { useLocale } from '@/hooks/useLocale';
 import { currentDay, dayOf, noonOf } from '@/models/dates';
@@ -51,6 +51,7 @@ export function DateField({ value, onChange, ...field }: DateFieldProps): ReactE
           <DateTimePicker
             {...limits()}
             display="spinner"
+            style={styles.wheel}
             themeVariant="light"
             locale={language}
             value={wheelDate}
@@ -61,3 +62,6 @@ export function DateField({ value, onChange, ...field }: DateFieldProps): ReactE
     </Field>
   );
 }
+
+// The wheel has a fixed width, which a narrow dialog must crop evenly.
+const styles = StyleSheet.create({ wheel: { alignSelf: 'center' } });

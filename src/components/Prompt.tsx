@@ -61,7 +61,9 @@ const styles = StyleSheet.create({
     alignSelf: 'center',
     width: '92%',
     maxWidth: size.maxPage,
-    maxHeight: '94%',
+    // Not maxHeight: on iOS Paper applies that to an inner view, and so shortens every dialog.
+    flexShrink: 1,
+    marginVertical: space.lg,
     borderRadius: radius.card,
     backgroundColor: palette.page,
   },

@@ -2,7 +2,7 @@ import { checkPastDay, isMonthsBefore } from './dates';
 import { checkEarTag } from './earTag';
 import type { Breed, Category, ReproStatus, Sex, Status } from './enums';
 import { checkLength, type FieldIssues, type Issue } from './issues';
-import type { AnimalFields, CalendarDay } from './types';
+import type { Animal, AnimalFields, CalendarDay } from './types';
 
 export const MAX_NAME_LENGTH = 100;
 export const MAX_COLOR_LENGTH = 60;
@@ -83,16 +83,34 @@ export function checkOwnFields(input: AnimalInput, today: CalendarDay): AnimalIs
   };
 }
 
-/** Fills in what follows from the other fields. The input must have passed `checkOwnFields`. */
-export function completeFields(input: AnimalInput, today: CalendarDay): AnimalFields {
+/** The record to store, with what follows from the other fields. The input must have passed `checkOwnFields`. */
+export function completeAnimal(
+  input: AnimalInput,
+  identity: Omit<Animal, keyof AnimalFields>,
+  today: CalendarDay,
+): Animal {
   const sex = input.sex!;
   const reproStatus = reproStatusOf(input);
+  // Field by field: an interpreter takes several times as long over a spread.
   return {
-    ...input,
+    id: identity.id,
+    earTag: input.earTag,
+    name: input.name,
     breed: input.breed!,
     sex,
+    fiberColor: input.fiberColor,
+    birthDate: input.birthDate,
+    status: input.status,
     category: input.category ?? suggestCategory(sex, input.birthDate, today),
+    sireId: input.sireId,
+    damId: input.damId,
     reproStatus,
     bredDate: takesBredDate(reproStatus) ? input.bredDate : null,
+    valueAmount: input.valueAmount,
+    valueCurrency: input.valueCurrency,
+    notes: input.notes,
+    isDemo: identity.isDemo,
+    createdAt: identity.createdAt,
+    updatedAt: identity.updatedAt,
   };
 }

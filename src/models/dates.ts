@@ -34,12 +34,11 @@ export function ageInMonths(birthDate: CalendarDay, today: CalendarDay): number 
   return Math.max(0, differenceInMonths(noonOf(today), noonOf(birthDate)));
 }
 
-function monthNumber(day: CalendarDay): number {
-  return +day.slice(0, 4) * 12 + +day.slice(5, 7);
-}
-
 export function isMonthsBefore(earlier: CalendarDay, later: CalendarDay, months: number): boolean {
-  const apart = monthNumber(later) - monthNumber(earlier);
+  // Only a gap of exactly that many calendar months needs the days, and so the slow Date objects.
+  const yearsApart = parseInt(later, 10) - parseInt(earlier, 10);
+  if (yearsApart * 12 - 11 > months) return true;
+  const apart = yearsApart * 12 + +later.slice(5, 7) - +earlier.slice(5, 7);
   return apart === months ? addMonths(noonOf(earlier), months) <= noonOf(later) : apart > months;
 }
 

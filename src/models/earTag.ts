@@ -2,6 +2,7 @@ import { checkLength, type Issue } from './issues';
 import { fold } from './text';
 import type { AnimalFields } from './types';
 
+export const DEMO_TAG_PREFIX = 'DEMO-';
 const MAX_TAG_LENGTH = 20;
 const TAG_CHARACTERS = /^[\p{L}\d-]+$/u;
 

@@ -2,7 +2,7 @@ import { describe, expect, test } from 'vitest';
 
 import { anAnimal, female, inputOf, male, TODAY } from '@test/animals';
 
-import { completeFields, suggestCategory } from './animalRules';
+import { completeAnimal, suggestCategory } from './animalRules';
 import { ageInMonths, dayOf, noonOf } from './dates';
 import { Herd } from './herd';
 import { checkAnimal } from './herdRules';
@@ -88,7 +88,7 @@ describe('an animal', () => {
     ['Active', 'Pregnant', '2026-02-01'],
   ])('%s while pregnant is %s', (status, reproStatus, bredDate) => {
     const input = inputOf(anAnimal('A', { status, reproStatus: 'Pregnant', bredDate: '2026-02-01' }));
-    expect(completeFields(input, TODAY)).toMatchObject({ reproStatus, bredDate });
+    expect(completeAnimal(input, {}, TODAY)).toMatchObject({ reproStatus, bredDate });
   });
 
   test.each([

@@ -32,6 +32,10 @@ export function outboxFile(name: string): File {
 
 /** Every file that the app wrote or copied. */
 export const files = {
-  destroy: (): Promise<void> => inFileTurn(() => existingFolders().forEach((folder) => folder.delete())),
+  // A folder that won't go must not shield the others; `exists` tells whether any is left.
+  destroy: (): Promise<void> =>
+    inFileTurn(
+      async () => void (await Promise.allSettled(existingFolders().map(async (folder) => folder.delete()))),
+    ),
   exists: (): Promise<boolean> => inFileTurn(() => existingFolders().length > 0),
 };

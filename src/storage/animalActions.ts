@@ -1,6 +1,7 @@
 import type { ImportContext } from '@/documents/csv/importRow';
 import { planTable, type ImportPlan } from '@/documents/csv/plan';
-import { completeFields, type AnimalInput, type AnimalIssues } from '@/models/animalRules';
+import { completeAnimal, type AnimalInput, type AnimalIssues } from '@/models/animalRules';
+import { DEMO_TAG_PREFIX } from '@/models/earTag';
 import { checkAnimal } from '@/models/herdRules';
 import { checkScore, NO_HISTORY } from '@/models/historyRules';
 import { hasIssues, type FieldIssues } from '@/models/issues';
@@ -26,13 +27,13 @@ export function saveAnimal(
     if (score !== null) issues.score = checkScore(score);
     if (hasIssues(issues)) return { kind: 'invalid', issues };
 
-    const animal: Animal = {
-      ...completeFields(input, today),
-      id,
-      isDemo: existing?.isDemo ?? false,
-      createdAt: existing?.createdAt ?? now,
-      updatedAt: now,
-    };
+    // A demo animal given a tag of the breeder's own is theirs, and must outlive the demo data.
+    const isDemo = Boolean(existing?.isDemo) && input.earTag.toUpperCase().startsWith(DEMO_TAG_PREFIX);
+    const animal = completeAnimal(
+      input,
+      { id, isDemo, createdAt: existing?.createdAt ?? now, updatedAt: now },
+      today,
+    );
     const isNewScore = score !== null && score !== conditionNewestFirst(history)[0]?.score;
     await commit({
       animals: { save: [animal] },

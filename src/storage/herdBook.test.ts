@@ -138,6 +138,17 @@ describe('demo data', () => {
     });
   });
 
+  test('an animal retagged as the breeder’s own stays, with its records', async () => {
+    const { book, device } = await launch();
+    await loadDemo(book);
+    const adopted = book.state.herd.withTag('DEMO-10');
+    await saveAnimal(book, adopted.id, { ...inputOf(adopted), earTag: 'A-101' });
+    await removeDemo(book);
+    const { animals, fiberRecords } = storedRecords(device);
+    expect(animals).toMatchObject([{ earTag: 'A-101', sireId: null, isDemo: false }]);
+    expect(fiberRecords).toHaveLength(3);
+  });
+
   test('the flag agrees with the herd even if it could not be written', async () => {
     const { book, device } = await launch();
     device.before = (step) => step === 'value set' && Promise.reject(new Error('fault'));

@@ -69,9 +69,8 @@ const KNOWN_HEADINGS = new Map(
 
 const MAX_HEADING_LENGTH = 80;
 const WITH_REMARK = /^([^(]*)\(([^)]*)\)$/;
-/** Ranks "Madre (arete)" below every plain name. */
-const REMARK_RANK = 100;
-const REMARK_NAMES_TAG = /^(arete|tag|c[oó]digo)$/i;
+/** Ranks "Madre (arete)" just below "Madre". */
+const REMARK_RANK = 0.5;
 
 function recognize(heading: string, currency: Currency): { column: Column; rank: number } | undefined {
   if (heading === '' || heading.length > MAX_HEADING_LENGTH) return undefined;
@@ -85,7 +84,8 @@ function recognize(heading: string, currency: Currency): { column: Column; rank:
   const [, name = '', remark = ''] = WITH_REMARK.exec(heading) ?? [];
   const known = KNOWN_HEADINGS.get(wordKey(name));
   if (!known || known.column === 'value') return undefined;
-  if (!REMARK_NAMES_TAG.test(remark) && recognize(remark, currency)) return undefined;
+  const remarked = recognize(remark, currency);
+  if (remarked && remarked.column !== 'ear_tag') return undefined;
   return { column: known.column, rank: known.rank + REMARK_RANK };
 }
 
@@ -112,6 +112,12 @@ export function readHeader(cells: readonly string[], currency: Currency): Header
     ranks[known.column] = known.rank;
     positions[known.column] = position;
   });
+  // Beside both "Código" and "Arete", "Código padre" holds codes, which would match other animals' tags.
+  const isCode = (heading = '') => wordKey(heading).includes('codigo');
+  if (seen.has('codigo') && !isCode(headings[positions.ear_tag!])) {
+    for (const column of ['sire_tag', 'dam_tag'] as const)
+      if (isCode(headings[positions[column]!])) delete positions[column];
+  }
   const columns = REQUIRED_COLUMNS.filter((column) => positions[column] === undefined);
   if (columns.length > 0) return { headings, positions, refusal: { code: 'missingColumns', columns } };
   return {

@@ -5,11 +5,10 @@ import type { ImportIssue } from '@/models/importIssues';
 import { checkParent, PARENT_FIELD } from '@/models/parentRules';
 import { createLineage } from '@/models/pedigree/lineage';
 import { findLoops } from '@/models/pedigree/loops';
-import { memoize } from '@/models/text';
 
 import type { TagClaim } from './claimTags';
 import type { ImportRow } from './importRow';
-import { cellsAt, type Table } from './table';
+import { readCells, type Table } from './table';
 import { isNoParentMark } from './words';
 
 export const PARENT_COLUMN = { sire: 'sire_tag', dam: 'dam_tag' } as const;
@@ -26,25 +25,27 @@ export function linkParents(
   claims: Map<string, TagClaim>,
   herd: Herd,
 ): void {
-  const lookUp = memoize((tag: string) => {
+  function lookUp(tag: string) {
+    if (tag === '') return null;
     const claim = claims.get(tagKey(tag));
     const parent = claim ? claim.animal : herd.withTag(tag);
     const isMark = isNoParentMark(tag);
+    if (isMark && !parent) return null;
     const doubt: ImportIssue | undefined = isMark ? { code: 'parentLikeMark' } : claim?.doubt;
     // The herd's animals have no parent in the file, so only links between rows can close a loop.
     const parentNumber = claim && parent === rows[claim.index].animal ? claim.index + 1 : 0;
-    return { claim, parent, isMark, doubt, parentNumber };
-  });
+    return { tag, claim, parent, doubt, parentNumber };
+  }
 
   const [sires, dams] = PARENT_ROLES.map((role) => {
+    const column = PARENT_COLUMN[role];
+    const field = PARENT_FIELD[role];
     const parentNumbers = new Int32Array(rows.length + 1);
-    const tags = cellsAt(table, table.header.positions[PARENT_COLUMN[role]]);
-    tags.forEach((tag, index) => {
+    readCells(table, table.header.positions[column], lookUp).forEach((named, index) => {
       const row = rows[index];
-      if (tag === '' || !row.animal) return;
-      const { claim, parent, isMark, doubt, parentNumber } = lookUp(tag);
+      if (!named || !row.animal) return;
+      const { tag, claim, parent, doubt } = named;
       if (!parent) {
-        if (isMark) return;
         const issue: ImportIssue = claim
           ? { code: 'parentSkipped', parentRow: rows[claim.index].rowNumber }
           : { code: 'parentMissing' };
@@ -53,10 +54,9 @@ export function linkParents(
       const issue = checkParent(role, parent, row.animal.birthDate);
       if (issue) return dropLink(row, role, tag, issue);
       row[role] = parent;
-      row.animal[PARENT_FIELD[role]] = parent.id;
-      parentNumbers[index + 1] = parentNumber;
-      if (doubt)
-        row.problems.push({ level: 'warning', column: PARENT_COLUMN[role], value: tag, issue: doubt });
+      row.animal[field] = parent.id;
+      parentNumbers[index + 1] = named.parentNumber;
+      if (doubt) row.problems.push({ level: 'warning', column, value: tag, issue: doubt });
     });
     return parentNumbers;
   });

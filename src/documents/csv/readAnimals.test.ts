@@ -26,6 +26,9 @@ describe('words', () => {
       ['Open', 'Bred', 'Pregnant', 'Lactating', 'NotApplicable'],
     ],
     ['fiberColor', ['BLANCA', 'cafe', 'white', 'Api  claro'], ['White', 'Brown', 'White', 'Api claro']],
+    ['fiberColor', ['N/A', '?'], ['', '']],
+    ['name', ['-', 'Na'], [null, 'Na']],
+    ['category', ['Tui hembra', 'Reproductora'], ['Tui', 'Adult Female']],
   ])('%s %j', (field, cells, expected) => {
     expect(importColumn(field, field, cells)).toEqual(expected);
   });

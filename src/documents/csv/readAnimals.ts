@@ -1,14 +1,14 @@
 import { colorSpeller } from '@/i18n/colors';
-import { checkOwnFields, completeFields, type AnimalInput } from '@/models/animalRules';
+import { checkOwnFields, completeAnimal, type AnimalInput } from '@/models/animalRules';
 import type { ImportIssue, WordColumn } from '@/models/importIssues';
-import { memoize, singleLine } from '@/models/text';
-import type { Animal } from '@/models/types';
+import { hasIssues } from '@/models/issues';
+import { singleLine } from '@/models/text';
 
 import { readAmounts } from './amountColumn';
 import type { Column } from './columns';
 import { readDates } from './dateColumn';
 import type { ImportContext, ImportRow } from './importRow';
-import { cellsAt, type Table } from './table';
+import { cellsAt, readCells, type Table } from './table';
 import {
   breedOf,
   categoryOf,
@@ -30,12 +30,16 @@ const COLUMN_OF: Partial<Record<string, Column>> = {
   notes: 'notes',
 } satisfies Partial<Record<keyof AnimalInput, Column>>;
 
+const NO_NAME = /^[-–—?]*$/;
+
+type Reading<Value> = Value | null | ImportIssue;
+
 /** A required column has no empty cell, and an unknown status must not pass for Active. */
 function readWord<Value>(
   column: WordColumn,
   find: (text: string) => Value | undefined,
   cell: string,
-): Value | null | ImportIssue {
+): Reading<Value> {
   const isRequired = column === 'breed' || column === 'sex';
   if (cell === '' && !isRequired) return null;
   const value = find(cell);
@@ -48,7 +52,8 @@ function readWord<Value>(
 /** A separator at the end of every row is only a way of saving; on some rows, it means that cells have shifted. */
 function rowWidth({ header, rows }: Table): number {
   const columns = header.headings.length;
-  const shortest = rows.reduce((least, { cells }) => Math.min(least, cells.length), Infinity);
+  if (rows[0].cells.length <= columns) return columns;
+  const shortest = Math.min(...rows.map(({ cells }) => cells.length));
   const isPadded =
     shortest > columns && rows.every(({ cells }) => cells.slice(columns, shortest).join('').trim() === '');
   return isPadded ? shortest : columns;
@@ -58,83 +63,91 @@ function rowWidth({ header, rows }: Table): number {
 export function readAnimals(table: Table, { preferences, today, now, createId }: ImportContext): ImportRow[] {
   const { positions, headings } = table.header;
   const cellsOf = (column: Column) => cellsAt(table, positions[column]);
-  const wordsOf = <Value>(column: WordColumn, find: (text: string) => Value | undefined) =>
-    cellsOf(column).map(memoize((cell) => readWord(column, find, cell)));
+  const rows = cellsOf('ear_tag').map((earTag, index): ImportRow => {
+    const { rowNumber } = table.rows[index];
+    return { rowNumber, earTag, animal: null, sire: null, dam: null, problems: [] };
+  });
 
-  const earTags = cellsOf('ear_tag');
-  const names = cellsOf('name');
-  const notes = cellsOf('notes');
+  function report(index: number, column: Column, issue: ImportIssue): void {
+    const value = table.rows[index].cells[positions[column]!]?.trim() ?? '';
+    rows[index].problems.push({ level: 'error', column, value, issue });
+  }
+
+  /** Reports a column's unreadable cells, and leaves null in their place. */
+  function valuesOf<Value extends string | number>(
+    column: Column,
+    readings: Reading<Value>[],
+  ): (Value | null)[] {
+    for (let index = 0; index < readings.length; index++) {
+      const reading = readings[index];
+      if (typeof reading !== 'object' || reading === null) continue;
+      report(index, column, reading);
+      readings[index] = null;
+    }
+    return readings as (Value | null)[];
+  }
+
+  const wordsOf = <Value extends string>(column: WordColumn, find: (text: string) => Value | undefined) =>
+    valuesOf<Value>(
+      column,
+      readCells(table, positions[column], (cell) => readWord(column, find, cell)),
+    );
+  const spellColor = colorSpeller(preferences.fiberColors);
+
+  const names = readCells(table, positions.name, (cell) => (NO_NAME.test(cell) ? null : singleLine(cell)));
   const breeds = wordsOf('breed', breedOf);
   const sexes = wordsOf('sex', sexOf);
+  const colors = readCells(table, positions.fiber_color, (cell) =>
+    isUnknownMark(cell) ? '' : spellColor(cell),
+  );
+  const birthDates = valuesOf('birth_date', readDates(cellsOf('birth_date'), table.rows, today));
   const statuses = wordsOf('status', statusOf);
   const categories = wordsOf('category', categoryOf);
   const reproStatuses = wordsOf('repro_status', reproStatusOf);
-  const colors = cellsOf('fiber_color').map(memoize(colorSpeller(preferences.fiberColors)));
-  const birthDates = readDates(cellsOf('birth_date'), table.rows, today);
-  const amounts = readAmounts(cellsOf('value'), table.delimiter, preferences.currency);
+  const amounts = valuesOf('value', readAmounts(cellsOf('value'), table.delimiter, preferences.currency));
+  const notes = cellsOf('notes');
   const width = rowWidth(table);
 
-  return table.rows.map(({ rowNumber, cells }, index) => {
-    const row: ImportRow = {
-      rowNumber,
-      earTag: earTags[index],
-      animal: null,
-      sire: null,
-      dam: null,
-      problems: [],
-    };
+  rows.forEach((row, index) => {
+    const { cells } = table.rows[index];
     if (cells.length > width) {
+      // Its cells have shifted, so whatever else seems wrong with them would mislead.
       const issue: ImportIssue = { code: 'extraCells', cells: cells.length, columns: headings.length };
-      row.problems.push({
-        level: 'error',
-        column: null,
-        value: cells.slice(width).join(table.delimiter),
-        issue,
-      });
-      return row;
+      row.problems = [
+        { level: 'error', column: null, value: cells.slice(width).join(table.delimiter), issue },
+      ];
+      return;
     }
-
-    function valueOrError<Value extends string | number>(
-      column: Column,
-      read: Value | null | ImportIssue,
-    ): Value | null {
-      if (read === null || typeof read !== 'object') return read;
-      row.problems.push({
-        level: 'error',
-        column,
-        value: cells[positions[column]!]?.trim() ?? '',
-        issue: read,
-      });
-      return null;
-    }
-
     const input: AnimalInput = {
-      earTag: earTags[index],
-      name: names[index] === '' ? null : singleLine(names[index]),
-      breed: valueOrError('breed', breeds[index]),
-      sex: valueOrError('sex', sexes[index]),
+      earTag: row.earTag,
+      name: names[index],
+      breed: breeds[index],
+      sex: sexes[index],
       fiberColor: colors[index],
-      birthDate: valueOrError('birth_date', birthDates[index]),
-      status: valueOrError('status', statuses[index]) ?? 'Active',
-      category: valueOrError('category', categories[index]),
+      birthDate: birthDates[index],
+      status: statuses[index] ?? 'Active',
+      category: categories[index],
       sireId: null,
       damId: null,
-      reproStatus: valueOrError('repro_status', reproStatuses[index]) ?? 'NotApplicable',
+      reproStatus: reproStatuses[index] ?? 'NotApplicable',
       bredDate: null,
-      valueAmount: valueOrError('value', amounts[index]),
+      valueAmount: amounts[index],
       valueCurrency: preferences.currency,
       notes: notes[index] || null,
     };
     const issues = checkOwnFields(input, today);
-    for (const field in issues) {
-      const issue = issues[field as keyof AnimalInput];
-      // A missing breed or sex has its error already, which lists the accepted words.
-      if (issue && COLUMN_OF[field]) valueOrError(COLUMN_OF[field], issue);
+    if (hasIssues(issues)) {
+      for (const [field, issue] of Object.entries(issues)) {
+        // A missing breed or sex has its error already, which lists the accepted words.
+        if (issue && COLUMN_OF[field]) report(index, COLUMN_OF[field], issue);
+      }
+    } else if (row.problems.length === 0) {
+      row.animal = completeAnimal(
+        input,
+        { id: createId(), isDemo: false, createdAt: now, updatedAt: now },
+        today,
+      );
     }
-    if (row.problems.length === 0) {
-      const identity = { id: createId(), isDemo: false, createdAt: now, updatedAt: now };
-      row.animal = Object.assign(completeFields(input, today), identity) satisfies Animal;
-    }
-    return row;
   });
+  return rows;
 }

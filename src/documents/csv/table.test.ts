@@ -64,10 +64,23 @@ describe('the header', () => {
 
   test('a remark in brackets is dropped unless it changes what the column holds', () => {
     const ignored = (heading) => totalsOf(importFile(`${HEAD},${heading}\nA,Suri,F,`).plan).ignoredColumns;
-    for (const heading of ['Valor (S/)', 'Precio S/.', 'Madre (arete)', 'Fecha de nacimiento (dd/mm/aaaa)']) {
+    for (const heading of [
+      'Valor (S/)',
+      'Precio S/.',
+      'Madre (N° arete)',
+      'Fecha de nacimiento (dd/mm/aaaa)',
+    ]) {
       expect(ignored(heading)).toEqual([]);
     }
     for (const heading of ['Valor (USD)', 'Madre (raza)']) expect(ignored(heading)).toEqual([heading]);
+  });
+
+  test('a parent’s code is not looked up among ear tags', () => {
+    const rows = '1;2;Suri;M;\n2;3;Suri;M;\n3;4;Suri;H;2';
+    const { plan, animals } = importFile(`Código;Arete (N°);Raza;Sexo;Código padre\n${rows}`);
+    expect(animals['4'].sire).toBeNull();
+    expect(totalsOf(plan).ignoredColumns).toEqual(['Código', 'Código padre']);
+    expect(importFile(`Código;Corral;Raza;Sexo;Código padre\n${rows}`).animals['3'].sire).toBe('2');
   });
 
   test('must have the required columns, each once', () => {

@@ -32,6 +32,8 @@ interface HeaderPlace {
   rowNumber: number;
 }
 
+const isFilled = (cell: string) => cell.trim() !== '';
+
 function normalize(text: string): string {
   // Papa Parse merges rows on mixed line ends. Excel hides a "sep=" line and gives it no row number.
   return text
@@ -82,7 +84,7 @@ function readRows(text: string, place: HeaderPlace): TableRow[] | Refusal {
     newline: '\n',
     step({ data: cells, errors }, parser) {
       rowNumber++;
-      if (rowNumber > place.rowNumber && cells.some((cell) => cell.trim() !== '')) {
+      if (rowNumber > place.rowNumber && cells.some(isFilled)) {
         rows.push({ rowNumber, cells });
         if (errors.length > 0 || (hasQuotes && hidesRows(cells, place))) {
           refusal = { code: 'brokenQuote', row: rowNumber };
@@ -108,7 +110,24 @@ export function readTable(fileText: string, currency: Currency): Table | Refusal
 
 /** A column's trimmed cells, one for each row; all empty if the file lacks the column. */
 export function cellsAt({ rows }: Table, position: number | undefined): string[] {
-  return position === undefined ? rows.map(() => '') : rows.map(({ cells }) => cells[position]?.trim() ?? '');
+  return position === undefined
+    ? Array<string>(rows.length).fill('')
+    : rows.map(({ cells }) => cells[position]?.trim() ?? '');
+}
+
+/** Reads each distinct cell of a column once, since most columns repeat a few words. */
+export function readCells<Value extends NonNullable<unknown> | null>(
+  { rows }: Table,
+  position: number | undefined,
+  read: (cell: string) => Value,
+): Value[] {
+  const known = new Map<string | undefined, Value>();
+  if (position === undefined) return Array<Value>(rows.length).fill(read(''));
+  return rows.map(({ cells }) => {
+    let value = known.get(cells[position]);
+    if (value === undefined) known.set(cells[position], (value = read(cells[position]?.trim() ?? '')));
+    return value;
+  });
 }
 
 function columnLetters(position: number): string {

@@ -29,10 +29,10 @@ export function isAmbiguousStatus(text: string): boolean {
 }
 
 export const categoryOf = vocabulary<Category>({
-  Cria: ['crías'],
-  Tui: ['tuis', 'tui menor', 'tui mayor'],
+  Cria: ['crías', 'cría macho', 'cría hembra'],
+  Tui: ['tuis', 'tui menor', 'tui mayor', 'tui macho', 'tui hembra'],
   'Adult Male': ['macho adulto'],
-  'Adult Female': ['hembra adulta', 'madre'],
+  'Adult Female': ['hembra adulta', 'madre', 'reproductora'],
   Herdsire: ['padrillo', 'padre', 'reproductor'],
   Wether: ['capón', 'castrado'],
 });
@@ -54,5 +54,5 @@ export function isUnknownMark(text: string): boolean {
 }
 
 export function isNoParentMark(text: string): boolean {
-  return text === '0' || isUnknownMark(text);
+  return /\d/.test(text) ? text === '0' : isUnknownMark(text);
 }
