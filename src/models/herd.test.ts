@@ -1,6 +1,7 @@
+import fc from 'fast-check';
 import { expect, test } from 'vitest';
 
-import { anAnimal, female, male } from '@test/animals';
+import { anAnimal, female, male, tangledHerds } from '@test/animals';
 
 import { Herd } from './herd';
 
@@ -27,4 +28,28 @@ test('a changed link updates every descendant, and other edits keep the cache', 
   expect(renamed.pedigree).toBe(herd.pedigree);
   const relinked = renamed.changed([female('M', 'A')], []);
   expect(relinked.pedigree.inbreedingOf('X').sixGenerations).toBe(0.0625);
+});
+
+test('figures carried through additions and relinks equal those of a fresh start', () => {
+  fc.assert(
+    fc.property(tangledHerds(40), fc.array(fc.nat(), { maxLength: 6 }), (animals, cuts) => {
+      const figures = (herd) => herd.animals.map(({ id }) => herd.pedigree.inbreedingOf(id));
+      const unlinked = cuts.map((cut) => ({ ...animals[cut % animals.length], sireId: null }));
+      let herd = Herd.of(animals.slice(0, animals.length >> 1));
+      for (const saved of [
+        animals.slice(animals.length >> 1),
+        ...unlinked.map((animal) => [animal]),
+        animals,
+      ]) {
+        figures(herd);
+        herd = herd.changed(saved, []);
+        const fresh = figures(Herd.of(herd.animals));
+        figures(herd).forEach(({ sixGenerations, allGenerations }, index) => {
+          expect(sixGenerations).toBeCloseTo(fresh[index].sixGenerations, 12);
+          expect(allGenerations).toBeCloseTo(fresh[index].allGenerations, 12);
+        });
+      }
+    }),
+    { numRuns: 50 },
+  );
 });

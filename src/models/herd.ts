@@ -44,7 +44,7 @@ export class Herd {
   }
 
   static of(animals: readonly Animal[]): Herd {
-    return Herd.empty.changed(animals, []);
+    return new Herd(mergeInOrder([], animals.map(toEntry)));
   }
 
   get pedigree(): Pedigree {
@@ -69,16 +69,20 @@ export class Herd {
     return this.animals.filter((animal) => animal.sireId === id || animal.damId === id);
   }
 
-  /** The herd after a write. Coefficients carry over only if no animal or link came or went. */
+  /** The herd after a write. */
   changed(saved: readonly Animal[], removedIds: readonly string[]): Herd {
-    const replaced = new Set([...removedIds, ...saved.map((animal) => animal.id)]);
-    const kept = this.entries.filter((entry) => !replaced.has(entry.animal.id));
-    const keepsLinks =
-      removedIds.length === 0 &&
-      saved.every(
-        ({ id, sireId, damId }) => this.get(id)?.sireId === sireId && this.get(id)?.damId === damId,
-      );
-    return new Herd(mergeInOrder(kept, saved.map(toEntry)), keepsLinks ? this.links : undefined);
+    const replaced = new Set([...removedIds, ...saved.map((animal) => animal.id)].map((id) => this.get(id)));
+    const kept = this.entries.filter((entry) => !replaced.has(entry.animal));
+    const links = removedIds.length === 0 && this.links ? this.relinked(this.links, saved) : undefined;
+    return new Herd(mergeInOrder(kept, saved.map(toEntry)), links);
+  }
+
+  private relinked(links: Pedigree, saved: readonly Animal[]): Pedigree {
+    const relinked = saved.filter(({ id, sireId, damId }) => {
+      const before = this.get(id);
+      return before?.sireId !== sireId || before.damId !== damId;
+    });
+    return relinked.length > 0 ? new Pedigree(relinked, links) : links;
   }
 
   private indexBy(keyOf: (animal: Animal) => string): Map<string, Animal> {

@@ -75,6 +75,7 @@ export function ImportScreen({ navigation }: ScreenProps<'Import'>): ReactElemen
       footer={(stage.kind === 'preview' || isBusy || message) && footer}
     >
       <PlanList
+        key={stage.kind}
         plan={plan}
         fileName={stage.kind === 'preview' ? stage.fileName : undefined}
         onDownloadErrors={() => downloadErrors(plan)}

@@ -25,20 +25,18 @@ test('the preview scrolls through 5,000 rows, and can show the problems alone', 
   await app.tap('Import CSV');
   await app.pick(['ear_tag,breed,sex,sire_tag', ...rows, 'S,Llama,M,'].join('\n'));
   await expect(app.text(/Fix row 5001 first, or 120 animals lose their sire/)).toBeVisible();
-  await app.chip('Problems only').click();
-  await page.mouse.move(180, 500);
-  const scrollTo = (text) =>
+  const shownRows = page.getByTestId('import-row');
+  const scrollUntil = (check) =>
     expect(async () => {
-      await page.mouse.wheel(0, 100_000);
-      await expect(app.text(text)).toBeVisible({ timeout: 50 });
-    }).toPass({ intervals: [0] });
-  await scrollTo('Row 5001');
-  await page.mouse.wheel(0, -100_000);
+      await shownRows.last().evaluate((row) => row.scrollIntoView());
+      check(Number(/Row (\d+)/.exec(await shownRows.last().innerText())[1]));
+    }).toPass({ intervals: [20], timeout: 60_000 });
   await app.chip('Problems only').click();
-  await scrollTo('A-130');
-  expect(await page.getByTestId('import-row').count()).toBeLessThan(100);
+  await scrollUntil((row) => expect(row).toBe(5001));
+  await app.chip('Problems only').click();
+  await scrollUntil((row) => expect(row).toBeGreaterThan(300));
+  expect(await shownRows.count()).toBeLessThan(100);
   await app.tap('Import valid rows');
-  await page.mouse.move(180, 500);
   await expect(app.text('4999 added, 1 skipped')).toBeInViewport();
 });
 

@@ -63,8 +63,8 @@ function rowWidth({ header, rows }: Table): number {
 export function readAnimals(table: Table, { preferences, today, now, createId }: ImportContext): ImportRow[] {
   const { positions, headings } = table.header;
   const cellsOf = (column: Column) => cellsAt(table, positions[column]);
-  const rows = cellsOf('ear_tag').map((earTag, index): ImportRow => {
-    const { rowNumber } = table.rows[index];
+  const rows = table.rows.map(({ rowNumber, cells }): ImportRow => {
+    const earTag = cells[positions.ear_tag!]?.trim() ?? '';
     return { rowNumber, earTag, animal: null, sire: null, dam: null, problems: [] };
   });
 

@@ -124,8 +124,9 @@ export function readCells<Value extends NonNullable<unknown> | null>(
   const known = new Map<string | undefined, Value>();
   if (position === undefined) return Array<Value>(rows.length).fill(read(''));
   return rows.map(({ cells }) => {
-    let value = known.get(cells[position]);
-    if (value === undefined) known.set(cells[position], (value = read(cells[position]?.trim() ?? '')));
+    const cell = cells[position];
+    let value = known.get(cell);
+    if (value === undefined) known.set(cell, (value = read(cell?.trim() ?? '')));
     return value;
   });
 }

@@ -25,6 +25,13 @@ export class Coefficients<M extends Method = Method> {
     this.method = createMethod(lineage, this.inbreeding);
   }
 
+  /** Takes over what an earlier state of the herd had worked out, except for the stale animals. */
+  inherit(earlier: Coefficients, stale: readonly number[]): void {
+    this.inbreeding.set(earlier.inbreeding);
+    this.isKnown.set(earlier.isKnown);
+    for (const animal of stale) this.inbreeding[animal] = this.isKnown[animal] = 0;
+  }
+
   of(animals: readonly number[]): number[] {
     this.settle(animals);
     return animals.map((animal) => this.inbreeding[animal]);

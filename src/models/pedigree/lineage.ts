@@ -52,3 +52,17 @@ export function everyAnimal({ size }: Lineage): number[] {
   for (let animal = 1; animal < size; animal++) animals.push(animal);
   return animals;
 }
+
+export function withDescendants(lineage: Lineage, founders: readonly number[]): number[] {
+  const { size, sires, dams, ancestry } = lineage;
+  const isInLine = new Uint8Array(size);
+  for (const founder of founders) isInLine[founder] = 1;
+  const line: number[] = [];
+  const order = ancestry(everyAnimal(lineage));
+  for (let i = 0; i < order.length; i++) {
+    const animal = order[i];
+    isInLine[animal] |= isInLine[sires[animal]] | isInLine[dams[animal]];
+    if (isInLine[animal]) line.push(animal);
+  }
+  return line;
+}

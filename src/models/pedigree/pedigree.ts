@@ -2,7 +2,7 @@ import type { Animal } from '../types';
 import { Coefficients } from './coefficients';
 import { createColumnMethod } from './columnMethod';
 import type { Completeness } from './completeness';
-import { createLineage, everyAnimal, UNKNOWN, type Lineage } from './lineage';
+import { createLineage, UNKNOWN, withDescendants, type Lineage } from './lineage';
 import { createPathMethod, type PathMethod } from './pathMethod';
 import type { Inbreeding } from './risk';
 
@@ -11,24 +11,36 @@ type Linked = Pick<Animal, 'id' | 'sireId' | 'damId'>;
 /** What follows from a herd's parent links. A parent that is not in the herd counts as unknown. */
 export class Pedigree {
   private readonly ids: string[];
-  private readonly numbers = new Map<string | null, number>();
+  private readonly numbers: Map<string | null, number>;
   private readonly lineage: Lineage;
   private readonly byPaths: Coefficients<PathMethod>;
   private readonly byColumns: Coefficients;
 
-  constructor(animals: readonly Linked[]) {
-    this.ids = animals.map((animal) => animal.id);
-    const { numbers } = this;
-    const sires = new Int32Array(animals.length + 1);
-    const dams = new Int32Array(animals.length + 1);
-    for (let i = 0; i < animals.length; i++) numbers.set(animals[i].id, i + 1);
+  /** With `earlier`, that pedigree with these animals added or relinked, keeping the figures that still hold. */
+  constructor(animals: readonly Linked[], earlier?: Pedigree) {
+    const ids = (this.ids = earlier?.ids.slice() ?? []);
+    const numbers = (this.numbers = new Map(earlier?.numbers));
     for (let i = 0; i < animals.length; i++) {
-      sires[i + 1] = numbers.get(animals[i].sireId) ?? UNKNOWN;
-      dams[i + 1] = numbers.get(animals[i].damId) ?? UNKNOWN;
+      if (!earlier?.numbers.has(animals[i].id)) numbers.set(animals[i].id, ids.push(animals[i].id));
     }
+    const sires = new Int32Array(ids.length + 1);
+    const dams = new Int32Array(ids.length + 1);
+    sires.set(earlier?.lineage.sires ?? []);
+    dams.set(earlier?.lineage.dams ?? []);
+    const given = animals.map(({ id, sireId, damId }, index) => {
+      const animal = earlier ? this.numberOf(id) : index + 1;
+      sires[animal] = numbers.get(sireId) ?? UNKNOWN;
+      dams[animal] = numbers.get(damId) ?? UNKNOWN;
+      return animal;
+    });
     this.lineage = createLineage(sires, dams);
     this.byPaths = new Coefficients(this.lineage, createPathMethod);
     this.byColumns = new Coefficients(this.lineage, createColumnMethod);
+    if (earlier) {
+      const stale = withDescendants(this.lineage, given);
+      this.byPaths.inherit(earlier.byPaths, stale);
+      this.byColumns.inherit(earlier.byColumns, stale);
+    }
   }
 
   sixGenerations(ids: readonly string[]): number[] {
@@ -39,8 +51,12 @@ export class Pedigree {
     return this.byColumns.of(ids.map(this.numberOf));
   }
 
+  /** Worked out as its parents' mating, which needs the figures of only the dam's ancestors. */
   inbreedingOf(id: string): Inbreeding {
-    return { sixGenerations: this.sixGenerations([id])[0], allGenerations: this.allGenerations([id])[0] };
+    const sire = this.lineage.sires[this.numberOf(id)];
+    const dam = this.lineage.dams[this.numberOf(id)];
+    if (sire === UNKNOWN || dam === UNKNOWN) return { sixGenerations: 0, allGenerations: 0 };
+    return this.matings(this.ids[dam - 1], [this.ids[sire - 1]])[0];
   }
 
   /** The inbreeding that the dam's offspring would have with each sire. */
@@ -81,18 +97,8 @@ export class Pedigree {
 
   /** The animal and all its descendants: those that can't be its parent. */
   lineOf(id: string): Set<string> {
-    const { size, sires, dams, ancestry } = this.lineage;
-    const line = new Set([id]);
-    const founder = this.numberOf(id);
-    if (founder === UNKNOWN) return line;
-    const isInLine = new Uint8Array(size);
-    isInLine[founder] = 1;
-    for (const animal of ancestry(everyAnimal(this.lineage))) {
-      if (!isInLine[sires[animal]] && !isInLine[dams[animal]]) continue;
-      isInLine[animal] = 1;
-      line.add(this.ids[animal - 1]);
-    }
-    return line;
+    const line = this.numbers.has(id) ? withDescendants(this.lineage, [this.numberOf(id)]) : [];
+    return new Set([id, ...line.map((animal) => this.ids[animal - 1])]);
   }
 
   private readonly numberOf = (id: string | null): number => this.numbers.get(id) ?? UNKNOWN;
