@@ -1,5 +1,5 @@
 // Runs the app's import on a file against an empty herd and prints the result as JSON.
-import { randomUUID } from 'node:crypto';
+
 import { readFileSync, statSync } from 'node:fs';
 import { resolve } from 'node:path';
 import { parseArgs } from 'node:util';
@@ -33,8 +33,6 @@ function read(path: string, encoding: Encoding): ImportReading {
     herd: Herd.empty,
     preferences: DEFAULT_SETTINGS,
     today: currentDay(),
-    now: new Date().toISOString(),
-    createId: randomUUID,
   });
 }
 

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { planImport } from '@/documents/csv/plan';
+import { planImport, recordsOf } from '@/documents/csv/plan';
 import { describeProblem } from '@/documents/csv/report';
 import { createLocale } from '@/i18n/locale';
 import { Herd } from '@/models/herd';
@@ -11,13 +11,10 @@ import { TODAY } from './animals';
 export const english = createLocale('en-US');
 
 export function importContext({ herd = Herd.empty, ...preferences } = {}) {
-  const now = `${TODAY}T12:00:00.000Z`;
   return {
     herd,
     preferences: { ...DEFAULT_SETTINGS, ...preferences },
     today: TODAY,
-    now,
-    createId: randomUUID,
   };
 }
 
@@ -35,6 +32,7 @@ export function importFile(content, { encoding = 'utf-8', ...context } = {}) {
   const eachProblem = (show) => plan.rows.flatMap((row) => row.problems.map((problem) => show(row, problem)));
   return {
     plan,
+    records: recordsOf(plan, randomUUID, `${TODAY}T12:00:00.000Z`),
     animals: Object.fromEntries(animals),
     problems: eachProblem(
       (row, { level, column, issue }) => `${row.rowNumber} ${level} ${column} ${issue.code}`,

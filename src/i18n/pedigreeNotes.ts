@@ -1,4 +1,4 @@
-import { PARENT_ROLES } from '@/models/enums';
+import { PARENT_ROLES, type ParentRole } from '@/models/enums';
 import type { Completeness } from '@/models/pedigree/completeness';
 
 import type { Messages } from './en';
@@ -20,4 +20,11 @@ export function describeCompleteness(
   return [breeding.complete(generations), ...gaps, ...(gaps.length > 0 ? [breeding.mayBeHigher] : [])].join(
     ' ',
   );
+}
+
+export function describeAncestor(
+  { role, isRepeated }: { role: ParentRole; isRepeated: boolean },
+  t: Messages,
+): string {
+  return isRepeated ? `${t.field[role]} · ${t.breeding.repeated}` : t.field[role];
 }

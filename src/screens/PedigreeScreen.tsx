@@ -1,12 +1,14 @@
 import { useEffect, useRef, useState, type ReactElement } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { AnimalGone } from '@/components/AnimalGone';
 import { Page } from '@/components/Page';
+import { Tappable } from '@/components/Tappable';
 import { Words } from '@/components/Words';
 import { useAncestorTree } from '@/hooks/useAnimalDetail';
 import { useLocale } from '@/hooks/useLocale';
-import { space } from '@/theme';
+import { animalLabel } from '@/models/earTag';
+import { palette, radius, space } from '@/theme';
 
 import { Branch } from './pedigree/Branch';
 import type { ScreenProps } from './screenProps';
@@ -17,7 +19,7 @@ export function PedigreeScreen({ navigation, route }: ScreenProps<'Pedigree'>): 
   const scroller = useRef<ScrollView>(null);
   const [viewHeight, setViewHeight] = useState(0);
   const [treeHeight, setTreeHeight] = useState(0);
-  // The animal stands halfway down its tree.
+  // Starts halfway down, between the sire and the dam.
   useEffect(() => {
     scroller.current?.scrollTo({ y: Math.max(0, (treeHeight - viewHeight) / 2), animated: false });
   }, [treeHeight, viewHeight]);
@@ -29,17 +31,41 @@ export function PedigreeScreen({ navigation, route }: ScreenProps<'Pedigree'>): 
       onBack={navigation.goBack}
       footer={tree.hasRepeats && <Words kind="small">{t.breeding.repeatedKey}</Words>}
     >
+      {/* Above the tree and not in a column of its own, which would take half of a phone's width. */}
+      <Tappable onPress={navigation.goBack} style={styles.subject}>
+        <Words kind="title" color={palette.onSelected}>
+          {animalLabel(tree.subject)}
+        </Words>
+      </Tappable>
       <ScrollView
         ref={scroller}
         onLayout={({ nativeEvent }) => setViewHeight(nativeEvent.layout.height)}
         onContentSizeChange={(_, height) => setTreeHeight(height)}
       >
         <ScrollView horizontal contentContainerStyle={styles.tree}>
-          <Branch node={tree.root} onOpen={(animalId) => navigation.push('AnimalDetail', { animalId })} />
+          <View>
+            {tree.parents.map((parent) => (
+              <Branch
+                key={parent.role}
+                node={parent}
+                onOpen={(animalId) => navigation.push('AnimalDetail', { animalId })}
+              />
+            ))}
+          </View>
         </ScrollView>
       </ScrollView>
     </Page>
   );
 }
 
-const styles = StyleSheet.create({ tree: { padding: space.lg } });
+const styles = StyleSheet.create({
+  subject: {
+    marginHorizontal: space.lg,
+    marginBottom: space.xs,
+    paddingHorizontal: space.md,
+    paddingVertical: space.xs,
+    borderRadius: radius.field,
+    backgroundColor: palette.selected,
+  },
+  tree: { paddingHorizontal: space.lg, paddingVertical: space.sm },
+});

@@ -6,15 +6,15 @@ import type { Animal } from '@/models/types';
 export interface TreeNode {
   /** Undefined for an unknown parent. */
   animal: Animal | undefined;
-  /** Null for the animal whose tree it is. */
-  role: ParentRole | null;
+  role: ParentRole;
   isRepeated: boolean;
   /** Sire, then dam; empty in the last generation. */
   parents: TreeNode[];
 }
 
 export interface AncestorTree {
-  root: TreeNode;
+  subject: Animal;
+  parents: TreeNode[];
   hasRepeats: boolean;
 }
 
@@ -23,17 +23,17 @@ export function ancestorTree(herd: Herd, subject: Animal, generations: number): 
   const firstNodes = new Map<Animal, TreeNode>();
   let hasRepeats = false;
 
-  function grow(animal: Animal | undefined, role: ParentRole | null, generationsLeft: number): TreeNode {
-    const parents = (generationsLeft > 0 ? PARENT_ROLES : []).map((parentRole) =>
-      grow(animal && herd.get(animal[PARENT_FIELD[parentRole]]), parentRole, generationsLeft - 1),
-    );
-    const node = { animal, role, isRepeated: false, parents };
-    const first = animal && firstNodes.get(animal);
-    if (first) hasRepeats = first.isRepeated = node.isRepeated = true;
-    else if (animal) firstNodes.set(animal, node);
-    return node;
+  function parentsOf(child: Animal | undefined, generationsLeft: number): TreeNode[] {
+    return (generationsLeft > 0 ? PARENT_ROLES : []).map((role) => {
+      const animal = child && herd.get(child[PARENT_FIELD[role]]);
+      const node = { animal, role, isRepeated: false, parents: parentsOf(animal, generationsLeft - 1) };
+      const first = animal && firstNodes.get(animal);
+      if (first) hasRepeats = first.isRepeated = node.isRepeated = true;
+      else if (animal) firstNodes.set(animal, node);
+      return node;
+    });
   }
 
-  const root = grow(subject, null, generations);
-  return { root, hasRepeats };
+  const parents = parentsOf(subject, generations);
+  return { subject, parents, hasRepeats };
 }

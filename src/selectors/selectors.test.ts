@@ -55,7 +55,14 @@ test('a tree has the asked depth, sire above dam, with repeated ancestors marked
     `${animal?.earTag ?? '?'}${isRepeated ? '*' : ''}`,
     ...parents.flatMap(show),
   ];
-  expect(show(ancestorTree(herd, herd.get('X'), 2).root)).toEqual(['X', 'S', 'A*', '?', 'D', 'A*', '?']);
+  expect(ancestorTree(herd, herd.get('X'), 2).parents.flatMap(show)).toEqual([
+    'S',
+    'A*',
+    '?',
+    'D',
+    'A*',
+    '?',
+  ]);
 });
 
 test('the latest score is by date, then by when it was saved', () => {

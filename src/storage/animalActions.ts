@@ -1,5 +1,5 @@
 import type { ImportContext } from '@/documents/csv/importRow';
-import { planTable, type ImportPlan } from '@/documents/csv/plan';
+import { planTable, recordsOf, type ImportPlan } from '@/documents/csv/plan';
 import { completeAnimal, type AnimalInput, type AnimalIssues } from '@/models/animalRules';
 import { DEMO_TAG_PREFIX } from '@/models/earTag';
 import { checkAnimal } from '@/models/herdRules';
@@ -62,8 +62,8 @@ export function deleteAnimal(book: HerdBook, id: string): Promise<Done | Failed 
   });
 }
 
-export function importContextOf({ herd, settings, today, now, createId }: Turn): ImportContext {
-  return { herd, preferences: settings, today, now, createId };
+export function importContextOf({ herd, settings, today }: Turn): ImportContext {
+  return { herd, preferences: settings, today };
 }
 
 /** Adds a plan's valid rows. If the herd has changed since the preview, the rows are checked again. */
@@ -73,7 +73,7 @@ export function importAnimals(
 ): Promise<{ kind: 'done'; plan: ImportPlan } | Failed> {
   return book.act(async (turn) => {
     const plan = previewed.herd === turn.herd ? previewed : planTable(previewed.table, importContextOf(turn));
-    await turn.commit({ animals: { save: plan.animals } });
+    await turn.commit({ animals: { save: recordsOf(plan, turn.createId, turn.now) } });
     return { kind: 'done' as const, plan };
   });
 }

@@ -10,7 +10,7 @@ import {
 } from './repository';
 import { parseStored, RECORD_SCHEMAS } from './schemas';
 
-export const FORMAT_VERSION = 1;
+const FORMAT_VERSION = 1;
 
 const TABLES: Record<CollectionName, string> = {
   animals: 'animals',

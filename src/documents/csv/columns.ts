@@ -18,7 +18,7 @@ export const TEMPLATE_COLUMNS = [
   'repro_status',
   'value',
 ] as const;
-export const REQUIRED_COLUMNS = ['ear_tag', 'breed', 'sex'] as const;
+const REQUIRED_COLUMNS = ['ear_tag', 'breed', 'sex'] as const;
 
 export type Column = (typeof TEMPLATE_COLUMNS)[number] | 'notes';
 

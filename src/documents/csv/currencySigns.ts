@@ -10,8 +10,8 @@ const SIGNS: Record<Currency, string> = {
 };
 
 const ANY_SIGN = new RegExp(
-  String.raw`\p{Sc}|(?:^|[^a-z])(?:${Object.entries(SIGNS).flat().join('|')})(?![a-z])`,
-  'iu',
+  String.raw`[$€£¥]|(?:^|[^a-z])(?:${Object.entries(SIGNS).flat().join('|')})(?![a-z])`,
+  'i',
 );
 
 /** Matches the currency's sign, code or name at either end of a text. */

@@ -9,8 +9,6 @@ export interface ImportContext {
   herd: Herd;
   preferences: Preferences;
   today: CalendarDay;
-  now: string;
-  createId: () => string;
 }
 
 export interface Problem {
@@ -27,7 +25,7 @@ export interface ImportRow {
   rowNumber: number;
   /** As written, even if the row is skipped. */
   earTag: string;
-  /** Null when the row is skipped. */
+  /** Null when the row is skipped. Its id is only its row number until it is saved. */
   animal: Animal | null;
   sire: Animal | null;
   dam: Animal | null;

@@ -80,12 +80,12 @@ test('any valid herd, in any accepted form and row order, imports to the same he
   fc.assert(
     fc.property(herds, style, (herd, how) => {
       const file = write(herd, how);
-      const { animals, problems, plan } = importFile(file, { encoding: how.encoding });
+      const { animals, problems, records } = importFile(file, { encoding: how.encoding });
       expect(problems).toEqual([]);
       for (const { id, sireId, damId, createdAt, updatedAt, ...fields } of herd) {
         expect(animals[id]).toMatchObject({ ...fields, sire: sireId, dam: damId });
       }
-      expect(importFile(file, { encoding: how.encoding, herd: Herd.of(plan.animals) }).animals).toEqual({});
+      expect(importFile(file, { encoding: how.encoding, herd: Herd.of(records) }).animals).toEqual({});
     }),
     { numRuns: 300 },
   );
@@ -103,10 +103,10 @@ test('careless rows are all counted, and never leave a link that the form would 
         const text = ['raza,arete,sexo,F. Nac.,padre,madre', ...rows.map((cells) => `Suri,${cells}`)].join(
           '\n',
         );
-        const { plan } = importFile(text, { herd });
+        const { plan, records } = importFile(text, { herd });
         const skipped = plan.rows.filter((row) => row.problems.some(({ level }) => level === 'error'));
         expect(plan.animals.length + skipped.length).toBe(rows.length);
-        herd = herd.changed(plan.animals, []);
+        herd = herd.changed(records, []);
         expectSoundHerd(herd.animals, TODAY);
       }
     }),
@@ -139,11 +139,11 @@ test('arbitrary bytes give a refusal or a sound herd', () => {
   const start = fc.constantFrom('', 'ear_tag,breed,sex,value,birth_date,dam_tag\nZ,Suri,F,');
   fc.assert(
     fc.property(start, noise, fc.constantFrom('utf-8', 'windows-1252'), (head, tail, encoding) => {
-      const { refusal, plan } = importFile(Buffer.concat([Buffer.from(head), Buffer.from(tail)]), {
+      const { refusal, records } = importFile(Buffer.concat([Buffer.from(head), Buffer.from(tail)]), {
         encoding,
       });
       if (refusal) expect(english.refusal(refusal)).toMatch(/\w/);
-      else expectSoundHerd(plan.animals, TODAY);
+      else expectSoundHerd(records, TODAY);
     }),
     { numRuns: 1000 },
   );

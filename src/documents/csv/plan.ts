@@ -34,3 +34,21 @@ export function planImport(bytes: Uint8Array, encoding: Encoding, context: Impor
     ? { kind: 'refused', refusal: table }
     : { kind: 'planned', plan: planTable(table, context) };
 }
+
+/** The plan's animals as they are stored. Ids are made only now, since each costs a native call on a phone. */
+export function recordsOf({ rows, animals }: ImportPlan, createId: () => string, now: string): Animal[] {
+  const ids = new Map(animals.map((animal) => [animal, createId()]));
+  const idOf = (parent: Animal | null) => parent && (ids.get(parent) ?? parent.id);
+  return rows.flatMap(({ animal, sire, dam }) =>
+    animal
+      ? {
+          ...animal,
+          id: ids.get(animal)!,
+          sireId: idOf(sire),
+          damId: idOf(dam),
+          createdAt: now,
+          updatedAt: now,
+        }
+      : [],
+  );
+}

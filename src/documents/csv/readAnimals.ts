@@ -60,7 +60,7 @@ function rowWidth({ header, rows }: Table): number {
 }
 
 /** Each row as an animal without parents, or with the errors that skip it. Reads column by column. */
-export function readAnimals(table: Table, { preferences, today, now, createId }: ImportContext): ImportRow[] {
+export function readAnimals(table: Table, { preferences, today }: ImportContext): ImportRow[] {
   const { positions, headings } = table.header;
   const cellsOf = (column: Column) => cellsAt(table, positions[column]);
   const rows = table.rows.map(({ rowNumber, cells }): ImportRow => {
@@ -144,7 +144,7 @@ export function readAnimals(table: Table, { preferences, today, now, createId }:
     } else if (row.problems.length === 0) {
       row.animal = completeAnimal(
         input,
-        { id: createId(), isDemo: false, createdAt: now, updatedAt: now },
+        { id: String(row.rowNumber), isDemo: false, createdAt: '', updatedAt: '' },
         today,
       );
     }

@@ -37,7 +37,8 @@ const isFilled = (cell: string) => cell.trim() !== '';
 function normalize(text: string): string {
   // Papa Parse merges rows on mixed line ends. Excel hides a "sep=" line and gives it no row number.
   return text
-    .replace(/\r\n?/g, '\n')
+    .replaceAll('\r\n', '\n')
+    .replaceAll('\r', '\n')
     .replace(/[\u200b\ufeff]/g, '')
     .replace(/^"?sep=.[",;\t]*\n/i, '')
     .normalize('NFC');
@@ -123,12 +124,14 @@ export function readCells<Value extends NonNullable<unknown> | null>(
 ): Value[] {
   const known = new Map<string | undefined, Value>();
   if (position === undefined) return Array<Value>(rows.length).fill(read(''));
-  return rows.map(({ cells }) => {
-    const cell = cells[position];
+  const values = Array<Value>(rows.length);
+  for (let index = 0; index < rows.length; index++) {
+    const cell = rows[index].cells[position];
     let value = known.get(cell);
     if (value === undefined) known.set(cell, (value = read(cell?.trim() ?? '')));
-    return value;
-  });
+    values[index] = value;
+  }
+  return values;
 }
 
 function columnLetters(position: number): string {

@@ -1,5 +1,5 @@
 import type { Locale } from '@/i18n/locale';
-import { describeCompleteness } from '@/i18n/pedigreeNotes';
+import { describeAncestor, describeCompleteness } from '@/i18n/pedigreeNotes';
 import { animalLabel } from '@/models/earTag';
 import { FIBER_MEASURES } from '@/models/enums';
 import type { Herd } from '@/models/herd';
@@ -48,9 +48,10 @@ function facts({ animal, history, today, locale }: SheetSource): Html {
   return markup`<dl class="facts">${shown}</dl>`;
 }
 
-function branch({ animal, role, isRepeated, parents }: TreeNode, locale: Locale): Html {
+function branch(node: TreeNode, locale: Locale): Html {
+  const { animal, isRepeated, parents } = node;
   const { t } = locale;
-  const note = [role && t.field[role], isRepeated && t.breeding.repeated].filter(Boolean).join(' · ');
+  const note = describeAncestor(node, t);
   const kind = animal ? (isRepeated ? 'repeated' : '') : 'unknown';
   const above = parents.map((parent) => branch(parent, locale));
   return markup`<div class="branch">
@@ -65,7 +66,7 @@ function pedigree({ animal, herd, locale }: SheetSource): Html {
   return markup`<section class="whole">
     <h2>${breeding.pedigree}</h2>
     <div class="generations note">${headings}</div>
-    ${ancestorTree(herd, animal, GENERATIONS).root.parents.map((parent) => branch(parent, locale))}
+    ${ancestorTree(herd, animal, GENERATIONS).parents.map((parent) => branch(parent, locale))}
   </section>`;
 }
 

@@ -1,4 +1,4 @@
-import { everyAnimal, type Lineage } from './lineage';
+import { everyAnimal, UNKNOWN, type Lineage } from './lineage';
 
 /**
  * For each animal that is its own ancestor, the animals of its loop in number order; animals of one
@@ -7,12 +7,14 @@ import { everyAnimal, type Lineage } from './lineage';
 export function findLoops(lineage: Lineage): Map<number, number[]> {
   const { size, sires, dams } = lineage;
   const order = lineage.ancestry(everyAnimal(lineage));
-  const position = new Int32Array(size);
-  order.forEach((animal, index) => (position[animal] = index + 1));
   const loops = new Map<number, number[]>();
-  if (order.every((animal, index) => position[sires[animal]] <= index && position[dams[animal]] <= index)) {
-    return loops;
-  }
+  // Without a loop, the order has every animal after its parents.
+  const isListed = new Uint8Array(size);
+  isListed[UNKNOWN] = 1;
+  let listed = 0;
+  while (listed < order.length && isListed[sires[order[listed]]] && isListed[dams[order[listed]]])
+    isListed[order[listed++]] = 1;
+  if (listed === order.length) return loops;
 
   const offspring = Array.from({ length: size }, (): number[] => []);
   for (const animal of order) {

@@ -4,6 +4,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Tappable } from '@/components/Tappable';
 import { Words } from '@/components/Words';
 import { useLocale } from '@/hooks/useLocale';
+import { describeAncestor } from '@/i18n/pedigreeNotes';
 import { animalLabel } from '@/models/earTag';
 import type { TreeNode } from '@/selectors/ancestorTree';
 import { palette, radius, size, space } from '@/theme';
@@ -13,13 +14,14 @@ interface Props {
   onOpen(animalId: string): void;
 }
 
-function Box({ node: { animal, role, isRepeated }, onOpen }: Props): ReactElement {
+function Box({ node, onOpen }: Props): ReactElement {
+  const { animal, isRepeated } = node;
   const { t } = useLocale();
   const width = size.treeBox * useWindowDimensions().fontScale;
-  const caption = [role && t.field[role], isRepeated && t.breeding.repeated].filter(Boolean).join(' · ');
+
   const text = (
     <>
-      {caption !== '' && <Words kind="small">{caption}</Words>}
+      <Words kind="small">{describeAncestor(node, t)}</Words>
       <Words kind={animal ? 'label' : 'small'}>{animal ? animalLabel(animal) : t.unknown}</Words>
     </>
   );
@@ -27,7 +29,7 @@ function Box({ node: { animal, role, isRepeated }, onOpen }: Props): ReactElemen
   return (
     <Tappable
       onPress={() => onOpen(animal.id)}
-      style={[styles.box, !role && styles.subject, isRepeated && styles.repeated, { width }]}
+      style={[styles.box, isRepeated && styles.repeated, { width }]}
     >
       {text}
     </Tappable>
@@ -39,12 +41,10 @@ export function Branch({ node, onOpen }: Props): ReactElement {
   const parents = node.animal ? node.parents : [];
   return (
     <View style={styles.branch}>
-      {node.role && (
-        <View style={styles.elbow}>
-          <View style={[styles.half, node.role === 'dam' && styles.fromAbove]} />
-          <View style={[styles.half, node.role === 'sire' && styles.fromBelow]} />
-        </View>
-      )}
+      <View style={styles.elbow}>
+        <View style={[styles.half, node.role === 'dam' && styles.fromAbove]} />
+        <View style={[styles.half, node.role === 'sire' && styles.fromBelow]} />
+      </View>
       <Box node={node} onOpen={onOpen} />
       {parents.length > 0 && <View style={styles.stub} />}
       <View>
@@ -72,7 +72,7 @@ const styles = StyleSheet.create({
     borderRadius: radius.field,
     backgroundColor: palette.card,
   },
-  subject: { borderColor: palette.action, backgroundColor: palette.selected },
+
   repeated: { borderWidth: size.line, borderColor: palette.onCaution, backgroundColor: palette.caution },
   unknown: { borderStyle: 'dashed', backgroundColor: palette.page },
 });
