@@ -20,7 +20,9 @@ export function Card({ title, children }: { title: string; children: ReactNode }
 export function Fact({ label, value }: { label: string; value: string }): ReactElement {
   return (
     <View style={styles.fact}>
-      <Words color={palette.secondaryText}>{label}</Words>
+      <Words color={palette.secondaryText} style={styles.label}>
+        {label}
+      </Words>
       <Words kind="strong">{value}</Words>
     </View>
   );
@@ -34,6 +36,7 @@ const styles = StyleSheet.create({
     backgroundColor: palette.card,
     ...faintShadow,
   },
+  label: { flexBasis: '45%', flexGrow: 1 },
   fact: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -8,7 +8,7 @@ import { Words } from '@/components/Words';
 import { useAncestorTree } from '@/hooks/useAnimalDetail';
 import { useLocale } from '@/hooks/useLocale';
 import { animalLabel } from '@/models/earTag';
-import { palette, radius, space } from '@/theme';
+import { palette, radius, size, space } from '@/theme';
 
 import { Branch } from './pedigree/Branch';
 import type { ScreenProps } from './screenProps';
@@ -19,9 +19,10 @@ export function PedigreeScreen({ navigation, route }: ScreenProps<'Pedigree'>): 
   const scroller = useRef<ScrollView>(null);
   const [viewHeight, setViewHeight] = useState(0);
   const [treeHeight, setTreeHeight] = useState(0);
-  // Starts halfway down, between the sire and the dam.
+  // Starts between the sire and the dam or, if both do not fit, at the sire, a quarter of the way down.
   useEffect(() => {
-    scroller.current?.scrollTo({ y: Math.max(0, (treeHeight - viewHeight) / 2), animated: false });
+    const y = Math.min((treeHeight - viewHeight) / 2, treeHeight / 4 - size.touch);
+    scroller.current?.scrollTo({ y: Math.max(0, y), animated: false });
   }, [treeHeight, viewHeight]);
   if (!tree) return <AnimalGone onBack={navigation.goBack} />;
 
@@ -33,7 +34,7 @@ export function PedigreeScreen({ navigation, route }: ScreenProps<'Pedigree'>): 
     >
       {/* Above the tree and not in a column of its own, which would take half of a phone's width. */}
       <Tappable onPress={navigation.goBack} style={styles.subject}>
-        <Words kind="title" color={palette.onSelected}>
+        <Words kind="title" numberOfLines={2} color={palette.onSelected}>
           {animalLabel(tree.subject)}
         </Words>
       </Tappable>
