@@ -24,7 +24,7 @@ export interface Form<Draft, Field extends string> extends FormControl {
 /** A form's typed values and their issues. They stay as typed until a write succeeds. */
 export function useDraft<Draft extends object, Field extends string>(
   createDraft: () => Draft,
-  write: (draft: Draft, initial: Draft) => Promise<SaveResult<FieldIssues<Field>>>,
+  write: (draft: Draft) => Promise<SaveResult<FieldIssues<Field>>>,
   onDone: () => void,
 ): Form<Draft, Field> {
   const [initial] = useState(createDraft);
@@ -61,6 +61,6 @@ export function useDraft<Draft extends object, Field extends string>(
     failure: result && result.kind !== 'done' ? result.kind : null,
     change,
     finishWith,
-    save: () => finishWith(() => write(draft, initial)),
+    save: () => finishWith(() => write(draft)),
   };
 }

@@ -1,4 +1,5 @@
 import type { Currency } from '@/models/enums';
+import { memoize } from '@/models/text';
 
 const SIGNS: Record<Currency, string> = {
   PEN: String.raw`s/\.?|(?:nuevos )?soles|sol`,
@@ -15,10 +16,10 @@ const ANY_SIGN = new RegExp(
 );
 
 /** Matches the currency's sign, code or name at either end of a text. */
-export function signPattern(currency: Currency): RegExp {
+export const signPattern = memoize((currency: Currency): RegExp => {
   const sign = `(?:${currency}|${SIGNS[currency]})`;
   return new RegExp(`^${sign}|${sign}$`, 'i');
-}
+});
 
 export function hasCurrencySign(text: string): boolean {
   return ANY_SIGN.test(text);
