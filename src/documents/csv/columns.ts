@@ -114,7 +114,10 @@ export function readHeader(cells: readonly string[], currency: Currency): Header
   });
   // Beside both "Código" and "Arete", "Código padre" holds codes, which would match other animals' tags.
   const isCode = (heading = '') => wordKey(heading).includes('codigo');
-  if (seen.has('codigo') && !isCode(headings[positions.ear_tag!])) {
+  const hasCodes = headings.some(
+    (heading) => isCode(heading) && recognize(heading, currency)?.column === 'ear_tag',
+  );
+  if (hasCodes && !isCode(headings[positions.ear_tag!])) {
     for (const column of ['sire_tag', 'dam_tag'] as const)
       if (isCode(headings[positions[column]!])) delete positions[column];
   }

@@ -80,6 +80,7 @@ describe('the header', () => {
     const { plan, animals } = importFile(`Código;Arete (N°);Raza;Sexo;Código padre\n${rows}`);
     expect(animals['4'].sire).toBeNull();
     expect(totalsOf(plan).ignoredColumns).toEqual(['Código', 'Código padre']);
+    expect(importFile(`Código (N°);Arete;Raza;Sexo;Código padre\n${rows}`).animals['4'].sire).toBeNull();
     expect(importFile(`Código;Corral;Raza;Sexo;Código padre\n${rows}`).animals['3'].sire).toBe('2');
   });
 
