@@ -1,5 +1,5 @@
-const expo = require('eslint-config-expo/flat');
 const { defineConfig } = require('eslint/config');
+const expo = require('eslint-config-expo/flat');
 
 /** Imports point down this list only. */
 const LAYERS = [
@@ -46,6 +46,18 @@ const NO_STORAGE = {
   message: 'Whatever stores data belongs in platform/, where Delete all must cover it.',
 };
 
+const IMPORT_ORDER = {
+  groups: ['builtin', 'external', 'internal', ['parent', 'sibling', 'index']],
+  pathGroups: [
+    { pattern: '@test/**', group: 'internal', position: 'before' },
+    { pattern: '@/**', group: 'internal' },
+  ],
+  pathGroupsExcludedImportTypes: [],
+  alphabetize: { order: 'asc', caseInsensitive: true },
+  named: { import: true, types: 'types-last' },
+  'newlines-between': 'always',
+};
+
 module.exports = defineConfig([
   { ignores: ['dist', '.build', '.expo', 'android', 'ios'] },
   expo,
@@ -54,6 +66,7 @@ module.exports = defineConfig([
     rules: {
       'import/no-cycle': ['error', { ignoreExternal: true }],
       'import/no-named-as-default-member': 'off',
+      'import/order': ['error', IMPORT_ORDER],
     },
   },
   {

@@ -4,9 +4,9 @@ import { readFileSync, statSync } from 'node:fs';
 import { resolve } from 'node:path';
 import { parseArgs } from 'node:util';
 
-import { MAX_FILE_BYTES, TOO_LARGE, type Encoding } from '@/documents/csv/decode';
-import { planImport, type ImportPlan, type ImportReading } from '@/documents/csv/plan';
-import { describeProblem } from '@/documents/csv/report';
+import { planImport, type ImportPlan, type ImportReading } from '@/documents/import/plan';
+import { describeProblem } from '@/documents/import/report';
+import { MAX_FILE_BYTES, TOO_LARGE, type Encoding } from '@/documents/table/decode';
 import { createLocale } from '@/i18n/locale';
 import { currentDay } from '@/models/dates';
 import { Herd } from '@/models/herd';

@@ -1,4 +1,4 @@
-import { planImport } from '@/documents/csv/plan';
+import { planImport } from '@/documents/import/plan';
 import { importAnimals, importContextOf, saveAnimal } from '@/storage/animalActions';
 
 import { anAnimal, inputOf } from './animals';

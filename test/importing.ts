@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
-import { planImport, recordsOf } from '@/documents/csv/plan';
-import { describeProblem } from '@/documents/csv/report';
+import { planImport, recordsOf } from '@/documents/import/plan';
+import { describeProblem } from '@/documents/import/report';
 import { createLocale } from '@/i18n/locale';
 import { Herd } from '@/models/herd';
 import { DEFAULT_SETTINGS } from '@/models/settings';

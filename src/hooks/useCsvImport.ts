@@ -1,8 +1,8 @@
 import { useState } from 'react';
 
-import { MAX_FILE_BYTES, TOO_LARGE, type Encoding } from '@/documents/csv/decode';
-import { planImport, type ImportPlan } from '@/documents/csv/plan';
-import { errorListFile, templateFile } from '@/documents/csv/writeFiles';
+import { planImport, type ImportPlan } from '@/documents/import/plan';
+import { errorListFile, templateFile } from '@/documents/import/writeFiles';
+import { MAX_FILE_BYTES, TOO_LARGE, type Encoding } from '@/documents/table/decode';
 import { pickFile } from '@/platform/filePicker';
 import { shareCsv } from '@/platform/share';
 import { importAnimals, importContextOf } from '@/storage/animalActions';

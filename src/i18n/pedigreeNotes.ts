@@ -26,5 +26,5 @@ export function describeAncestor(
   { role, isRepeated }: { role: ParentRole; isRepeated: boolean },
   t: Messages,
 ): string {
-  return isRepeated ? `${t.field[role]} · ${t.breeding.repeated}` : t.field[role];
+  return isRepeated ? `${t.field[role]} · ${t.pedigree.repeated}` : t.field[role];
 }

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 
-import { ToastHost } from '@/components/ToastHost';
+import { ToastHost } from '@/components/ui/ToastHost';
 import { BookContext } from '@/hooks/useBook';
 import { useSession } from '@/hooks/useSession';
 import { CrashScreen, NotOpenScreen } from '@/screens/NotOpenScreen';

@@ -1,20 +1,20 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Action, ActionRow, IconAction } from '@/components/Actions';
-import { AnimalGone } from '@/components/AnimalGone';
-import { InbreedingCard } from '@/components/InbreedingCard';
-import { Page, Scroller } from '@/components/Page';
+import { AnimalGone } from '@/components/animal/AnimalGone';
+import { InbreedingCard } from '@/components/animal/InbreedingCard';
+import { Button, ButtonRow, IconButton } from '@/components/ui/Button';
+import { Page, PageScrollView } from '@/components/ui/Page';
 import { useAnimalDetail } from '@/hooks/useAnimalDetail';
 import { useLocale } from '@/hooks/useLocale';
 import { space } from '@/theme';
 
-import { DeletePrompt } from './animal-detail/DeletePrompt';
+import { DeleteAnimalDialog } from './animal-detail/DeleteAnimalDialog';
 import { DetailHeader } from './animal-detail/DetailHeader';
 import { FactCards } from './animal-detail/FactCards';
 import { FamilyCards } from './animal-detail/FamilyCards';
 import { HistoryCards } from './animal-detail/HistoryCards';
-import { SheetActions } from './animal-detail/SheetActions';
+import { SheetButtons } from './animal-detail/SheetButtons';
 import type { ScreenProps } from './screenProps';
 
 export function AnimalDetailScreen({ navigation, route }: ScreenProps<'AnimalDetail'>): ReactElement {
@@ -30,32 +30,32 @@ export function AnimalDetailScreen({ navigation, route }: ScreenProps<'AnimalDet
     <Page
       title={t.detail.title}
       onBack={navigation.goBack}
-      headerAction={<IconAction icon="home-outline" label={t.detail.toList} onPress={toList} />}
+      headerRight={<IconButton icon="home-outline" label={t.detail.toList} onPress={toList} />}
     >
-      <Scroller>
+      <PageScrollView>
         <DetailHeader animal={animal} />
         <View style={styles.actions}>
           {animal.sex === 'F' && (
-            <Action
-              look="main"
+            <Button
+              variant="primary"
               icon="gender-male-female"
               label={t.breeding.matingCheck}
               onPress={() => navigation.navigate('MatingCheck', { damId: animalId })}
             />
           )}
-          <ActionRow>
-            <Action
+          <ButtonRow>
+            <Button
               icon="pencil-outline"
               label={t.action.edit}
               onPress={() => navigation.navigate('AnimalForm', { animalId })}
             />
-            <Action
+            <Button
               icon="family-tree"
-              label={t.breeding.pedigree}
+              label={t.pedigree.title}
               onPress={() => navigation.navigate('Pedigree', { animalId })}
             />
-          </ActionRow>
-          <SheetActions animal={animal} />
+          </ButtonRow>
+          <SheetButtons animal={animal} />
         </View>
         <InbreedingCard
           title={t.breeding.inbreeding}
@@ -71,14 +71,16 @@ export function AnimalDetailScreen({ navigation, route }: ScreenProps<'AnimalDet
           animalId={animalId}
           onOpen={(form, recordId) => navigation.navigate(form, { animalId, recordId })}
         />
-        <Action
-          look="risky"
+        <Button
+          variant="danger"
           icon="delete-outline"
           label={t.action.delete}
           onPress={() => setDeleting(true)}
         />
-      </Scroller>
-      {isDeleting && <DeletePrompt detail={detail} onDeleted={toList} onClose={() => setDeleting(false)} />}
+      </PageScrollView>
+      {isDeleting && (
+        <DeleteAnimalDialog detail={detail} onDeleted={toList} onClose={() => setDeleting(false)} />
+      )}
     </Page>
   );
 }

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 
-import { ChoiceField } from '@/components/ChoiceField';
-import { DateField } from '@/components/DateField';
-import { FormPage } from '@/components/FormPage';
-import { ScoreField } from '@/components/ScoreField';
-import { TextField } from '@/components/TextField';
+import { ChoiceField } from '@/components/form/ChoiceField';
+import { DateField } from '@/components/form/DateField';
+import { FormPage } from '@/components/form/FormPage';
+import { ScoreField } from '@/components/form/ScoreField';
+import { TextField } from '@/components/form/TextField';
 import { useAnimalForm } from '@/hooks/useAnimalForm';
 import { useLocale } from '@/hooks/useLocale';
 import { suitsSex } from '@/models/animalRules';

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 
-import { DateField } from '@/components/DateField';
-import { RecordFormPage } from '@/components/RecordFormPage';
-import { ScoreField } from '@/components/ScoreField';
+import { DateField } from '@/components/form/DateField';
+import { RecordFormPage } from '@/components/form/RecordFormPage';
+import { ScoreField } from '@/components/form/ScoreField';
 import { useConditionForm } from '@/hooks/useHistoryForms';
 import { useLocale } from '@/hooks/useLocale';
 

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 
-import { DateField } from '@/components/DateField';
-import { RecordFormPage } from '@/components/RecordFormPage';
-import { TextField } from '@/components/TextField';
+import { DateField } from '@/components/form/DateField';
+import { RecordFormPage } from '@/components/form/RecordFormPage';
+import { TextField } from '@/components/form/TextField';
 import { useFiberForm } from '@/hooks/useHistoryForms';
 import { useLocale } from '@/hooks/useLocale';
 import { FIBER_MEASURES } from '@/models/enums';

@@ -1,16 +1,16 @@
 import { useCallback, type ReactElement } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
-import { Action } from '@/components/Actions';
-import { AnimalRow } from '@/components/AnimalRow';
-import { Icon } from '@/components/Icon';
-import { LongList } from '@/components/LongList';
-import { Notice } from '@/components/Notice';
-import { Page, Scroller } from '@/components/Page';
-import { Placard } from '@/components/Placard';
-import { SearchBox } from '@/components/SearchBox';
-import { Tappable } from '@/components/Tappable';
-import { Words } from '@/components/Words';
+import { AnimalRow } from '@/components/animal/AnimalRow';
+import { AppText } from '@/components/ui/AppText';
+import { Button } from '@/components/ui/Button';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { Icon } from '@/components/ui/Icon';
+import { Notice } from '@/components/ui/Notice';
+import { Page, PageScrollView } from '@/components/ui/Page';
+import { SearchBar } from '@/components/ui/SearchBar';
+import { Tappable } from '@/components/ui/Tappable';
+import { VirtualList } from '@/components/ui/VirtualList';
 import { useHerdList } from '@/hooks/useHerdList';
 import { useLocale } from '@/hooks/useLocale';
 import { faintShadow, palette, radius, size, space } from '@/theme';
@@ -38,26 +38,26 @@ export function HerdListScreen({ navigation }: ScreenProps<'HerdList'>): ReactEl
     <>
       {list.isJustErased && <Notice tone="good" title={t.erase.done} text={t.erase.doneText} />}
       {list.damagedRecords > 0 && (
-        <Notice tone="caution" text={t.trouble.damagedRecords(list.damagedRecords)} />
+        <Notice tone="caution" text={t.errors.damagedRecords(list.damagedRecords)} />
       )}
-      {list.hasDamagedSettings && <Notice tone="caution" text={t.trouble.damagedSettings} />}
+      {list.hasDamagedSettings && <Notice tone="caution" text={t.errors.damagedSettings} />}
     </>
   );
 
   if (list.total === 0) {
     return (
-      <Page title={t.list.title} headerAction={menu}>
-        <Scroller>
+      <Page title={t.list.title} headerRight={menu}>
+        <PageScrollView>
           {notices}
           <EmptyHerd onAdd={add} onImport={startImport} />
-        </Scroller>
+        </PageScrollView>
       </Page>
     );
   }
   return (
-    <Page title={t.list.title} headerAction={menu}>
-      <SearchBox query={list.query} onChange={list.setQuery} />
-      <LongList
+    <Page title={t.list.title} headerRight={menu}>
+      <SearchBar query={list.query} onChange={list.setQuery} />
+      <VirtualList
         data={list.shown}
         resetKey={list.query}
         renderItem={({ item }) => <AnimalRow animal={item.animal} onPress={open} />}
@@ -65,15 +65,15 @@ export function HerdListScreen({ navigation }: ScreenProps<'HerdList'>): ReactEl
           <View style={styles.header}>
             {notices}
             <FilterChips filters={list.filters} onChange={list.setFilters} />
-            <Words kind="label" color={palette.secondaryText} aria-live="polite">
+            <AppText variant="label" color={palette.secondaryText} aria-live="polite">
               {t.list.count(list.shown.length, list.total)}
-            </Words>
+            </AppText>
           </View>
         }
         ListEmptyComponent={
-          <Placard title={t.list.noMatch}>
-            <Action label={t.list.clearFilters} onPress={list.clearFilters} />
-          </Placard>
+          <EmptyState title={t.list.noMatch}>
+            <Button label={t.list.clearFilters} onPress={list.clearFilters} />
+          </EmptyState>
         }
       />
       <Tappable aria-label={t.list.addAnimal} onPress={add} style={styles.add}>

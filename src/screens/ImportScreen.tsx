@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { ActivityIndicator } from 'react-native';
 
-import { Action } from '@/components/Actions';
-import { Notice } from '@/components/Notice';
-import { Page, Scroller } from '@/components/Page';
-import { PillRow } from '@/components/Pill';
-import { Words } from '@/components/Words';
+import { AppText } from '@/components/ui/AppText';
+import { Button } from '@/components/ui/Button';
+import { Notice } from '@/components/ui/Notice';
+import { Page, PageScrollView } from '@/components/ui/Page';
+import { WrapRow } from '@/components/ui/WrapRow';
 import { useCsvImport } from '@/hooks/useCsvImport';
 import { useLocale } from '@/hooks/useLocale';
 import { palette } from '@/theme';
@@ -22,17 +22,17 @@ export function ImportScreen({ navigation }: ScreenProps<'Import'>): ReactElemen
     <>
       {message && <Notice tone={message.isError ? 'error' : 'muted'} text={message.text} />}
       {step && (
-        <PillRow>
+        <WrapRow>
           <ActivityIndicator aria-label={t.csv.step[step]} color={palette.action} />
-          <Words aria-live="polite">{t.csv.step[step]}</Words>
-        </PillRow>
+          <AppText aria-live="polite">{t.csv.step[step]}</AppText>
+        </WrapRow>
       )}
     </>
   );
   const isFirstPick = stage.kind === 'start' && !readAsWindows;
-  const pickAction = (
-    <Action
-      look={isFirstPick ? 'main' : 'plain'}
+  const pickButton = (
+    <Button
+      variant={isFirstPick ? 'primary' : 'secondary'}
       icon="file-import-outline"
       label={t.csv.pickFile}
       onPress={pick}
@@ -43,13 +43,13 @@ export function ImportScreen({ navigation }: ScreenProps<'Import'>): ReactElemen
   if (stage.kind === 'start') {
     return (
       <Page title={t.csv.title} onBack={navigation.goBack}>
-        <Scroller>
-          <Words>{t.csv.intro}</Words>
+        <PageScrollView>
+          <AppText>{t.csv.intro}</AppText>
           {status}
-          {readAsWindows && <Action look="main" label={t.csv.readAsWindows} onPress={readAsWindows} />}
-          {pickAction}
-          <Action icon="download" label={t.csv.downloadTemplate} onPress={downloadTemplate} />
-        </Scroller>
+          {readAsWindows && <Button variant="primary" label={t.csv.readAsWindows} onPress={readAsWindows} />}
+          {pickButton}
+          <Button icon="download" label={t.csv.downloadTemplate} onPress={downloadTemplate} />
+        </PageScrollView>
       </Page>
     );
   }
@@ -59,8 +59,8 @@ export function ImportScreen({ navigation }: ScreenProps<'Import'>): ReactElemen
     <>
       {status}
       {stage.kind === 'preview' ? (
-        <Action
-          look="main"
+        <Button
+          variant="primary"
           label={t.csv.importValid}
           onPress={() => commit(plan)}
           disabled={isBusy || plan.animals.length === 0}
@@ -81,8 +81,10 @@ export function ImportScreen({ navigation }: ScreenProps<'Import'>): ReactElemen
         onDownloadErrors={() => downloadErrors(plan)}
       >
         {/* Done is not in the footer, where a second tap on Import would hit it and hide the summary. */}
-        {stage.kind === 'summary' && <Action look="main" label={t.action.done} onPress={navigation.goBack} />}
-        {pickAction}
+        {stage.kind === 'summary' && (
+          <Button variant="primary" label={t.action.done} onPress={navigation.goBack} />
+        )}
+        {pickButton}
       </PlanList>
     </Page>
   );

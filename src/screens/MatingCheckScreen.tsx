@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { Keyboard, StyleSheet } from 'react-native';
 
-import { AnimalGone } from '@/components/AnimalGone';
-import { Page } from '@/components/Page';
-import { SearchableList } from '@/components/SearchableList';
-import { Words } from '@/components/Words';
+import { AnimalGone } from '@/components/animal/AnimalGone';
+import { SearchableList } from '@/components/animal/SearchableList';
+import { AppText } from '@/components/ui/AppText';
+import { Page } from '@/components/ui/Page';
 import { useLocale } from '@/hooks/useLocale';
 import { useSireRanking } from '@/hooks/useMatingCheck';
 import { animalLabel } from '@/models/earTag';
@@ -29,13 +29,19 @@ export function MatingCheckScreen({ navigation, route }: ScreenProps<'MatingChec
       <SearchableList
         entries={ranking.sires}
         emptyText={t.form.noCandidates.sire}
-        header={<Words>{t.breeding.chooseSire(animalLabel(ranking.dam))}</Words>}
+        header={<AppText>{t.breeding.chooseSire(animalLabel(ranking.dam))}</AppText>}
         renderEntry={(sire, previous) => (
           <>
             {sire.group !== previous?.group && (
-              <Words kind="strong" role="heading" aria-level={2} color={palette.action} style={styles.group}>
+              <AppText
+                variant="strong"
+                role="heading"
+                aria-level={2}
+                color={palette.action}
+                style={styles.group}
+              >
                 {t.breeding.group[sire.group]}
-              </Words>
+              </AppText>
             )}
             <SireRow sire={sire} onPress={showResult} />
           </>

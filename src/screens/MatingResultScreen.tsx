@@ -1,21 +1,22 @@
 import type { ReactElement } from 'react';
 
-import { Action } from '@/components/Actions';
-import { AnimalGone } from '@/components/AnimalGone';
-import { Card, Fact } from '@/components/Card';
-import { InbreedingCard } from '@/components/InbreedingCard';
-import { AnimalLink, LinkRow } from '@/components/LinkRow';
-import { Notice } from '@/components/Notice';
-import { Page, Scroller } from '@/components/Page';
-import { PillRow } from '@/components/Pill';
-import { Words } from '@/components/Words';
+import { AnimalGone } from '@/components/animal/AnimalGone';
+import { AnimalLink } from '@/components/animal/AnimalLink';
+import { InbreedingCard } from '@/components/animal/InbreedingCard';
+import { AppText } from '@/components/ui/AppText';
+import { Button } from '@/components/ui/Button';
+import { Card, Fact } from '@/components/ui/Card';
+import { LinkRow } from '@/components/ui/LinkRow';
+import { Notice } from '@/components/ui/Notice';
+import { Page, PageScrollView } from '@/components/ui/Page';
+import { WrapRow } from '@/components/ui/WrapRow';
 import { useLocale } from '@/hooks/useLocale';
 import { useMating } from '@/hooks/useMatingCheck';
 import { animalLabel } from '@/models/earTag';
 import { PARENT_ROLES } from '@/models/enums';
 import { matingRisk, WARNING_LEVEL } from '@/models/pedigree/risk';
 
-import { UnfitPill } from './mating-check/UnfitPill';
+import { UnfitBadge } from './mating-check/UnfitBadge';
 import type { ScreenProps } from './screenProps';
 
 export function MatingResultScreen({ navigation, route }: ScreenProps<'MatingResult'>): ReactElement {
@@ -30,9 +31,9 @@ export function MatingResultScreen({ navigation, route }: ScreenProps<'MatingRes
     <Page
       title={t.breeding.matingCheck}
       onBack={navigation.goBack}
-      footer={<Action label={t.breeding.anotherSire} onPress={navigation.goBack} />}
+      footer={<Button label={t.breeding.anotherSire} onPress={navigation.goBack} />}
     >
-      <Scroller>
+      <PageScrollView>
         {risk !== 'none' && (
           <Notice
             tone={risk === 'warning' ? 'error' : 'caution'}
@@ -49,23 +50,23 @@ export function MatingResultScreen({ navigation, route }: ScreenProps<'MatingRes
             <AnimalLink key={role} caption={t.field[role]} animal={mating[role]} onOpen={open} />
           ))}
           {unfitness && (
-            <PillRow>
-              <Words>{t.breeding.unfitSire}</Words>
-              <UnfitPill unfitness={unfitness} />
-            </PillRow>
+            <WrapRow>
+              <AppText>{t.breeding.unfitSire}</AppText>
+              <UnfitBadge unfitness={unfitness} />
+            </WrapRow>
           )}
         </Card>
         <Card title={t.breeding.commonAncestors}>
-          <Words kind="small">
+          <AppText variant="small">
             {commonAncestors.length > 0 ? t.breeding.sharesKey : t.breeding.noCommonAncestors}
-          </Words>
+          </AppText>
           {commonAncestors.map(({ animal, share }) => (
             <LinkRow key={animal.id} onPress={() => open(animal.id)}>
               <Fact label={animalLabel(animal)} value={format.percent(share)} />
             </LinkRow>
           ))}
         </Card>
-      </Scroller>
+      </PageScrollView>
     </Page>
   );
 }

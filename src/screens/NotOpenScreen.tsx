@@ -1,10 +1,10 @@
 import type { ReactElement, ReactNode } from 'react';
 import { ActivityIndicator } from 'react-native';
 
-import { Action } from '@/components/Actions';
-import { DeleteAllAction } from '@/components/DeleteAllAction';
-import { Page, Scroller } from '@/components/Page';
-import { Placard } from '@/components/Placard';
+import { DeleteAllButton } from '@/components/data/DeleteAllButton';
+import { Button } from '@/components/ui/Button';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { Page, PageScrollView } from '@/components/ui/Page';
 import { useLocale } from '@/hooks/useLocale';
 import { useSession, type Phase } from '@/hooks/useSession';
 import { palette } from '@/theme';
@@ -20,11 +20,11 @@ function Message({
 }): ReactElement {
   return (
     <Page title={useLocale().t.appName}>
-      <Scroller>
-        <Placard title={title} text={text}>
+      <PageScrollView>
+        <EmptyState title={title} text={text}>
           {children}
-        </Placard>
-      </Scroller>
+        </EmptyState>
+      </PageScrollView>
     </Page>
   );
 }
@@ -32,13 +32,13 @@ function Message({
 export function NotOpenScreen({ phase }: { phase: Exclude<Phase, { kind: 'open' }> }): ReactElement {
   const { t } = useLocale();
   const { retry } = useSession();
-  const retryAction = <Action look="main" icon="refresh" label={t.action.retry} onPress={retry} />;
+  const retryButton = <Button variant="primary" icon="refresh" label={t.action.retry} onPress={retry} />;
 
   if (phase.kind === 'blocked') {
     return (
-      <Message title={t.trouble.title} text={t.trouble.reason[phase.reason]}>
-        {retryAction}
-        {phase.reason === 'damaged' && <DeleteAllAction />}
+      <Message title={t.errors.title} text={t.errors.reason[phase.reason]}>
+        {retryButton}
+        {phase.reason === 'damaged' && <DeleteAllButton />}
       </Message>
     );
   }
@@ -46,11 +46,11 @@ export function NotOpenScreen({ phase }: { phase: Exclude<Phase, { kind: 'open' 
     const left = phase.left.map((place) => t.erase.place[place]).join(', ');
     return (
       <Message title={t.erase.failedTitle} text={left ? t.erase.left(left) : t.erase.unconfirmed}>
-        {retryAction}
+        {retryButton}
       </Message>
     );
   }
-  const title = phase.kind === 'erasing' ? t.erase.working : t.trouble.opening;
+  const title = phase.kind === 'erasing' ? t.erase.working : t.errors.opening;
   return (
     <Message title={title}>
       <ActivityIndicator aria-label={title} size="large" color={palette.action} />
@@ -59,10 +59,10 @@ export function NotOpenScreen({ phase }: { phase: Exclude<Phase, { kind: 'open' 
 }
 
 export function CrashScreen({ onBack }: { onBack(): void }): ReactElement {
-  const { trouble } = useLocale().t;
+  const { errors } = useLocale().t;
   return (
-    <Message title={trouble.crashTitle} text={trouble.crashText}>
-      <Action look="main" label={trouble.backToHerd} onPress={onBack} />
+    <Message title={errors.crashTitle} text={errors.crashText}>
+      <Button variant="primary" label={errors.backToHerd} onPress={onBack} />
     </Message>
   );
 }

@@ -1,10 +1,10 @@
 import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
-import { AnimalGone } from '@/components/AnimalGone';
-import { Page } from '@/components/Page';
-import { Tappable } from '@/components/Tappable';
-import { Words } from '@/components/Words';
+import { AnimalGone } from '@/components/animal/AnimalGone';
+import { AppText } from '@/components/ui/AppText';
+import { Page } from '@/components/ui/Page';
+import { Tappable } from '@/components/ui/Tappable';
 import { useAncestorTree } from '@/hooks/useAnimalDetail';
 import { useLocale } from '@/hooks/useLocale';
 import { animalLabel } from '@/models/earTag';
@@ -28,15 +28,15 @@ export function PedigreeScreen({ navigation, route }: ScreenProps<'Pedigree'>): 
 
   return (
     <Page
-      title={t.breeding.pedigree}
+      title={t.pedigree.title}
       onBack={navigation.goBack}
-      footer={tree.hasRepeats && <Words kind="small">{t.breeding.repeatedKey}</Words>}
+      footer={tree.hasRepeats && <AppText variant="small">{t.pedigree.repeatedKey}</AppText>}
     >
       {/* Above the tree and not in a column of its own, which would take half of a phone's width. */}
       <Tappable onPress={navigation.goBack} style={styles.subject}>
-        <Words kind="title" numberOfLines={2} color={palette.onSelected}>
+        <AppText variant="title" numberOfLines={2} color={palette.onSelected}>
           {animalLabel(tree.subject)}
-        </Words>
+        </AppText>
       </Tappable>
       <ScrollView
         ref={scroller}

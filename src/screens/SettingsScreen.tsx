@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 
-import { ChoiceField } from '@/components/ChoiceField';
-import { FormPage } from '@/components/FormPage';
-import { TextField } from '@/components/TextField';
+import { ChoiceField } from '@/components/form/ChoiceField';
+import { FormPage } from '@/components/form/FormPage';
+import { TextField } from '@/components/form/TextField';
 import { useLocale } from '@/hooks/useLocale';
 import { useSettingsForm } from '@/hooks/useSettingsForm';
 import { useToast } from '@/hooks/useToast';

@@ -1,5 +1,5 @@
-import type { ImportContext } from '@/documents/csv/importRow';
-import { planTable, recordsOf, type ImportPlan } from '@/documents/csv/plan';
+import type { ImportContext } from '@/documents/import/importRow';
+import { planTable, recordsOf, type ImportPlan } from '@/documents/import/plan';
 import { completeAnimal, type AnimalInput, type AnimalIssues } from '@/models/animalRules';
 import { DEMO_TAG_PREFIX } from '@/models/earTag';
 import { checkAnimal } from '@/models/herdRules';

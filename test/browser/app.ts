@@ -1,6 +1,6 @@
 import { readFileSync } from 'node:fs';
 
-import { test as base, expect } from '@playwright/test';
+import { expect, test as base } from '@playwright/test';
 import { extractText } from 'unpdf';
 
 /** Drives the built app as a breeder would, by the names that its controls show. */

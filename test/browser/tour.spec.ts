@@ -125,8 +125,8 @@ for (const [tag, width, textScale] of [
       await app.open(LONG_TAG);
       await see('detail-long', t.history.noFiber);
       writeFileSync(`${folder}/sheet-long.pdf`, (await app.printed(t.detail.exportPdf)).pdf);
-      await app.tap(t.breeding.pedigree);
-      await see('pedigree', t.breeding.repeatedKey, { scrollsSideways: true });
+      await app.tap(t.pedigree.title);
+      await see('pedigree', t.pedigree.repeatedKey, { scrollsSideways: true });
       await app.tap(t.action.back);
       await app.tap(t.action.delete);
       await see('delete', t.detail.deleteText);
@@ -192,7 +192,7 @@ for (const [tag, width, textScale] of [
 
       const second = await page.context().newPage();
       await second.goto('/');
-      await second.getByText(t.trouble.title).waitFor();
+      await second.getByText(t.errors.title).waitFor();
       await second.screenshot({ path: `${folder}/${count + 1}-blocked.png` });
     });
   });

@@ -1,7 +1,7 @@
 import { act, fireEvent, render, screen, waitFor, within } from '@testing-library/react-native';
 
-import { App } from '../../App';
 import { phone } from './phone';
+import { App } from '../../App';
 
 export { phone, screen, waitFor };
 

@@ -61,10 +61,10 @@ function branch(node: TreeNode, locale: Locale): Html {
 }
 
 function pedigree({ animal, herd, locale }: SheetSource): Html {
-  const { breeding } = locale.t;
-  const headings = breeding.generation.map((name) => markup`<span>${name}</span>`);
+  const { title, generation } = locale.t.pedigree;
+  const headings = generation.map((name) => markup`<span>${name}</span>`);
   return markup`<section class="whole">
-    <h2>${breeding.pedigree}</h2>
+    <h2>${title}</h2>
     <div class="generations note">${headings}</div>
     ${ancestorTree(herd, animal, GENERATIONS).parents.map((parent) => branch(parent, locale))}
   </section>`;

@@ -1,8 +1,12 @@
+import { breeding } from './breeding';
 import { csv } from './csv';
-import { breeding, detail, form, history, list, sheet } from './herd';
+import { erase } from './erase';
+import { errors } from './errors';
+import { detail, form, history, list, sheet } from './herd';
 import { issues } from './issues';
+import { pedigree } from './pedigree';
+import { demo, settings } from './settings';
 import { terms } from './terms';
-import { demo, erase, settings, trouble } from './upkeep';
 
 export const english = {
   ...terms,
@@ -13,11 +17,12 @@ export const english = {
   detail,
   history,
   breeding,
+  pedigree,
   sheet,
   settings,
   demo,
   erase,
-  trouble,
+  errors,
 };
 
 export type Messages = typeof english;

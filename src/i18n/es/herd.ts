@@ -1,5 +1,5 @@
 import type * as english from '../en/herd';
-import { counted, firstNames } from '../phrases';
+import { firstNames } from '../phrases';
 
 export const list: typeof english.list = {
   title: 'Rebaño',
@@ -69,53 +69,6 @@ export const history: typeof english.history = {
   deleteTitle: '¿Eliminar este registro?',
   deleteText: 'No se puede deshacer.',
   unreadable: 'No se pueden leer los registros de fibra y de condición de este animal. No se cambió nada.',
-};
-
-const generations = counted('generación completa', 'generaciones completas');
-
-export const breeding: typeof english.breeding = {
-  pedigree: 'Genealogía',
-  generation: ['Padres', 'Abuelos', 'Bisabuelos'],
-  repeated: 'Repetido',
-  repeatedKey: 'Los ancestros marcados aparecen más de una vez.',
-  inbreeding: 'Consanguinidad',
-  sixGenerations: 'En 6 generaciones',
-  allGenerations: (percent) => `${percent} en todas las generaciones registradas`,
-  complete: (count) => `${generations(count)}.`,
-  unknownParent: {
-    sire: 'No se conoce al padre.',
-    dam: 'No se conoce a la madre.',
-    both: 'No se conoce al padre ni a la madre.',
-  },
-  unknownGrandparents: {
-    sire: (count) =>
-      count === 2 ? 'No se conoce a los abuelos paternos.' : 'Falta uno de los abuelos paternos.',
-    dam: (count) =>
-      count === 2 ? 'No se conoce a los abuelos maternos.' : 'Falta uno de los abuelos maternos.',
-  },
-  mayBeHigher: 'La cifra real puede ser mayor.',
-  matingCheck: 'Evaluar empadre',
-  chooseSire: (dam) => `Elija un padrillo para ${dam}. Cada cifra es la consanguinidad que tendría la cría.`,
-  offspringInbreeding: 'Consanguinidad de la cría',
-  group: {
-    documented: 'Aptos para empadre',
-    undocumented: 'Aptos, pero falta su padre o madre',
-    unfit: 'No aptos para empadre',
-  },
-  tooYoung: 'Muy joven',
-  parentUnknown: 'Falta padre o madre',
-  riskMark: { warning: 'Muy cercano', caution: 'Precaución' },
-  risk: {
-    warning: (level) =>
-      `Advertencia: la cría tendría ${level} o más de consanguinidad. Elija un padrillo menos emparentado.`,
-    caution: (level) =>
-      `Precaución: en todas las generaciones registradas, la consanguinidad es de ${level} o más.`,
-  },
-  commonAncestors: 'Ancestros comunes',
-  noCommonAncestors: 'No hay ninguno registrado en 6 generaciones.',
-  anotherSire: 'Elegir otro padrillo',
-  unfitSire: 'El macho no es apto para empadre:',
-  sharesKey: 'Lo que aporta cada uno a la cifra.',
 };
 
 export const sheet: typeof english.sheet = {

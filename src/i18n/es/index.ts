@@ -1,9 +1,13 @@
 import type { Messages } from '../en';
+import { breeding } from './breeding';
 import { csv } from './csv';
-import { breeding, detail, form, history, list, sheet } from './herd';
+import { erase } from './erase';
+import { errors } from './errors';
+import { detail, form, history, list, sheet } from './herd';
 import { issues } from './issues';
+import { pedigree } from './pedigree';
+import { demo, settings } from './settings';
 import { terms } from './terms';
-import { demo, erase, settings, trouble } from './upkeep';
 
 export const spanish: Messages = {
   ...terms,
@@ -14,9 +18,10 @@ export const spanish: Messages = {
   detail,
   history,
   breeding,
+  pedigree,
   sheet,
   settings,
   demo,
   erase,
-  trouble,
+  errors,
 };

@@ -1,9 +1,11 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Pill, PillRow, StatusPill } from '@/components/Pill';
-import { SexAvatar } from '@/components/SexAvatar';
-import { Words } from '@/components/Words';
+import { AnimalStatusBadge } from '@/components/animal/AnimalStatusBadge';
+import { SexAvatar } from '@/components/animal/SexAvatar';
+import { AppText } from '@/components/ui/AppText';
+import { Badge } from '@/components/ui/Badge';
+import { WrapRow } from '@/components/ui/WrapRow';
 import { useLocale } from '@/hooks/useLocale';
 import { currentDay } from '@/models/dates';
 import { animalLabel } from '@/models/earTag';
@@ -16,16 +18,16 @@ export function DetailHeader({ animal }: { animal: Animal }): ReactElement {
     <View style={styles.card}>
       <SexAvatar sex={animal.sex} diameter={size.largeAvatar} />
       <View style={styles.text}>
-        <Words kind="heading" role="heading" aria-level={2}>
+        <AppText variant="heading" role="heading" aria-level={2}>
           {animalLabel(animal)}
-        </Words>
-        <Words>
+        </AppText>
+        <AppText>
           {[animal.breed, t.sex[animal.sex], ageOf(animal, currentDay())].filter(Boolean).join(' · ')}
-        </Words>
-        <PillRow>
-          <StatusPill status={animal.status} />
-          <Pill label={t.category[animal.category]} tone="plain" />
-        </PillRow>
+        </AppText>
+        <WrapRow>
+          <AnimalStatusBadge status={animal.status} />
+          <Badge label={t.category[animal.category]} tone="plain" />
+        </WrapRow>
       </View>
     </View>
   );

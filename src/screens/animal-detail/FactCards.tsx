@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
-import { Card, Fact } from '@/components/Card';
-import { Words } from '@/components/Words';
+import { AppText } from '@/components/ui/AppText';
+import { Card, Fact } from '@/components/ui/Card';
 import { useLocale } from '@/hooks/useLocale';
 import type { Animal } from '@/models/types';
 
@@ -24,7 +24,7 @@ export function FactCards({ animal }: { animal: Animal }): ReactElement {
       </Card>
       {notes ? (
         <Card title={t.field.notes}>
-          <Words>{notes}</Words>
+          <AppText>{notes}</AppText>
         </Card>
       ) : null}
     </>

@@ -1,10 +1,10 @@
 import { useState, type ReactElement } from 'react';
 
-import { Action } from '@/components/Actions';
-import { AnimalPicker } from '@/components/AnimalPicker';
-import { Card, Fact } from '@/components/Card';
-import { AnimalLink } from '@/components/LinkRow';
-import { Words } from '@/components/Words';
+import { AnimalLink } from '@/components/animal/AnimalLink';
+import { AnimalPicker } from '@/components/animal/AnimalPicker';
+import { AppText } from '@/components/ui/AppText';
+import { Button } from '@/components/ui/Button';
+import { Card, Fact } from '@/components/ui/Card';
 import type { AnimalDetail } from '@/hooks/useAnimalDetail';
 import { useLocale } from '@/hooks/useLocale';
 import { PARENT_ROLES } from '@/models/enums';
@@ -33,12 +33,12 @@ export function FamilyCards({
         )}
       </Card>
       <Card title={t.detail.offspring}>
-        {offspring.length === 0 && <Words>{t.detail.noOffspring}</Words>}
+        {offspring.length === 0 && <AppText>{t.detail.noOffspring}</AppText>}
         {offspring.slice(0, OFFSPRING_ON_CARD).map(({ animal }) => (
           <AnimalLink key={animal.id} animal={animal} onOpen={onOpen} />
         ))}
         {offspring.length > OFFSPRING_ON_CARD && (
-          <Action label={t.detail.showAll(offspring.length)} onPress={() => setShowsAll(true)} />
+          <Button label={t.detail.showAll(offspring.length)} onPress={() => setShowsAll(true)} />
         )}
       </Card>
       {showsAll && (

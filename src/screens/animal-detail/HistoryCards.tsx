@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 
-import { Action } from '@/components/Actions';
-import { Card, Fact } from '@/components/Card';
-import { LinkRow } from '@/components/LinkRow';
-import { Notice } from '@/components/Notice';
-import { Words } from '@/components/Words';
+import { AppText } from '@/components/ui/AppText';
+import { Button } from '@/components/ui/Button';
+import { Card, Fact } from '@/components/ui/Card';
+import { LinkRow } from '@/components/ui/LinkRow';
+import { Notice } from '@/components/ui/Notice';
 import { useHistory } from '@/hooks/useHistory';
 import { useLocale } from '@/hooks/useLocale';
 import { FIBER_MEASURES } from '@/models/enums';
@@ -33,20 +33,20 @@ export function HistoryCards({ animalId, onOpen }: Props): ReactElement | null {
             value={t.history.scoreOn(format.number(latest.score), format.day(latest.date))}
           />
         ) : (
-          <Words>{t.history.noCondition}</Words>
+          <AppText>{t.history.noCondition}</AppText>
         )}
         {entries.map(({ id, date, score }) => (
           <LinkRow key={id} icon="pencil-outline" onPress={() => onOpen('ConditionForm', id)}>
             <Fact label={format.day(date)} value={format.number(score)} />
           </LinkRow>
         ))}
-        <Action icon="plus" label={t.history.addCondition} onPress={() => onOpen('ConditionForm')} />
+        <Button icon="plus" label={t.history.addCondition} onPress={() => onOpen('ConditionForm')} />
       </Card>
       <Card title={t.history.fiber}>
-        {records.length === 0 && <Words>{t.history.noFiber}</Words>}
+        {records.length === 0 && <AppText>{t.history.noFiber}</AppText>}
         {records.map((record) => (
           <LinkRow key={record.id} icon="pencil-outline" onPress={() => onOpen('FiberForm', record.id)}>
-            <Words kind="strong">{format.day(record.shearDate)}</Words>
+            <AppText variant="strong">{format.day(record.shearDate)}</AppText>
             {FIBER_MEASURES.map((measure) =>
               record[measure] === null ? null : (
                 <Fact key={measure} label={t.measure[measure]} value={format.number(record[measure])} />
@@ -54,7 +54,7 @@ export function HistoryCards({ animalId, onOpen }: Props): ReactElement | null {
             )}
           </LinkRow>
         ))}
-        <Action icon="plus" label={t.history.addFiber} onPress={() => onOpen('FiberForm')} />
+        <Button icon="plus" label={t.history.addFiber} onPress={() => onOpen('FiberForm')} />
       </Card>
     </>
   );

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
-import { ChoiceField } from '@/components/ChoiceField';
-import { TextField } from '@/components/TextField';
+import { ChoiceField } from '@/components/form/ChoiceField';
+import { TextField } from '@/components/form/TextField';
 import type { AnimalForm } from '@/hooks/useAnimalForm';
 import { useLocale } from '@/hooks/useLocale';
 

@@ -1,8 +1,8 @@
 import { useState, type ReactElement } from 'react';
 
-import { AnimalPicker } from '@/components/AnimalPicker';
-import { Field } from '@/components/Field';
-import { PickerBox } from '@/components/PickerBox';
+import { AnimalPicker } from '@/components/animal/AnimalPicker';
+import { Field } from '@/components/form/Field';
+import { PickerBox } from '@/components/form/PickerBox';
 import type { AnimalForm } from '@/hooks/useAnimalForm';
 import { useLocale } from '@/hooks/useLocale';
 import { animalLabel } from '@/models/earTag';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
-import { ChoiceField } from '@/components/ChoiceField';
-import { DateField } from '@/components/DateField';
+import { ChoiceField } from '@/components/form/ChoiceField';
+import { DateField } from '@/components/form/DateField';
 import type { AnimalForm } from '@/hooks/useAnimalForm';
 import { useLocale } from '@/hooks/useLocale';
 import { endsReproduction, suitsSex, takesBredDate } from '@/models/animalRules';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
-import { Action } from '@/components/Actions';
-import { Placard } from '@/components/Placard';
+import { Button } from '@/components/ui/Button';
+import { EmptyState } from '@/components/ui/EmptyState';
 import { useDemoData } from '@/hooks/useDemoData';
 import { useLocale } from '@/hooks/useLocale';
 
@@ -9,10 +9,10 @@ export function EmptyHerd({ onAdd, onImport }: { onAdd(): void; onImport(): void
   const { t } = useLocale();
   const demo = useDemoData();
   return (
-    <Placard hasPicture title={t.list.emptyTitle} text={t.list.emptyText}>
-      <Action look="main" icon="plus" label={t.list.addAnimal} onPress={onAdd} />
-      <Action icon="file-import-outline" label={t.csv.title} onPress={onImport} />
-      <Action icon="flask-outline" label={t.demo.load} onPress={demo.load} disabled={demo.isBusy} />
-    </Placard>
+    <EmptyState hasPicture title={t.list.emptyTitle} text={t.list.emptyText}>
+      <Button variant="primary" icon="plus" label={t.list.addAnimal} onPress={onAdd} />
+      <Button icon="file-import-outline" label={t.csv.title} onPress={onImport} />
+      <Button icon="flask-outline" label={t.demo.load} onPress={demo.load} disabled={demo.isBusy} />
+    </EmptyState>
   );
 }

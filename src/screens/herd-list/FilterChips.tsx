@@ -1,6 +1,6 @@
 import { memo, type ReactElement } from 'react';
 
-import { Chip, ChipRow } from '@/components/Chips';
+import { Chip, ChipRow } from '@/components/ui/Chip';
 import { useLocale } from '@/hooks/useLocale';
 import { BREEDS, SEXES, STATUSES } from '@/models/enums';
 import type { Filters } from '@/selectors/search';

@@ -2,11 +2,11 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Modal, Portal } from 'react-native-paper';
 
-import { IconAction } from '@/components/Actions';
-import { DemoPrompt } from '@/components/DemoPrompt';
-import { Icon, type IconName } from '@/components/Icon';
-import { Tappable } from '@/components/Tappable';
-import { Words } from '@/components/Words';
+import { DemoDialog } from '@/components/data/DemoDialog';
+import { AppText } from '@/components/ui/AppText';
+import { IconButton } from '@/components/ui/Button';
+import { Icon, type IconName } from '@/components/ui/Icon';
+import { Tappable } from '@/components/ui/Tappable';
 import { useLocale } from '@/hooks/useLocale';
 import { palette, radius, size, space } from '@/theme';
 
@@ -23,14 +23,14 @@ export function HerdMenu({ onImport, onSettings }: { onImport(): void; onSetting
     return (
       <Tappable role="menuitem" aria-label={label} onPress={choose} style={styles.item}>
         <Icon name={icon} color={palette.action} />
-        <Words>{label}</Words>
+        <AppText>{label}</AppText>
       </Tappable>
     );
   }
 
   return (
     <>
-      <IconAction icon="dots-vertical" label={t.list.menu} onPress={() => setShown('menu')} />
+      <IconButton icon="dots-vertical" label={t.list.menu} onPress={() => setShown('menu')} />
       {shown === 'menu' && (
         <Portal>
           <Modal
@@ -48,7 +48,7 @@ export function HerdMenu({ onImport, onSettings }: { onImport(): void; onSetting
           </Modal>
         </Portal>
       )}
-      {shown === 'demo' && <DemoPrompt onClose={close} />}
+      {shown === 'demo' && <DemoDialog onClose={close} />}
     </>
   );
 }

@@ -1,13 +1,13 @@
 import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Action, ActionRow } from '@/components/Actions';
-import { Chip, ChipRow } from '@/components/Chips';
-import { LongList } from '@/components/LongList';
-import { Notice } from '@/components/Notice';
-import { Words } from '@/components/Words';
-import type { ImportPlan } from '@/documents/csv/plan';
-import { totalsOf, type ImportTotals } from '@/documents/csv/report';
+import { AppText } from '@/components/ui/AppText';
+import { Button, ButtonRow } from '@/components/ui/Button';
+import { Chip, ChipRow } from '@/components/ui/Chip';
+import { Notice } from '@/components/ui/Notice';
+import { VirtualList } from '@/components/ui/VirtualList';
+import type { ImportPlan } from '@/documents/import/plan';
+import { totalsOf, type ImportTotals } from '@/documents/import/report';
 import { useLocale } from '@/hooks/useLocale';
 import { space } from '@/theme';
 
@@ -52,18 +52,18 @@ export function PlanList({ plan, fileName, onDownloadErrors, children }: Props):
   const header = (
     <View style={styles.header}>
       <View>
-        {isPreview && <Words kind="small">{fileName}</Words>}
-        <Words kind="heading" role="heading" aria-level={2} aria-live="polite">
+        {isPreview && <AppText variant="small">{fileName}</AppText>}
+        <AppText variant="heading" role="heading" aria-level={2} aria-live="polite">
           {(isPreview ? csv.totals : csv.summary)(totals.valid, totals.skipped)}
-        </Words>
-        <Words>{csv.bySex(totals.females, totals.males)}</Words>
-        {totals.withWarnings > 0 && <Words>{csv.withWarnings(totals.withWarnings)}</Words>}
+        </AppText>
+        <AppText>{csv.bySex(totals.females, totals.males)}</AppText>
+        {totals.withWarnings > 0 && <AppText>{csv.withWarnings(totals.withWarnings)}</AppText>}
       </View>
       {isPreview && <Cautions totals={totals} />}
-      <ActionRow>
+      <ButtonRow>
         {children}
-        {hasProblems && <Action icon="download" label={csv.downloadErrors} onPress={onDownloadErrors} />}
-      </ActionRow>
+        {hasProblems && <Button icon="download" label={csv.downloadErrors} onPress={onDownloadErrors} />}
+      </ButtonRow>
       {isPreview && hasProblems && (
         <ChipRow>
           <Chip
@@ -77,7 +77,7 @@ export function PlanList({ plan, fileName, onDownloadErrors, children }: Props):
     </View>
   );
   return (
-    <LongList
+    <VirtualList
       data={!isPreview || (hasProblems && problemsOnly) ? problemRows : plan.rows}
       resetKey={plan}
       renderItem={({ item }) => <PreviewRow plan={plan} row={item} />}

@@ -1,11 +1,12 @@
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Pill, PillRow } from '@/components/Pill';
-import { Words } from '@/components/Words';
-import { rowStatus, type ImportRow } from '@/documents/csv/importRow';
-import type { ImportPlan } from '@/documents/csv/plan';
-import { describeProblem, excerpt } from '@/documents/csv/report';
+import { AppText } from '@/components/ui/AppText';
+import { Badge } from '@/components/ui/Badge';
+import { WrapRow } from '@/components/ui/WrapRow';
+import { rowStatus, type ImportRow } from '@/documents/import/importRow';
+import type { ImportPlan } from '@/documents/import/plan';
+import { describeProblem, excerpt } from '@/documents/import/report';
 import { useLocale } from '@/hooks/useLocale';
 import type { Locale } from '@/i18n/locale';
 import { animalLabel } from '@/models/earTag';
@@ -45,16 +46,16 @@ export const PreviewRow = memo(function PreviewRow({
   const status = rowStatus(row);
   return (
     <View testID="import-row" style={styles.row}>
-      <PillRow>
-        <Pill label={csv.level[status]} tone={TONES[status]} />
-        <Words kind="small">{csv.row(row.rowNumber)}</Words>
-        <Words kind="strong">{row.animal ? animalLabel(row.animal) : excerpt(row.earTag)}</Words>
-      </PillRow>
-      {row.animal && <Words kind="small">{understood(row, row.animal, locale)}</Words>}
+      <WrapRow>
+        <Badge label={csv.level[status]} tone={TONES[status]} />
+        <AppText variant="small">{csv.row(row.rowNumber)}</AppText>
+        <AppText variant="strong">{row.animal ? animalLabel(row.animal) : excerpt(row.earTag)}</AppText>
+      </WrapRow>
+      {row.animal && <AppText variant="small">{understood(row, row.animal, locale)}</AppText>}
       {row.problems.map((problem, index) => (
-        <Words key={index} color={problem.level === 'error' ? palette.error : palette.onCaution}>
+        <AppText key={index} color={problem.level === 'error' ? palette.error : palette.onCaution}>
           {describeProblem(plan, row, problem, locale)}
-        </Words>
+        </AppText>
       ))}
     </View>
   );

@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
 
-import { AnimalRow } from '@/components/AnimalRow';
-import { Pill } from '@/components/Pill';
-import { Words } from '@/components/Words';
+import { AnimalRow } from '@/components/animal/AnimalRow';
+import { AppText } from '@/components/ui/AppText';
+import { Badge } from '@/components/ui/Badge';
 import { useLocale } from '@/hooks/useLocale';
 import { matingRisk } from '@/models/pedigree/risk';
 import type { RankedSire } from '@/selectors/sireRanking';
 
-import { UnfitPill } from './UnfitPill';
+import { UnfitBadge } from './UnfitBadge';
 
 export function SireRow({
   sire,
@@ -20,12 +20,12 @@ export function SireRow({
   const risk = matingRisk(sire.inbreeding);
   const marks = (
     <>
-      <Words kind="strong">{format.percent(sire.inbreeding.sixGenerations)}</Words>
+      <AppText variant="strong">{format.percent(sire.inbreeding.sixGenerations)}</AppText>
       {risk !== 'none' && (
-        <Pill label={t.breeding.riskMark[risk]} tone={risk === 'warning' ? 'error' : 'caution'} />
+        <Badge label={t.breeding.riskMark[risk]} tone={risk === 'warning' ? 'error' : 'caution'} />
       )}
-      {sire.unfitness && <UnfitPill unfitness={sire.unfitness} />}
-      {sire.lacksParent && <Pill label={t.breeding.parentUnknown} />}
+      {sire.unfitness && <UnfitBadge unfitness={sire.unfitness} />}
+      {sire.lacksParent && <Badge label={t.breeding.parentUnknown} />}
     </>
   );
   return <AnimalRow animal={sire.animal} onPress={onPress} marks={marks} />;

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { Tappable } from '@/components/Tappable';
-import { Words } from '@/components/Words';
+import { AppText } from '@/components/ui/AppText';
+import { Tappable } from '@/components/ui/Tappable';
 import { useLocale } from '@/hooks/useLocale';
 import { describeAncestor } from '@/i18n/pedigreeNotes';
 import { animalLabel } from '@/models/earTag';
@@ -21,8 +21,8 @@ function Box({ node, onOpen }: Props): ReactElement {
 
   const text = (
     <>
-      <Words kind="small">{describeAncestor(node, t)}</Words>
-      <Words kind={animal ? 'label' : 'small'}>{animal ? animalLabel(animal) : t.unknown}</Words>
+      <AppText variant="small">{describeAncestor(node, t)}</AppText>
+      <AppText variant={animal ? 'label' : 'small'}>{animal ? animalLabel(animal) : t.unknown}</AppText>
     </>
   );
   if (!animal) return <View style={[styles.box, styles.unknown, { width }]}>{text}</View>;

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 
-import { Action } from '@/components/Actions';
-import { Chip, ChipRow } from '@/components/Chips';
-import { Field } from '@/components/Field';
-import { TextField } from '@/components/TextField';
+import { Field } from '@/components/form/Field';
+import { TextField } from '@/components/form/TextField';
+import { Button } from '@/components/ui/Button';
+import { Chip, ChipRow } from '@/components/ui/Chip';
 import { useLocale } from '@/hooks/useLocale';
 import type { SettingsForm } from '@/hooks/useSettingsForm';
 
@@ -32,7 +32,7 @@ export function ColorList({ form }: { form: SettingsForm }): ReactElement {
         onChange={(newColor) => form.change({ newColor })}
         onSubmit={form.addColor}
       />
-      <Action icon="plus" label={t.settings.addColor} onPress={form.addColor} />
+      <Button icon="plus" label={t.settings.addColor} onPress={form.addColor} />
     </>
   );
 }

@@ -1,10 +1,10 @@
 import { useState, type ReactElement } from 'react';
 
-import { Action } from '@/components/Actions';
-import { Card } from '@/components/Card';
-import { DeleteAllAction } from '@/components/DeleteAllAction';
-import { DemoPrompt } from '@/components/DemoPrompt';
-import { Words } from '@/components/Words';
+import { DeleteAllButton } from '@/components/data/DeleteAllButton';
+import { DemoDialog } from '@/components/data/DemoDialog';
+import { AppText } from '@/components/ui/AppText';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
 import { useDemoData } from '@/hooks/useDemoData';
 import { useLocale } from '@/hooks/useLocale';
 
@@ -14,15 +14,15 @@ export function DataCard(): ReactElement {
   const [isAsking, setAsking] = useState(false);
   return (
     <Card title={t.settings.yourData}>
-      <Words>{t.settings.onlyCopy}</Words>
-      <Action
+      <AppText>{t.settings.onlyCopy}</AppText>
+      <Button
         icon="flask-off-outline"
         label={t.demo.remove}
         onPress={() => setAsking(true)}
         disabled={!isLoaded}
       />
-      <DeleteAllAction />
-      {isAsking && <DemoPrompt onClose={() => setAsking(false)} />}
+      <DeleteAllButton />
+      {isAsking && <DemoDialog onClose={() => setAsking(false)} />}
     </Card>
   );
 }

@@ -1,0 +1,52 @@
+import { memo, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useLocale } from '@/hooks/useLocale';
+import { currentDay } from '@/models/dates';
+import { animalLabel } from '@/models/earTag';
+import type { Animal } from '@/models/types';
+import { faintShadow, palette, radius, space } from '@/theme';
+
+import { AnimalStatusBadge } from './AnimalStatusBadge';
+import { SexAvatar } from './SexAvatar';
+import { AppText } from '../ui/AppText';
+import { Tappable } from '../ui/Tappable';
+import { WrapRow } from '../ui/WrapRow';
+
+interface Props {
+  animal: Animal;
+  onPress(animalId: string): void;
+  /** Shown in place of the status. */
+  marks?: ReactNode;
+}
+
+export const AnimalRow = memo(function AnimalRow({ animal, onPress, marks }: Props): ReactElement {
+  const age = useLocale().ageOf(animal, currentDay());
+  return (
+    <Tappable testID="animal-row" onPress={() => onPress(animal.id)} style={styles.row}>
+      <SexAvatar sex={animal.sex} />
+      <View style={styles.text}>
+        <AppText variant="title">{animalLabel(animal)}</AppText>
+        <WrapRow>
+          <AppText variant="small">{age ? `${animal.breed} · ${age}` : animal.breed}</AppText>
+          {marks ? null : <AnimalStatusBadge status={animal.status} />}
+        </WrapRow>
+        {marks && <WrapRow>{marks}</WrapRow>}
+      </View>
+    </Tappable>
+  );
+});
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    marginBottom: space.sm,
+    padding: space.md,
+    borderRadius: radius.card,
+    backgroundColor: palette.card,
+    ...faintShadow,
+  },
+  text: { flex: 1, gap: space.xs },
+});

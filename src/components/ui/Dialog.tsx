@@ -1,0 +1,71 @@
+import type { ReactElement, ReactNode } from 'react';
+import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { Modal, Portal } from 'react-native-paper';
+
+import { useLocale } from '@/hooks/useLocale';
+import { palette, radius, size, space } from '@/theme';
+
+import { AppText } from './AppText';
+import { Button, ButtonRow } from './Button';
+
+interface Props {
+  title: string;
+  onDismiss(): void;
+  dismissLabel?: string;
+  actions?: ReactNode;
+  children: ReactNode;
+}
+
+/**
+ * A dialog, shown while it is rendered. It scrolls as a whole, so that large text and the keyboard hide nothing.
+ * Its content is drawn above the open herd book, so it can't call that book's hooks.
+ */
+export function Dialog({ title, onDismiss, dismissLabel, actions, children }: Props): ReactElement {
+  const { t } = useLocale();
+  return (
+    <Portal>
+      <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+        <View style={styles.fill}>
+          <Modal
+            visible
+            onDismiss={onDismiss}
+            overlayAccessibilityLabel={t.action.dismiss}
+            contentContainerStyle={styles.dialog}
+          >
+            <ScrollView
+              role="dialog"
+              aria-modal
+              aria-label={title}
+              keyboardShouldPersistTaps="handled"
+              contentContainerStyle={styles.content}
+            >
+              <AppText variant="heading" role="heading" aria-level={2}>
+                {title}
+              </AppText>
+              {children}
+              <ButtonRow>
+                <Button label={dismissLabel ?? t.action.cancel} onPress={onDismiss} />
+                {actions}
+              </ButtonRow>
+            </ScrollView>
+          </Modal>
+        </View>
+      </KeyboardAvoidingView>
+    </Portal>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  dialog: {
+    alignSelf: 'center',
+    width: '92%',
+    maxWidth: size.maxPage,
+    // Not maxHeight: on iOS Paper applies that to an inner view, and so shortens every dialog.
+    flexShrink: 1,
+    marginVertical: space.lg,
+    borderRadius: radius.card,
+    backgroundColor: palette.page,
+  },
+  content: { gap: space.md, padding: space.lg + space.xs },
+});

@@ -1,0 +1,44 @@
+import { useDeferredValue, useEffect, useMemo, useRef, type ReactElement } from 'react';
+import { FlatList, StyleSheet, type FlatListProps } from 'react-native';
+
+import { size, space } from '@/theme';
+
+type Props<Item> = Pick<FlatListProps<Item>, 'renderItem' | 'ListHeaderComponent' | 'ListEmptyComponent'> & {
+  data: readonly Item[];
+  /** The list returns to its top when this changes. */
+  resetKey?: unknown;
+};
+
+const FIRST_SCREEN = 8;
+
+// Keyed by position, a row that now shows another item is updated and not rebuilt.
+const byPosition = (_: unknown, index: number) => String(index);
+
+/** A list that draws only the rows near the screen, however many there are. */
+export function VirtualList<Item>({ data, resetKey, ...list }: Props<Item>): ReactElement {
+  const ref = useRef<FlatList<Item>>(null);
+  useEffect(() => ref.current?.scrollToOffset({ offset: 0, animated: false }), [resetKey]);
+  // A key press waits only for the rows on screen. Those below catch up once the typing allows.
+  const settled = useDeferredValue(useMemo(() => ({ data, resetKey }), [data, resetKey]));
+  const shown =
+    settled.resetKey === resetKey
+      ? data
+      : data.slice(0, FIRST_SCREEN).concat(settled.data.slice(FIRST_SCREEN, data.length));
+  return (
+    <FlatList
+      ref={ref}
+      data={shown}
+      keyExtractor={byPosition}
+      initialNumToRender={FIRST_SCREEN}
+      maxToRenderPerBatch={FIRST_SCREEN}
+      windowSize={3}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.content}
+      {...list}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingHorizontal: space.lg, paddingBottom: size.fab + space.xxl },
+});

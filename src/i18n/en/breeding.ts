@@ -1,0 +1,43 @@
+import { counted } from '../phrases';
+
+const generations = counted('complete generation', 'complete generations');
+
+export const breeding = {
+  inbreeding: 'Inbreeding coefficient',
+  sixGenerations: 'Over 6 generations',
+  allGenerations: (percent: string) => `${percent} over all recorded generations`,
+  complete: (count: number) => `${generations(count)}.`,
+  unknownParent: {
+    sire: 'The sire is unknown.',
+    dam: 'The dam is unknown.',
+    both: 'Both parents are unknown.',
+  },
+  unknownGrandparents: {
+    sire: (count: number): string =>
+      count === 2 ? "The sire's parents are unknown." : "One of the sire's parents is unknown.",
+    dam: (count: number): string =>
+      count === 2 ? "The dam's parents are unknown." : "One of the dam's parents is unknown.",
+  },
+  mayBeHigher: 'The true figure may be higher.',
+  matingCheck: 'Mating check',
+  chooseSire: (dam: string) => `Choose a sire for ${dam}. Each figure is the inbreeding of their offspring.`,
+  offspringInbreeding: 'Inbreeding of the offspring',
+  group: {
+    documented: 'Fit to breed',
+    undocumented: 'Fit, but a parent is unknown',
+    unfit: 'Not fit to breed',
+  },
+  tooYoung: 'Too young',
+  parentUnknown: 'Parent unknown',
+  riskMark: { warning: 'Too close', caution: 'Caution' },
+  risk: {
+    warning: (level: string) =>
+      `Warning: the offspring's inbreeding is ${level} or more. Choose a less related sire.`,
+    caution: (level: string) => `Caution: over all recorded generations, the inbreeding is ${level} or more.`,
+  },
+  commonAncestors: 'Common ancestors',
+  noCommonAncestors: 'None is recorded within 6 generations.',
+  anotherSire: 'Choose another sire',
+  unfitSire: 'The sire is not fit to breed:',
+  sharesKey: 'What each one adds to the figure.',
+};

@@ -1,0 +1,33 @@
+import { counted } from '../phrases';
+
+export const settings = {
+  title: 'Settings',
+  farmName: 'Farm name',
+  farmNameHint: 'Printed at the top of the PDF sheet.',
+  currency: 'Currency',
+  currencyHint: 'Values already entered keep their currency.',
+  colors: 'Fiber colors',
+  colorsHint: 'Removing a color changes no animal.',
+  newColor: 'New color',
+  addColor: 'Add color',
+  removeColor: (color: string) => `Remove ${color}`,
+  saved: 'Settings saved.',
+  yourData: 'Your data',
+  onlyCopy:
+    'This phone holds the only copy of your herd book. If the phone is lost or the app is removed, the records go with it.',
+};
+
+export const demo = {
+  title: 'Demo data',
+  load: 'Load demo data',
+  loadText:
+    'Adds a sample herd to try the app with. Its ear tags start with DEMO-, and you can remove it in Settings.',
+  loaded: 'Demo data loaded.',
+  remove: 'Remove demo data',
+  removeTitle: 'Remove demo data?',
+  removeText: (count: number) =>
+    `This removes ${counted('demo animal', 'demo animals')(count)} with their fiber and condition records. Your own animals stay.`,
+  losesLinks: (count: number) => `${count} of your animals will lose the link to a demo parent.`,
+  confirm: 'Remove',
+  removed: 'Demo data removed.',
+};

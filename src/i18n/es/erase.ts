@@ -1,0 +1,25 @@
+import type * as english from '../en/erase';
+import { counted } from '../phrases';
+
+export const erase: typeof english.erase = {
+  title: 'Borrar todos los datos',
+  willGo: 'Se borrará de este teléfono:',
+  animals: counted('animal', 'animales'),
+  fiberRecords: counted('registro de fibra', 'registros de fibra'),
+  conditionEntries: counted('registro de condición', 'registros de condición'),
+  everyRecord: 'Todos los animales y sus registros de fibra y de condición',
+  theRest: 'Sus ajustes y los archivos PDF y CSV que guarda la aplicación',
+  final: 'No se puede deshacer.',
+  outOfReach: 'La aplicación no puede borrar los archivos que ya compartió ni sus propias hojas de cálculo.',
+  typeWord: (word) => `Escriba ${word} para confirmar`,
+  confirm: 'Borrar todo',
+  working: 'Borrando todos los datos…',
+  done: 'Se borraron todos los datos',
+  doneText: 'La aplicación quedó como recién instalada.',
+  failedTitle: 'El borrado no ha terminado',
+  left: (places) =>
+    `Aún quedan en este teléfono: ${places}. Reintente, o reinicie el teléfono y abra la aplicación.`,
+  unconfirmed:
+    'Los datos se borraron, pero la aplicación no pudo anotarlo. Reintente antes de volver a usarla.',
+  place: { records: 'los registros del rebaño', settings: 'los ajustes', files: 'archivos PDF o CSV' },
+};

@@ -1,0 +1,35 @@
+import type * as english from '../en/settings';
+import { counted } from '../phrases';
+
+export const settings: typeof english.settings = {
+  title: 'Ajustes',
+  farmName: 'Nombre del fundo',
+  farmNameHint: 'Aparece arriba en la ficha PDF.',
+  currency: 'Moneda',
+  currencyHint: 'Los valores ya registrados conservan su moneda.',
+  colors: 'Colores de fibra',
+  colorsHint: 'Quitar un color no cambia ningún animal.',
+  newColor: 'Nuevo color',
+  addColor: 'Agregar color',
+  removeColor: (color) => `Quitar ${color}`,
+  saved: 'Ajustes guardados.',
+  yourData: 'Sus datos',
+  onlyCopy:
+    'Este teléfono tiene la única copia de sus registros. Si pierde el teléfono o desinstala la aplicación, los registros se pierden.',
+};
+
+export const demo: typeof english.demo = {
+  title: 'Datos de ejemplo',
+  load: 'Cargar datos de ejemplo',
+  loadText:
+    'Agrega un rebaño de muestra para probar la aplicación. Sus aretes empiezan con DEMO- y puede quitarlo en Ajustes.',
+  loaded: 'Datos de ejemplo cargados.',
+  remove: 'Quitar datos de ejemplo',
+  removeTitle: '¿Quitar los datos de ejemplo?',
+  removeText: (count) =>
+    `Esto quita ${counted('animal', 'animales')(count)} de ejemplo con sus registros de fibra y de condición. Sus propios animales se quedan.`,
+  losesLinks: (count) =>
+    `${counted('animal suyo perderá', 'animales suyos perderán')(count)} el enlace con un padre o una madre de ejemplo.`,
+  confirm: 'Quitar',
+  removed: 'Se quitaron los datos de ejemplo.',
+};

@@ -1,0 +1,17 @@
+import type { ReactElement } from 'react';
+
+import { Button, ButtonRow } from '@/components/ui/Button';
+import { useLocale } from '@/hooks/useLocale';
+import { useAnimalSheet } from '@/hooks/useSharing';
+import type { Animal } from '@/models/types';
+
+export function SheetButtons({ animal }: { animal: Animal }): ReactElement {
+  const { t } = useLocale();
+  const { isBusy, exportPdf, print } = useAnimalSheet(animal);
+  return (
+    <ButtonRow>
+      <Button icon="share-variant-outline" label={t.detail.exportPdf} onPress={exportPdf} disabled={isBusy} />
+      <Button icon="printer-outline" label={t.detail.print} onPress={print} disabled={isBusy} />
+    </ButtonRow>
+  );
+}
