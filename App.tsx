@@ -27,8 +27,11 @@ const FONTS = { Inter_400Regular, Inter_600SemiBold, Lora_600SemiBold, ...Materi
 void preventAutoHideAsync();
 
 export function App(): ReactElement | null {
-  const [{ languageTag }] = useLocales();
-  const locale = useMemo(() => createLocale(languageTag), [languageTag]);
+  const [{ languageTag, regionCode, decimalSeparator }] = useLocales();
+  const locale = useMemo(
+    () => createLocale(languageTag, { regionCode, decimalSeparator }),
+    [languageTag, regionCode, decimalSeparator],
+  );
   const [session] = useState(
     () => new Session({ database, keyValues: AsyncStorage, files, eraseMarker, createId: randomUUID }),
   );

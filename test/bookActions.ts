@@ -1,17 +1,41 @@
 import { planImport } from '@/documents/import/plan';
-import { importAnimals, importContextOf, saveAnimal } from '@/storage/animalActions';
+import { unchangedInput } from '@/models/animalRules';
+import { inSequence } from '@/storage/actions/action';
+import { saveAnimal } from '@/storage/actions/animals';
+import { importAnimals, importContextOf } from '@/storage/actions/import';
+import { setTodaysScore } from '@/storage/actions/records';
+import { savePreferences } from '@/storage/actions/settings';
+import { cachedRecords } from '@/storage/historyCache';
 
 import { anAnimal, inputOf } from './animals';
 
-/** Saves a new animal whose id is its tag. */
+/** Saves an animal whose id is its tag, with today's score if one is given. */
 export const add = (book, tag, fields = {}, score = null) =>
-  saveAnimal(book, tag, inputOf(anAnimal(tag, fields)), score);
+  book.run(
+    inSequence(
+      saveAnimal(tag, inputOf(anAnimal(tag, fields))),
+      ...(score ? [setTodaysScore(tag, score)] : []),
+    ),
+  );
 
-export async function planOf(book, text) {
-  return (await book.act(async (turn) => planImport(Buffer.from(text), 'utf-8', importContextOf(turn)))).plan;
+export const edit = (book, id, fields) =>
+  book.run(saveAnimal(id, { ...unchangedInput(book.state.herd.get(id)), ...fields }));
+
+export const setPreferences = (book, fields) =>
+  book.run(savePreferences({ ...book.state.settings, ...fields }));
+
+export async function recordsFor(book, name, animalId) {
+  await book.load(name, animalId);
+  return cachedRecords(book.state.histories[name], animalId);
 }
 
-export const importText = async (book, text) => importAnimals(book, await planOf(book, text));
+export async function planOf(book, text) {
+  return (
+    await book.preview(async (context) => planImport(Buffer.from(text), 'utf-8', importContextOf(context)))
+  ).plan;
+}
+
+export const importText = async (book, text) => book.run(importAnimals(await planOf(book, text)));
 
 export const csvOf = (prefix, count) =>
   ['ear_tag,breed,sex', ...Array.from({ length: count }, (_, i) => `${prefix}-${i},Suri,F`)].join('\n');
@@ -25,5 +49,19 @@ export const aFiberRecord = (id, animalId, fields = {}) => ({
   sdMicron: null,
   comfortFactorPct: null,
   stapleLengthMm: null,
+  ...fields,
+});
+
+export const aMating = (id, damId, sireId, fields = {}) => ({
+  id,
+  damId,
+  sireId,
+  date: '2026-02-01',
+  result: 'unchecked',
+  resultDate: null,
+  criaId: null,
+  statusBefore: 'Open',
+  beforeBirth: null,
+  isDemo: false,
   ...fields,
 });

@@ -3,6 +3,7 @@ import * as fs from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 
+import { COLLECTIONS } from '@/storage/format/collections';
 import { Session } from '@/storage/session';
 
 import { openNodeSqlite } from './nodeSqlite';
@@ -90,9 +91,14 @@ export function storedRecords({ sql: { raw } }) {
       .pluck()
       .all()
       .map((json) => JSON.parse(json));
-  return {
-    animals: read('animals'),
-    conditionEntries: read('condition_entries'),
-    fiberRecords: read('fiber_records'),
-  };
+  return Object.fromEntries(Object.entries(COLLECTIONS).map(([name, { table }]) => [name, read(table)]));
+}
+
+export const storedCounts = (device) => Object.values(storedRecords(device)).map((records) => records.length);
+
+/** Garbles the first page of a table, as a failing memory card would. */
+export function damagePage({ sql: { raw }, databaseFile }, table) {
+  const page = raw.prepare('SELECT rootpage FROM sqlite_master WHERE name = ?').pluck().get(table);
+  const start = (page - 1) * raw.pragma('page_size', { simple: true });
+  fs.writeFileSync(databaseFile, fs.readFileSync(databaseFile).fill(0xff, start, start + 100));
 }

@@ -1,8 +1,8 @@
 import { expect } from 'vitest';
 
+import { checkEarTag } from '@/models/earTag';
 import { Herd } from '@/models/herd';
-import { checkAnimal } from '@/models/herdRules';
-import { NO_HISTORY } from '@/models/historyRules';
+import { checkAnimal, NO_COMMITMENTS } from '@/models/herdRules';
 
 import { inputOf } from './animals';
 
@@ -20,7 +20,14 @@ export function expectSoundHerd(animals, today) {
       else if (id !== null) faults.push(`dangling link above ${animal.earTag}`);
     }
     if (ancestors.has(animal.id)) faults.push(`loop at ${animal.earTag}`);
-    const issues = checkAnimal(animal.id, inputOf(animal), { herd, history: NO_HISTORY, today });
+    // As a new animal, since an edit is let off the issues that it already had.
+    const issues = checkAnimal(
+      'new',
+      { ...inputOf(animal), earTag: 'NEW-0' },
+      { herd, today },
+      NO_COMMITMENTS,
+    );
+    issues.earTag = checkEarTag(animal.earTag);
     faults.push(...Object.values(issues).filter(Boolean));
   }
   expect(faults).toEqual([]);

@@ -1,9 +1,9 @@
 // Does one action after another on the folder it is given, saying when each begins and ends, until it is killed.
 import { writeSync } from 'node:fs';
 
-import { loadDemo, removeDemo } from '@/storage/demoActions';
+import { loadDemo, removeDemo } from '@/storage/actions/demo';
 
-import { add, csvOf, importText } from './bookActions';
+import { add, csvOf, importText, setPreferences } from './bookActions';
 import { launch } from './folderDevice';
 
 async function work() {
@@ -11,9 +11,9 @@ async function work() {
   const actions = [
     (book) => add(book, 'SAVED', {}, 3),
     (book) => importText(book, csvOf('I', 1000)),
-    loadDemo,
-    removeDemo,
-    (book) => book.savePreferences({ farmName: 'Fundo', currency: 'PEN', fiberColors: [] }),
+    (book) => book.run(loadDemo),
+    (book) => book.run(removeDemo),
+    (book) => setPreferences(book, { farmName: 'Fundo' }),
     () => session.deleteAll(),
   ];
   for (let done = 0; done < 600; done++) {

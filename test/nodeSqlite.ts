@@ -15,16 +15,5 @@ export function openNodeSqlite(path, before = () => {}) {
     runAsync: call((sql, values) => raw.prepare(sql).run(values)),
     getAllAsync: call((sql, values) => raw.prepare(sql).all(values)),
     closeAsync: () => close('CLOSE'),
-    // As in expo-sqlite, a rollback that SQLite has already made throws too.
-    async withTransactionAsync(work) {
-      try {
-        await execAsync('BEGIN');
-        await work();
-        await execAsync('COMMIT');
-      } catch (error) {
-        await execAsync('ROLLBACK');
-        throw error;
-      }
-    },
   };
 }

@@ -5,12 +5,9 @@ import type { HerdEntry } from '@/models/herd';
 import type { Completeness } from '@/models/pedigree/completeness';
 import type { Inbreeding } from '@/models/pedigree/risk';
 import type { Animal } from '@/models/types';
-import { ancestorTree, type AncestorTree } from '@/selectors/ancestorTree';
 import { entriesOf } from '@/selectors/search';
 
 import { useHerd } from './useBook';
-
-const TREE_GENERATIONS = 4;
 
 export interface AnimalDetail {
   animal: Animal;
@@ -34,13 +31,5 @@ export function useAnimalDetail(animalId: string): AnimalDetail | undefined {
         completeness: herd.pedigree.completeness(animal.sireId, animal.damId),
       }
     );
-  }, [herd, animalId]);
-}
-
-export function useAncestorTree(animalId: string): AncestorTree | undefined {
-  const herd = useHerd();
-  return useMemo(() => {
-    const animal = herd.get(animalId);
-    return animal && ancestorTree(herd, animal, TREE_GENERATIONS);
   }, [herd, animalId]);
 }

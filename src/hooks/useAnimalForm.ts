@@ -1,114 +1,95 @@
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 
-import { colorSpeller } from '@/i18n/colors';
-import type { Formats } from '@/i18n/formats';
-import { AMOUNT_DECIMALS, suggestCategory, suitsSex, type AnimalInput } from '@/models/animalRules';
+import { blankAnimal, unchangedInput, type AnimalInput, type AnimalIssues } from '@/models/animalRules';
+import { isBirthDate } from '@/models/birthDates';
+import { categoryOn, categoryToStore, offeredCategories, type Growth } from '@/models/category';
 import { currentDay, isCalendarDay } from '@/models/dates';
-import type { Category, ParentRole, Sex } from '@/models/enums';
+import { CATEGORIES, type Category, type ParentRole } from '@/models/enums';
+import type { Failure } from '@/models/failure';
 import type { HerdEntry } from '@/models/herd';
-import { parseDecimal } from '@/models/numbers';
+import { warningsAbout } from '@/models/herdRules';
+import type { FieldIssues } from '@/models/issues';
 import { PARENT_FIELD } from '@/models/parentRules';
-import { singleLine, tidy } from '@/models/text';
-import type { Animal, Settings } from '@/models/types';
-import { conditionNewestFirst } from '@/selectors/history';
+import type { Animal } from '@/models/types';
 import { parentCandidates } from '@/selectors/search';
-import { saveAnimal, type AnimalFormIssues } from '@/storage/animalActions';
+import { inSequence, type Invalid } from '@/storage/actions/action';
+import { saveAnimal } from '@/storage/actions/animals';
+import { setTodaysScore } from '@/storage/actions/records';
 
-import { useBook, useBookState, useHerd } from './useBook';
+import { draftOf, inputOfDraft, type AnimalDraft } from './animalDraft';
+import { useBook, useHerd, useSettings } from './useBook';
 import { useDraft, type Form } from './useDraft';
 import { useLocale } from './useLocale';
 
-interface AnimalDraft extends Omit<AnimalInput, 'name' | 'valueAmount' | 'notes'> {
-  name: string;
-  valueAmount: string;
-  notes: string;
-  isOtherColor: boolean;
-  score: number | null;
-}
+type AnimalField = keyof AnimalInput | 'score';
 
-export interface AnimalForm extends Form<AnimalDraft, keyof AnimalFormIssues> {
+export interface AnimalForm extends Form<AnimalDraft, AnimalField> {
+  id: string;
+  stored: Animal | undefined;
+  /** The draft as it would be saved. */
+  input: AnimalInput;
+  warnings: AnimalIssues;
   colors: readonly string[];
-  /** The chosen category, or else the suggested one. */
   category: Category | null;
-  /** A score already in the history can be followed by another, but not taken back here. */
-  canClearScore: boolean;
-  changeSex(sex: Sex): void;
+  categories: readonly Category[];
   parent(role: ParentRole): Animal | 'damaged' | null;
   candidates(role: ParentRole): HerdEntry[];
 }
 
-function draftOf(
-  animal: Animal | undefined,
-  score: number | null,
-  settings: Settings,
-  format: Formats,
-): AnimalDraft {
-  const amount = animal?.valueAmount ?? null;
-  return {
-    earTag: animal?.earTag ?? '',
-    name: animal?.name ?? '',
-    breed: animal?.breed ?? null,
-    sex: animal?.sex ?? null,
-    fiberColor: animal?.fiberColor ?? '',
-    isOtherColor: false,
-    birthDate: animal?.birthDate ?? null,
-    status: animal?.status ?? 'Active',
-    category: animal?.category ?? null,
-    sireId: animal?.sireId ?? null,
-    damId: animal?.damId ?? null,
-    reproStatus: animal?.reproStatus ?? 'NotApplicable',
-    bredDate: animal?.bredDate ?? null,
-    valueAmount: amount === null ? '' : format.number(amount),
-    valueCurrency: animal && amount !== null ? animal.valueCurrency : settings.currency,
-    notes: animal?.notes ?? '',
-    score,
+/** The category that saving would give, and those that can be chosen. A half-typed date counts as none. */
+function categoriesOf(
+  input: AnimalInput,
+  stored: Animal | undefined,
+): Pick<AnimalForm, 'category' | 'categories'> {
+  const { sex, status, birthDate, leftDate } = input;
+  if (!sex) return { category: input.category, categories: CATEGORIES };
+  const today = currentDay();
+  const growth: Growth = {
+    sex,
+    status,
+    birthDate: birthDate !== null && isBirthDate(birthDate) ? birthDate : null,
+    leftDate: status !== 'Active' && leftDate !== null && isCalendarDay(leftDate) ? leftDate : null,
   };
-}
-
-function inputOf({ isOtherColor, score, ...draft }: AnimalDraft, settings: Settings): AnimalInput {
-  return {
-    ...draft,
-    earTag: tidy(draft.earTag),
-    name: singleLine(tidy(draft.name)) || null,
-    fiberColor: isOtherColor ? colorSpeller(settings.fiberColors)(draft.fiberColor) : draft.fiberColor,
-    valueAmount: parseDecimal(draft.valueAmount, AMOUNT_DECIMALS),
-    notes: tidy(draft.notes) || null,
-  };
+  const category = categoryOn(
+    { ...growth, category: categoryToStore(input.category, growth, stored, today) },
+    today,
+  );
+  return { category, categories: offeredCategories(growth, today) };
 }
 
 export function useAnimalForm(animalId: string | undefined, onSaved: (animalId: string) => void): AnimalForm {
   const book = useBook();
   const herd = useHerd();
-  const settings = useBookState((state) => state.settings);
+  const settings = useSettings();
   const { format } = useLocale();
   // Fixed from the start, so that saving twice can only save the same animal.
   const [id] = useState(() => animalId ?? book.createId());
-  const [latestScore] = useState(() => {
-    const history = book.state.histories.get(id);
-    return (history && conditionNewestFirst(history)[0]?.score) ?? null;
-  });
-  const form = useDraft<AnimalDraft, keyof AnimalFormIssues>(
-    () => draftOf(herd.get(id), latestScore, settings, format),
-    (draft) => saveAnimal(book, id, inputOf(draft, settings), draft.score),
+  const [stored] = useState(() => herd.get(id));
+  const form = useDraft<AnimalDraft, AnimalField>(
+    () => draftOf(stored ? unchangedInput(stored) : blankAnimal(settings.currency), settings, format),
+    (draft) =>
+      inSequence<Invalid<FieldIssues<AnimalField>> | Failure>(
+        saveAnimal(id, inputOfDraft(draft, settings)),
+        ...(draft.score === undefined || draft.isAncestorOnly ? [] : [setTodaysScore(id, draft.score)]),
+      ),
     () => onSaved(id),
   );
-  const { sex, birthDate, category, reproStatus } = form.draft;
-  const ownColor = herd.get(id)?.fiberColor;
-  const knownBirth = birthDate !== null && isCalendarDay(birthDate) ? birthDate : null;
+  const input = inputOfDraft(form.draft, settings);
+  const { sireId, damId, birthDate } = input;
 
   return {
     ...form,
-    colors: [...new Set([...settings.fiberColors, ...(ownColor ? [ownColor] : [])])],
-    category: category ?? (sex && suggestCategory(sex, knownBirth, currentDay())),
-    canClearScore: latestScore === null,
-    changeSex: (newSex) =>
-      form.change({
-        sex: newSex,
-        category: category && suitsSex(category, newSex) ? category : null,
-        reproStatus: suitsSex(reproStatus, newSex) ? reproStatus : 'NotApplicable',
-      }),
+    ...categoriesOf(input, stored),
+    id,
+    stored,
+    input,
+    warnings: useMemo(
+      () => warningsAbout(id, { sireId, damId, birthDate }, herd, currentDay()),
+      [id, sireId, damId, birthDate, herd],
+    ),
+    colors: [...new Set([...settings.fiberColors, ...(stored?.fiberColor ? [stored.fiberColor] : [])])],
     parent(role) {
-      const parentId = form.draft[PARENT_FIELD[role]];
+      const parentId = input[PARENT_FIELD[role]];
       return parentId === null ? null : (herd.get(parentId) ?? 'damaged');
     },
     candidates: (role) => parentCandidates(herd, id, role),

@@ -1,18 +1,19 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 
 import { animalLabel } from '@/models/earTag';
 import type { Status } from '@/models/enums';
 import type { Animal } from '@/models/types';
-import { deleteAnimal, saveAnimal } from '@/storage/animalActions';
+import { markAsLeft } from '@/storage/actions/animals';
+import { deleteAnimal, type DeletionBlock } from '@/storage/actions/removal';
 
 import { useBook } from './useBook';
+import { useBookAction, type BookActionRunner } from './useBookAction';
 import { useLocale } from './useLocale';
-import { useTask } from './useTask';
 import { useToast } from './useToast';
 
-export interface AnimalRemoval {
-  isBusy: boolean;
-  hasFailed: boolean;
+export interface AnimalRemoval extends Pick<BookActionRunner, 'isBusy' | 'error'> {
+  /** Undefined until the animal's records have been looked at. */
+  block: DeletionBlock | null | undefined;
   remove(): void;
   /** What a parent gets in place of deletion. */
   setStatus(status: Status): void;
@@ -26,22 +27,27 @@ export function useAnimalRemoval(
   const book = useBook();
   const toast = useToast();
   const { t } = useLocale();
-  const { isBusy, run } = useTask();
-  const [hasFailed, setFailed] = useState(false);
-  const attempt = (write: () => Promise<{ kind: string }>, onDone: () => void) =>
-    void run(async () => ((await write()).kind === 'done' ? onDone() : setFailed(true)));
+  const { isBusy, error, run } = useBookAction();
+  const [block, setBlock] = useState<AnimalRemoval['block']>();
+  useEffect(() => {
+    void book
+      .preview(deleteAnimal(animal.id))
+      .then((outcome) => setBlock(outcome.kind === 'invalid' ? outcome.block : null));
+  }, [book, animal.id]);
 
   return {
     isBusy,
-    hasFailed,
+    error,
+    block,
     remove: () =>
-      attempt(
-        () => deleteAnimal(book, animal.id),
-        () => {
-          toast(t.detail.deleted(animalLabel(animal)));
-          onDeleted();
-        },
-      ),
-    setStatus: (status) => attempt(() => saveAnimal(book, animal.id, { ...animal, status }), onStatusSet),
+      run(deleteAnimal(animal.id), () => {
+        toast(t.detail.deleted(animalLabel(animal)));
+        onDeleted();
+      }),
+    setStatus: (status) =>
+      run(markAsLeft(animal.id, status), () => {
+        toast(t.detail.marked(animalLabel(animal), t.status[status]));
+        onStatusSet();
+      }),
   };
 }

@@ -2,7 +2,9 @@ import { createContext, useContext } from 'react';
 import { useStore } from 'zustand';
 
 import type { Herd } from '@/models/herd';
-import type { BookState, HerdBook } from '@/storage/herdBook';
+import type { Settings } from '@/models/types';
+import type { BookState } from '@/storage/bookState';
+import type { HerdBook } from '@/storage/herdBook';
 
 export const BookContext = createContext<HerdBook | null>(null);
 
@@ -16,4 +18,8 @@ export function useBookState<Slice>(select: (state: BookState) => Slice): Slice 
 
 export function useHerd(): Herd {
   return useBookState((state) => state.herd);
+}
+
+export function useSettings(): Settings {
+  return useBookState((state) => state.settings);
 }

@@ -5,7 +5,7 @@ import { errorListFile, templateFile } from '@/documents/import/writeFiles';
 import { MAX_FILE_BYTES, TOO_LARGE, type Encoding } from '@/documents/table/decode';
 import { pickFile } from '@/platform/filePicker';
 import { shareCsv } from '@/platform/share';
-import { importAnimals, importContextOf } from '@/storage/animalActions';
+import { importAnimals, importContextOf } from '@/storage/actions/import';
 
 import { useBook } from './useBook';
 import { useLocale } from './useLocale';
@@ -60,8 +60,10 @@ export function useCsvImport(): CsvImport {
 
   async function preview(file: PickedFile, encoding: Encoding): Promise<void> {
     await begin('checking');
-    const reading = await book.act(async (turn) => planImport(file.bytes, encoding, importContextOf(turn)));
-    if (reading.kind === 'failed') return refuse(t.csv.unreadable);
+    const reading = await book.preview(async (context) =>
+      planImport(file.bytes, encoding, importContextOf(context)),
+    );
+    if (reading.kind === 'failed') return refuse(locale.failure(reading, 'read'));
     if (reading.kind === 'planned')
       return setStage({ kind: 'preview', plan: reading.plan, fileName: file.name });
     refuse(locale.refusal(reading.refusal));
@@ -78,9 +80,9 @@ export function useCsvImport(): CsvImport {
 
   async function commit(plan: ImportPlan): Promise<void> {
     await begin('saving');
-    const result = await importAnimals(book, plan);
+    const result = await book.run(importAnimals(plan));
     if (result.kind === 'done') setStage({ kind: 'summary', plan: result.plan });
-    else setMessage({ text: t.form.writeFailed, isError: true });
+    else setMessage({ text: locale.failure(result), isError: true });
   }
 
   return {

@@ -1,15 +1,21 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 
-import type { FieldIssues } from '@/models/issues';
-import type { SaveResult } from '@/storage/herdBook';
+import type { Failure } from '@/models/failure';
+import { hasIssues, type FieldIssues, type Issue } from '@/models/issues';
+import { recordOf } from '@/models/recordOf';
+import type { FormAction } from '@/storage/actions/action';
 
+import { useBook } from './useBook';
 import { useTask } from './useTask';
 
 /** What a form's frame needs, whatever its fields. */
 export interface FormControl {
   hasUnsavedChanges: boolean;
   isBusy: boolean;
-  failure: 'invalid' | 'failed' | null;
+  hasIssues: boolean;
+  failure: Failure | null;
+  /** Counts the refused saves, each of which brings the first issue into view. */
+  refusals: number;
   save(): void;
 }
 
@@ -17,21 +23,28 @@ export interface Form<Draft, Field extends string> extends FormControl {
   draft: Draft;
   issues: FieldIssues<Field>;
   change(fields: Partial<Draft>): void;
-  /** Ends the form with another write than Save, such as Delete. */
-  finishWith(write: () => Promise<SaveResult<FieldIssues<Field>>>): void;
+  /** A field's value, issue and change handler, as its component takes them. */
+  bind<Key extends keyof Draft & Field>(
+    key: Key,
+  ): { value: Draft[Key]; issue?: Issue; onChange(value: Draft[Key]): void };
+  /** Ends the form with another action than Save, such as Delete. */
+  finishWith(action: FormAction<FieldIssues<Field>>): void;
 }
 
 /** A form's typed values and their issues. They stay as typed until a write succeeds. */
 export function useDraft<Draft extends object, Field extends string>(
   createDraft: () => Draft,
-  write: (draft: Draft) => Promise<SaveResult<FieldIssues<Field>>>,
+  actionOf: (draft: Draft) => FormAction<FieldIssues<Field>>,
   onDone: () => void,
 ): Form<Draft, Field> {
+  const book = useBook();
   const [initial] = useState(createDraft);
   const [draft, setDraft] = useState(initial);
-  const [result, setResult] = useState<SaveResult<FieldIssues<Field>> | null>(null);
+  const [issues, setIssues] = useState<FieldIssues<Field>>({});
+  const [failure, setFailure] = useState<Failure | null>(null);
+  const [refusals, setRefusals] = useState(0);
+  const [isDone, setDone] = useState(false);
   const { isBusy, run } = useTask();
-  const isDone = result?.kind === 'done';
 
   // Leaves one render later, once the guard against losing changes has stood down.
   const leave = useEffectEvent(onDone);
@@ -39,28 +52,43 @@ export function useDraft<Draft extends object, Field extends string>(
     if (isDone) leave();
   }, [isDone]);
 
-  function change(fields: Partial<Draft>): void {
-    setDraft((before) => ({ ...before, ...fields }));
-    setResult((before) => {
-      if (before?.kind !== 'invalid') return before;
-      const left = Object.entries(before.issues).filter(([field, issue]) => issue && !(field in fields));
-      return left.length > 0
-        ? { kind: 'invalid', issues: Object.fromEntries(left) as FieldIssues<Field> }
-        : null;
-    });
-  }
+  // Any field can settle another's issue, so each change checks them all again. New ones wait for Save.
+  const recheck = useEffectEvent(async () => {
+    if (!hasIssues(issues)) return;
+    const outcome = await book.preview(actionOf(draft));
+    if (outcome.kind === 'failed') return;
+    const found: FieldIssues<Field> = outcome.kind === 'invalid' ? outcome.issues : {};
+    setIssues((shown) => recordOf(Object.keys(shown) as Field[], (field) => shown[field] && found[field]));
+  });
+  // eslint-disable-next-line react-hooks/set-state-in-effect -- the state is set after the book has answered
+  useEffect(() => void recheck(), [draft]);
 
-  const finishWith: Form<Draft, Field>['finishWith'] = (work) =>
-    void run(async () => setResult(await work()));
+  const change = (fields: Partial<Draft>) => setDraft((before) => ({ ...before, ...fields }));
+
+  const finishWith: Form<Draft, Field>['finishWith'] = (action) =>
+    void run(async () => {
+      const outcome = await book.run(action);
+      setIssues(outcome.kind === 'invalid' ? outcome.issues : {});
+      setFailure(outcome.kind === 'failed' ? outcome : null);
+      setDone(outcome.kind === 'done');
+      if (outcome.kind === 'invalid') setRefusals((count) => count + 1);
+    });
 
   return {
     draft,
-    issues: result?.kind === 'invalid' ? result.issues : {},
+    issues,
     hasUnsavedChanges: !isDone && JSON.stringify(draft) !== JSON.stringify(initial),
     isBusy: isBusy || isDone,
-    failure: result && result.kind !== 'done' ? result.kind : null,
+    hasIssues: hasIssues(issues),
+    failure,
+    refusals,
     change,
+    bind: (key) => ({
+      value: draft[key],
+      issue: issues[key],
+      onChange: (value) => setDraft((before) => ({ ...before, [key]: value })),
+    }),
     finishWith,
-    save: () => finishWith(() => write(draft)),
+    save: () => finishWith(actionOf(draft)),
   };
 }

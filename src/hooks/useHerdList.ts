@@ -1,6 +1,6 @@
 import { useMemo, useState } from 'react';
 
-import type { HerdEntry } from '@/models/herd';
+import { isMember, type HerdEntry } from '@/models/herd';
 import { filterHerd, NO_FILTERS, search, type Filters } from '@/selectors/search';
 
 import { useBookState, useHerd } from './useBook';
@@ -8,7 +8,10 @@ import { useSession } from './useSession';
 
 export interface HerdList {
   shown: readonly HerdEntry[];
+  /** The counts leave out paper ancestors. */
+  matching: number;
   total: number;
+  isEmpty: boolean;
   query: string;
   setQuery(query: string): void;
   filters: Filters;
@@ -26,20 +29,39 @@ export function useHerdList(): HerdList {
   const [herdAtStart] = useState(herd);
   const [query, setQuery] = useState('');
   const [filters, setFilters] = useState(NO_FILTERS);
-  const filtered = useMemo(() => filterHerd(herd, filters), [herd, filters]);
+  // Only a search finds the ancestors that are known on paper.
+  const isSearching = query.trim() !== '';
+  const filtered = useMemo(
+    () => filterHerd(isSearching ? herd.entries : herd.members, filters),
+    [herd, isSearching, filters],
+  );
+  const shown = useMemo(() => search(filtered, query), [filtered, query]);
+
+  function clearFilters(): void {
+    setQuery('');
+    setFilters(NO_FILTERS);
+  }
+
+  // An old search must not hide an animal that was just added.
+  const [knownCount, setKnownCount] = useState(herd.animals.length);
+  if (knownCount !== herd.animals.length) {
+    setKnownCount(herd.animals.length);
+    if (herd.animals.length > knownCount) clearFilters();
+  }
+
   return {
-    shown: useMemo(() => search(filtered, query), [filtered, query]),
-    total: herd.animals.length,
+    shown,
+    matching:
+      isSearching && herd.members.length < herd.entries.length ? shown.filter(isMember).length : shown.length,
+    total: herd.members.length,
+    isEmpty: herd.animals.length === 0,
     query,
     setQuery,
     filters,
     setFilters,
-    clearFilters() {
-      setQuery('');
-      setFilters(NO_FILTERS);
-    },
-    damagedRecords: useBookState((state) => state.damagedIds.size),
-    hasDamagedSettings: useBookState((state) => state.hasDamagedSettings),
+    clearFilters,
+    damagedRecords: useBookState((state) => state.damaged.length),
+    hasDamagedSettings: useBookState((state) => state.settingsEntry === 'damaged'),
     isJustErased: phase.kind === 'open' && phase.wasErased && herd === herdAtStart,
   };
 }

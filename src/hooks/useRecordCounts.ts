@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 
-import type { RecordCounts } from '@/storage/herdBook';
+import type { RecordCounts } from '@/models/types';
 
 import { useSession } from './useSession';
 

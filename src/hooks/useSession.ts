@@ -1,9 +1,10 @@
 import { createContext, useContext } from 'react';
 import { useStore } from 'zustand';
 
+import { isBeyondRetry } from '@/storage/openBook';
 import type { Phase, Session } from '@/storage/session';
 
-export type { Phase };
+export { isBeyondRetry, type Phase };
 
 export const SessionContext = createContext<Session | null>(null);
 

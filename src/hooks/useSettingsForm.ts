@@ -3,13 +3,15 @@ import { useState } from 'react';
 import { colorSpeller } from '@/i18n/colors';
 import type { Issue } from '@/models/issues';
 import { checkNewColor } from '@/models/settings';
-import { singleLine, tidy } from '@/models/text';
+import { lineOrNull } from '@/models/text';
 import type { Preferences } from '@/models/types';
+import { savePreferences } from '@/storage/actions/settings';
 
 import { useBook } from './useBook';
 import { useDraft, type Form } from './useDraft';
 
-interface SettingsDraft extends Omit<Preferences, 'farmName'> {
+interface SettingsDraft extends Omit<Preferences, 'farmName' | 'contactLine'> {
+  contactLine: string;
   farmName: string;
   newColor: string;
 }
@@ -30,15 +32,23 @@ export function useSettingsForm(onSaved: () => void): SettingsForm {
   const [refused, setRefused] = useState<{ typed: string; issue: Issue } | null>(null);
   const form = useDraft<SettingsDraft, keyof Preferences | 'newColor'>(
     () => {
-      const { farmName, currency, fiberColors } = book.state.settings;
-      return { farmName: farmName ?? '', currency, fiberColors, newColor: '' };
+      const { farmName, contactLine, currency, fleeceUnit, fiberColors } = book.state.settings;
+      return {
+        farmName: farmName ?? '',
+        contactLine: contactLine ?? '',
+        currency,
+        fleeceUnit,
+        fiberColors,
+        newColor: '',
+      };
     },
-    async (draft) => {
+    (draft) => async (context) => {
       // A color typed but not yet added is saved too.
       const fiberColors = draft.newColor.trim() === '' ? draft.fiberColors : withNewColor(draft);
       if ('code' in fiberColors) return { kind: 'invalid', issues: { newColor: fiberColors } };
-      const farmName = singleLine(tidy(draft.farmName)) || null;
-      return book.savePreferences({ farmName, currency: draft.currency, fiberColors });
+      const { currency, fleeceUnit } = draft;
+      const [farmName, contactLine] = [draft.farmName, draft.contactLine].map(lineOrNull);
+      return savePreferences({ farmName, contactLine, currency, fleeceUnit, fiberColors })(context);
     },
     onSaved,
   );
@@ -53,7 +63,9 @@ export function useSettingsForm(onSaved: () => void): SettingsForm {
       setRefused(null);
       form.change({ fiberColors, newColor: '' });
     },
-    removeColor: (color) =>
-      form.change({ fiberColors: draft.fiberColors.filter((listed) => listed !== color) }),
+    removeColor(color) {
+      setRefused(null);
+      form.change({ fiberColors: draft.fiberColors.filter((listed) => listed !== color) });
+    },
   };
 }

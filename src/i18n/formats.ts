@@ -1,35 +1,58 @@
+import { earliestDayOf, isExactBirth } from '@/models/birthDates';
 import { noonOf } from '@/models/dates';
 import type { Currency } from '@/models/enums';
+import { memoize } from '@/models/memoize';
 import { asDisplayed } from '@/models/pedigree/risk';
-import { memoize } from '@/models/text';
-import type { CalendarDay } from '@/models/types';
+import type { BirthDate, CalendarDay } from '@/models/types';
 
 export interface Formats {
   day(day: CalendarDay): string;
-  /** Without thousands marks, so that a form can read it back. */
-  number(value: number): string;
+  /** As exactly as it was entered. */
+  birth(birth: BirthDate): string;
+  /** January is 1. */
+  month(month: number): string;
+  /** Without thousands marks, so that a form can read it back. Empty for null. */
+  number(value: number | null): string;
+  fixed(value: number, decimals: number): string;
   percent(coefficient: number): string;
   money(amount: number, currency: Currency): string;
   decimalMark(): string;
 }
 
-export function createFormats(tag: string): Formats {
+/** A phone can be set to another decimal mark than its region's. */
+export function createFormats(tag: string, chosenMark?: string | null): Formats {
   // Each formatter is slow to build, and the herd list needs none of them.
-  const dates = memoize<void, Intl.DateTimeFormat>(
-    () => new Intl.DateTimeFormat(tag, { day: 'numeric', month: 'short', year: 'numeric' }),
-  );
-  const decimalMark = memoize<void, string>(() =>
+  const dateFormat = (options: Intl.DateTimeFormatOptions) => {
+    const formatter = memoize<void, Intl.DateTimeFormat>(() => new Intl.DateTimeFormat(tag, options));
+    return (day: CalendarDay) => formatter().format(noonOf(day));
+  };
+  const day = dateFormat({ day: 'numeric', month: 'short', year: 'numeric' });
+  const monthAndYear = dateFormat({ month: 'short', year: 'numeric' });
+  const month = dateFormat({ month: 'short' });
+  const regionMark = memoize<void, string>(() =>
     new Intl.NumberFormat(tag).format(0.5).includes(',') ? ',' : '.',
   );
+  const decimalMark = () => (chosenMark === ',' || chosenMark === '.' ? chosenMark : regionMark());
   const amounts = memoize(
     (currency: Currency) =>
       new Intl.NumberFormat(tag, { style: 'currency', currency, minimumFractionDigits: 2 }),
   );
+  const fixed = (value: number, decimals: number) => value.toFixed(decimals).replace('.', decimalMark());
   return {
-    day: (day) => dates().format(noonOf(day)),
-    number: (value) => String(value).replace('.', decimalMark()),
-    percent: (coefficient) => `${(asDisplayed(coefficient) / 100).toFixed(2).replace('.', decimalMark())}%`,
-    money: (amount, currency) => amounts(currency).format(amount),
+    day,
+    birth(birth) {
+      if (isExactBirth(birth)) return day(birth);
+      return birth.includes('-') ? monthAndYear(earliestDayOf(birth)) : birth;
+    },
+    month: (number) => month(`2000-${String(number).padStart(2, '0')}-15`),
+    number: (value) => (value === null ? '' : String(value).replace('.', decimalMark())),
+    fixed,
+    percent: (coefficient) => `${fixed(asDisplayed(coefficient) / 100, 2)}%`,
+    money(amount, currency) {
+      const text = amounts(currency).format(amount);
+      if (decimalMark() === regionMark()) return text;
+      return text.replace(/(\d)([.,])(?=\d)/g, (_, digit, mark) => digit + (mark === '.' ? ',' : '.'));
+    },
     decimalMark,
   };
 }

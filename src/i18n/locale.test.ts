@@ -29,6 +29,21 @@ test('dates and numbers follow the phone’s region', () => {
   expect(bolivia.money(1200.5, 'CLP')).toContain('1.200,50');
 });
 
+test('the phone’s own region and decimal mark win over its language’s', () => {
+  expect(createLocale('es-US', { regionCode: 'BO' }).format.number(3.5)).toBe('3,5');
+  const { format } = createLocale('es-PE', { regionCode: 'PE', decimalSeparator: ',' });
+  expect([format.number(3.5), format.money(1200.5, 'PEN').slice(3)]).toEqual(['3,5', '1.200,50']);
+});
+
+test('an approximate birth shows as entered, with an age from the middle of its range', () => {
+  const { format, ageOf } = createLocale('en-US');
+  expect(['2016', '2016-03'].map(format.birth)).toEqual(['2016', 'Mar 2016']);
+  expect(['2016', '2027'].map((birthDate) => ageOf({ birthDate }, '2027-01-06'))).toEqual([
+    'about 10 years',
+    'about 0 months',
+  ]);
+});
+
 test('age is in months until two years', () => {
   const { ageOf } = createLocale('en-US');
   const ages = ['2026-05-15', '2024-06-16', '2024-06-15'].map((birthDate) =>

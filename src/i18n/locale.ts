@@ -1,9 +1,11 @@
-import { ageInMonths } from '@/models/dates';
+import { isExactBirth, likelyDayOf } from '@/models/birthDates';
+import { monthsBetween } from '@/models/dates';
+import type { Failure } from '@/models/failure';
 import type { ImportIssue, Refusal } from '@/models/importIssues';
-import type { Animal, CalendarDay } from '@/models/types';
+import type { AnimalFields, CalendarDay } from '@/models/types';
 
-import { english, type Messages } from './en';
-import { spanish } from './es';
+import { english, type Messages } from './en/index';
+import { spanish } from './es/index';
 import { createFormats, type Formats } from './formats';
 import type { Wording } from './phrases';
 
@@ -14,39 +16,53 @@ export interface Locale {
   language: 'en' | 'es';
   t: Messages;
   format: Formats;
-  /** Null without a birth date, and for a dead animal, which has stopped aging. */
-  ageOf(animal: Pick<Animal, 'birthDate' | 'status'>, today: CalendarDay): string | null;
+  /** Null without a birth date, and for a dead animal or a paper ancestor, which are not aging. */
+  ageOf(animal: AnimalFields, today: CalendarDay): string | null;
   color(stored: string): string;
   issue(issue: ImportIssue): string;
   refusal(refusal: Refusal): string;
+  failure(failure: Failure, attempt?: 'save' | 'read' | 'share'): string;
+}
+
+/** What a phone can be set to apart from its language. */
+interface Regional {
+  regionCode?: string | null;
+  decimalSeparator?: string | null;
 }
 
 /** The words and formats for a phone's language tag, such as "es-PE". */
-export function createLocale(phoneTag: string): Locale {
+export function createLocale(phoneTag: string, { regionCode, decimalSeparator }: Regional = {}): Locale {
   const [phoneLanguage] = phoneTag.split('-');
   const language = READS_SPANISH.test(phoneLanguage) ? 'es' : 'en';
   const t = language === 'es' ? spanish : english;
   // Month names follow the app's language; the region decides the order and the marks.
-  const region = /-([A-Z]{2}|\d{3})(?=-|$)/.exec(phoneTag)?.[1] ?? (language === 'es' ? 'PE' : 'US');
-  const format = createFormats(`${language}-${region}`);
+  const region = /-([A-Z]{2}|\d{3})(?=-|$)/.exec(`-${regionCode}-${phoneTag}`)?.[1];
+  const format = createFormats(
+    `${language}-${region ?? (language === 'es' ? 'PE' : 'US')}`,
+    decimalSeparator,
+  );
   const colorNames = new Map(Object.entries(t.color));
+  const color = (stored: string) => colorNames.get(stored) ?? stored;
   const issues = { ...t.issues, ...t.csv.cell };
 
   function word<Details, Code extends keyof Details>(table: Wording<Details>, coded: { code: Code }): string {
-    return table[coded.code](coded as Details[Code], format.day);
+    return table[coded.code](coded as Details[Code], { day: format.birth, number: format.number, color });
   }
 
   return {
     language,
     t,
     format,
-    ageOf({ birthDate, status }, today) {
-      if (birthDate === null || status === 'Dead') return null;
-      const months = ageInMonths(birthDate, today);
-      return months < YEARS_FROM_MONTHS ? t.months(months) : t.years(Math.floor(months / 12));
+    ageOf({ birthDate, status, isAncestorOnly }, today) {
+      if (birthDate === null || status === 'Dead' || isAncestorOnly) return null;
+      const months = monthsBetween(likelyDayOf(birthDate, today), today);
+      const age = months < YEARS_FROM_MONTHS ? t.months(months) : t.years(Math.floor(months / 12));
+      return isExactBirth(birthDate) ? age : t.about(age);
     },
-    color: (stored) => colorNames.get(stored) ?? stored,
+    color,
     issue: (issue) => word(issues, issue),
     refusal: (refusal) => word(t.csv.refusal, refusal),
+    failure: ({ cause, detail }, attempt = 'save') =>
+      `${t.errors.attempt[attempt]} ${t.errors.cause[cause](detail)}`,
   };
 }

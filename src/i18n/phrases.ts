@@ -1,7 +1,14 @@
-/** One message for each code, given its details and a way to write dates. */
-export type Wording<Details> = {
-  [Code in keyof Details]: (details: Details[Code], day: (date: string) => string) => string;
-};
+import type { BirthDate } from '@/models/types';
+
+/** How the phone's locale writes a value. */
+interface Show {
+  day(date: BirthDate): string;
+  number(value: number): string;
+  color(stored: string): string;
+}
+
+/** One message for each code, given its details. */
+export type Wording<Details> = { [Code in keyof Details]: (details: Details[Code], show: Show) => string };
 
 const MAX_NAMED = 10;
 

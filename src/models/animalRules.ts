@@ -1,45 +1,62 @@
-import { checkPastDay, isMonthsBefore } from './dates';
+import { checkBirthDate } from './birthDates';
+import { categoryToStore } from './category';
+import { checkPastDay } from './dates';
 import { checkEarTag } from './earTag';
-import type { Breed, Category, ReproStatus, Sex, Status } from './enums';
-import { checkLength, type FieldIssues, type Issue } from './issues';
+import type { Breed, Category, Currency, ReproStatus, Sex, Status } from './enums';
+import { checkLength, checkRange, type FieldIssues, type Issue, type Range } from './issues';
+import { checkAgainstSex } from './sexRules';
 import type { Animal, AnimalFields, CalendarDay } from './types';
 
 export const MAX_NAME_LENGTH = 100;
 export const MAX_COLOR_LENGTH = 60;
 export const AMOUNT_DECIMALS = 2;
+export const BIRTH_WEIGHT_RANGE: Range = { min: 2, max: 15, decimals: 2 };
 const MAX_NOTES_LENGTH = 10_000;
 const MAX_AMOUNT = 999_999_999.99;
-const CRIA_UNTIL_MONTHS = 8;
-const TUI_UNTIL_MONTHS = 24;
 
 /** An animal as the form or a spreadsheet row gives it, before the rules have passed it. */
 export interface AnimalInput extends Omit<AnimalFields, 'breed' | 'sex' | 'category'> {
   breed: Breed | null;
   sex: Sex | null;
-  /** Null takes the suggested category. */
+  /** Null unless chosen in this edit. */
   category: Category | null;
 }
 
 export type AnimalIssues = FieldIssues<keyof AnimalInput>;
+export type AnimalIdentity = Omit<Animal, keyof AnimalFields>;
 
-const ONLY_FOR: Partial<Record<Category | ReproStatus, Sex>> = {
-  'Adult Male': 'M',
-  Herdsire: 'M',
-  Wether: 'M',
-  ActiveSire: 'M',
-  'Adult Female': 'F',
-  Bred: 'F',
-  Pregnant: 'F',
-  Lactating: 'F',
-};
-
-function checkAgainstSex(choice: Category | ReproStatus | null, sex: Sex | null): Issue | undefined {
-  const only = choice === null ? undefined : ONLY_FOR[choice];
-  return only && sex && only !== sex ? { code: 'onlyForSex', sex: only } : undefined;
+/** A new animal's defaults. */
+export function blankAnimal(valueCurrency: Currency): AnimalInput {
+  return {
+    earTag: '',
+    name: null,
+    breed: null,
+    sex: null,
+    fiberColor: '',
+    birthDate: null,
+    birthWeightKg: null,
+    status: 'Active',
+    leftDate: null,
+    category: null,
+    sireId: null,
+    damId: null,
+    reproStatus: 'NotApplicable',
+    bredDate: null,
+    valueAmount: null,
+    valueCurrency,
+    notes: null,
+    isAncestorOnly: false,
+  };
 }
 
-export function suitsSex(choice: Category | ReproStatus, sex: Sex | null): boolean {
-  return !checkAgainstSex(choice, sex);
+/** The edit that changes nothing. */
+export function unchangedInput(animal: Animal): AnimalInput {
+  return { ...animal, category: null };
+}
+
+/** Alive and on the farm. */
+export function isOnFarm({ status, isAncestorOnly }: AnimalFields): boolean {
+  return status === 'Active' && !isAncestorOnly;
 }
 
 export function endsReproduction(status: Status): boolean {
@@ -48,13 +65,6 @@ export function endsReproduction(status: Status): boolean {
 
 export function takesBredDate(reproStatus: ReproStatus): boolean {
   return reproStatus === 'Bred' || reproStatus === 'Pregnant';
-}
-
-export function suggestCategory(sex: Sex, birthDate: CalendarDay | null, today: CalendarDay): Category {
-  if (birthDate === null || isMonthsBefore(birthDate, today, TUI_UNTIL_MONTHS)) {
-    return sex === 'M' ? 'Adult Male' : 'Adult Female';
-  }
-  return isMonthsBefore(birthDate, today, CRIA_UNTIL_MONTHS) ? 'Tui' : 'Cria';
 }
 
 function checkAmount(amount: number | null): Issue | undefined {
@@ -68,16 +78,19 @@ function reproStatusOf({ status, reproStatus }: AnimalInput): ReproStatus {
 /** The rules that need no other animal. */
 export function checkOwnFields(input: AnimalInput, today: CalendarDay): AnimalIssues {
   const reproStatus = reproStatusOf(input);
+  const { birthDate, sex } = input;
   return {
     earTag: checkEarTag(input.earTag),
     name: checkLength(input.name, MAX_NAME_LENGTH),
     breed: input.breed ? undefined : { code: 'required' },
-    sex: input.sex ? undefined : { code: 'required' },
+    sex: sex ? undefined : { code: 'required' },
     fiberColor: checkLength(input.fiberColor, MAX_COLOR_LENGTH),
-    birthDate: checkPastDay(input.birthDate, today),
-    category: checkAgainstSex(input.category, input.sex),
-    reproStatus: checkAgainstSex(reproStatus, input.sex),
-    bredDate: takesBredDate(reproStatus) ? checkPastDay(input.bredDate, today, input.birthDate) : undefined,
+    birthDate: checkBirthDate(birthDate, today),
+    birthWeightKg: checkRange(input.birthWeightKg, BIRTH_WEIGHT_RANGE),
+    leftDate: input.status === 'Active' ? undefined : checkPastDay(input.leftDate, today, birthDate),
+    category: checkAgainstSex(input.category, sex),
+    reproStatus: checkAgainstSex(reproStatus, sex),
+    bredDate: takesBredDate(reproStatus) ? checkPastDay(input.bredDate, today, birthDate) : undefined,
     valueAmount: checkAmount(input.valueAmount),
     notes: checkLength(input.notes, MAX_NOTES_LENGTH),
   };
@@ -86,22 +99,24 @@ export function checkOwnFields(input: AnimalInput, today: CalendarDay): AnimalIs
 /** The record to store, with what follows from the other fields. The input must have passed `checkOwnFields`. */
 export function completeAnimal(
   input: AnimalInput,
-  identity: Omit<Animal, keyof AnimalFields>,
+  identity: AnimalIdentity,
+  stored: Animal | undefined,
   today: CalendarDay,
 ): Animal {
-  const sex = input.sex!;
   const reproStatus = reproStatusOf(input);
   // Field by field: an interpreter takes several times as long over a spread.
-  return {
+  const animal: Animal = {
     id: identity.id,
     earTag: input.earTag,
     name: input.name,
     breed: input.breed!,
-    sex,
+    sex: input.sex!,
     fiberColor: input.fiberColor,
     birthDate: input.birthDate,
+    birthWeightKg: input.birthWeightKg,
     status: input.status,
-    category: input.category ?? suggestCategory(sex, input.birthDate, today),
+    leftDate: input.status === 'Active' ? null : input.leftDate,
+    category: 'Cria',
     sireId: input.sireId,
     damId: input.damId,
     reproStatus,
@@ -109,8 +124,11 @@ export function completeAnimal(
     valueAmount: input.valueAmount,
     valueCurrency: input.valueCurrency,
     notes: input.notes,
+    isAncestorOnly: input.isAncestorOnly,
     isDemo: identity.isDemo,
     createdAt: identity.createdAt,
     updatedAt: identity.updatedAt,
   };
+  animal.category = categoryToStore(input.category, animal, stored, today);
+  return animal;
 }

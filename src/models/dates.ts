@@ -5,7 +5,7 @@ import { lightFormat } from 'date-fns/lightFormat';
 import { parseISO } from 'date-fns/parseISO';
 
 import type { Issue } from './issues';
-import type { CalendarDay } from './types';
+import type { BirthDate, CalendarDay } from './types';
 
 const DAY_SHAPE = /^(19|2\d)\d\d-\d\d-\d\d$/;
 
@@ -30,8 +30,8 @@ export function isCalendarDay(text: string): boolean {
   return month >= 1 && month <= 12 && day >= 1 && (day <= 28 || isExists(+text.slice(0, 4), month - 1, day));
 }
 
-export function ageInMonths(birthDate: CalendarDay, today: CalendarDay): number {
-  return Math.max(0, differenceInMonths(noonOf(today), noonOf(birthDate)));
+export function monthsBetween(earlier: CalendarDay, later: CalendarDay): number {
+  return Math.max(0, differenceInMonths(noonOf(later), noonOf(earlier)));
 }
 
 export function isMonthsBefore(earlier: CalendarDay, later: CalendarDay, months: number): boolean {
@@ -46,10 +46,11 @@ export function isMonthsBefore(earlier: CalendarDay, later: CalendarDay, months:
 export function checkPastDay(
   day: CalendarDay | null,
   today: CalendarDay,
-  birthDate: CalendarDay | null = null,
+  birthDate: BirthDate | null = null,
 ): Issue | undefined {
   if (day === null) return undefined;
   if (!isCalendarDay(day)) return { code: 'notADate' };
-  if (day > today) return { code: 'futureDate' };
-  return birthDate !== null && day < birthDate ? { code: 'beforeBirth', birthDate } : undefined;
+  // As text, "2016" sorts before every day of 2016, so an approximate birth allows its whole range.
+  if (birthDate !== null && day < birthDate) return { code: 'beforeBirth', birthDate };
+  return day > today ? { code: 'futureDate' } : undefined;
 }

@@ -1,10 +1,10 @@
-import { checkLength, type Issue } from './issues';
+import type { Issue } from './issues';
 import { fold } from './text';
 import type { AnimalFields } from './types';
 
 export const DEMO_TAG_PREFIX = 'DEMO-';
 const MAX_TAG_LENGTH = 20;
-const TAG_CHARACTERS = /^[\p{L}\d-]+$/u;
+const TAG_SHAPE = /^-*[\p{L}\d][\p{L}\d-]*$/u;
 
 /** Equal for tags that count as the same. Accents and leading zeros still tell tags apart. */
 export function tagKey(earTag: string): string {
@@ -18,10 +18,9 @@ export function tagOrder(earTag: string): string {
 
 export function checkEarTag(earTag: string): Issue | undefined {
   if (earTag === '') return { code: 'required' };
-  return (
-    checkLength(earTag, MAX_TAG_LENGTH) ??
-    (TAG_CHARACTERS.test(earTag) ? undefined : { code: 'tagCharacters' })
-  );
+  if (earTag.length > MAX_TAG_LENGTH) return { code: 'tooLong', max: MAX_TAG_LENGTH };
+  if (TAG_SHAPE.test(earTag)) return undefined;
+  return { code: /^-+$/.test(earTag) ? 'tagOnlyHyphens' : 'tagCharacters' };
 }
 
 export function animalLabel({ earTag, name }: Pick<AnimalFields, 'earTag' | 'name'>): string {

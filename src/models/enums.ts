@@ -20,6 +20,12 @@ export const REPRO_STATUSES = [
 ] as const;
 export type ReproStatus = (typeof REPRO_STATUSES)[number];
 
+export const MATING_RESULTS = ['unchecked', 'pregnant', 'empty', 'aborted', 'born'] as const;
+export type MatingResult = (typeof MATING_RESULTS)[number];
+
+export const FLEECE_UNITS = ['kg', 'lb'] as const;
+export type FleeceUnit = (typeof FLEECE_UNITS)[number];
+
 export const PARENT_ROLES = ['sire', 'dam'] as const;
 export type ParentRole = (typeof PARENT_ROLES)[number];
 

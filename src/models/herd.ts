@@ -1,6 +1,6 @@
 import { tagKey, tagOrder } from './earTag';
 import { Pedigree } from './pedigree/pedigree';
-import { fold } from './text';
+import { searchKey } from './text';
 import type { Animal } from './types';
 
 /** An animal with the keys that finding and sorting need, worked out once. */
@@ -10,11 +10,13 @@ export interface HerdEntry {
   searchText: string;
 }
 
+export function isMember({ animal }: HerdEntry): boolean {
+  return !animal.isAncestorOnly;
+}
+
 function toEntry(animal: Animal): HerdEntry {
   const { earTag, name } = animal;
-  // The tag also stands without hyphens, which are a keyboard page away on a phone.
-  const searchText = fold(`${earTag} ${earTag.replaceAll('-', '')} ${name ?? ''}`);
-  return { animal, order: tagOrder(earTag), searchText };
+  return { animal, order: tagOrder(earTag), searchText: searchKey(`${earTag} ${name ?? ''}`) };
 }
 
 function mergeInOrder(sorted: readonly HerdEntry[], added: HerdEntry[]): HerdEntry[] {
@@ -33,6 +35,7 @@ export class Herd {
   static readonly empty = new Herd([]);
 
   readonly animals: readonly Animal[];
+  private memberEntries?: readonly HerdEntry[];
   private byId?: Map<string, Animal>;
   private byTag?: Map<string, Animal>;
 
@@ -49,6 +52,11 @@ export class Herd {
 
   get pedigree(): Pedigree {
     return (this.links ??= new Pedigree(this.animals));
+  }
+
+  /** The herd itself, without the ancestors that are known only on paper. */
+  get members(): readonly HerdEntry[] {
+    return (this.memberEntries ??= this.entries.filter(isMember));
   }
 
   get hasDemo(): boolean {

@@ -2,12 +2,15 @@ import { describe, expect, test } from 'vitest';
 
 import { anAnimal, female, inputOf, male, TODAY } from '@test/animals';
 
-import { completeAnimal, suggestCategory } from './animalRules';
-import { ageInMonths, dayOf, noonOf } from './dates';
+import { completeAnimal } from './animalRules';
+import { categoryToStore, offeredCategories } from './category';
+import { dayOf, monthsBetween, noonOf } from './dates';
+import { FIBER_MEASURES } from './enums';
 import { Herd } from './herd';
-import { checkAnimal } from './herdRules';
-import { checkConditionEntry, checkFiberRecord, NO_HISTORY } from './historyRules';
+import { checkAnimal, NO_COMMITMENTS, warningsAbout } from './herdRules';
 import { parseDecimal } from './numbers';
+import { recordOf } from './recordOf';
+import { checkConditionEntry, checkFiberRecord } from './recordRules';
 
 const herd = Herd.of([
   male('S', null, null, { birthDate: '2018-03-15' }),
@@ -22,9 +25,9 @@ const codes = (issues) =>
     Object.entries(issues).flatMap(([field, issue]) => (issue ? [[field, issue.code]] : [])),
   );
 
-function check(id, fields, history = NO_HISTORY) {
+function check(id, fields, commitments = NO_COMMITMENTS) {
   const input = inputOf({ ...(herd.get(id) ?? anAnimal('NEW')), ...fields });
-  return checkAnimal(id, input, { herd, history, today: TODAY });
+  return checkAnimal(id, input, { herd, today: TODAY }, commitments);
 }
 
 describe('an animal', () => {
@@ -32,6 +35,15 @@ describe('an animal', () => {
     [{ earTag: '' }, { earTag: 'required' }],
     [{ earTag: 'ñ-1' }, { earTag: 'tagUsed' }],
     [{ earTag: 'N-1' }, {}],
+    [{ earTag: '--' }, { earTag: 'tagOnlyHyphens' }],
+    [{ birthDate: '2026' }, {}],
+    [{ birthDate: '2026-07' }, { birthDate: 'futureDate' }],
+    [{ birthDate: '2020-13' }, { birthDate: 'notADate' }],
+    [{ birthDate: '2019', sireId: 'S' }, {}],
+    [{ birthDate: '2019-02', sireId: 'S' }, { sireId: 'parentTooYoung' }],
+    [{ birthDate: '2020', reproStatus: 'Bred', bredDate: '2020-01-01' }, {}],
+    [{ birthWeightKg: 1.9 }, { birthWeightKg: 'outOfRange' }],
+    [{ status: 'Dead', birthDate: '2020', leftDate: '2019-12-31' }, { leftDate: 'beforeBirth' }],
     [{ earTag: 'A 1' }, { earTag: 'tagCharacters' }],
     [{ earTag: 'A'.repeat(20) }, {}],
     [{ earTag: 'A'.repeat(21) }, { earTag: 'tooLong' }],
@@ -78,8 +90,8 @@ describe('an animal', () => {
       offspring: ['C – Inti'],
     });
     expect(check('D', { birthDate: '2021-06-01' }).birthDate.offspring).toEqual(['C – Inti']);
-    const history = { ...NO_HISTORY, fiberRecords: [{ shearDate: '2020-11-01' }] };
-    expect(check('D', { birthDate: '2020-12-01' }, history).birthDate.code).toBe('bornAfterRecords');
+    const commitments = { ...NO_COMMITMENTS, earliestRecord: '2020-11-01' };
+    expect(check('D', { birthDate: '2020-12-01' }, commitments).birthDate.code).toBe('bornAfterRecords');
   });
 
   test.each([
@@ -88,7 +100,7 @@ describe('an animal', () => {
     ['Active', 'Pregnant', '2026-02-01'],
   ])('%s while pregnant is %s', (status, reproStatus, bredDate) => {
     const input = inputOf(anAnimal('A', { status, reproStatus: 'Pregnant', bredDate: '2026-02-01' }));
-    expect(completeAnimal(input, {}, TODAY)).toMatchObject({ reproStatus, bredDate });
+    expect(completeAnimal(input, {}, undefined, TODAY)).toMatchObject({ reproStatus, bredDate });
   });
 
   test.each([
@@ -98,7 +110,26 @@ describe('an animal', () => {
     ['2024-06-15', 'Adult Male'],
     [null, 'Adult Male'],
   ])('born %s is suggested as %s', (birthDate, category) => {
-    expect(suggestCategory('M', birthDate, TODAY)).toBe(category);
+    expect(categoryToStore(null, male('M', null, null, { birthDate }), undefined, TODAY)).toBe(category);
+  });
+
+  test.each([
+    ['2026', ['Cria', 'Wether']],
+    ['2025-07', ['Tui', 'Wether']],
+    ['2025-06', ['Tui', 'Adult Male', 'Herdsire', 'Wether']],
+    ['2023', ['Adult Male', 'Herdsire', 'Wether']],
+  ])('born %s is offered only %j', (birthDate, categories) => {
+    expect(offeredCategories(male('M', null, null, { birthDate }), TODAY)).toEqual(categories);
+  });
+
+  test('is warned, but not refused, for a parent under a year old and for births too close', () => {
+    const young = herd.changed([male('Y', null, null, { birthDate: '2025-07-01' })], []);
+    const warn = (fields) => codes(warningsAbout('new', anAnimal('NEW', fields), young, TODAY));
+    expect(warn({ sireId: 'Y' })).toEqual({ sireId: 'parentUnderAge' });
+    expect(warn({ damId: 'D', birthDate: '2022-11-09' })).toEqual({ damId: 'birthsTooClose' });
+    expect(warn({ damId: 'D', birthDate: '2022-11-10' })).toEqual({});
+    expect(warn({ damId: 'D', birthDate: '2022' })).toEqual({});
+    expect(codes(check('new', { damId: 'D', birthDate: '2022-11-09' }))).toEqual({});
   });
 });
 
@@ -106,6 +137,8 @@ test('fiber and condition records keep to their ranges and to the animal’s lif
   const dam = herd.get('D');
   const fiber = { fleeceWeightKg: 10, micron: 10, sdMicron: null, comfortFactorPct: 0, stapleLengthMm: 90 };
   expect(codes(checkFiberRecord({ ...fiber, shearDate: TODAY }, dam, TODAY))).toEqual({});
+  const blank = { ...recordOf(FIBER_MEASURES, () => null), shearDate: TODAY };
+  expect(codes(checkFiberRecord(blank, dam, TODAY))).toEqual({ fleeceWeightKg: 'noMeasure' });
   const wrong = {
     ...fiber,
     fleeceWeightKg: 10.1,
@@ -141,6 +174,6 @@ test.each([
 test('a calendar day stays that day in Lima', () => {
   expect(new Date('2024-01-15').getDate()).toBe(14);
   expect(dayOf(noonOf('2024-01-15'))).toBe('2024-01-15');
-  expect(ageInMonths('2024-01-15', '2024-02-14')).toBe(0);
-  expect(ageInMonths('2024-01-15', '2024-02-15')).toBe(1);
+  expect(monthsBetween('2024-01-15', '2024-02-14')).toBe(0);
+  expect(monthsBetween('2024-01-15', '2024-02-15')).toBe(1);
 });

@@ -1,16 +1,27 @@
 import { checkOwnFields, type AnimalInput, type AnimalIssues } from './animalRules';
+import { isBirthDate } from './birthDates';
 import { animalLabel } from './earTag';
-import { PARENT_ROLES, type ParentRole } from './enums';
-import type { Herd } from './herd';
-import type { Issue } from './issues';
-import { checkParent, isOldEnoughToParent, PARENT_FIELD, PARENT_SEX } from './parentRules';
-import type { Animal, CalendarDay, History } from './types';
+import { PARENT_ROLES, type ParentRole, type Sex } from './enums';
+import { Herd } from './herd';
+import { newIssues, type Issue } from './issues';
+import {
+  checkParent,
+  isOldEnoughToParent,
+  PARENT_FIELD,
+  PARENT_SEX,
+  warnOfCloseBirths,
+  warnOfYoungParent,
+} from './parentRules';
+import type { Animal, AnimalFields, BirthDate, CalendarDay } from './types';
 
-interface Surroundings {
-  herd: Herd;
-  history: History;
-  today: CalendarDay;
+/** What an animal's other records demand of it. */
+export interface Commitments {
+  earliestRecord: CalendarDay | null;
+  /** Matings, or offspring whose records are damaged. */
+  isSexFixed: boolean;
 }
+
+export const NO_COMMITMENTS: Commitments = { earliestRecord: null, isSexFixed: false };
 
 function checkLink(role: ParentRole, id: string, input: AnimalInput, herd: Herd): Issue | undefined {
   const parentId = input[PARENT_FIELD[role]];
@@ -19,39 +30,76 @@ function checkLink(role: ParentRole, id: string, input: AnimalInput, herd: Herd)
   const parent = herd.get(parentId);
   // A link to a damaged record is kept as it is, in case that record is recovered.
   if (!parent) return isUnchanged ? undefined : { code: 'parentGone' };
-  if (!isUnchanged && herd.pedigree.lineOf(id).has(parentId)) return { code: 'parentLoop' };
-  return checkParent(role, parent, input.birthDate);
+  if (!isUnchanged && herd.pedigree.isInLineOf(id, parentId)) return { code: 'parentLoop' };
+  return checkParent(role, parent, hasValidBirth(input) ? input.birthDate : null);
 }
 
-function checkSexOfParent(id: string, input: AnimalInput, offspring: Animal[]): Issue | undefined {
-  const role = input.sex === PARENT_SEX.sire ? 'dam' : 'sire';
-  const against = offspring.filter((child) => child[PARENT_FIELD[role]] === id).map(animalLabel);
-  return against.length > 0 ? { code: 'sexAgainstOffspring', role, offspring: against } : undefined;
+const hasValidBirth = ({ birthDate }: AnimalInput) => birthDate !== null && isBirthDate(birthDate);
+
+export function checkSexChange(
+  stored: Animal,
+  sex: Sex | null,
+  offspring: readonly AnimalFields[],
+  { isSexFixed }: Commitments,
+): Issue | undefined {
+  if (sex === stored.sex) return undefined;
+  const role = stored.sex === PARENT_SEX.sire ? 'sire' : 'dam';
+  if (offspring.length > 0)
+    return { code: 'sexAgainstOffspring', role, offspring: offspring.map(animalLabel) };
+  return isSexFixed ? { code: 'sexAgainstRecords' } : undefined;
 }
 
-function checkBirth(birthDate: CalendarDay | null, offspring: Animal[], history: History): Issue | undefined {
-  if (birthDate === null) return undefined;
+export function checkBirthChange(
+  stored: Animal,
+  birthDate: BirthDate | null,
+  offspring: readonly AnimalFields[],
+  { earliestRecord: earliest }: Commitments,
+): Issue | undefined {
+  if (birthDate === null || birthDate === stored.birthDate) return undefined;
   const against = offspring.filter((child) => !isOldEnoughToParent(birthDate, child.birthDate));
   if (against.length > 0) return { code: 'birthAgainstOffspring', offspring: against.map(animalLabel) };
-  const [earliest] = [
-    ...history.conditionEntries.map((entry) => entry.date),
-    ...history.fiberRecords.map((record) => record.shearDate),
-  ].sort();
-  return earliest < birthDate ? { code: 'bornAfterRecords', earliest } : undefined;
+  return earliest !== null && earliest < birthDate ? { code: 'bornAfterRecords', earliest } : undefined;
 }
 
 /** Every rule for saving one animal, new or edited, into a herd. */
 export function checkAnimal(
   id: string,
   input: AnimalInput,
-  { herd, history, today }: Surroundings,
+  { herd, today }: { herd: Herd; today: CalendarDay },
+  commitments: Commitments,
 ): AnimalIssues {
-  const issues = checkOwnFields(input, today);
-  const offspring = herd.offspringOf(id);
-  const namesake = herd.withTag(input.earTag);
+  const stored = herd.get(id);
+  const issues = newIssues<AnimalInput, AnimalIssues>(
+    (fields) => ({
+      ...checkOwnFields(fields, today),
+      sireId: checkLink('sire', id, fields, herd),
+      damId: checkLink('dam', id, fields, herd),
+    }),
+    input,
+    stored,
+  );
+  const namesake = input.earTag === stored?.earTag ? stored : herd.withTag(input.earTag);
   if (namesake && namesake.id !== id) issues.earTag = { code: 'tagUsed' };
-  issues.sex ??= checkSexOfParent(id, input, offspring);
-  issues.birthDate ??= checkBirth(input.birthDate, offspring, history);
-  for (const role of PARENT_ROLES) issues[PARENT_FIELD[role]] = checkLink(role, id, input, herd);
+  if (stored && (input.sex !== stored.sex || input.birthDate !== stored.birthDate)) {
+    const offspring = herd.offspringOf(id);
+    issues.sex ??= checkSexChange(stored, input.sex, offspring, commitments);
+    issues.birthDate ??= checkBirthChange(stored, input.birthDate, offspring, commitments);
+  }
   return issues;
+}
+
+/** What is unlikely but possible, and so is pointed out without being refused. */
+export function warningsAbout(
+  id: string,
+  input: Pick<AnimalInput, 'sireId' | 'damId' | 'birthDate'>,
+  herd: Herd,
+  today: CalendarDay,
+): AnimalIssues {
+  const [sire, dam] = PARENT_ROLES.map((role) => herd.get(input[PARENT_FIELD[role]]));
+  const birth = input.birthDate !== null && isBirthDate(input.birthDate) ? input.birthDate : null;
+  const siblings = dam && birth ? herd.offspringOf(dam.id).filter((child) => child.id !== id) : [];
+  return {
+    sireId: sire && warnOfYoungParent(sire, today),
+    damId: dam && (warnOfYoungParent(dam, today) ?? warnOfCloseBirths(birth, siblings)),
+  };
 }

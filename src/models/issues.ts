@@ -1,29 +1,43 @@
 import type { ParentRole, Sex } from './enums';
-import type { CalendarDay } from './types';
+import type { BirthDate, CalendarDay } from './types';
 
 export type NoDetails = object;
+
+export interface Range {
+  min: number;
+  max: number;
+  decimals: number;
+}
 
 /** Every way to break a rule, with the details its message needs. `i18n/` words them. */
 export interface IssueDetails {
   required: NoDetails;
   tooLong: { max: number };
   tagCharacters: NoDetails;
+  tagOnlyHyphens: NoDetails;
   tagUsed: NoDetails;
   notADate: NoDetails;
   futureDate: NoDetails;
-  beforeBirth: { birthDate: CalendarDay };
+  beforeBirth: { birthDate: BirthDate };
+  dateTaken: NoDetails;
   bornAfterRecords: { earliest: CalendarDay };
   onlyForSex: { sex: Sex };
   badAmount: NoDetails;
   badScore: NoDetails;
-  outOfRange: { min: number; max: number; decimals: number };
+  outOfRange: Range;
+  noMeasure: NoDetails;
+  measureTaken: NoDetails;
   parentGone: NoDetails;
   parentSex: { role: ParentRole; parent: string };
   parentTooYoung: { parent: string };
   parentLoop: NoDetails;
   sexAgainstOffspring: { role: ParentRole; offspring: readonly string[] };
   birthAgainstOffspring: { offspring: readonly string[] };
-  colorListed: NoDetails;
+  sexAgainstRecords: NoDetails;
+  colorListed: { color: string };
+  /** These two are warnings, which refuse nothing. */
+  parentUnderAge: { parent: string };
+  birthsTooClose: { sibling: string };
 }
 
 /** The union of `{ code, ...details }` for a table of details. */
@@ -39,4 +53,27 @@ export function hasIssues(issues: FieldIssues<string>): boolean {
 
 export function checkLength(text: string | null, max: number): Issue | undefined {
   return text !== null && text.length > max ? { code: 'tooLong', max } : undefined;
+}
+
+export function checkRange(value: number | null, range: Range): Issue | undefined {
+  return value === null || (value >= range.min && value <= range.max)
+    ? undefined
+    : { code: 'outOfRange', ...range };
+}
+
+/**
+ * The issues that an edit brings about. One that the stored record has too, in a field left as it was, comes
+ * from a wrong clock or a later rule, and must not stand in the way of other changes.
+ */
+export function newIssues<Fields extends object, Issues extends FieldIssues<string>>(
+  check: (fields: Fields) => Issues,
+  edited: Fields,
+  stored: Fields | undefined,
+): Issues {
+  const issues = check(edited);
+  if (!stored || !hasIssues(issues)) return issues;
+  const before = check(stored);
+  const isNew = ([field, issue]: [string, Issue | undefined]) =>
+    issue?.code !== before[field]?.code || edited[field as keyof Fields] !== stored[field as keyof Fields];
+  return Object.fromEntries(Object.entries(issues).filter(isNew)) as Issues;
 }

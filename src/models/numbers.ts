@@ -10,3 +10,8 @@ export function parseDecimal(text: string, maxDecimals: number): number | null {
   const match = DECIMAL.exec(typed);
   return match && (match[1] ?? '').length <= maxDecimals ? Number(typed.replace(',', '.')) : NaN;
 }
+
+/** The decimals that show every figure of a column in full, so that they line up. */
+export function decimalsToShow(values: readonly (number | null)[]): number {
+  return values.reduce<number>((most, value) => Math.max(most, String(value).split('.')[1]?.length ?? 0), 0);
+}

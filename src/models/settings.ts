@@ -5,16 +5,24 @@ import type { Preferences, Settings } from './types';
 
 export const DEFAULT_SETTINGS: Settings = {
   farmName: null,
+  contactLine: null,
   currency: 'PEN',
+  fleeceUnit: 'kg',
   fiberColors: NATURAL_COLORS,
   demoLoaded: false,
+  lastBackupAt: null,
 };
 
-export function checkPreferences({ farmName }: Preferences): FieldIssues<keyof Preferences> {
-  return { farmName: checkLength(farmName, MAX_NAME_LENGTH) };
+const MAX_CONTACT_LENGTH = 200;
+
+export function checkPreferences({ farmName, contactLine }: Preferences): FieldIssues<keyof Preferences> {
+  return {
+    farmName: checkLength(farmName, MAX_NAME_LENGTH),
+    contactLine: checkLength(contactLine, MAX_CONTACT_LENGTH),
+  };
 }
 
 export function checkNewColor(color: string, listed: readonly string[]): Issue | undefined {
   if (color === '') return { code: 'required' };
-  return listed.includes(color) ? { code: 'colorListed' } : checkLength(color, MAX_COLOR_LENGTH);
+  return listed.includes(color) ? { code: 'colorListed', color } : checkLength(color, MAX_COLOR_LENGTH);
 }

@@ -1,16 +1,8 @@
+import { memoize } from './memoize';
+
 const NON_ASCII = /[\u0080-\uffff]/;
 const EACH_NON_ASCII = /[\u0080-\uffff]/g;
 const ACCENTS = /[\u0300-\u036f]/g;
-
-/** Remembers each answer; for functions whose inputs repeat. */
-export function memoize<Key, Value>(compute: (key: Key) => Value): (key: Key) => Value {
-  const answers = new Map<Key, Value>();
-  return (key) => {
-    let answer = answers.get(key);
-    if (answer === undefined && !answers.has(key)) answers.set(key, (answer = compute(key)));
-    return answer as Value;
-  };
-}
 
 // On Android `normalize` calls into Java, so it runs once per distinct letter.
 const withoutAccent = memoize((letter: string) => letter.normalize('NFD').replace(ACCENTS, ''));
@@ -20,6 +12,13 @@ export function fold(text: string): string {
   return text.toLowerCase().replace(EACH_NON_ASCII, withoutAccent);
 }
 
+const UNSPOKEN = /[-‐-―_./'’‘`´ʼʻ]/g;
+
+/** Text as a search compares it: also without hyphens or the apostrophes of Quechua and Aymara names. */
+export function searchKey(text: string): string {
+  return fold(text).replace(UNSPOKEN, '');
+}
+
 /** Trimmed, with each accented letter as one character, so that equal-looking text is equal. */
 export function tidy(text: string): string {
   return (NON_ASCII.test(text) ? text.normalize('NFC') : text).trim();
@@ -27,6 +26,11 @@ export function tidy(text: string): string {
 
 export function singleLine(text: string): string {
   return text.replace(/\s+/g, ' ');
+}
+
+/** A one-line field as it is stored. */
+export function lineOrNull(typed: string): string | null {
+  return singleLine(tidy(typed)) || null;
 }
 
 /** A word whatever its case, accents, spaces, punctuation or Spanish gender ending. */

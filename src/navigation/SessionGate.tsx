@@ -4,14 +4,15 @@ import { ErrorBoundary } from 'react-error-boundary';
 import { ToastHost } from '@/components/ui/ToastHost';
 import { BookContext } from '@/hooks/useBook';
 import { useSession } from '@/hooks/useSession';
-import { CrashScreen, NotOpenScreen } from '@/screens/NotOpenScreen';
+import { BookClosedScreen } from '@/screens/BookClosedScreen';
+import { CrashScreen } from '@/screens/CrashScreen';
 
 import { HerdStack } from './HerdStack';
 
 /** The screens exist only while the book is open, so Delete all takes their state and history with it. */
 export function SessionGate(): ReactElement {
   const { phase } = useSession();
-  if (phase.kind !== 'open') return <NotOpenScreen phase={phase} />;
+  if (phase.kind !== 'open') return <BookClosedScreen phase={phase} />;
   return (
     <ErrorBoundary fallbackRender={({ resetErrorBoundary }) => <CrashScreen onBack={resetErrorBoundary} />}>
       <BookContext value={phase.book}>

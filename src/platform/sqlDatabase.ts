@@ -8,6 +8,7 @@ export interface SqlDatabase {
   execAsync(sql: string): Promise<void>;
   runAsync(sql: string, values: (string | null)[]): Promise<unknown>;
   getAllAsync<Row>(sql: string, values: (string | null)[]): Promise<Row[]>;
-  withTransactionAsync(work: () => Promise<void>): Promise<void>;
   closeAsync(): Promise<void>;
 }
+
+export type OpenRefusal = 'inUse' | 'missing' | 'notLoaded';

@@ -1,4 +1,4 @@
-import { storedRecords } from '@test/folderDevice';
+import { storedCounts } from '@test/folderDevice';
 import { addAnimal, choose, phone, screen, sees, start, tap, type, waitFor } from '@test/phone/drive';
 
 import { Pedigree } from '@/models/pedigree/pedigree';
@@ -66,7 +66,7 @@ test('records can be corrected and deleted, and go with their animal', async () 
   phone.before = () => {};
   await tap('Delete');
   await sees('No animals yet');
-  expect(storedRecords(phone)).toEqual({ animals: [], conditionEntries: [], fiberRecords: [] });
+  expect(storedCounts(phone)).toEqual([0, 0, 0, 0, 0]);
 });
 
 test('the pedigree shows unknown parents and opens an ancestor', async () => {

@@ -9,11 +9,12 @@ import { useAnimalDetail } from '@/hooks/useAnimalDetail';
 import { useLocale } from '@/hooks/useLocale';
 import { space } from '@/theme';
 
+import { ConditionCard } from './animal-detail/ConditionCard';
 import { DeleteAnimalDialog } from './animal-detail/DeleteAnimalDialog';
 import { DetailHeader } from './animal-detail/DetailHeader';
 import { FactCards } from './animal-detail/FactCards';
 import { FamilyCards } from './animal-detail/FamilyCards';
-import { HistoryCards } from './animal-detail/HistoryCards';
+import { FiberCard } from './animal-detail/FiberCard';
 import { SheetButtons } from './animal-detail/SheetButtons';
 import type { ScreenProps } from './screenProps';
 
@@ -35,7 +36,7 @@ export function AnimalDetailScreen({ navigation, route }: ScreenProps<'AnimalDet
       <PageScrollView>
         <DetailHeader animal={animal} />
         <View style={styles.actions}>
-          {animal.sex === 'F' && (
+          {animal.sex === 'F' && !animal.isAncestorOnly && (
             <Button
               variant="primary"
               icon="gender-male-female"
@@ -67,9 +68,13 @@ export function AnimalDetailScreen({ navigation, route }: ScreenProps<'AnimalDet
           onOpen={(relativeId) => navigation.push('AnimalDetail', { animalId: relativeId })}
         />
         <FactCards animal={animal} />
-        <HistoryCards
+        <ConditionCard
           animalId={animalId}
-          onOpen={(form, recordId) => navigation.navigate(form, { animalId, recordId })}
+          onOpen={(recordId) => navigation.navigate('ConditionForm', { animalId, recordId })}
+        />
+        <FiberCard
+          animalId={animalId}
+          onOpen={(recordId) => navigation.navigate('FiberForm', { animalId, recordId })}
         />
         <Button
           variant="danger"

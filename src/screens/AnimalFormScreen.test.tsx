@@ -32,6 +32,7 @@ async function pickDate(field, date) {
   expect(dayOf(picker.maximumDate)).toBe(currentDay());
   await act(async () => picker.onValueChange({}, date));
   if (Platform.OS === 'ios') await tap('Done');
+  return picker;
 }
 
 test('an empty form names what is missing and saves nothing', async () => {
@@ -48,7 +49,8 @@ test('a date picked late in the evening keeps its day, and suggests the category
   await start();
   await fillAnimal('A-1');
   isChosen('Adult Female');
-  await pickDate('Date of birth', subMonths(new Date(), 2));
+  const { startOnYearSelection } = await pickDate('Date of birth', subMonths(new Date(), 2));
+  expect(Boolean(startOnYearSelection)).toBe(Platform.OS === 'android');
   isChosen('Cria');
   await pickDate('Date of birth', new Date(2020, 0, 15, 23, 30));
   await choose('Pregnant');
@@ -138,7 +140,7 @@ test('settings change the colors and currency on offer, but no saved animal', as
   await tap('Remove Black');
   type('New color', 'blanca');
   await tap('Add color');
-  await sees('This color is already in the list.');
+  await sees('This color is already in the list, as White.');
   type('New color', 'Api');
   await tap('Save');
 

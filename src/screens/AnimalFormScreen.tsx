@@ -1,18 +1,18 @@
 import type { ReactElement } from 'react';
 
+import { CheckboxField } from '@/components/form/CheckboxField';
 import { ChoiceField } from '@/components/form/ChoiceField';
-import { DateField } from '@/components/form/DateField';
 import { FormPage } from '@/components/form/FormPage';
-import { ScoreField } from '@/components/form/ScoreField';
 import { TextField } from '@/components/form/TextField';
 import { useAnimalForm } from '@/hooks/useAnimalForm';
 import { useLocale } from '@/hooks/useLocale';
-import { suitsSex } from '@/models/animalRules';
-import { BREEDS, CATEGORIES, PARENT_ROLES, SEXES, STATUSES } from '@/models/enums';
+import { BREEDS, PARENT_ROLES, SEXES } from '@/models/enums';
 
+import { BirthDateField } from './animal-form/BirthDateField';
 import { ColorField } from './animal-form/ColorField';
 import { ParentField } from './animal-form/ParentField';
-import { ReproductionFields } from './animal-form/ReproductionFields';
+import { StandingFields } from './animal-form/StandingFields';
+import { TodaysScoreField } from './animal-form/TodaysScoreField';
 import type { ScreenProps } from './screenProps';
 
 export function AnimalFormScreen({ navigation, route }: ScreenProps<'AnimalForm'>): ReactElement {
@@ -21,12 +21,9 @@ export function AnimalFormScreen({ navigation, route }: ScreenProps<'AnimalForm'
   const form = useAnimalForm(route.params.animalId, (animalId) =>
     isNew ? navigation.replace('AnimalDetail', { animalId }) : navigation.goBack(),
   );
-  const { draft, issues, change } = form;
-  const bind = <Key extends keyof typeof issues>(key: Key) => ({
-    value: draft[key],
-    issue: issues[key],
-    onChange: (value: (typeof draft)[Key]) => change({ [key]: value }),
-  });
+  const { draft, issues, bind } = form;
+  // A field that can stop the save is never hidden.
+  const showsStanding = !draft.isAncestorOnly || Boolean(issues.leftDate ?? issues.bredDate);
 
   return (
     <FormPage title={isNew ? t.list.addAnimal : t.form.editAnimal} form={form}>
@@ -37,41 +34,27 @@ export function AnimalFormScreen({ navigation, route }: ScreenProps<'AnimalForm'
         label={t.field.sex}
         choices={SEXES}
         labelOf={(sex) => t.sex[sex]}
-        value={draft.sex}
-        issue={issues.sex}
-        onChange={form.changeSex}
+        {...bind('sex')}
       />
       <ChoiceField isRequired label={t.field.breed} choices={BREEDS} labelOf={String} {...bind('breed')} />
-      <DateField label={t.field.birthDate} {...bind('birthDate')} />
+      <BirthDateField
+        {...bind('birthDate')}
+        onChange={(birthDate) => form.change({ birthDate, category: null })}
+      />
       {PARENT_ROLES.map((role) => (
         <ParentField key={role} role={role} form={form} />
       ))}
       <ColorField form={form} />
-      <ChoiceField
-        label={t.field.status}
-        choices={STATUSES}
-        labelOf={(status) => t.status[status]}
-        {...bind('status')}
-      />
-      <ChoiceField
-        label={t.field.category}
-        choices={CATEGORIES.filter((category) => suitsSex(category, draft.sex))}
-        labelOf={(category) => t.category[category]}
-        value={form.category}
-        issue={issues.category}
-        onChange={(category) => change({ category })}
-      />
-      <ReproductionFields form={form} />
-      <ScoreField
-        {...bind('score')}
-        onClear={form.canClearScore ? () => change({ score: null }) : undefined}
-      />
+      {showsStanding && <StandingFields form={form} />}
+      {!draft.isAncestorOnly && <TodaysScoreField form={form} />}
+      <TextField label={`${t.field.birthWeightKg} (kg)`} keyboard="number" {...bind('birthWeightKg')} />
       <TextField
-        label={`${t.field.value} (${draft.valueCurrency})`}
+        label={`${t.field.valueAmount} (${draft.valueCurrency})`}
         keyboard="number"
         {...bind('valueAmount')}
       />
       <TextField label={t.field.notes} keyboard="prose" {...bind('notes')} />
+      <CheckboxField label={t.field.isAncestorOnly} hint={t.form.ancestorHint} {...bind('isAncestorOnly')} />
     </FormPage>
   );
 }

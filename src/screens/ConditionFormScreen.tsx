@@ -1,32 +1,35 @@
 import type { ReactElement } from 'react';
 
 import { DateField } from '@/components/form/DateField';
+import { PendingPage } from '@/components/form/PendingPage';
 import { RecordFormPage } from '@/components/form/RecordFormPage';
 import { ScoreField } from '@/components/form/ScoreField';
-import { useConditionForm } from '@/hooks/useHistoryForms';
+import { Notice } from '@/components/ui/Notice';
+import { useConditionForm } from '@/hooks/useConditionForm';
+import { useEditedRecord } from '@/hooks/useEditedRecord';
 import { useLocale } from '@/hooks/useLocale';
+import type { ConditionEntry } from '@/models/types';
 
-import type { ScreenProps } from './screenProps';
+import type { RecordFormProps, ScreenProps } from './screenProps';
 
-export function ConditionFormScreen({ navigation, route }: ScreenProps<'ConditionForm'>): ReactElement {
-  const { t } = useLocale();
-  const form = useConditionForm(route.params, navigation.goBack);
-  const { draft, issues, change } = form;
+function ConditionFields({ title, edited, onDone }: RecordFormProps<ConditionEntry>): ReactElement {
+  const { t, format } = useLocale();
+  const form = useConditionForm(edited, onDone);
   return (
-    <RecordFormPage addTitle={t.history.addCondition} editTitle={t.history.editCondition} form={form}>
-      <DateField
-        isRequired
-        label={t.field.date}
-        value={draft.date}
-        issue={issues.date}
-        onChange={(date) => change({ date })}
-      />
-      <ScoreField
-        isRequired
-        value={draft.score}
-        issue={issues.score}
-        onChange={(score) => change({ score })}
-      />
+    <RecordFormPage title={title} animal={edited.animal} form={form}>
+      <DateField isRequired label={t.field.date} {...form.bind('date')} />
+      {form.sameDay && (
+        <Notice tone="muted" text={t.history.replacesScore(format.number(form.sameDay.score))} />
+      )}
+      <ScoreField isRequired {...form.bind('score')} />
     </RecordFormPage>
   );
+}
+
+export function ConditionFormScreen({ navigation, route }: ScreenProps<'ConditionForm'>): ReactElement {
+  const { history } = useLocale().t;
+  const title = route.params.recordId ? history.editCondition : history.addCondition;
+  const edited = useEditedRecord('conditionEntries', route.params);
+  if (edited === 'loading' || 'cause' in edited) return <PendingPage title={title} state={edited} />;
+  return <ConditionFields title={title} edited={edited} onDone={navigation.goBack} />;
 }

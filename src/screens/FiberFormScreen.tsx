@@ -1,37 +1,43 @@
 import type { ReactElement } from 'react';
 
 import { DateField } from '@/components/form/DateField';
+import { PendingPage } from '@/components/form/PendingPage';
 import { RecordFormPage } from '@/components/form/RecordFormPage';
 import { TextField } from '@/components/form/TextField';
-import { useFiberForm } from '@/hooks/useHistoryForms';
+import { Notice } from '@/components/ui/Notice';
+import { useEditedRecord } from '@/hooks/useEditedRecord';
+import { useFiberForm } from '@/hooks/useFiberForm';
 import { useLocale } from '@/hooks/useLocale';
 import { FIBER_MEASURES } from '@/models/enums';
+import type { FiberRecord } from '@/models/types';
 
-import type { ScreenProps } from './screenProps';
+import type { RecordFormProps, ScreenProps } from './screenProps';
 
-export function FiberFormScreen({ navigation, route }: ScreenProps<'FiberForm'>): ReactElement {
-  const { t } = useLocale();
-  const form = useFiberForm(route.params, navigation.goBack);
-  const { draft, issues, change } = form;
+function FiberFields({ title, edited, onDone }: RecordFormProps<FiberRecord>): ReactElement {
+  const { t, format } = useLocale();
+  const form = useFiberForm(edited, onDone);
+  const { sameDay } = form;
   return (
-    <RecordFormPage addTitle={t.history.addFiber} editTitle={t.history.editFiber} form={form}>
-      <DateField
-        isRequired
-        label={t.field.shearDate}
-        value={draft.shearDate}
-        issue={issues.shearDate}
-        onChange={(shearDate) => change({ shearDate })}
-      />
+    <RecordFormPage title={title} animal={edited.animal} form={form}>
+      <DateField isRequired label={t.field.shearDate} {...form.bind('shearDate')} />
+      {sameDay && <Notice tone="muted" text={t.history.completesRecord} />}
       {FIBER_MEASURES.map((measure) => (
         <TextField
           key={measure}
           label={t.measure[measure]}
+          hint={sameDay?.[measure] ? t.history.recorded(format.number(sameDay[measure])) : undefined}
           keyboard="number"
-          value={draft[measure]}
-          issue={issues[measure]}
-          onChange={(text) => change({ [measure]: text })}
+          {...form.bind(measure)}
         />
       ))}
     </RecordFormPage>
   );
+}
+
+export function FiberFormScreen({ navigation, route }: ScreenProps<'FiberForm'>): ReactElement {
+  const { history } = useLocale().t;
+  const title = route.params.recordId ? history.editFiber : history.addFiber;
+  const edited = useEditedRecord('fiberRecords', route.params);
+  if (edited === 'loading' || 'cause' in edited) return <PendingPage title={title} state={edited} />;
+  return <FiberFields title={title} edited={edited} onDone={navigation.goBack} />;
 }

@@ -44,7 +44,7 @@ export function HerdListScreen({ navigation }: ScreenProps<'HerdList'>): ReactEl
     </>
   );
 
-  if (list.total === 0) {
+  if (list.isEmpty) {
     return (
       <Page title={t.list.title} headerRight={menu}>
         <PageScrollView>
@@ -66,7 +66,7 @@ export function HerdListScreen({ navigation }: ScreenProps<'HerdList'>): ReactEl
             {notices}
             <FilterChips filters={list.filters} onChange={list.setFilters} />
             <AppText variant="label" color={palette.secondaryText} aria-live="polite">
-              {t.list.count(list.shown.length, list.total)}
+              {t.list.count(list.matching, list.total)}
             </AppText>
           </View>
         }

@@ -1,13 +1,15 @@
 import type { ReactElement } from 'react';
-import { Keyboard, StyleSheet } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { AnimalGone } from '@/components/animal/AnimalGone';
+import { DamNotice } from '@/components/animal/DamNotice';
 import { SearchableList } from '@/components/animal/SearchableList';
 import { AppText } from '@/components/ui/AppText';
 import { Page } from '@/components/ui/Page';
 import { useLocale } from '@/hooks/useLocale';
-import { useSireRanking } from '@/hooks/useMatingCheck';
+import { useSireRanking } from '@/hooks/useSireRanking';
 import { animalLabel } from '@/models/earTag';
+import { checkParent } from '@/models/parentRules';
 import { palette, space } from '@/theme';
 
 import { SireRow } from './mating-check/SireRow';
@@ -19,6 +21,9 @@ export function MatingCheckScreen({ navigation, route }: ScreenProps<'MatingChec
   const ranking = useSireRanking(damId);
   if (!ranking) return <AnimalGone onBack={navigation.goBack} />;
 
+  const wrongSex = checkParent('dam', ranking.dam, null);
+  if (wrongSex) return <AnimalGone issue={wrongSex} onBack={navigation.goBack} />;
+
   function showResult(sireId: string): void {
     Keyboard.dismiss();
     navigation.navigate('MatingResult', { damId, sireId });
@@ -29,7 +34,12 @@ export function MatingCheckScreen({ navigation, route }: ScreenProps<'MatingChec
       <SearchableList
         entries={ranking.sires}
         emptyText={t.form.noCandidates.sire}
-        header={<AppText>{t.breeding.chooseSire(animalLabel(ranking.dam))}</AppText>}
+        header={
+          <View style={styles.header}>
+            <DamNotice dam={ranking.dam} />
+            <AppText>{t.breeding.chooseSire(animalLabel(ranking.dam))}</AppText>
+          </View>
+        }
         renderEntry={(sire, previous) => (
           <>
             {sire.group !== previous?.group && (
@@ -37,7 +47,9 @@ export function MatingCheckScreen({ navigation, route }: ScreenProps<'MatingChec
                 variant="strong"
                 role="heading"
                 aria-level={2}
-                color={palette.action}
+                color={
+                  sire.group === 'fit' || sire.group === 'otherBreed' ? palette.action : palette.onErrorGround
+                }
                 style={styles.group}
               >
                 {t.breeding.group[sire.group]}
@@ -51,4 +63,7 @@ export function MatingCheckScreen({ navigation, route }: ScreenProps<'MatingChec
   );
 }
 
-const styles = StyleSheet.create({ group: { paddingTop: space.md, paddingBottom: space.sm } });
+const styles = StyleSheet.create({
+  header: { gap: space.sm },
+  group: { paddingTop: space.md, paddingBottom: space.sm },
+});

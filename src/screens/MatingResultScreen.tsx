@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 
 import { AnimalGone } from '@/components/animal/AnimalGone';
 import { AnimalLink } from '@/components/animal/AnimalLink';
+import { DamNotice } from '@/components/animal/DamNotice';
 import { InbreedingCard } from '@/components/animal/InbreedingCard';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
@@ -11,9 +12,11 @@ import { Notice } from '@/components/ui/Notice';
 import { Page, PageScrollView } from '@/components/ui/Page';
 import { WrapRow } from '@/components/ui/WrapRow';
 import { useLocale } from '@/hooks/useLocale';
-import { useMating } from '@/hooks/useMatingCheck';
+import { usePairing } from '@/hooks/usePairing';
+import { currentDay } from '@/models/dates';
 import { animalLabel } from '@/models/earTag';
 import { PARENT_ROLES } from '@/models/enums';
+import { unfitnessOf } from '@/models/fitness';
 import { matingRisk, WARNING_LEVEL } from '@/models/pedigree/risk';
 
 import { UnfitBadge } from './mating-check/UnfitBadge';
@@ -21,9 +24,10 @@ import type { ScreenProps } from './screenProps';
 
 export function MatingResultScreen({ navigation, route }: ScreenProps<'MatingResult'>): ReactElement {
   const { t, format } = useLocale();
-  const mating = useMating(route.params.damId, route.params.sireId);
-  if (!mating) return <AnimalGone onBack={navigation.goBack} />;
-  const { inbreeding, commonAncestors, unfitness } = mating;
+  const pairing = usePairing(route.params.damId, route.params.sireId);
+  if ('code' in pairing) return <AnimalGone issue={pairing} onBack={navigation.goBack} />;
+  const { inbreeding, commonAncestors, dam, sire } = pairing;
+  const unfitness = unfitnessOf(sire, currentDay());
   const risk = matingRisk(inbreeding);
   const open = (animalId: string) => navigation.push('AnimalDetail', { animalId });
 
@@ -40,14 +44,15 @@ export function MatingResultScreen({ navigation, route }: ScreenProps<'MatingRes
             text={t.breeding.risk[risk](format.percent(WARNING_LEVEL))}
           />
         )}
+        <DamNotice dam={dam} />
         <InbreedingCard
           title={t.breeding.offspringInbreeding}
           inbreeding={inbreeding}
-          completeness={mating.completeness}
+          completeness={pairing.completeness}
         />
         <Card title={t.detail.parents}>
           {PARENT_ROLES.map((role) => (
-            <AnimalLink key={role} caption={t.field[role]} animal={mating[role]} onOpen={open} />
+            <AnimalLink key={role} caption={t.field[role]} animal={pairing[role]} onOpen={open} />
           ))}
           {unfitness && (
             <WrapRow>

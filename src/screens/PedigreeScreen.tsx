@@ -5,7 +5,7 @@ import { AnimalGone } from '@/components/animal/AnimalGone';
 import { AppText } from '@/components/ui/AppText';
 import { Page } from '@/components/ui/Page';
 import { Tappable } from '@/components/ui/Tappable';
-import { useAncestorTree } from '@/hooks/useAnimalDetail';
+import { useAncestorTree } from '@/hooks/useAncestorTree';
 import { useLocale } from '@/hooks/useLocale';
 import { animalLabel } from '@/models/earTag';
 import { palette, radius, size, space } from '@/theme';

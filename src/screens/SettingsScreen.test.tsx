@@ -96,7 +96,7 @@ test('start-up reports damage, and offers Delete all only for a damaged database
   await sees(/1 damaged record can't be shown/);
   await sees(/Your settings can't be read/);
 
-  phone.sql.raw.pragma('user_version = 2');
+  phone.sql.raw.pragma('user_version = 99');
   await restart();
   await sees(/newer version/);
   expect(screen.queryByRole('button', { name: 'Delete all data' })).toBeNull();

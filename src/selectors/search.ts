@@ -1,7 +1,8 @@
+import { tagKey } from '@/models/earTag';
 import type { Breed, ParentRole, Sex, Status } from '@/models/enums';
 import type { Herd, HerdEntry } from '@/models/herd';
 import { PARENT_SEX } from '@/models/parentRules';
-import { fold } from '@/models/text';
+import { searchKey, tidy } from '@/models/text';
 import type { Animal } from '@/models/types';
 
 export interface Filters {
@@ -14,20 +15,30 @@ export const NO_FILTERS: Filters = { status: null, sex: null, breed: null };
 
 /** The entries whose tag or name holds every word typed. A tag typed in full comes first. */
 export function search<Entry extends HerdEntry>(entries: readonly Entry[], query: string): readonly Entry[] {
-  const words = fold(query)
-    .split(/[\s–]+/)
-    .filter(Boolean);
+  const words = searchKey(query).split(/\s+/).filter(Boolean);
   if (words.length === 0) return entries;
   const found = words.reduce(
     (left, word) => left.filter((entry) => entry.searchText.includes(word)),
     entries,
   );
-  const wholeTag = `${words[0]} `;
-  const exactAt = found.findIndex((entry) => entry.searchText.startsWith(wholeTag));
-  return exactAt > 0 ? [found[exactAt], ...found.filter((_, index) => index !== exactAt)] : found;
+  const whole = withWholeTag(found, query);
+  return whole.length > 0 ? [...whole, ...found.filter((entry) => !whole.includes(entry))] : found;
 }
 
-export function filterHerd({ entries }: Herd, { status, sex, breed }: Filters): readonly HerdEntry[] {
+/** Those whose tag is what was typed, hyphens and accents aside. The one spelled exactly so comes first. */
+export function withWholeTag<Entry extends HerdEntry>(entries: readonly Entry[], query: string): Entry[] {
+  const [typed] = tidy(query).split(' – ');
+  const start = `${searchKey(typed).replace(/\s/g, '')} `;
+  const isExact = ({ animal }: Entry) => Number(tagKey(animal.earTag) === tagKey(typed));
+  return entries
+    .filter((entry) => entry.searchText.startsWith(start))
+    .sort((a, b) => isExact(b) - isExact(a));
+}
+
+export function filterHerd(
+  entries: readonly HerdEntry[],
+  { status, sex, breed }: Filters,
+): readonly HerdEntry[] {
   if (!status && !sex && !breed) return entries;
   return entries.filter(
     ({ animal }) =>

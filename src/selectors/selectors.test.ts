@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 
-import { anAnimal, female, male } from '@test/animals';
+import { anAnimal, female, male, TODAY } from '@test/animals';
 
 import { Herd } from '@/models/herd';
 
@@ -16,30 +16,43 @@ test.each([
   ['A-101 – Ñusta', ['A-101']],
   ['b-7', ['B-7', 'AB-7']],
   ['.*', []],
-  ['  ', ['A-101', 'AB-7', 'B-7']],
+  ['chaska', ['H101']],
+  ['q’ori', ['Q-1']],
+  ['H-101', ['H101']],
+  ['q1', ['Q1', 'Q-1']],
+  ['q-1', ['Q-1', 'Q1']],
+  ['  ', ['A-101', 'AB-7', 'B-7', 'H101', 'Q-1', 'Q1']],
 ])('searching %j finds %j', (query, tags) => {
-  const { entries } = Herd.of([anAnimal('A-101', { name: 'Ñusta' }), anAnimal('B-7'), anAnimal('AB-7')]);
+  const { entries } = Herd.of([
+    anAnimal('A-101', { name: 'Ñusta' }),
+    anAnimal('B-7'),
+    anAnimal('AB-7'),
+    anAnimal('H101', { name: 'Ch’aska' }),
+    anAnimal('Q-1', { name: "Q'ori" }),
+    anAnimal('Q1'),
+  ]);
   expect(search(entries, query).map(({ animal }) => animal.earTag)).toEqual(tags);
 });
 
-test('sires rank by group and then by figure, so that a blank pedigree never wins', () => {
+test('sires rank: usable, then too close, then unfit; own breed, herdsires and known parents first', () => {
   const herd = Herd.of([
-    male('GS', null, null, { status: 'Dead' }),
-    male('OTHER'),
-    ...[female('GD'), female('GD2'), female('D', 'GS', 'GD')],
-    ...[male('FULL', 'GS', 'GD'), male('HALF', 'GS', 'GD2'), male('STRANGER', 'OTHER', 'GD2')],
-    ...[male('SON', 'OTHER', 'D', { category: 'Tui' }), male('WETHER', null, null, { category: 'Wether' })],
+    male('FATHER', null, null, { category: 'Herdsire' }),
+    male('OLD', null, null, { status: 'Dead' }),
+    male('PAPER', null, null, { isAncestorOnly: true }),
+    ...[female('GD'), female('GD2'), female('D', 'FATHER', 'GD')],
+    ...[male('FULL', 'FATHER', 'GD'), male('HALF', 'FATHER', 'GD2'), male('STRANGER', 'OLD', 'GD2')],
+    ...[male('BLANK'), male('BOUGHT', null, null, { reproStatus: 'ActiveSire' })],
+    male('A-SURI', 'OLD', 'GD2', { breed: 'Suri', category: 'Herdsire' }),
+    ...[male('SON', 'OLD', 'D', { category: 'Tui' }), male('WETHER', null, null, { category: 'Wether' })],
   ]);
   expect(
-    rankSires(herd, 'D').map((sire) => [sire.animal.earTag, sire.unfitness ?? sire.group, sire.rank]),
+    rankSires(herd, herd.get('D'), TODAY).map(
+      (sire) => `${sire.animal.earTag} ${sire.unfitness ?? sire.group}`,
+    ),
   ).toEqual([
-    ['STRANGER', 'documented', 0],
-    ['HALF', 'documented', 1250],
-    ['FULL', 'documented', 2500],
-    ['OTHER', 'undocumented', 0],
-    ['WETHER', 'Wether', 0],
-    ['GS', 'Dead', 2500],
-    ['SON', 'tooYoung', 2500],
+    ...['BOUGHT fit', 'STRANGER fit', 'BLANK fit', 'A-SURI otherBreed'],
+    ...['HALF tooClose', 'FATHER tooClose', 'FULL tooClose'],
+    ...['OLD Dead', 'WETHER Wether', 'SON tooYoung'],
   ]);
 });
 
@@ -67,5 +80,5 @@ test('a tree has the asked depth, sire above dam, with repeated ancestors marked
 
 test('the latest score is by date, then by when it was saved', () => {
   const conditionEntries = ['2025-02-01', '2025-02-01', '2025-01-01'].map((date, score) => ({ date, score }));
-  expect(conditionNewestFirst({ conditionEntries }).map(({ score }) => score)).toEqual([1, 0, 2]);
+  expect(conditionNewestFirst(conditionEntries, TODAY).map(({ score }) => score)).toEqual([1, 0, 2]);
 });

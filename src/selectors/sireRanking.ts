@@ -1,44 +1,49 @@
-import type { Status } from '@/models/enums';
-import type { Herd, HerdEntry } from '@/models/herd';
-import { asDisplayed, type Inbreeding } from '@/models/pedigree/risk';
-import type { Animal } from '@/models/types';
+import { isHerdsire, lacksParent, unfitnessOf, type Unfitness } from '@/models/fitness';
+import { Herd, type HerdEntry } from '@/models/herd';
+import { asDisplayed, matingRisk, type Inbreeding } from '@/models/pedigree/risk';
+import { recordOf } from '@/models/recordOf';
+import type { Animal, CalendarDay } from '@/models/types';
 
-/** A blank pedigree gives 0.00%, so it ranks below every documented sire. */
-const GROUPS = ['documented', 'undocumented', 'unfit'] as const;
+const GROUPS = ['fit', 'otherBreed', 'tooClose', 'unfit'] as const;
 export type SireGroup = (typeof GROUPS)[number];
-
-export type Unfitness = 'tooYoung' | 'Wether' | Exclude<Status, 'Active'>;
 
 export interface RankedSire extends HerdEntry {
   inbreeding: Inbreeding;
   group: SireGroup;
   unfitness: Unfitness | null;
-  lacksParent: boolean;
-  /** The displayed figure, by which a group is sorted. */
+  isParentUnknown: boolean;
+  /** The place within the group, lowest first. */
   rank: number;
 }
 
-export function unfitnessOf({ status, category }: Animal): Unfitness | null {
-  if (status !== 'Active') return status;
-  if (category === 'Wether') return category;
-  return category === 'Cria' || category === 'Tui' ? 'tooYoung' : null;
+/** Above any displayed figure, so that these decide before the figure does. */
+const NOT_HERDSIRE = 200_000;
+const PARENT_UNKNOWN = 100_000;
+
+function groupOf(sire: Animal, dam: Animal, inbreeding: Inbreeding, unfitness: Unfitness | null): SireGroup {
+  if (unfitness) return 'unfit';
+  if (matingRisk(inbreeding) === 'warning') return 'tooClose';
+  return sire.breed === dam.breed ? 'fit' : 'otherBreed';
 }
 
-/** Every male, by group and then by the inbreeding of its offspring with the dam, lowest first. */
-export function rankSires(herd: Herd, damId: string): RankedSire[] {
-  const males = herd.entries.filter(({ animal }) => animal.sex === 'M');
+/** The herd's males, best first. Among the usable: herdsires, then known parents, then the lowest figure. */
+export function rankSires(herd: Herd, dam: Animal, today: CalendarDay): RankedSire[] {
+  const males = herd.members.filter(({ animal }) => animal.sex === 'M');
   const matings = herd.pedigree.matings(
-    damId,
+    dam.id,
     males.map(({ animal }) => animal.id),
   );
-  const groups: Record<SireGroup, RankedSire[]> = { documented: [], undocumented: [], unfit: [] };
+  const groups = recordOf(GROUPS, (): RankedSire[] => []);
   males.forEach(({ animal, order, searchText }, index) => {
-    const unfitness = unfitnessOf(animal);
-    const lacksParent = !herd.get(animal.sireId) || !herd.get(animal.damId);
-    const group = unfitness ? 'unfit' : lacksParent ? 'undocumented' : 'documented';
     const inbreeding = matings[index];
-    const rank = asDisplayed(inbreeding.sixGenerations);
-    groups[group].push({ animal, order, searchText, inbreeding, group, unfitness, lacksParent, rank });
+    const unfitness = unfitnessOf(animal, today);
+    const isParentUnknown = lacksParent(animal, herd);
+    const group = groupOf(animal, dam, inbreeding, unfitness);
+    let rank = asDisplayed(inbreeding.sixGenerations);
+    if (group === 'fit' || group === 'otherBreed') {
+      rank += (isHerdsire(animal) ? 0 : NOT_HERDSIRE) + (isParentUnknown ? PARENT_UNKNOWN : 0);
+    }
+    groups[group].push({ animal, order, searchText, inbreeding, group, unfitness, isParentUnknown, rank });
   });
   return GROUPS.flatMap((group) =>
     groups[group].sort(

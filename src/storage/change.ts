@@ -1,52 +1,47 @@
-import type { Herd } from '@/models/herd';
-import type { History } from '@/models/types';
+import { Herd } from '@/models/herd';
+import { recordOf } from '@/models/recordOf';
+import type { CollectionName, Records, Settings } from '@/models/types';
 
-import { COLLECTION_NAMES, type CollectionName, type Collections, type Records } from './repository';
+import { COLLECTION_NAMES } from './format/collections';
+import { rowOf } from './format/rows';
+import type { Tables } from './repository';
 
-interface Edits<Item> {
+export interface Edits<Item> {
   save?: readonly Item[];
-  remove?: readonly Item[];
+  /** By id. */
+  remove?: readonly string[];
 }
 
 /** What one user action writes. */
-export type Change = { [Name in CollectionName]?: Edits<Records[Name]> };
+export type Change = { [Name in CollectionName]?: Edits<Records[Name]> } & { settings?: Settings };
 
-const idsOf = (records: readonly { id: string }[] = []) => records.map((record) => record.id);
+function mergeEdits(
+  first: Edits<{ id: string }> = {},
+  second: Edits<{ id: string }> = {},
+): Edits<{ id: string }> {
+  const saved = new Map([...(first.save ?? []), ...(second.save ?? [])].map((record) => [record.id, record]));
+  for (const id of second.remove ?? []) saved.delete(id);
+  const removed = [...(first.remove ?? []), ...(second.remove ?? [])].filter((id) => !saved.has(id));
+  return { save: [...saved.values()], remove: removed };
+}
 
-export async function writeChange(collections: Collections, change: Change): Promise<void> {
-  async function write<Name extends CollectionName>(name: Name): Promise<void> {
-    await collections[name].remove(idsOf(change[name]?.remove));
-    await collections[name].save(change[name]?.save ?? []);
+/** The change that does the first and then the second. */
+export function mergeChanges(first: Change, second: Change): Change {
+  const inBoth = COLLECTION_NAMES.filter((name) => first[name] && second[name]);
+  return {
+    ...first,
+    ...second,
+    ...(recordOf(inBoth, (name) => mergeEdits(first[name], second[name])) as Change),
+  };
+}
+
+export async function writeRecords(tables: Tables, change: Change): Promise<void> {
+  for (const name of COLLECTION_NAMES) {
+    await tables[name].remove(change[name]?.remove ?? []);
+    await tables[name].save(change[name]?.save?.map(rowOf) ?? []);
   }
-  for (const name of COLLECTION_NAMES) await write(name);
 }
 
-export function herdAfter(herd: Herd, { animals }: Change): Herd {
-  return animals ? herd.changed(animals.save ?? [], idsOf(animals.remove)) : herd;
-}
-
-function edited<Item extends { id: string }>(records: readonly Item[], edits: Edits<Item>): Item[] {
-  const byId = new Map([...records, ...(edits.save ?? [])].map((record) => [record.id, record]));
-  for (const id of idsOf(edits.remove)) byId.delete(id);
-  return [...byId.values()];
-}
-
-/** Updates the histories that have been read. The others are read from storage when first needed. */
-export function historiesAfter(before: ReadonlyMap<string, History>, change: Change): Map<string, History> {
-  const histories = new Map(before);
-  function apply<Name extends keyof History>(
-    name: Name,
-    { save = [], remove = [] }: Edits<History[Name][number]> = {},
-  ) {
-    for (const animalId of new Set([...save, ...remove].map((record) => record.animalId))) {
-      const history = histories.get(animalId);
-      if (!history) continue;
-      const edits = { save: save.filter((record) => record.animalId === animalId), remove };
-      histories.set(animalId, { ...history, [name]: edited<History[Name][number]>(history[name], edits) });
-    }
-  }
-  apply('conditionEntries', change.conditionEntries);
-  apply('fiberRecords', change.fiberRecords);
-  for (const id of idsOf(change.animals?.remove)) histories.delete(id);
-  return histories;
+export function herdAfter(herd: Herd, { animals: { save = [], remove = [] } = {} }: Change): Herd {
+  return save.length + remove.length > 0 ? herd.changed(save, remove) : herd;
 }

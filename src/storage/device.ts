@@ -1,4 +1,4 @@
-import type { SqlDatabase } from '@/platform/sqlDatabase';
+import type { OpenRefusal, SqlDatabase } from '@/platform/sqlDatabase';
 
 /** Somewhere data rests, as Delete all sees it. */
 export interface Erasable {
@@ -14,7 +14,7 @@ export interface KeyValueStore {
 
 /** Everything on the phone that the app stores data in. */
 export interface Device {
-  database: Erasable & { open(): Promise<SqlDatabase | 'inUse'> };
+  database: Erasable & { open(): Promise<SqlDatabase | OpenRefusal> };
   keyValues: KeyValueStore;
   files: Erasable;
   /** Exists from the moment Delete all is confirmed until it has been checked. */

@@ -6,17 +6,20 @@ import { buildSync } from 'esbuild';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 
-import { inputOf } from '@test/animals';
-import { add, aFiberRecord, importText } from '@test/bookActions';
-import { bytesIn, freshFolder, launch, storedRecords } from '@test/folderDevice';
+import { add, aFiberRecord, importText, recordsFor } from '@test/bookActions';
+import { bytesIn, freshFolder, launch, storedCounts, storedRecords } from '@test/folderDevice';
 import { expectSoundHerd } from '@test/herdChecks';
 import { enumeratePaths } from '@test/pathEnumeration';
 
+import { unchangedInput } from '@/models/animalRules';
 import { currentDay } from '@/models/dates';
 
-import { deleteAnimal, saveAnimal } from './animalActions';
-import { loadDemo, removeDemo } from './demoActions';
-import { readHistory, saveFiberRecord } from './historyActions';
+import { inSequence } from './actions/action';
+import { saveAnimal } from './actions/animals';
+import { loadDemo, removeDemo } from './actions/demo';
+import { saveFiberRecord, setTodaysScore } from './actions/records';
+import { deleteAnimal } from './actions/removal';
+import { HISTORY_NAMES, linksOf } from './format/collections';
 
 const IS_LONG_RUN = import.meta.env.MODE === 'long';
 const KILLS = IS_LONG_RUN ? 200 : 18;
@@ -61,7 +64,7 @@ test(`killed ${KILLS} times, each action is whole or absent and every finished o
     interrupted.add(begun);
     const { book, device } = await launch(root);
     const { herd, settings } = book.state;
-    const counts = Object.values(storedRecords(device)).map((records) => records.length);
+    const counts = storedCounts(device).slice(0, 3);
     expect([STATES[begun], STATES[(begun + 1) % STATES.length]]).toContain(
       `${counts.join(' ')} ${settings.farmName}`,
     );
@@ -85,21 +88,27 @@ test(`${ACTIONS} random actions keep the herd sound and its coefficients fresh`,
     const parents = { sireId: pick(b, ofSex('M'))?.id ?? null, damId: pick(c, ofSex('F'))?.id ?? null };
     const own = { earTag: `${d % 2 ? 'T' : 't'}-${b % 40}`, sex: a % 2 ? 'M' : 'F', category: null };
     const target = pick(a);
-    const edit = (fields) =>
-      target && saveAnimal(book, target.id, { ...inputOf(target), ...fields }, 1 + (d % 5));
+    const change = (fields) =>
+      target &&
+      book.run(
+        inSequence(
+          saveAnimal(target.id, { ...unchangedInput(target), ...fields }),
+          setTodaysScore(target.id, 1 + (d % 5)),
+        ),
+      );
     const row = (n) => `T-${n % 40},Suri,${n % 2 ? 'M' : 'H'},T-${(n + a) % 40},${pick(n + d)?.earTag ?? ''}`;
     const actions = [
       [4, 'add', () => add(book, `id-${step}`, { ...own, ...parents })],
-      [2, 'edit', () => edit({ ...own, birthDate: c % 2 ? null : `20${10 + (c % 15)}-01-01` })],
-      [5, 'relink', () => edit(parents)],
+      [2, 'edit', () => change({ ...own, birthDate: c % 2 ? null : `20${10 + (c % 15)}-01-01` })],
+      [5, 'relink', () => change(parents)],
       [
         1,
         'import',
         () => importText(book, ['arete,raza,sexo,padre,madre', ...[b, c, d].map(row)].join('\n')),
       ],
-      [4, 'delete', () => target && deleteAnimal(book, target.id)],
-      [1, 'fiber', () => target && saveFiberRecord(book, aFiberRecord(`f-${step}`, target.id))],
-      [1, 'demo', () => (a % 2 ? loadDemo : removeDemo)(book)],
+      [4, 'delete', () => target && book.run(deleteAnimal(target.id))],
+      [1, 'fiber', () => target && book.run(saveFiberRecord(aFiberRecord(`f-${step}`, target.id)))],
+      [1, 'demo', () => book.run(a % 2 ? loadDemo : removeDemo)],
       [
         1,
         'reopen',
@@ -120,8 +129,12 @@ test(`${ACTIONS} random actions keep the herd sound and its coefficients fresh`,
     const figures = herd.pedigree.sixGenerations(ids);
     expect(ids.filter((id, index) => Math.abs(figures[index] - literal.inbreeding(id)) > 1e-12)).toEqual([]);
     if (target && herd.get(target.id)) {
-      const held = Object.values((await readHistory(app.book, target.id)).history).flat();
-      expect(new Set(held)).toEqual(new Set(records.filter((record) => record.animalId === target.id)));
+      for (const name of HISTORY_NAMES) {
+        const naming = stored[name].filter((record) =>
+          linksOf(name).some(([field]) => record[field] === target.id),
+        );
+        expect(new Set(await recordsFor(app.book, name, target.id))).toEqual(new Set(naming));
+      }
     }
   }
   const expected = [
@@ -130,7 +143,7 @@ test(`${ACTIONS} random actions keep the herd sound and its coefficients fresh`,
     'relink done',
     'relink invalid',
     'delete done',
-    'delete isParent',
+    'delete invalid',
   ];
   expect([...outcomes]).toEqual(expect.arrayContaining(expected));
   expect([...outcomes].join()).not.toContain('failed');

@@ -3,17 +3,32 @@ import { join } from 'node:path';
 
 import { beforeAll, expect, test } from 'vitest';
 
-import { add, aFiberRecord, csvOf, importText, planOf } from '@test/bookActions';
+import { add, aFiberRecord, aMating, csvOf, importText, planOf, setPreferences } from '@test/bookActions';
 import { bytesIn, filesIn, freshFolder, launch } from '@test/folderDevice';
 
 import { DEFAULT_SETTINGS } from '@/models/settings';
 
-import { deleteAnimal, importAnimals } from './animalActions';
-import { loadDemo } from './demoActions';
-import { saveConditionEntry, saveFiberRecord } from './historyActions';
-import { COLLECTION_NAMES } from './repository';
+import { done } from './actions/action';
+import { loadDemo } from './actions/demo';
+import { importAnimals } from './actions/import';
+import { saveConditionEntry, saveFiberRecord } from './actions/records';
+import { deleteAnimal } from './actions/removal';
+import { NOTHING_CACHED } from './historyCache';
+import { TABLE_NAMES } from './repository';
 
-const MARKERS = ['ZQTAG', 'ZQNOTE', 'ZQIMPORT', 'ZQFIBER', 'ZQSCORE', 'ZQFARM', 'ZQCOLOR', 'ZQFILE', 'DEMO-'];
+const MARKERS = [
+  'ZQTAG',
+  'ZQNOTE',
+  'ZQIMPORT',
+  'ZQFIBER',
+  'ZQSCORE',
+  'ZQMATING',
+  'ZQPLAN',
+  'ZQFARM',
+  'ZQCOLOR',
+  'ZQFILE',
+  'DEMO-',
+];
 const markersIn = (root) => MARKERS.filter((marker) => bytesIn(root).includes(marker));
 const fail = () => Promise.reject(new Error('fault'));
 
@@ -28,7 +43,7 @@ async function launchFilled() {
 
 function expectAsInstalled({ session, device }) {
   const { herd, settings, histories } = session.phase.book.state;
-  expect([herd.animals, settings, histories.size]).toEqual([[], DEFAULT_SETTINGS, 0]);
+  expect([herd.animals, settings, histories]).toEqual([[], DEFAULT_SETTINGS, NOTHING_CACHED]);
   expect(markersIn(device.root)).toEqual([]);
   expect(filesIn(device.root)).toEqual([join('database', 'herd.db')]);
 }
@@ -37,10 +52,21 @@ beforeAll(async () => {
   const { book, device } = await launch();
   await add(book, 'ZQTAG', { notes: 'ZQNOTE '.repeat(1000) });
   await importText(book, csvOf('ZQIMPORT', 200));
-  await saveFiberRecord(book, aFiberRecord('ZQFIBER', 'ZQTAG'));
-  await saveConditionEntry(book, { id: 'ZQSCORE', animalId: 'ZQTAG', date: '2025-01-01', score: 3 });
-  await book.savePreferences({ farmName: 'ZQFARM', currency: 'BOB', fiberColors: ['ZQCOLOR'] });
-  await loadDemo(book);
+  await book.run(saveFiberRecord(aFiberRecord('ZQFIBER', 'ZQTAG')));
+  await book.run(saveConditionEntry({ id: 'ZQSCORE', animalId: 'ZQTAG', date: '2025-01-01', score: 3 }));
+  const plan = {
+    id: 'ZQTAG',
+    damId: 'ZQTAG',
+    sireId: 'ZQPLAN',
+    inbreeding: 0,
+    isFixed: false,
+    isDemo: false,
+  };
+  await book.run(async () =>
+    done({ matings: { save: [aMating('ZQMATING', 'ZQTAG', null)] }, plannedSires: { save: [plan] } }),
+  );
+  await setPreferences(book, { farmName: 'ZQFARM', currency: 'BOB', fiberColors: ['ZQCOLOR'] });
+  await book.run(loadDemo);
   writeFileSync(join(device.files.path, 'sheet.pdf'), 'ZQFILE');
   filledFolder = device.root;
 
@@ -62,14 +88,14 @@ test('every marker is in the raw bytes before, and none after', async () => {
 test('every table in the database is cleared', async () => {
   const { device } = await launchFilled();
   const tables = device.sql.raw.prepare("SELECT name FROM sqlite_master WHERE type = 'table'").pluck().all();
-  expect(tables).toHaveLength(COLLECTION_NAMES.length);
+  expect(tables).toHaveLength(TABLE_NAMES.length);
   for (const table of tables) expect(steps).toContain(`DELETE FROM ${table}`);
 });
 
 test('a single deleted animal leaves no bytes either', async () => {
   const { book, device } = await launchFilled();
-  await deleteAnimal(book, 'ZQTAG');
-  expect(bytesIn(device.root)).not.toMatch(/ZQTAG|ZQNOTE|ZQFIBER|ZQSCORE/);
+  await book.run(deleteAnimal('ZQTAG'));
+  expect(bytesIn(device.root)).not.toMatch(/ZQTAG|ZQNOTE|ZQFIBER|ZQSCORE|ZQMATING|ZQPLAN/);
 });
 
 test('with a fault at any step it succeeds truthfully, or says so and succeeds on Retry', async () => {
@@ -137,13 +163,13 @@ test('a save or import in flight cannot bring data back', async () => {
   let erasing;
   app.device.before = (name) => void (name.startsWith('INSERT') && (erasing ??= app.session.deleteAll()));
   const results = await Promise.all([
-    importAnimals(app.book, plan),
+    app.book.run(importAnimals(plan)),
     add(app.book, 'ZQTAG-2'),
-    app.book.savePreferences({ ...DEFAULT_SETTINGS, farmName: 'ZQFARM' }),
+    setPreferences(app.book, { farmName: 'ZQFARM' }),
   ]);
   await erasing;
   expect(results.map(({ kind }) => kind)).toEqual(['done', 'failed', 'failed']);
-  expect(await add(app.book, 'ZQTAG-3')).toEqual({ kind: 'failed' });
+  expect(await add(app.book, 'ZQTAG-3')).toMatchObject({ kind: 'failed' });
   expectAsInstalled(app);
 });
 
@@ -153,7 +179,7 @@ test('it removes a damaged database with its journal', async () => {
   writeFileSync(device.databaseFile, 'ZQTAG '.repeat(2000));
   const app = await launch(device.root);
   writeFileSync(`${device.databaseFile}-journal`, 'ZQNOTE');
-  expect(app.session.phase).toEqual({ kind: 'blocked', reason: 'damaged' });
+  expect(app.session.phase).toMatchObject({ kind: 'blocked', reason: 'damaged' });
   await app.session.deleteAll();
   expectAsInstalled(app);
 });

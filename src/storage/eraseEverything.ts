@@ -2,7 +2,7 @@ import { DATA_PLACES, type DataPlace } from '@/models/enums';
 
 import type { Device, Erasable } from './device';
 import type { HerdBook } from './herdBook';
-import { COLLECTION_NAMES } from './repository';
+import { TABLE_NAMES } from './repository';
 import { settingsEntry } from './settingsEntry';
 
 /** `left` is empty when the data is gone but the marker, which would delete new data at the next start, is not. */
@@ -47,7 +47,7 @@ export async function eraseEverything(device: Device, book?: HerdBook): Promise<
   if (repository) {
     await step(() =>
       repository.transaction(async () => {
-        for (const name of COLLECTION_NAMES) await repository[name].clear();
+        for (const name of TABLE_NAMES) await repository[name].clear();
       }),
     );
     await step(() => repository.close());

@@ -2,44 +2,25 @@ import pLimit from 'p-limit';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { currentDay } from '@/models/dates';
-import { Herd } from '@/models/herd';
-import { hasIssues, type FieldIssues } from '@/models/issues';
-import { checkPreferences, DEFAULT_SETTINGS } from '@/models/settings';
-import type { CalendarDay, History, Preferences, Settings } from '@/models/types';
+import { failureOf, type Failure } from '@/models/failure';
+import type { ByAnimal, HistoryName, RecordCounts, Records } from '@/models/types';
 
-import { herdAfter, historiesAfter, writeChange, type Change } from './change';
-import type { CollectionName, Repository } from './repository';
+import { done, isDone, type ActionContext, type BookAction, type Done } from './actions/action';
+import { readBookState, stateAfter, withDamaged, type BookState } from './bookState';
+import { writeRecords, type Change } from './change';
+import { writeBookStatus } from './format/bookStatus';
+import { readRows } from './format/rows';
+import { afterReading, type Cached } from './historyCache';
+import { countRecords, type Repository } from './repository';
 import type { SettingsEntry } from './settingsEntry';
-
-export interface BookState {
-  herd: Herd;
-  settings: Settings;
-  /** By animal id, for the animals opened so far. */
-  histories: ReadonlyMap<string, History>;
-  damagedIds: ReadonlySet<string>;
-  hasDamagedSettings: boolean;
-}
-
-/** What an action works with during its turn. */
-export interface Turn {
-  herd: Herd;
-  settings: Settings;
-  today: CalendarDay;
-  now: string;
-  createId(): string;
-  historyOf(animalId: string): Promise<History>;
-  /** Writes in one transaction, and only then shows the change. */
-  commit(change: Change): Promise<void>;
-}
-
-export type Failed = { kind: 'failed' };
-export type Done = { kind: 'done' };
-export type SaveResult<Issues> = Done | Failed | { kind: 'invalid'; issues: Issues };
-export type RecordCounts = Record<CollectionName, number>;
 
 /** The open herd book: its records in memory, and the one queue through which storage is reached. */
 export class HerdBook {
   private readonly queue = pLimit(1);
+  private readonly wanted = new Map<
+    HistoryName,
+    { animalIds: Set<string>; loading: Promise<Done | Failure> }
+  >();
   private isStopped = false;
 
   private constructor(
@@ -49,26 +30,15 @@ export class HerdBook {
     readonly store: StoreApi<BookState>,
   ) {}
 
-  static async open(
-    repository: Repository,
-    settingsEntry: SettingsEntry,
-    createId: () => string,
-  ): Promise<HerdBook> {
-    const [settings, animals, ...ownerless] = await Promise.all([
-      settingsEntry.read(),
-      repository.animals.list(),
-      repository.conditionEntries.list(null),
-      repository.fiberRecords.list(null),
-    ]);
-    const store = createStore<BookState>(() => ({
-      herd: Herd.of(animals.records),
-      settings: settings ?? DEFAULT_SETTINGS,
-      histories: new Map(),
-      damagedIds: new Set([animals, ...ownerless].flatMap((listing) => listing.damagedIds)),
-      hasDamagedSettings: !settings,
-    }));
-    const book = new HerdBook(repository, settingsEntry, createId, store);
-    await book.followDemoFlag();
+  static async open(repository: Repository, entry: SettingsEntry, createId: () => string): Promise<HerdBook> {
+    const state = await readBookState(repository, entry);
+    const book = new HerdBook(
+      repository,
+      entry,
+      createId,
+      createStore(() => state),
+    );
+    await book.storeSettings();
     return book;
   }
 
@@ -76,47 +46,42 @@ export class HerdBook {
     return this.store.getState();
   }
 
-  /** Runs an action after those before it. If storage throws, nothing has changed. */
-  async act<Result>(action: (turn: Turn) => Promise<Result>): Promise<Result | Failed> {
-    try {
-      return await this.queue(async () => {
-        if (this.isStopped) throw new Error('The herd book is being deleted');
-        return action({
-          herd: this.state.herd,
-          settings: this.state.settings,
-          today: currentDay(),
-          now: new Date().toISOString(),
-          createId: this.createId,
-          historyOf: (animalId) => this.historyOf(animalId),
-          commit: (change) => this.commit(change),
-        });
-      });
-    } catch {
-      return { kind: 'failed' };
-    }
-  }
-
-  savePreferences(preferences: Preferences): Promise<SaveResult<FieldIssues<keyof Preferences>>> {
-    return this.act(async ({ herd }) => {
-      const issues = checkPreferences(preferences);
-      if (hasIssues(issues)) return { kind: 'invalid', issues } as const;
-      const settings = { ...preferences, demoLoaded: herd.hasDemo };
-      await this.settingsEntry.write(settings);
-      this.store.setState({ settings, hasDamagedSettings: false });
-      return { kind: 'done' } as const;
+  /** Runs an action after those before it, and commits its change. If it fails, nothing has changed. */
+  run<Outcome extends { kind: string }>(action: BookAction<Outcome>): Promise<Outcome | Failure> {
+    return this.enqueue(async () => {
+      const outcome = await action(this.context());
+      if (isDone(outcome) && outcome.change) await this.commit(outcome.change);
+      return outcome;
     });
   }
 
-  countRecords(): Promise<{ kind: 'counted'; counts: RecordCounts } | Failed> {
-    const { animals, conditionEntries, fiberRecords } = this.repository;
-    return this.act(async () => ({
-      kind: 'counted' as const,
-      counts: {
-        animals: await animals.count(),
-        conditionEntries: await conditionEntries.count(),
-        fiberRecords: await fiberRecords.count(),
-      },
-    }));
+  /** What an action would come to, without writing its change. */
+  preview<Outcome extends { kind: string }>(action: BookAction<Outcome>): Promise<Outcome | Failure> {
+    return this.enqueue(() => action(this.context()));
+  }
+
+  /** Brings an animal's records into the state. The rows of a list ask together, and share one query. */
+  load(name: HistoryName, animalId: string): Promise<Done | Failure> {
+    let batch = this.wanted.get(name);
+    if (!batch) {
+      const animalIds = new Set<string>();
+      const loading = this.enqueue(async () => {
+        this.wanted.delete(name);
+        await this.read(name, [...animalIds]);
+        return done();
+      });
+      this.wanted.set(name, (batch = { animalIds, loading }));
+    }
+    batch.animalIds.add(animalId);
+    return batch.loading;
+  }
+
+  loadAll(name: HistoryName): Promise<Done | Failure> {
+    return this.enqueue(() => this.read(name).then(() => done()));
+  }
+
+  countRecords(): Promise<{ kind: 'counted'; counts: RecordCounts } | Failure> {
+    return this.enqueue(async () => ({ kind: 'counted', counts: await countRecords(this.repository) }));
   }
 
   /** Refuses every action that has not begun, and hands over the repository once the last one ends. */
@@ -125,35 +90,77 @@ export class HerdBook {
     return this.queue(() => this.repository);
   }
 
-  private async historyOf(animalId: string): Promise<History> {
-    const known = this.state.histories.get(animalId);
-    if (known) return known;
-    const [condition, fiber] = await Promise.all([
-      this.repository.conditionEntries.list(animalId),
-      this.repository.fiberRecords.list(animalId),
-    ]);
-    const history = { conditionEntries: condition.records, fiberRecords: fiber.records };
-    this.store.setState(({ histories, damagedIds }) => ({
-      histories: new Map(histories).set(animalId, history),
-      damagedIds: new Set([...damagedIds, ...condition.damagedIds, ...fiber.damagedIds]),
-    }));
-    return history;
+  private enqueue<Outcome>(work: () => Promise<Outcome>): Promise<Outcome | Failure> {
+    return this.queue(() => {
+      if (this.isStopped) throw new Error('The herd book is closed');
+      return work();
+    }).catch(failureOf);
   }
 
+  private context(): ActionContext {
+    const { store } = this;
+    return {
+      herd: this.state.herd,
+      settings: this.state.settings,
+      // Reading can find more of them.
+      get damaged() {
+        return store.getState().damaged;
+      },
+      today: currentDay(),
+      now: new Date().toISOString(),
+      createId: this.createId,
+      read: (name, animalIds) => this.read(name, animalIds),
+    };
+  }
+
+  private async read<Name extends HistoryName>(
+    name: Name,
+    animalIds?: readonly string[],
+  ): Promise<ByAnimal<Records[Name]>> {
+    const before: Cached<Records[Name]> = this.state.histories[name];
+    const unread = animalIds?.filter((id) => !before.byAnimal.has(id));
+    if (before.isWhole || unread?.length === 0) return before.byAnimal;
+    const { records, damaged } = readRows(name, await this.repository[name].list(unread));
+    const cached = afterReading(name, before, records, unread);
+    this.store.setState((state) => ({
+      histories: { ...state.histories, [name]: cached },
+      damaged: withDamaged(state.damaged, damaged),
+    }));
+    return cached.byAnimal;
+  }
+
+  /** Writes in one transaction, and only then shows the change. */
   private async commit(change: Change): Promise<void> {
-    await this.repository.transaction(() => writeChange(this.repository, change));
-    this.store.setState(({ herd, histories }) => ({
-      herd: herdAfter(herd, change),
-      histories: historiesAfter(histories, change),
-    }));
-    await this.followDemoFlag();
+    const { repository, state } = this;
+    const status = { ...state.status, pendingSettings: change.settings ?? state.status.pendingSettings };
+    const next = stateAfter(state, change, status);
+    await repository.transaction(async () => {
+      await writeRecords(repository, change);
+      await writeBookStatus(repository, status);
+    });
+    this.store.setState(next);
+    await this.storeSettings();
   }
 
-  /** Settings can't share the herd's transaction, so the flag follows the herd and is mended at each start. */
-  private async followDemoFlag(): Promise<void> {
-    const { herd, settings, hasDamagedSettings } = this.state;
-    if (settings.demoLoaded === herd.hasDemo) return;
-    this.store.setState({ settings: { ...settings, demoLoaded: herd.hasDemo } });
-    if (!hasDamagedSettings) await this.settingsEntry.write(this.state.settings).catch(() => {});
+  /**
+   * The settings' own store can't join a transaction, so it follows each one, and catches up at the next start.
+   * It is also written once there are animals: an entry beside a blank database shows that records have gone missing.
+   */
+  private async storeSettings(): Promise<void> {
+    const { herd, status, settingsEntry } = this.state;
+    const isFlagStale = this.state.settings.demoLoaded !== herd.hasDemo;
+    if (isFlagStale)
+      this.store.setState(({ settings }) => ({ settings: { ...settings, demoLoaded: herd.hasDemo } }));
+    const isDue =
+      isFlagStale || status.pendingSettings || (settingsEntry === 'absent' && herd.animals.length > 0);
+    if (!isDue || settingsEntry === 'damaged') return;
+    try {
+      await this.settingsEntry.write(this.state.settings);
+      const caughtUp = { ...status, pendingSettings: null };
+      if (status.pendingSettings) await writeBookStatus(this.repository, caughtUp);
+      this.store.setState({ status: caughtUp, settingsEntry: 'stored' });
+    } catch {
+      // Nothing is lost: the database has the settings, and the flag follows from the herd.
+    }
   }
 }

@@ -1,38 +1,38 @@
-import {
-  eachCollection,
-  type Collection,
-  type CollectionName,
-  type Records,
-  type Repository,
-} from './repository';
+import { recordOf } from '@/models/recordOf';
 
-/** The repository without a database, for tests of the logic above it. */
+import { linkedId } from './format/collections';
+import type { Row } from './format/rows';
+import { parseJson } from './format/schemas';
+import { linkFieldsOf, TABLE_NAMES, type Repository, type Table, type TableName } from './repository';
+
+/** The repository without a database: where a backup is upgraded and checked before anything is written. */
 export function createMemoryRepository(): Repository {
-  let tables = new Map<CollectionName, Map<string, string>>();
+  let tables = recordOf(TABLE_NAMES, () => new Map<string, Row>());
 
-  function createCollection<Name extends CollectionName>(name: Name): Collection<Records[Name]> {
-    tables.set(name, new Map());
-    const rows = () => tables.get(name)!;
+  function createTable(name: TableName): Table {
+    const fields = linkFieldsOf(name);
+    const rows = () => [...tables[name].values()];
+    const link = ({ json }: Row, field: string) => linkedId(parseJson(json) ?? {}, field) ?? null;
     return {
-      async list(animalId) {
-        const all = [...rows().values()].map((json) => JSON.parse(json));
-        return {
-          records: all.filter((record) => animalId === undefined || record.animalId === animalId),
-          damagedIds: [],
-        };
+      async list(animalIds) {
+        const wanted = new Set<string | null>(animalIds);
+        return animalIds
+          ? rows().filter((row) => fields.some((field) => wanted.has(link(row, field))))
+          : rows();
       },
-      get: async (id) => (rows().has(id) ? JSON.parse(rows().get(id)!) : undefined),
-      count: async () => rows().size,
-      save: async (records) => records.forEach((record) => rows().set(record.id, JSON.stringify(record))),
-      remove: async (ids) => ids.forEach((id) => rows().delete(id)),
-      clear: async () => rows().clear(),
+      listOwnerless: async () => rows().filter((row) => link(row, fields[0]) === null),
+      get: async (id) => tables[name].get(id),
+      count: async () => tables[name].size,
+      save: async (saved) => saved.forEach((row) => tables[name].set(row.id, row)),
+      remove: async (ids) => ids.forEach((id) => tables[name].delete(id)),
+      clear: async () => tables[name].clear(),
     };
   }
 
   return {
-    ...eachCollection(createCollection),
+    ...recordOf(TABLE_NAMES, createTable),
     async transaction(work) {
-      const before = new Map([...tables].map(([name, rows]) => [name, new Map(rows)]));
+      const before = recordOf(TABLE_NAMES, (name) => new Map(tables[name]));
       try {
         await work();
       } catch (error) {

@@ -1,41 +1,38 @@
-import type { Animal, ConditionEntry, FiberRecord } from '@/models/types';
+import { recordOf } from '@/models/recordOf';
+import type { CollectionName, HistoryName, RecordCounts } from '@/models/types';
 
-export interface Records {
-  animals: Animal;
-  conditionEntries: ConditionEntry;
-  fiberRecords: FiberRecord;
-}
+import { COLLECTION_NAMES, HISTORIES, linksOf } from './format/collections';
+import type { Row } from './format/rows';
 
-export const COLLECTION_NAMES = ['animals', 'conditionEntries', 'fiberRecords'] as const;
-export type CollectionName = (typeof COLLECTION_NAMES)[number];
+export type TableName = CollectionName | 'bookStatus';
+export const TABLE_NAMES: readonly TableName[] = [...COLLECTION_NAMES, 'bookStatus'];
 
-export interface Listing<Item> {
-  /** In the order first saved. */
-  records: Item[];
-  /** Records that can't be read. They stay in storage as they are. */
-  damagedIds: string[];
-}
-
-export interface Collection<Item> {
-  /** Every record, or one animal's. Null lists those that name no animal, which only damage causes. */
-  list(animalId?: string | null): Promise<Listing<Item>>;
-  get(id: string): Promise<Item | undefined>;
+export interface Table {
+  /** Every row, or those that name one of these animals, in the order first saved. */
+  list(animalIds?: readonly string[]): Promise<Row[]>;
+  /** The rows that name no owner, which only damage causes. */
+  listOwnerless(): Promise<Row[]>;
+  get(id: string): Promise<Row | undefined>;
   count(): Promise<number>;
-  save(records: readonly Item[]): Promise<void>;
+  save(rows: readonly Row[]): Promise<void>;
   remove(ids: readonly string[]): Promise<void>;
   clear(): Promise<void>;
 }
 
-export type Collections = { [Name in CollectionName]: Collection<Records[Name]> };
+export type Tables = Record<TableName, Table>;
 
-export interface Repository extends Collections {
-  /** Keeps all of the work's writes or, if it throws, none. */
+export interface Repository extends Tables {
+  /** Keeps all of the work's writes or, if it throws, none. Within another transaction it joins that one. */
   transaction(work: () => Promise<void>): Promise<void>;
   close(): Promise<void>;
 }
 
-export function eachCollection(
-  create: <Name extends CollectionName>(name: Name) => Collection<Records[Name]>,
-): Collections {
-  return Object.fromEntries(COLLECTION_NAMES.map((name) => [name, create(name)])) as Collections;
+/** The fields by which a table's rows name animals, the owner first. */
+export function linkFieldsOf(name: TableName): string[] {
+  return name in HISTORIES ? linksOf(name as HistoryName).map(([field]) => field) : [];
+}
+
+export async function countRecords(tables: Tables): Promise<RecordCounts> {
+  const counts = await Promise.all(COLLECTION_NAMES.map((name) => tables[name].count()));
+  return recordOf(COLLECTION_NAMES, (name) => counts[COLLECTION_NAMES.indexOf(name)]);
 }

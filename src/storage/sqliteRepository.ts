@@ -1,55 +1,28 @@
+import { recordOf } from '@/models/recordOf';
 import type { SqlDatabase } from '@/platform/sqlDatabase';
 
-import {
-  eachCollection,
-  type Collection,
-  type CollectionName,
-  type Listing,
-  type Records,
-  type Repository,
-} from './repository';
-import { parseStored, RECORD_SCHEMAS } from './schemas';
+import { COLLECTIONS } from './format/collections';
+import type { Row } from './format/rows';
+import { linkSql } from './format/tableSql';
+import { linkFieldsOf, TABLE_NAMES, type Repository, type Table, type TableName } from './repository';
 
-const FORMAT_VERSION = 1;
+export function sqlNameOf(name: TableName): string {
+  return name === 'bookStatus' ? 'book_status' : COLLECTIONS[name].table;
+}
 
-const TABLES: Record<CollectionName, string> = {
-  animals: 'animals',
-  conditionEntries: 'condition_entries',
-  fiberRecords: 'fiber_records',
-};
+export async function selectNumber(db: SqlDatabase, sql: string): Promise<number> {
+  const [row] = await db.getAllAsync<Record<string, number>>(sql, []);
+  return Object.values(row)[0];
+}
 
-/** Indexed, so that an animal's records are read when it is opened and not at start-up. */
-const OWNER = `CASE WHEN json_valid(json) THEN json_extract(json, '$.animalId') END`;
+function createTable(db: SqlDatabase, name: TableName): Table {
+  const table = sqlNameOf(name);
+  const links = linkFieldsOf(name).map(linkSql);
+  const namesAnimal = links.map((link) => `${link} IN (SELECT value FROM json_each(?))`).join(' OR ');
 
-const SCHEMA = [
-  ...Object.values(TABLES).map(
-    (table) => `CREATE TABLE ${table} (id TEXT PRIMARY KEY NOT NULL, json TEXT NOT NULL)`,
-  ),
-  ...[TABLES.conditionEntries, TABLES.fiberRecords].map(
-    (table) => `CREATE INDEX ${table}_owner ON ${table} (${OWNER})`,
-  ),
-  `PRAGMA user_version = ${FORMAT_VERSION}`,
-].join(';');
-
-/** EXTRA keeps an acknowledged write through a power cut; secure_delete zeroes what is removed. */
-const CONNECTION_SETTINGS = 'PRAGMA synchronous = EXTRA; PRAGMA secure_delete = ON';
-
-function createCollection<Name extends CollectionName>(
-  db: SqlDatabase,
-  name: Name,
-): Collection<Records[Name]> {
-  const table = TABLES[name];
-
-  async function select(where: string, ...values: (string | null)[]): Promise<Listing<Records[Name]>> {
-    const sql = `SELECT id, json FROM ${table} ${where} ORDER BY rowid`;
-    const listing: Listing<Records[Name]> = { records: [], damagedIds: [] };
-    for (const { id, json } of await db.getAllAsync<{ id: string; json: string }>(sql, values)) {
-      const record = parseStored(RECORD_SCHEMAS[name], json);
-      if (record?.id === id) listing.records.push(record);
-      else listing.damagedIds.push(id);
-    }
-    return listing;
-  }
+  // The plus keeps SQLite from scanning the whole table just to save a sort.
+  const selectWhere = (condition: string, values: string[]) =>
+    db.getAllAsync<Row>(`SELECT id, json FROM ${table} WHERE ${condition} ORDER BY +rowid`, values);
 
   // A whole list crosses to SQLite as one JSON value: a call for each row would dominate an import.
   async function runOnEach(sql: string, items: readonly unknown[]): Promise<void> {
@@ -57,38 +30,43 @@ function createCollection<Name extends CollectionName>(
   }
 
   return {
-    list: (animalId) => (animalId === undefined ? select('') : select(`WHERE ${OWNER} IS ?`, animalId)),
-    get: async (id) => (await select('WHERE id = ?', id)).records[0],
+    list: (animalIds) =>
+      animalIds
+        ? selectWhere(namesAnimal, Array(links.length).fill(JSON.stringify(animalIds)))
+        : db.getAllAsync<Row>(`SELECT id, json FROM ${table} ORDER BY rowid`, []),
+    listOwnerless: () => selectWhere(`${links[0]} IS NULL`, []),
+    get: async (id) => (await selectWhere('id = ?', [id]))[0],
     count: () => selectNumber(db, `SELECT count(*) FROM ${table}`),
-    save: (records) =>
+    save: (rows) =>
       runOnEach(
-        `INSERT INTO ${table} SELECT json_extract(value, '$.id'), value FROM json_each(?) WHERE true
-         ON CONFLICT (id) DO UPDATE SET json = excluded.json`,
-        records,
+        `INSERT INTO ${table} SELECT json_extract(value, '$.id'), json_extract(value, '$.json') FROM json_each(?)
+         WHERE true ON CONFLICT (id) DO UPDATE SET json = excluded.json`,
+        rows,
       ),
     remove: (ids) => runOnEach(`DELETE FROM ${table} WHERE id IN (SELECT value FROM json_each(?))`, ids),
     clear: () => db.execAsync(`DELETE FROM ${table}`),
   };
 }
 
-async function selectNumber(db: SqlDatabase, sql: string): Promise<number> {
-  const [row] = await db.getAllAsync<Record<string, number>>(sql, []);
-  return Object.values(row)[0];
-}
-
-/** Creates the tables in a new database. Writes nothing to any other, whatever its state. */
-export async function openSqliteRepository(db: SqlDatabase): Promise<Repository | 'newer'> {
-  const version = await selectNumber(db, 'PRAGMA user_version');
-  if (version > FORMAT_VERSION) return 'newer';
-  await db.execAsync(CONNECTION_SETTINGS);
-  if (version !== FORMAT_VERSION) {
-    if (await selectNumber(db, 'SELECT count(*) FROM sqlite_master'))
-      throw new Error('The database has no version');
-    await db.withTransactionAsync(() => db.execAsync(SCHEMA));
-  }
+export function createSqliteRepository(db: SqlDatabase): Repository {
+  let isInTransaction = false;
   return {
-    ...eachCollection((name) => createCollection(db, name)),
-    transaction: (work) => db.withTransactionAsync(work),
+    ...recordOf(TABLE_NAMES, (name) => createTable(db, name)),
+    // Not withTransactionAsync: on a full disk SQLite has rolled back already, and its ROLLBACK's error hides the cause.
+    async transaction(work) {
+      if (isInTransaction) return work();
+      isInTransaction = true;
+      try {
+        await db.execAsync('BEGIN');
+        await work();
+        await db.execAsync('COMMIT');
+      } catch (error) {
+        await db.execAsync('ROLLBACK').catch(() => {});
+        throw error;
+      } finally {
+        isInTransaction = false;
+      }
+    },
     close: () => db.closeAsync(),
   };
 }

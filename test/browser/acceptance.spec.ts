@@ -65,7 +65,7 @@ test('7. a half brother gives 12.50% and a warning', async ({ app, page }) => {
   await app.importCsv(FAMILY);
   await app.open('D');
   await app.tap('Mating check');
-  await expect(app.rows()).toHaveText([/HSuri12.50%Too close/, /SSuri25.00%/, /GS.*25.00%.*Parent unknown/]);
+  await expect(app.rows()).toHaveText([/HSuri12.50%Too close/, /GS.*25.00%.*Parent unknown/, /SSuri25.00%/]);
   await app.rows().first().click();
   await expect(page.getByRole('alert')).toContainText('Warning');
   await expect(app.text('12.50%')).toHaveCount(2);

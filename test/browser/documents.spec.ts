@@ -50,7 +50,9 @@ test('the template downloads with the spec’s header', async ({ app }) => {
 
 test('the sheet has the farm and the pedigree but not the value or notes, and flows on for many shearings', async ({
   app,
+  page,
 }) => {
+  await page.clock.setFixedTime(new Date('2027-01-06T12:00'));
   await app.tap('Load demo data');
   await app.menu('Settings');
   await app.field('Farm name').fill('Fundo <Alto> & Co');
@@ -69,11 +71,16 @@ test('the sheet has the farm and the pedigree but not the value or notes, and fl
 
   for (let micron = 20; micron < 39; micron++) {
     await app.tap('Add fiber record');
-    await app.field('Micron (µm)').fill(`${micron}.25`);
+    await app.field('Shear date').fill(`2026-12-${micron - 10}`);
+    await app.field('Micron (µm)').fill(micron % 2 ? `${micron}.25` : `${micron}`);
     await app.tap('Save');
   }
   const long = await app.printed();
   expect(long.pages).toHaveLength(2);
-  expect(long.pages[1]).toContain('Shear date');
-  expect(long.pages.join().match(/ \d\d\.25 /g)).toHaveLength(19);
+  expect(long.pages[1]).toMatch(/DEMO-22 – Mayu[^]*Shear date/);
+  expect(long.pages.join().match(/ \d\d\.(25|00) /g)).toHaveLength(19);
+  expect(long.pages[0]).toContain('Repeated: Marked ancestors');
+  await expect(app.button(/^Dec \d+, 2026/)).toHaveCount(5);
+  await app.tap('Show more (15)');
+  await expect(app.button(/^Dec \d+, 2026/)).toHaveCount(19);
 });

@@ -14,6 +14,7 @@ test('Delete all leaves no marker in the browser’s storage or on the page', as
   await app.tap('Save');
   await app.tap('Add fiber record');
   await app.field('Shear date').fill(MARKED_RECORDS[0]);
+  await app.field('Micron (µm)').fill('20');
   await app.tap('Save');
   await app.tap('Add condition entry');
   await app.field('Date').fill(MARKED_RECORDS[1]);
@@ -35,7 +36,8 @@ test('Delete all leaves no marker in the browser’s storage or on the page', as
   await app.menu('Settings');
   await app.tap('Delete all data');
   await expect(app.dialog()).toContainText('27 animals');
-  await app.field('Type DELETE to confirm').fill('DELET');
+  await app.field('Type DELETE to confirm').fill('delete');
+  await expect(app.text('Type it in capitals: DELETE')).toBeVisible();
   await expect(app.button('Delete everything')).toBeDisabled();
   await app.field('Type DELETE to confirm').fill('DELETE');
   await app.tap('Delete everything');

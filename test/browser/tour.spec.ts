@@ -144,7 +144,7 @@ for (const [tag, width, textScale] of [
       await see('delete-blocked', t.detail.blockedTitle);
       await app.tapInDialog(t.action.close);
       await app.tap(t.breeding.matingCheck);
-      await see('mating', t.breeding.group.documented);
+      await see('mating', t.breeding.group.fit);
       await app.open('Rumi');
       await see('mating-result', t.breeding.commonAncestors);
       await app.tap(t.breeding.anotherSire);
@@ -166,6 +166,9 @@ for (const [tag, width, textScale] of [
 
       await app.tap(t.action.edit);
       await see('form', t.form.editAnimal);
+      await app.chip(t.form.dayUnknown).click();
+      await scrollTo(app.text(t.form.birthYear));
+      await see('form-approximate', t.form.birthMonth);
       await scrollTo(app.text(t.field.sire));
       await see('form-parents', t.field.dam);
       await app.radio(t.reproStatus.Pregnant).click();
@@ -185,7 +188,7 @@ for (const [tag, width, textScale] of [
       await see('remove-demo', t.demo.removeTitle);
       await app.tapInDialog(t.action.cancel);
       await app.tap(t.erase.title);
-      await see('delete-all', `• ${t.erase.animals(27)}`);
+      await see('delete-all', `• ${t.records.animals(27)}`);
       await app.field(t.erase.typeWord('DELETE')).fill('DELETE');
       await app.tap(t.erase.confirm);
       await see('deleted', t.erase.done);

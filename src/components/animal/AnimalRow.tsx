@@ -16,11 +16,13 @@ import { WrapRow } from '../ui/WrapRow';
 interface Props {
   animal: Animal;
   onPress(animalId: string): void;
+  /** Follows the breed and the age. */
+  details?: string;
   /** Shown in place of the status. */
   marks?: ReactNode;
 }
 
-export const AnimalRow = memo(function AnimalRow({ animal, onPress, marks }: Props): ReactElement {
+export const AnimalRow = memo(function AnimalRow({ animal, onPress, details, marks }: Props): ReactElement {
   const age = useLocale().ageOf(animal, currentDay());
   return (
     <Tappable testID="animal-row" onPress={() => onPress(animal.id)} style={styles.row}>
@@ -28,8 +30,8 @@ export const AnimalRow = memo(function AnimalRow({ animal, onPress, marks }: Pro
       <View style={styles.text}>
         <AppText variant="title">{animalLabel(animal)}</AppText>
         <WrapRow>
-          <AppText variant="small">{age ? `${animal.breed} · ${age}` : animal.breed}</AppText>
-          {marks ? null : <AnimalStatusBadge status={animal.status} />}
+          <AppText variant="small">{[animal.breed, age, details].filter(Boolean).join(' · ')}</AppText>
+          {marks ? null : <AnimalStatusBadge animal={animal} />}
         </WrapRow>
         {marks && <WrapRow>{marks}</WrapRow>}
       </View>

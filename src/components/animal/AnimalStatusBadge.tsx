@@ -1,10 +1,12 @@
 import type { ReactElement } from 'react';
 
 import { useLocale } from '@/hooks/useLocale';
-import type { Status } from '@/models/enums';
+import type { Animal } from '@/models/types';
 
 import { Badge } from '../ui/Badge';
 
-export function AnimalStatusBadge({ status }: { status: Status }): ReactElement {
-  return <Badge label={useLocale().t.status[status]} tone={status === 'Active' ? 'good' : 'muted'} />;
+export function AnimalStatusBadge({ animal: { status, isAncestorOnly } }: { animal: Animal }): ReactElement {
+  const { t } = useLocale();
+  if (isAncestorOnly) return <Badge label={t.field.isAncestorOnly} tone="caution" />;
+  return <Badge label={t.status[status]} tone={status === 'Active' ? 'good' : 'muted'} />;
 }

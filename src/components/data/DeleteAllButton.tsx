@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { useLocale } from '@/hooks/useLocale';
 import { useRecordCounts } from '@/hooks/useRecordCounts';
 import { useSession } from '@/hooks/useSession';
+import { describeCounts } from '@/i18n/recordCounts';
 import { palette } from '@/theme';
 
 import { TextField } from '../form/TextField';
@@ -14,17 +15,12 @@ import { Dialog } from '../ui/Dialog';
 const CONFIRMING_WORD = 'DELETE';
 
 function DeleteAllDialog({ onClose }: { onClose(): void }): ReactElement {
-  const { erase } = useLocale().t;
+  const { t } = useLocale();
+  const { erase } = t;
   const { deleteAll } = useSession();
   const counts = useRecordCounts();
   const [isConfirmed, setConfirmed] = useState(false);
-  const records = counts
-    ? [
-        erase.animals(counts.animals),
-        erase.fiberRecords(counts.fiberRecords),
-        erase.conditionEntries(counts.conditionEntries),
-      ]
-    : [erase.everyRecord];
+  const records = counts ? describeCounts(counts, t) : [erase.everyRecord];
   return (
     <Dialog
       title={erase.title}
@@ -56,12 +52,15 @@ function ConfirmingField({
   label: string;
   onMatch(matches: boolean): void;
 }): ReactElement {
+  const { erase } = useLocale().t;
   const [typed, setTyped] = useState('');
+  const lacksCapitals = typed.trim() !== CONFIRMING_WORD && typed.trim().toUpperCase() === CONFIRMING_WORD;
+  const hint = lacksCapitals ? erase.useCapitals(CONFIRMING_WORD) : undefined;
   function change(text: string): void {
     setTyped(text);
     onMatch(text.trim() === CONFIRMING_WORD);
   }
-  return <TextField label={label} keyboard="code" value={typed} onChange={change} />;
+  return <TextField label={label} hint={hint} keyboard="code" value={typed} onChange={change} />;
 }
 
 export function DeleteAllButton(): ReactElement {

@@ -5,9 +5,9 @@ import { Chip, ChipRow } from '../ui/Chip';
 
 interface Props<Choice> extends FieldProps {
   choices: readonly Choice[];
-  value: Choice | null;
-  labelOf(choice: Choice): string;
-  onChange(choice: Choice): void;
+  value: NoInfer<Choice> | null;
+  labelOf(choice: NoInfer<Choice>): string;
+  onChange(choice: NoInfer<Choice>): void;
   /** Called when the chosen chip is tapped again. */
   onClear?(): void;
 }

@@ -11,7 +11,7 @@ import { PickerBox } from './PickerBox';
 import { Button } from '../ui/Button';
 import { Dialog } from '../ui/Dialog';
 
-export function DateField({ value, onChange, ...field }: DateFieldProps): ReactElement {
+export function DateField({ value, onChange, startsOnYear, ...field }: DateFieldProps): ReactElement {
   const { t, format, language } = useLocale();
   // iOS's picker has no buttons and reports only a change, so a dialog holds its date until Done.
   const [wheelDate, setWheelDate] = useState<Date | null>(null);
@@ -23,6 +23,7 @@ export function DateField({ value, onChange, ...field }: DateFieldProps): ReactE
     DateTimePickerAndroid.open({
       ...limits(),
       value: start,
+      startOnYearSelection: startsOnYear && value === null,
       onValueChange: (_, date) => onChange(dayOf(date)),
     });
   }

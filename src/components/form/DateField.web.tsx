@@ -9,7 +9,7 @@ import { Field } from './Field';
 /** Stands for a half-typed date, which the browser reports as empty and the rules must refuse. */
 const UNFINISHED = '?';
 
-export function DateField({ value, onChange, ...field }: DateFieldProps): ReactElement {
+export function DateField({ value, onChange, startsOnYear, ...field }: DateFieldProps): ReactElement {
   function report({ currentTarget: input }: SyntheticEvent<HTMLInputElement>): void {
     const typed = input.validity.badInput ? UNFINISHED : input.value || null;
     if (typed !== value) onChange(typed);

@@ -6,15 +6,18 @@ import type { Issue } from '@/models/issues';
 import { palette, space } from '@/theme';
 
 import { AppText } from '../ui/AppText';
+import { Notice } from '../ui/Notice';
 
-/** Called by each field that has just been given an issue, so that the form can scroll to it. */
-export const RevealContext = createContext<(field: View) => void>(() => {});
+/** After each refused save, a field with an issue asks the form to scroll to it. */
+export const RevealContext = createContext({ reveal: (_field: View): void => {}, refusals: 0 });
 
 export interface FieldProps {
   label: string;
   isRequired?: boolean;
   hint?: string;
   issue?: Issue;
+  /** Shown unless there is an issue. It does not stop a save. */
+  warning?: Issue;
 }
 
 export function Field({
@@ -22,14 +25,16 @@ export function Field({
   isRequired,
   hint,
   issue,
+  warning,
   children,
 }: FieldProps & { children: ReactNode }): ReactElement {
   const locale = useLocale();
-  const reveal = useContext(RevealContext);
+  const { reveal, refusals } = useContext(RevealContext);
   const frame = useRef<View>(null);
+  const hasIssue = issue !== undefined;
   useEffect(() => {
-    if (issue && frame.current) reveal(frame.current);
-  }, [issue, reveal]);
+    if (hasIssue && frame.current) reveal(frame.current);
+  }, [hasIssue, reveal, refusals]);
 
   return (
     <View ref={frame} collapsable={false} style={styles.field}>
@@ -45,6 +50,7 @@ export function Field({
           {locale.issue(issue)}
         </AppText>
       )}
+      {!issue && warning && <Notice tone="caution" text={locale.issue(warning)} />}
       {hint && <AppText variant="small">{hint}</AppText>}
     </View>
   );

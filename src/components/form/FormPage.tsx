@@ -1,17 +1,17 @@
 import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
-import { useCallback, useRef, useState, type ReactElement, type ReactNode } from 'react';
+import { useCallback, useMemo, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { Keyboard, StyleSheet, View, type ScrollView } from 'react-native';
 
 import type { FormControl } from '@/hooks/useDraft';
 import { useLocale } from '@/hooks/useLocale';
 import { palette, space } from '@/theme';
 
-import { RevealContext } from './Field';
 import { AppText } from '../ui/AppText';
 import { Button, ButtonRow } from '../ui/Button';
 import { Dialog } from '../ui/Dialog';
 import { Notice } from '../ui/Notice';
 import { Page, PageScrollView } from '../ui/Page';
+import { RevealContext } from './Field';
 
 /** Scrolls to the first of the fields that report an issue together. */
 function useReveal() {
@@ -37,9 +37,11 @@ export function FormPage({
   form: FormControl;
   children: ReactNode;
 }): ReactElement {
-  const { t } = useLocale();
+  const { t, failure } = useLocale();
   const navigation = useNavigation();
   const { scroller, content, reveal } = useReveal();
+  const { refusals } = form;
+  const revealer = useMemo(() => ({ reveal, refusals }), [reveal, refusals]);
   const [heldExit, setHeldExit] = useState<NavigationAction | null>(null);
   usePreventRemove(form.hasUnsavedChanges, ({ data }) => {
     Keyboard.dismiss();
@@ -53,8 +55,8 @@ export function FormPage({
 
   const footer = (
     <>
-      {form.failure === 'failed' && <Notice tone="error" text={t.form.writeFailed} />}
-      {form.failure === 'invalid' && (
+      {form.failure && <Notice tone="error" text={failure(form.failure)} />}
+      {form.hasIssues && (
         <AppText variant="label" color={palette.error}>
           {t.form.fixFields}
         </AppText>
@@ -69,7 +71,7 @@ export function FormPage({
     <Page title={title} onBack={navigation.goBack} footer={footer}>
       <PageScrollView ref={scroller}>
         <View ref={content} collapsable={false} style={styles.fields}>
-          <RevealContext value={reveal}>{children}</RevealContext>
+          <RevealContext value={revealer}>{children}</RevealContext>
         </View>
       </PageScrollView>
       {heldExit && (

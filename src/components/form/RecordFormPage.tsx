@@ -1,24 +1,25 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 
 import type { FormControl } from '@/hooks/useDraft';
-import type { RecordExtras } from '@/hooks/useHistoryForms';
 import { useLocale } from '@/hooks/useLocale';
 import { animalLabel } from '@/models/earTag';
+import type { Animal } from '@/models/types';
 
-import { FormPage } from './FormPage';
 import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
 import { Dialog } from '../ui/Dialog';
+import { FormPage } from './FormPage';
 
 interface Props {
-  addTitle: string;
-  editTitle: string;
-  form: FormControl & RecordExtras;
+  title: string;
+  animal: Animal;
+  /** `remove` is absent for a new record. */
+  form: FormControl & { remove?: () => void };
   children: ReactNode;
 }
 
 /** The form of one dated record: it names the animal, and can delete a saved record. */
-export function RecordFormPage({ addTitle, editTitle, form, children }: Props): ReactElement {
+export function RecordFormPage({ title, animal, form, children }: Props): ReactElement {
   const { t } = useLocale();
   const [isAsking, setAsking] = useState(false);
   function remove(): void {
@@ -26,8 +27,8 @@ export function RecordFormPage({ addTitle, editTitle, form, children }: Props): 
     form.remove?.();
   }
   return (
-    <FormPage title={form.remove ? editTitle : addTitle} form={form}>
-      {form.animal && <AppText variant="title">{animalLabel(form.animal)}</AppText>}
+    <FormPage title={title} form={form}>
+      <AppText variant="title">{animalLabel(animal)}</AppText>
       {children}
       {form.remove && (
         <Button

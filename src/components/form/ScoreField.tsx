@@ -6,7 +6,7 @@ import { CONDITION_SCORES } from '@/models/enums';
 import { ChoiceField } from './ChoiceField';
 import type { FieldProps } from './Field';
 
-interface Props extends Pick<FieldProps, 'issue' | 'isRequired'> {
+interface Props extends Partial<FieldProps> {
   value: number | null;
   onChange(score: number): void;
   onClear?(): void;

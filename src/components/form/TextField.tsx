@@ -10,6 +10,7 @@ const KEYBOARDS = {
   code: { autoCapitalize: 'characters', autoCorrect: false },
   name: { autoCapitalize: 'words', autoCorrect: false },
   number: { inputMode: 'decimal' },
+  digits: { inputMode: 'numeric' },
   prose: { multiline: true },
 } as const;
 

@@ -1,5 +1,5 @@
 import type { Currency } from '@/models/enums';
-import { memoize } from '@/models/text';
+import { memoize } from '@/models/memoize';
 
 const SIGNS: Record<Currency, string> = {
   PEN: String.raw`s/\.?|(?:nuevos )?soles|sol`,

@@ -1,15 +1,18 @@
+import { animalFacts, type FactName } from '@/i18n/animalFacts';
 import type { Locale } from '@/i18n/locale';
 import { describeAncestor, describeCompleteness } from '@/i18n/pedigreeNotes';
 import { animalLabel } from '@/models/earTag';
 import { FIBER_MEASURES } from '@/models/enums';
 import type { Herd } from '@/models/herd';
+import { decimalsToShow } from '@/models/numbers';
 import { figuresDiffer } from '@/models/pedigree/risk';
-import type { Animal, CalendarDay, History } from '@/models/types';
+import { recordOf } from '@/models/recordOf';
+import type { Animal, CalendarDay, ConditionEntry, FiberRecord, Preferences } from '@/models/types';
 import { ancestorTree, type TreeNode } from '@/selectors/ancestorTree';
 import { conditionNewestFirst, fiberNewestFirst } from '@/selectors/history';
 
 import { markup, type Html } from './html';
-import { SHEET_STYLE } from './sheetStyle';
+import { printedPage } from './printedPage';
 
 const GENERATIONS = 3;
 const BLANK = '–';
@@ -17,32 +20,39 @@ const BLANK = '–';
 export interface SheetSource {
   animal: Animal;
   herd: Herd;
-  history: History;
-  farmName: string | null;
+  conditionEntries: readonly ConditionEntry[];
+  fiberRecords: readonly FiberRecord[];
+  settings: Preferences;
   today: CalendarDay;
   locale: Locale;
 }
 
 /** The sheet goes to buyers, so the owner's value and notes stay off it. */
-function facts({ animal, history, today, locale }: SheetSource): Html {
+const SHOWN_FACTS: readonly FactName[] = [
+  'breed',
+  'sex',
+  'birthDate',
+  'age',
+  'birthWeightKg',
+  'fiberColor',
+  'category',
+  'status',
+  'leftDate',
+  'reproStatus',
+  'bredDate',
+];
+
+function facts({ animal, conditionEntries, today, locale }: SheetSource): Html {
   const { t, format } = locale;
-  const [condition] = conditionNewestFirst(history);
-  const rows: [label: string, value: string | null | undefined][] = [
-    [t.field.breed, animal.breed],
-    [t.field.sex, t.sex[animal.sex]],
-    [t.field.birthDate, animal.birthDate ? format.day(animal.birthDate) : BLANK],
-    [t.field.age, locale.ageOf(animal, today)],
-    [t.field.fiberColor, locale.color(animal.fiberColor) || BLANK],
-    [t.field.category, t.category[animal.category]],
-    [t.field.status, t.status[animal.status]],
-    [t.field.reproStatus, t.reproStatus[animal.reproStatus]],
-    [t.field.bredDate, animal.bredDate && format.day(animal.bredDate)],
-    [
-      t.history.condition,
-      condition && t.history.scoreOn(format.number(condition.score), format.day(condition.date)),
-    ],
-  ];
-  const shown = rows.map(([label, value]) =>
+  const all = animalFacts(animal, locale, today);
+  all.birthDate.value ??= BLANK;
+  all.fiberColor.value ??= BLANK;
+  const [latest] = conditionNewestFirst(conditionEntries, today);
+  const condition = {
+    label: t.history.condition,
+    value: latest ? t.history.scoreOn(format.number(latest.score), format.day(latest.date)) : null,
+  };
+  const shown = [...SHOWN_FACTS.map((name) => all[name]), condition].map(({ label, value }) =>
     value ? markup`<div><dt>${label}</dt><dd>${value}</dd></div>` : null,
   );
   return markup`<dl class="facts">${shown}</dl>`;
@@ -61,12 +71,14 @@ function branch(node: TreeNode, locale: Locale): Html {
 }
 
 function pedigree({ animal, herd, locale }: SheetSource): Html {
-  const { title, generation } = locale.t.pedigree;
-  const headings = generation.map((name) => markup`<span>${name}</span>`);
+  const { title, generation, repeated, repeatedKey } = locale.t.pedigree;
+  const { parents, hasRepeats } = ancestorTree(herd, animal, GENERATIONS);
+  const headings = generation.slice(0, GENERATIONS).map((name) => markup`<span>${name}</span>`);
   return markup`<section class="whole">
     <h2>${title}</h2>
     <div class="generations note">${headings}</div>
-    ${ancestorTree(herd, animal, GENERATIONS).parents.map((parent) => branch(parent, locale))}
+    ${parents.map((parent) => branch(parent, locale))}
+    ${hasRepeats && markup`<p class="note key">${repeated}: ${repeatedKey}</p>`}
   </section>`;
 }
 
@@ -80,19 +92,25 @@ function inbreeding({ animal, herd, locale: { t, format } }: SheetSource): Html 
       <div>
         <p>${t.breeding.sixGenerations}${figuresDiffer(figures) && markup` · <b>${allGenerations}</b>`}</p>
         <p class="note">${describeCompleteness(herd.pedigree.completeness(animal.sireId, animal.damId), t)}</p>
+        <p class="note">${t.sheet.source}</p>
       </div>
     </div>
   </section>`;
 }
 
-function fiber({ history, locale: { t, format } }: SheetSource): Html {
-  const rows = fiberNewestFirst(history).map((record) => {
-    const values = FIBER_MEASURES.map((measure) => record[measure]);
-    const cells = values.map((value) => markup`<td>${value === null ? BLANK : format.number(value)}</td>`);
+function fiber({ fiberRecords, today, locale: { t, format } }: SheetSource): Html {
+  const decimals = recordOf(FIBER_MEASURES, (measure) =>
+    decimalsToShow(fiberRecords.map((record) => record[measure])),
+  );
+  const rows = fiberNewestFirst(fiberRecords, today).map((record) => {
+    const cells = FIBER_MEASURES.map((measure) => {
+      const value = record[measure];
+      return markup`<td>${value === null ? BLANK : format.fixed(value, decimals[measure])}</td>`;
+    });
     return markup`<tr><td>${format.day(record.shearDate)}</td>${cells}</tr>`;
   });
   const headings = [t.field.shearDate, ...FIBER_MEASURES.map((measure) => t.measure[measure])];
-  const table = markup`<table>
+  const table = markup`<table class="data">
     <thead><tr>${headings.map((heading) => markup`<th>${heading}</th>`)}</tr></thead>
     <tbody>${rows}</tbody>
   </table>`;
@@ -101,25 +119,12 @@ function fiber({ history, locale: { t, format } }: SheetSource): Html {
 
 /** The A4 sheet as a page to print, with its file name. A tag holds only letters, digits and hyphens. */
 export function animalSheet(source: SheetSource): { name: string; html: string } {
-  const { animal, farmName, today, locale } = source;
-  const { t, format } = locale;
-  const page = markup`<!DOCTYPE html>
-<html lang="${locale.language}">
-<head>
-  <meta charset="utf-8">
-  <meta name="viewport" content="width=device-width, initial-scale=1">
-  <title>${animal.earTag}</title>
-  <style>${SHEET_STYLE}</style>
-</head>
-<body>
-  <header>
-    <p class="farm">${farmName ?? t.sheet.title}</p>
-    <p class="issued">${farmName !== null && markup`${t.sheet.title}<br>`}${t.sheet.issued(format.day(today))}</p>
-  </header>
-  <h1>${animalLabel(animal)}</h1>
-  ${[facts(source), pedigree(source), inbreeding(source), fiber(source)]}
-  <footer>${t.sheet.footer}</footer>
-</body>
-</html>`;
-  return { name: `${animal.earTag}.pdf`, html: page.markup };
+  const { animal, locale } = source;
+  const html = printedPage(source, {
+    title: locale.t.sheet.title,
+    subject: animalLabel(animal),
+    fileName: animal.earTag,
+    body: markup`<h1>${animalLabel(animal)}</h1>${[facts(source), pedigree(source), inbreeding(source), fiber(source)]}`,
+  });
+  return { name: `${animal.earTag}.pdf`, html };
 }

@@ -12,13 +12,13 @@ export const SHEET_STYLE = new Html(`
 * { box-sizing: border-box; -webkit-print-color-adjust: exact; print-color-adjust: exact; }
 body { margin: 0; color: ${palette.text}; font: 13px/1.35 ${SANS}; overflow-wrap: break-word; }
 p, h1, h2, dl, dd { margin: 0; }
-header { display: flex; justify-content: space-between; align-items: flex-end; padding-bottom: 8px;
+header { display: flex; justify-content: space-between; align-items: flex-end; margin-bottom: 12px; padding-bottom: 8px;
   border-bottom: 3px solid ${palette.action}; }
 .farm { min-width: 0; color: ${palette.action}; font: 600 20px ${SERIF}; }
-.issued { flex: none; margin-left: 16px; text-align: right; }
-h1 { margin: 16px 0 12px; font: 600 30px/1.15 ${SERIF}; }
+.issued { flex: none; max-width: 50%; margin-left: 16px; text-align: right; }
+h1 { margin: 0 0 12px; font: 600 30px/1.15 ${SERIF}; }
 h2 { margin: 18px 0 8px; color: ${palette.action}; font: 600 17px ${SERIF}; break-after: avoid; }
-dt, th, .note, .issued, footer { color: ${palette.secondaryText}; font-size: 11px; font-weight: 400; }
+dt, th, .note, .issued { color: ${palette.secondaryText}; font-size: 11px; font-weight: 400; }
 
 .facts { display: flex; flex-wrap: wrap; padding: 6px 4px; border-radius: 12px; background: ${palette.card}; }
 .facts div { width: 25%; padding: 5px 12px; }
@@ -51,9 +51,11 @@ dd { font-weight: 600; }
   font: 600 26px ${SERIF}; }
 
 table { width: 100%; border-collapse: collapse; }
-th, td { padding: 4px 8px; border-bottom: 1px solid ${palette.hairline}; text-align: right; }
-th { border-bottom: ${LINE}; vertical-align: bottom; }
-th:first-child, td:first-child { padding-left: 0; text-align: left; white-space: nowrap; }
-tr { break-inside: avoid; }
-footer { margin-top: 16px; }
+td { padding: 0; font-size: 13px; }
+.page { table-layout: fixed; }
+.data th, .data td { padding: 4px 8px; border-bottom: 1px solid ${palette.hairline}; text-align: right; }
+.data th { border-bottom: ${LINE}; vertical-align: bottom; }
+.data th:first-child, .data td:first-child { padding-left: 0; text-align: left; white-space: nowrap; }
+.data tr { break-inside: avoid; }
+.key { margin-top: 4px; }
 `);

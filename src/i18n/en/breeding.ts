@@ -23,11 +23,19 @@ export const breeding = {
   chooseSire: (dam: string) => `Choose a sire for ${dam}. Each figure is the inbreeding of their offspring.`,
   offspringInbreeding: 'Inbreeding of the offspring',
   group: {
-    documented: 'Fit to breed',
-    undocumented: 'Fit, but a parent is unknown',
+    fit: 'Fit to breed',
+    otherBreed: 'Fit, but of the other breed',
+    tooClose: 'Too closely related',
     unfit: 'Not fit to breed',
   },
   tooYoung: 'Too young',
+  allGenerationsShort: (percent: string) => `${percent} over all generations`,
+  damNotice: {
+    tooYoung: 'She is too young to breed.',
+    pregnant: 'She is recorded as pregnant.',
+    ancestorOnly: 'She is known only on paper, and is not in the herd.',
+    left: (status: string) => `She is no longer active: ${status}.`,
+  },
   parentUnknown: 'Parent unknown',
   riskMark: { warning: 'Too close', caution: 'Caution' },
   risk: {

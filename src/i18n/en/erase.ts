@@ -1,18 +1,14 @@
 import type { DataPlace } from '@/models/enums';
 
-import { counted } from '../phrases';
-
 export const erase = {
   title: 'Delete all data',
   willGo: 'This deletes from this phone:',
-  animals: counted('animal', 'animals'),
-  fiberRecords: counted('fiber record', 'fiber records'),
-  conditionEntries: counted('condition entry', 'condition entries'),
-  everyRecord: 'Every animal, fiber record and condition entry',
+  everyRecord: 'Every animal and all its records',
   theRest: 'Your settings, and the PDF and CSV files that the app keeps',
   final: "This can't be undone.",
   outOfReach: "Files that you already shared and your own spreadsheets are out of the app's reach.",
   typeWord: (word: string) => `Type ${word} to confirm`,
+  useCapitals: (word: string) => `Type it in capitals: ${word}`,
   confirm: 'Delete everything',
   working: 'Deleting all data…',
   done: 'All data deleted',

@@ -4,10 +4,28 @@ export const errors = {
   opening: 'Opening the herd book…',
   title: "Can't open the herd book",
   reason: {
-    damaged:
-      "The phone's storage may be full, or the database damaged. Nothing was changed. Free some space and retry.",
+    damaged: 'The database is damaged. Nothing was changed.',
+    missing:
+      'This device held a herd book, but its records are missing. They may have been cleared to free space. Nothing was overwritten.',
+    full: "The phone's storage is full. Nothing was changed. Free some space and retry.",
+    storage:
+      "The phone's storage can't be used, and may be full. Nothing was changed. Free some space and retry.",
+    notLoaded: 'Part of the app did not load. Your records were not touched. Check the connection and retry.',
+    unexpected: 'The app met an error. Nothing was changed.',
     newer: 'It was saved by a newer version of this app. Nothing was changed. Update the app.',
     inUse: 'It is open in another browser tab. Close that tab and retry.',
+  },
+  attempt: {
+    save: "Can't save. Nothing was changed.",
+    read: "Can't read these records.",
+    share: "Can't make or share the file.",
+  },
+  cause: {
+    full: () => "The phone's storage is full: free some space and try again.",
+    storage: () => "The phone's storage did not respond, and may be full. Free some space and try again.",
+    damaged: () => 'Part of the database is damaged.',
+    gone: () => 'The animal or the record no longer exists.',
+    unexpected: (detail: string) => `The app met an error (${detail}).`,
   },
   damagedRecords: (count: number) =>
     `${counted('damaged record', 'damaged records')(count)} can't be shown. Nothing was erased, and the rest of the herd is fine.`,

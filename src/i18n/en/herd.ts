@@ -23,8 +23,13 @@ export const form = {
   otherColorName: 'Other color',
   required: 'Required',
   fixFields: 'Nothing was saved. Check the fields marked in red.',
-  writeFailed:
-    "Can't save. The phone's storage may be full. Nothing was changed: free some space and try again.",
+  dayUnknown: "I don't know the day",
+  birthYear: 'Year of birth',
+  birthMonth: 'Month, if known',
+  ancestorHint: 'For an animal known only on paper. It counts in pedigrees, but not in your herd.',
+  endsPregnancy: 'This ends her recorded pregnancy.',
+  todaysScore: 'Body condition score today',
+  lastScore: (score: string) => `The latest is ${score}.`,
   discardTitle: 'Discard changes?',
   discardText: 'What you changed has not been saved.',
   discard: 'Discard',
@@ -37,7 +42,6 @@ export const detail = {
   gone: 'This animal is no longer in the herd.',
   exportPdf: 'Export PDF',
   print: 'Print',
-  shareFailed: "Can't make or share the file. Free some space and try again.",
   parents: 'Parents',
   offspring: 'Offspring',
   noOffspring: 'No offspring recorded.',
@@ -45,12 +49,18 @@ export const detail = {
   reproduction: 'Reproduction',
   facts: 'Details',
   deleteTitle: (animal: string) => `Delete ${animal}?`,
-  deleteText: "Its fiber records and condition entries go with it. This can't be undone.",
+  deleteText: "Its records go with it. This can't be undone.",
   deleted: (animal: string) => `${animal} was deleted.`,
   blockedTitle: "Can't delete this animal",
-  blockedText: (offspring: readonly string[]) =>
-    `It is a parent of ${firstNames(offspring)}, and their pedigrees need it. Set its status to Dead or Sold instead.`,
+  blocked: {
+    offspring: (offspring: readonly string[]) =>
+      `It is a parent of ${firstNames(offspring)}, and their pedigrees need it.`,
+    damagedOffspring: () => 'It is a parent of an animal whose record is damaged.',
+    matings: () => 'He has recorded matings, and their crias will need him as their sire.',
+  },
+  instead: 'Set its status to Dead or Sold instead.',
   markAs: (status: string) => `Set to ${status}`,
+  marked: (animal: string, status: string) => `${animal} is now marked as ${status}.`,
 };
 
 export const history = {
@@ -67,11 +77,14 @@ export const history = {
   editFiber: 'Edit fiber record',
   deleteTitle: 'Delete this record?',
   deleteText: "This can't be undone.",
-  unreadable: "Can't read this animal's fiber and condition records. Nothing was changed.",
+  futureDate: 'Future date',
+  replacesScore: (score: string) => `That date has a score of ${score}, which this one will replace.`,
+  completesRecord: 'That date has a record already. What you enter is added to it.',
+  recorded: (figure: string) => `Recorded: ${figure}`,
 };
 
 export const sheet = {
   title: 'Animal sheet',
   issued: (day: string) => `Issued ${day}`,
-  footer: "From the breeder's own records. Inbreeding by Wright's path method.",
+  source: "From the breeder's own records. Inbreeding by Wright's path method.",
 };

@@ -6,17 +6,21 @@ export const issues: Wording<IssueDetails> = {
   required: () => 'This is required.',
   tooLong: ({ max }) => `Use at most ${max} characters.`,
   tagCharacters: () => 'Use only letters, digits and "-", with no spaces.',
+  tagOnlyHyphens: () => 'Use at least one letter or digit.',
   tagUsed: () => 'Ear tag already used',
   notADate: () => 'There is no such date. Check the day, month and year.',
   futureDate: () => 'The date must not be in the future.',
-  beforeBirth: ({ birthDate }, day) => `The date must not be before the birth, on ${day(birthDate)}.`,
-  bornAfterRecords: ({ earliest }, day) =>
+  beforeBirth: ({ birthDate }, { day }) => `The date must not be before the birth (${day(birthDate)}).`,
+  dateTaken: () => 'This animal already has a record for that date. Open that one to change it.',
+  bornAfterRecords: ({ earliest }, { day }) =>
     `The birth must not be after this animal's record of ${day(earliest)}.`,
   onlyForSex: ({ sex }) => `This is only for ${sex === 'M' ? 'males' : 'females'}. Change it or the sex.`,
   badAmount: () => 'Use a number from 0 to 999999999, with up to 2 decimals and no thousands marks.',
   badScore: () => 'Choose a score from 1 to 5.',
-  outOfRange: ({ min, max, decimals }) =>
-    `Use a number from ${min} to ${max}, with up to ${decimals} decimals.`,
+  outOfRange: ({ min, max, decimals }, { number }) =>
+    `Use a number from ${number(min)} to ${number(max)}, with up to ${decimals} decimals.`,
+  noMeasure: () => 'Fill in at least one measure.',
+  measureTaken: () => 'The record of that date has another figure here. Open that record to change it.',
   parentGone: () => 'This animal is no longer in the herd.',
   parentSex: ({ role, parent }) =>
     role === 'sire'
@@ -28,5 +32,9 @@ export const issues: Wording<IssueDetails> = {
     `The sex can't change: this animal is the ${role} of ${firstNames(offspring)}.`,
   birthAgainstOffspring: ({ offspring }) =>
     `The birth must be at least 12 months before that of its offspring: ${firstNames(offspring)}.`,
-  colorListed: () => 'This color is already in the list.',
+  sexAgainstRecords: () => "The sex can't change: this animal has matings or offspring on record.",
+  colorListed: ({ color }, show) => `This color is already in the list, as ${show.color(color)}.`,
+  parentUnderAge: ({ parent }) => `${parent} is not yet 12 months old. Check that this is the right animal.`,
+  birthsTooClose: ({ sibling }) =>
+    `This dam also had ${sibling} less than 10 months apart. Check the dam and the dates.`,
 };

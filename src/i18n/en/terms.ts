@@ -1,4 +1,5 @@
 import type { Category, FiberMeasure, NaturalColor, ReproStatus, Sex, Status } from '@/models/enums';
+import type { CollectionName } from '@/models/types';
 
 import { counted } from '../phrases';
 
@@ -8,6 +9,15 @@ export const terms = {
   notRecorded: 'Not recorded',
   months: counted('month', 'months'),
   years: counted('year', 'years'),
+  about: (age: string) => `about ${age}`,
+  yes: 'Yes',
+  records: {
+    animals: counted('animal', 'animals'),
+    conditionEntries: counted('condition entry', 'condition entries'),
+    fiberRecords: counted('fiber record', 'fiber records'),
+    matings: counted('mating', 'matings'),
+    plannedSires: counted('planned mating', 'planned matings'),
+  } satisfies Record<CollectionName, unknown>,
   sex: { F: 'Female', M: 'Male' } satisfies Record<Sex, string>,
   status: { Active: 'Active', Sold: 'Sold', Dead: 'Dead', Culled: 'Culled' } satisfies Record<Status, string>,
   category: {
@@ -46,6 +56,9 @@ export const terms = {
     sex: 'Sex',
     fiberColor: 'Fiber color',
     birthDate: 'Date of birth',
+    birthWeightKg: 'Birth weight',
+    leftDate: 'Date left',
+    isAncestorOnly: 'Ancestor only',
     age: 'Age',
     status: 'Status',
     category: 'Category',
@@ -54,7 +67,7 @@ export const terms = {
     reproStatus: 'Reproductive status',
     bredDate: 'Bred date',
     score: 'Body condition score',
-    value: 'Value',
+    valueAmount: 'Value',
     notes: 'Notes',
     date: 'Date',
     shearDate: 'Shear date',
@@ -78,5 +91,6 @@ export const terms = {
     retry: 'Retry',
     save: 'Save',
     search: 'Search',
+    showMore: (count: number) => `Show more (${count})`,
   },
 };

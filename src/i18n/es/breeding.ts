@@ -24,11 +24,19 @@ export const breeding: typeof english.breeding = {
   chooseSire: (dam) => `Elija un padrillo para ${dam}. Cada cifra es la consanguinidad que tendría la cría.`,
   offspringInbreeding: 'Consanguinidad de la cría',
   group: {
-    documented: 'Aptos para empadre',
-    undocumented: 'Aptos, pero falta su padre o madre',
+    fit: 'Aptos para empadre',
+    otherBreed: 'Aptos, pero de la otra raza',
+    tooClose: 'Parientes muy cercanos',
     unfit: 'No aptos para empadre',
   },
   tooYoung: 'Muy joven',
+  allGenerationsShort: (percent) => `${percent} en todas las generaciones`,
+  damNotice: {
+    tooYoung: 'Es muy joven para el empadre.',
+    pregnant: 'Figura como preñada.',
+    ancestorOnly: 'Solo figura en papeles y no está en el rebaño.',
+    left: (status) => `Ya no está activa: ${status}.`,
+  },
   parentUnknown: 'Falta padre o madre',
   riskMark: { warning: 'Muy cercano', caution: 'Precaución' },
   risk: {

@@ -1,17 +1,14 @@
 import type * as english from '../en/erase';
-import { counted } from '../phrases';
 
 export const erase: typeof english.erase = {
   title: 'Borrar todos los datos',
   willGo: 'Se borrará de este teléfono:',
-  animals: counted('animal', 'animales'),
-  fiberRecords: counted('registro de fibra', 'registros de fibra'),
-  conditionEntries: counted('registro de condición', 'registros de condición'),
-  everyRecord: 'Todos los animales y sus registros de fibra y de condición',
+  everyRecord: 'Todos los animales y sus registros',
   theRest: 'Sus ajustes y los archivos PDF y CSV que guarda la aplicación',
   final: 'No se puede deshacer.',
   outOfReach: 'La aplicación no puede borrar los archivos que ya compartió ni sus propias hojas de cálculo.',
   typeWord: (word) => `Escriba ${word} para confirmar`,
+  useCapitals: (word) => `Escríbalo en mayúsculas: ${word}`,
   confirm: 'Borrar todo',
   working: 'Borrando todos los datos…',
   done: 'Se borraron todos los datos',

@@ -5,11 +5,31 @@ export const errors: typeof english.errors = {
   opening: 'Abriendo los registros…',
   title: 'No se pueden abrir los registros',
   reason: {
-    damaged:
-      'Puede que la memoria del teléfono esté llena o que la base de datos esté dañada. No se cambió nada. Libere espacio y reintente.',
+    damaged: 'La base de datos está dañada. No se cambió nada.',
+    missing:
+      'Este equipo tenía un rebaño, pero faltan sus registros. Quizá se borraron para liberar espacio. No se escribió nada encima.',
+    full: 'La memoria del teléfono está llena. No se cambió nada. Libere espacio y reintente.',
+    storage:
+      'No se puede usar la memoria del teléfono, y quizá esté llena. No se cambió nada. Libere espacio y reintente.',
+    notLoaded:
+      'No se cargó una parte de la aplicación. Sus registros no se tocaron. Revise la conexión y reintente.',
+    unexpected: 'La aplicación tuvo un error. No se cambió nada.',
     newer:
       'Se guardaron con una versión más nueva de la aplicación. No se cambió nada. Actualice la aplicación.',
     inUse: 'Están abiertos en otra pestaña del navegador. Ciérrela y reintente.',
+  },
+  attempt: {
+    save: 'No se pudo guardar. No se cambió nada.',
+    read: 'No se pueden leer estos registros.',
+    share: 'No se pudo crear o compartir el archivo.',
+  },
+  cause: {
+    full: () => 'La memoria del teléfono está llena: libere espacio e intente otra vez.',
+    storage: () =>
+      'La memoria del teléfono no respondió, y quizá esté llena. Libere espacio e intente otra vez.',
+    damaged: () => 'Una parte de la base de datos está dañada.',
+    gone: () => 'El animal o el registro ya no existe.',
+    unexpected: (detail) => `La aplicación tuvo un error (${detail}).`,
   },
   damagedRecords: (count) =>
     `Hay ${counted('registro dañado que no se puede', 'registros dañados que no se pueden')(count)} mostrar. No se borró nada y el resto del rebaño está bien.`,

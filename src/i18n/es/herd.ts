@@ -24,8 +24,13 @@ export const form: typeof english.form = {
   otherColorName: 'Otro color',
   required: 'Obligatorio',
   fixFields: 'No se guardó nada. Revise los datos marcados en rojo.',
-  writeFailed:
-    'No se pudo guardar. Puede que la memoria del teléfono esté llena. No se cambió nada: libere espacio e intente otra vez.',
+  dayUnknown: 'No sé el día',
+  birthYear: 'Año de nacimiento',
+  birthMonth: 'Mes, si lo sabe',
+  ancestorHint: 'Para un animal que solo figura en papeles. Cuenta en la genealogía, pero no en su rebaño.',
+  endsPregnancy: 'Con esto termina su preñez registrada.',
+  todaysScore: 'Condición corporal de hoy',
+  lastScore: (score) => `La última es ${score}.`,
   discardTitle: '¿Descartar los cambios?',
   discardText: 'Lo que cambió aún no se ha guardado.',
   discard: 'Descartar',
@@ -38,7 +43,6 @@ export const detail: typeof english.detail = {
   gone: 'Este animal ya no está en el rebaño.',
   exportPdf: 'Exportar PDF',
   print: 'Imprimir',
-  shareFailed: 'No se pudo crear o compartir el archivo. Libere espacio e intente otra vez.',
   parents: 'Padres',
   offspring: 'Crías',
   noOffspring: 'No tiene crías registradas.',
@@ -46,12 +50,17 @@ export const detail: typeof english.detail = {
   reproduction: 'Reproducción',
   facts: 'Datos',
   deleteTitle: (animal) => `¿Eliminar ${animal}?`,
-  deleteText: 'También se eliminan sus registros de fibra y de condición. No se puede deshacer.',
+  deleteText: 'También se eliminan sus registros. No se puede deshacer.',
   deleted: (animal) => `Se eliminó ${animal}.`,
   blockedTitle: 'No se puede eliminar este animal',
-  blockedText: (offspring) =>
-    `Figura en la genealogía de sus crías: ${firstNames(offspring)}. Puede cambiar su estado a Muerto o Vendido.`,
+  blocked: {
+    offspring: (offspring) => `Figura en la genealogía de sus crías: ${firstNames(offspring)}.`,
+    damagedOffspring: () => 'Tiene una cría cuyo registro está dañado.',
+    matings: () => 'Tiene empadres registrados, y esas crías lo necesitarán como padre.',
+  },
+  instead: 'Puede cambiar su estado a Muerto o Vendido.',
   markAs: (status) => `Marcar como ${status}`,
+  marked: (animal, status) => `${animal} quedó como ${status}.`,
 };
 
 export const history: typeof english.history = {
@@ -68,11 +77,14 @@ export const history: typeof english.history = {
   editFiber: 'Editar registro de fibra',
   deleteTitle: '¿Eliminar este registro?',
   deleteText: 'No se puede deshacer.',
-  unreadable: 'No se pueden leer los registros de fibra y de condición de este animal. No se cambió nada.',
+  futureDate: 'Fecha futura',
+  replacesScore: (score) => `Esa fecha tiene un puntaje de ${score}, y este lo reemplazará.`,
+  completesRecord: 'Esa fecha ya tiene un registro. Lo que anote se le agrega.',
+  recorded: (figure) => `Registrado: ${figure}`,
 };
 
 export const sheet: typeof english.sheet = {
   title: 'Ficha del animal',
   issued: (day) => `Emitida el ${day}`,
-  footer: 'Según los registros del criador. Consanguinidad por el método de Wright.',
+  source: 'Según los registros del criador. Consanguinidad por el método de Wright.',
 };

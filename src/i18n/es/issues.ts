@@ -5,18 +5,23 @@ export const issues: typeof english = {
   required: () => 'Este dato es obligatorio.',
   tooLong: ({ max }) => `Use como máximo ${max} caracteres.`,
   tagCharacters: () => 'Use solo letras, números y "-", sin espacios.',
+  tagOnlyHyphens: () => 'Use al menos una letra o un número.',
   tagUsed: () => 'Ese arete ya está en uso',
   notADate: () => 'Esa fecha no existe. Revise el día, el mes y el año.',
   futureDate: () => 'La fecha no puede ser futura.',
-  beforeBirth: ({ birthDate }, day) => `La fecha no puede ser anterior al nacimiento (${day(birthDate)}).`,
-  bornAfterRecords: ({ earliest }, day) =>
+  dateTaken: () => 'Este animal ya tiene un registro en esa fecha. Ábralo para cambiarlo.',
+  beforeBirth: ({ birthDate }, { day }) =>
+    `La fecha no puede ser anterior al nacimiento (${day(birthDate)}).`,
+  bornAfterRecords: ({ earliest }, { day }) =>
     `El nacimiento no puede ser posterior a su registro del ${day(earliest)}.`,
   onlyForSex: ({ sex }) =>
     `Esto es solo para ${sex === 'M' ? 'machos' : 'hembras'}. Cambie este dato o el sexo.`,
   badAmount: () => 'Use un número de 0 a 999999999, con hasta 2 decimales y sin separador de miles.',
   badScore: () => 'Elija un puntaje de 1 a 5.',
-  outOfRange: ({ min, max, decimals }) =>
-    `Use un número de ${min} a ${max}, con hasta ${decimals} decimales.`,
+  outOfRange: ({ min, max, decimals }, { number }) =>
+    `Use un número de ${number(min)} a ${number(max)}, con hasta ${decimals} decimales.`,
+  noMeasure: () => 'Anote al menos una medida.',
+  measureTaken: () => 'El registro de esa fecha tiene otra cifra aquí. Ábralo para cambiarla.',
   parentGone: () => 'Este animal ya no está en el rebaño.',
   parentSex: ({ role, parent }) =>
     role === 'sire'
@@ -28,5 +33,9 @@ export const issues: typeof english = {
     `No se puede cambiar el sexo: es ${role === 'sire' ? 'padre' : 'madre'} de ${firstNames(offspring)}.`,
   birthAgainstOffspring: ({ offspring }) =>
     `Debe haber nacido al menos 12 meses antes que sus crías: ${firstNames(offspring)}.`,
-  colorListed: () => 'Ese color ya está en la lista.',
+  sexAgainstRecords: () => 'No se puede cambiar el sexo: tiene empadres o crías registrados.',
+  colorListed: ({ color }, show) => `Ese color ya está en la lista, como ${show.color(color)}.`,
+  parentUnderAge: ({ parent }) => `${parent} aún no cumple 12 meses. Revise que sea el animal correcto.`,
+  birthsTooClose: ({ sibling }) =>
+    `Esta madre también tuvo a ${sibling} con menos de 10 meses de diferencia. Revise la madre y las fechas.`,
 };

@@ -101,5 +101,14 @@ export class Pedigree {
     return new Set([id, ...line.map((animal) => this.ids[animal - 1])]);
   }
 
+  /** Whether the other animal is this one or one of its descendants. */
+  isInLineOf(id: string, otherId: string): boolean {
+    const animal = this.numberOf(id);
+    return (
+      id === otherId ||
+      (animal !== UNKNOWN && this.lineage.ancestry([this.numberOf(otherId)]).includes(animal))
+    );
+  }
+
   private readonly numberOf = (id: string | null): number => this.numbers.get(id) ?? UNKNOWN;
 }

@@ -7,6 +7,7 @@ import { Notice } from '@/components/ui/Notice';
 import type { AnimalDetail } from '@/hooks/useAnimalDetail';
 import { useAnimalRemoval } from '@/hooks/useAnimalRemoval';
 import { useLocale } from '@/hooks/useLocale';
+import { takesBredDate } from '@/models/animalRules';
 import { animalLabel } from '@/models/earTag';
 
 const INSTEAD = ['Dead', 'Sold'] as const;
@@ -21,17 +22,21 @@ export function DeleteAnimalDialog({
   detail: { animal, offspring },
   onDeleted,
   onClose,
-}: Props): ReactElement {
+}: Props): ReactElement | null {
   const { t } = useLocale();
-  const { isBusy, hasFailed, remove, setStatus } = useAnimalRemoval(animal, onDeleted, onClose);
-  const failure = hasFailed && <Notice tone="error" text={t.form.writeFailed} />;
+  const { isBusy, error, block, remove, setStatus } = useAnimalRemoval(animal, onDeleted, onClose);
+  const failure = error && <Notice tone="error" text={error} />;
+  if (block === undefined) return null;
 
-  if (offspring.length > 0) {
+  if (block) {
+    const reason = t.detail.blocked[block](offspring.map((child) => animalLabel(child.animal)));
+    const statuses = INSTEAD.filter((status) => status !== animal.status && !animal.isAncestorOnly);
     return (
       <Dialog title={t.detail.blockedTitle} dismissLabel={t.action.close} onDismiss={onClose}>
-        <AppText>{t.detail.blockedText(offspring.map((child) => animalLabel(child.animal)))}</AppText>
+        <AppText>{statuses.length > 0 ? `${reason} ${t.detail.instead}` : reason}</AppText>
+        {takesBredDate(animal.reproStatus) && <Notice tone="caution" text={t.form.endsPregnancy} />}
         {failure}
-        {INSTEAD.filter((status) => status !== animal.status).map((status) => (
+        {statuses.map((status) => (
           <Button
             key={status}
             label={t.detail.markAs(t.status[status])}

@@ -7,13 +7,14 @@ import { AppText } from '@/components/ui/AppText';
 import { Badge } from '@/components/ui/Badge';
 import { WrapRow } from '@/components/ui/WrapRow';
 import { useLocale } from '@/hooks/useLocale';
+import { animalFacts } from '@/i18n/animalFacts';
 import { currentDay } from '@/models/dates';
 import { animalLabel } from '@/models/earTag';
 import type { Animal } from '@/models/types';
 import { faintShadow, palette, radius, size, space } from '@/theme';
 
 export function DetailHeader({ animal }: { animal: Animal }): ReactElement {
-  const { t, ageOf } = useLocale();
+  const { breed, sex, age, category } = animalFacts(animal, useLocale(), currentDay());
   return (
     <View style={styles.card}>
       <SexAvatar sex={animal.sex} diameter={size.largeAvatar} />
@@ -21,12 +22,10 @@ export function DetailHeader({ animal }: { animal: Animal }): ReactElement {
         <AppText variant="heading" role="heading" aria-level={2}>
           {animalLabel(animal)}
         </AppText>
-        <AppText>
-          {[animal.breed, t.sex[animal.sex], ageOf(animal, currentDay())].filter(Boolean).join(' · ')}
-        </AppText>
+        <AppText>{[breed.value, sex.value, age.value].filter(Boolean).join(' · ')}</AppText>
         <WrapRow>
-          <AnimalStatusBadge status={animal.status} />
-          <Badge label={t.category[animal.category]} tone="plain" />
+          <AnimalStatusBadge animal={animal} />
+          {category.value && <Badge label={category.value} tone="plain" />}
         </WrapRow>
       </View>
     </View>

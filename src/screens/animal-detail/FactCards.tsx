@@ -3,28 +3,34 @@ import type { ReactElement } from 'react';
 import { AppText } from '@/components/ui/AppText';
 import { Card, Fact } from '@/components/ui/Card';
 import { useLocale } from '@/hooks/useLocale';
+import { animalFacts, type AnimalFact } from '@/i18n/animalFacts';
+import { currentDay } from '@/models/dates';
 import type { Animal } from '@/models/types';
 
 export function FactCards({ animal }: { animal: Animal }): ReactElement {
-  const { t, format, color } = useLocale();
-  const { birthDate, bredDate, valueAmount, notes } = animal;
+  const locale = useLocale();
+  const { t } = locale;
+  const facts = animalFacts(animal, locale, currentDay());
+  const always = ({ label, value }: AnimalFact) => <Fact label={label} value={value ?? t.notRecorded} />;
+  const ifKnown = (fact: AnimalFact) => fact.value !== null && always(fact);
   return (
     <>
-      <Card title={t.detail.reproduction}>
-        <Fact label={t.field.reproStatus} value={t.reproStatus[animal.reproStatus]} />
-        {bredDate && <Fact label={t.field.bredDate} value={format.day(bredDate)} />}
-      </Card>
+      {!animal.isAncestorOnly && (
+        <Card title={t.detail.reproduction}>
+          {always(facts.reproStatus)}
+          {ifKnown(facts.bredDate)}
+        </Card>
+      )}
       <Card title={t.detail.facts}>
-        <Fact label={t.field.birthDate} value={birthDate ? format.day(birthDate) : t.notRecorded} />
-        <Fact label={t.field.fiberColor} value={color(animal.fiberColor) || t.notRecorded} />
-        <Fact
-          label={t.field.value}
-          value={valueAmount === null ? t.notRecorded : format.money(valueAmount, animal.valueCurrency)}
-        />
+        {always(facts.birthDate)}
+        {ifKnown(facts.birthWeightKg)}
+        {ifKnown(facts.leftDate)}
+        {always(facts.fiberColor)}
+        {always(facts.valueAmount)}
       </Card>
-      {notes ? (
+      {animal.notes ? (
         <Card title={t.field.notes}>
-          <AppText>{notes}</AppText>
+          <AppText>{animal.notes}</AppText>
         </Card>
       ) : null}
     </>

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 
 import { Button, ButtonRow } from '@/components/ui/Button';
+import { useAnimalSheet } from '@/hooks/useAnimalSheet';
 import { useLocale } from '@/hooks/useLocale';
-import { useAnimalSheet } from '@/hooks/useSharing';
 import type { Animal } from '@/models/types';
 
 export function SheetButtons({ animal }: { animal: Animal }): ReactElement {

@@ -15,7 +15,11 @@ export function ParentField({ role, form }: { role: ParentRole; form: AnimalForm
   const parent = form.parent(role);
   const setParent = (id: string | null) => form.change({ [PARENT_FIELD[role]]: id });
   return (
-    <Field label={t.field[role]} issue={form.issues[PARENT_FIELD[role]]}>
+    <Field
+      label={t.field[role]}
+      issue={form.issues[PARENT_FIELD[role]]}
+      warning={form.warnings[PARENT_FIELD[role]]}
+    >
       <PickerBox
         label={t.field[role]}
         icon={role === 'sire' ? 'gender-male' : 'gender-female'}

@@ -4,31 +4,26 @@ import { ChoiceField } from '@/components/form/ChoiceField';
 import { DateField } from '@/components/form/DateField';
 import type { AnimalForm } from '@/hooks/useAnimalForm';
 import { useLocale } from '@/hooks/useLocale';
-import { endsReproduction, suitsSex, takesBredDate } from '@/models/animalRules';
+import { endsReproduction, takesBredDate } from '@/models/animalRules';
 import { REPRO_STATUSES } from '@/models/enums';
+import { suitsSex } from '@/models/sexRules';
 
-export function ReproductionFields({ form: { draft, issues, change } }: { form: AnimalForm }): ReactElement {
+export function ReproductionFields({ form: { input, bind } }: { form: AnimalForm }): ReactElement {
   const { t } = useLocale();
-  const hasEnded = endsReproduction(draft.status);
-  const shown = hasEnded ? 'NotApplicable' : draft.reproStatus;
+  const hasEnded = endsReproduction(input.status);
+  const shown = hasEnded ? 'NotApplicable' : input.reproStatus;
+  const field = bind('reproStatus');
   return (
     <>
       <ChoiceField
         label={t.field.reproStatus}
-        choices={hasEnded ? [shown] : REPRO_STATUSES.filter((choice) => suitsSex(choice, draft.sex))}
-        value={shown}
-        issue={issues.reproStatus}
+        choices={hasEnded ? [shown] : REPRO_STATUSES.filter((choice) => suitsSex(choice, input.sex))}
         labelOf={(choice) => t.reproStatus[choice]}
-        onChange={(reproStatus) => change({ reproStatus })}
+        value={shown}
+        issue={field.issue}
+        onChange={(choice) => choice !== shown && field.onChange(choice)}
       />
-      {takesBredDate(shown) && (
-        <DateField
-          label={t.field.bredDate}
-          value={draft.bredDate}
-          issue={issues.bredDate}
-          onChange={(bredDate) => change({ bredDate })}
-        />
-      )}
+      {takesBredDate(shown) && <DateField label={t.field.bredDate} {...bind('bredDate')} />}
     </>
   );
 }

@@ -8,7 +8,9 @@ import { rowStatus, type ImportRow } from '@/documents/import/importRow';
 import type { ImportPlan } from '@/documents/import/plan';
 import { describeProblem, excerpt } from '@/documents/import/report';
 import { useLocale } from '@/hooks/useLocale';
+import { animalFacts } from '@/i18n/animalFacts';
 import type { Locale } from '@/i18n/locale';
+import { currentDay } from '@/models/dates';
 import { animalLabel } from '@/models/earTag';
 import { PARENT_ROLES } from '@/models/enums';
 import type { Animal } from '@/models/types';
@@ -17,16 +19,15 @@ import { palette, radius, space } from '@/theme';
 const TONES = { ok: 'good', warning: 'caution', error: 'error' } as const;
 
 /** Every field as the app understood it, in the app's own words. */
-function understood(row: ImportRow, animal: Animal, { t, format, color }: Locale): string {
+function understood(row: ImportRow, animal: Animal, locale: Locale): string {
+  const { t } = locale;
+  const facts = animalFacts(animal, locale, currentDay());
   return [
-    t.sex[animal.sex],
-    animal.breed,
-    animal.birthDate && format.day(animal.birthDate),
-    color(animal.fiberColor),
-    t.status[animal.status],
-    t.category[animal.category],
-    animal.reproStatus !== 'NotApplicable' && t.reproStatus[animal.reproStatus],
-    animal.valueAmount !== null && format.money(animal.valueAmount, animal.valueCurrency),
+    ...[facts.sex, facts.breed, facts.birthDate, facts.fiberColor, facts.status, facts.category].map(
+      ({ value }) => value,
+    ),
+    animal.reproStatus !== 'NotApplicable' && facts.reproStatus.value,
+    facts.valueAmount.value,
     ...PARENT_ROLES.map((role) => row[role] && `${t.field[role]}: ${animalLabel(row[role])}`),
     animal.notes && excerpt(animal.notes),
   ]

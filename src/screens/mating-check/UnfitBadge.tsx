@@ -1,16 +1,16 @@
 import type { ReactElement } from 'react';
 
-import { AnimalStatusBadge } from '@/components/animal/AnimalStatusBadge';
 import { Badge } from '@/components/ui/Badge';
 import { useLocale } from '@/hooks/useLocale';
-import type { Unfitness } from '@/selectors/sireRanking';
+import type { Unfitness } from '@/models/fitness';
 
 export function UnfitBadge({ unfitness }: { unfitness: Unfitness }): ReactElement {
   const { t } = useLocale();
-  if (unfitness === 'tooYoung') return <Badge label={t.breeding.tooYoung} />;
-  return unfitness === 'Wether' ? (
-    <Badge label={t.category.Wether} />
-  ) : (
-    <AnimalStatusBadge status={unfitness} />
-  );
+  const labels = {
+    ...t.status,
+    tooYoung: t.breeding.tooYoung,
+    Wether: t.category.Wether,
+    ancestorOnly: t.field.isAncestorOnly,
+  };
+  return <Badge label={labels[unfitness]} />;
 }

@@ -1,5 +1,5 @@
 import { colorSpeller } from '@/i18n/colors';
-import { checkOwnFields, completeAnimal, type AnimalInput } from '@/models/animalRules';
+import { blankAnimal, checkOwnFields, completeAnimal, type AnimalInput } from '@/models/animalRules';
 import type { ImportIssue, WordColumn } from '@/models/importIssues';
 import { hasIssues } from '@/models/issues';
 import { singleLine } from '@/models/text';
@@ -119,6 +119,7 @@ export function readAnimals(table: Table, { preferences, today }: ImportContext)
       return;
     }
     const input: AnimalInput = {
+      ...blankAnimal(preferences.currency),
       earTag: row.earTag,
       name: names[index],
       breed: breeds[index],
@@ -145,6 +146,7 @@ export function readAnimals(table: Table, { preferences, today }: ImportContext)
       row.animal = completeAnimal(
         input,
         { id: String(row.rowNumber), isDemo: false, createdAt: '', updatedAt: '' },
+        undefined,
         today,
       );
     }

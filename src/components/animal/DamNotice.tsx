@@ -1,0 +1,20 @@
+import type { ReactElement } from 'react';
+
+import { useLocale } from '@/hooks/useLocale';
+import { currentDay } from '@/models/dates';
+import { unfitnessOf } from '@/models/fitness';
+import type { Animal } from '@/models/types';
+
+import { Notice } from '../ui/Notice';
+
+/** Why this dam is not one to mate just now, if she is not. */
+export function DamNotice({ dam }: { dam: Animal }): ReactElement | null {
+  const { t } = useLocale();
+  const { damNotice } = t.breeding;
+  const reason = unfitnessOf(dam, currentDay()) ?? (dam.reproStatus === 'Pregnant' ? 'pregnant' : null);
+  if (reason === null) return null;
+  const hasOwnText = reason === 'tooYoung' || reason === 'pregnant' || reason === 'ancestorOnly';
+  return (
+    <Notice tone="caution" text={hasOwnText ? damNotice[reason] : damNotice.left(t.status[dam.status])} />
+  );
+}

@@ -1,0 +1,37 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { palette, space } from '@/theme';
+
+import { AppText } from '../ui/AppText';
+import { Icon } from '../ui/Icon';
+import { Tappable } from '../ui/Tappable';
+
+interface Props {
+  label: string;
+  hint?: string;
+  value: boolean;
+  onChange(isChecked: boolean): void;
+}
+
+export function CheckboxField({ label, hint, value, onChange }: Props): ReactElement {
+  return (
+    <View>
+      <Tappable
+        role="checkbox"
+        aria-checked={value}
+        aria-label={label}
+        onPress={() => onChange(!value)}
+        style={styles.row}
+      >
+        <Icon name={value ? 'checkbox-marked' : 'checkbox-blank-outline'} color={palette.action} />
+        <AppText variant="strong">{label}</AppText>
+      </Tappable>
+      {hint && <AppText variant="small">{hint}</AppText>}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', justifyContent: 'flex-start', gap: space.sm },
+});

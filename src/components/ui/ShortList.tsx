@@ -1,0 +1,29 @@
+import { Fragment, useState, type ReactElement, type ReactNode } from 'react';
+
+import { useLocale } from '@/hooks/useLocale';
+
+import { Button } from './Button';
+
+const AT_FIRST = 5;
+const AT_A_TIME = 25;
+
+interface Props<Item> {
+  items: readonly Item[];
+  renderItem(item: Item): ReactNode;
+}
+
+/** The first few of a card's items, and more on request, since a card draws all that it holds. */
+export function ShortList<Item extends { id: string }>({ items, renderItem }: Props<Item>): ReactElement {
+  const { t } = useLocale();
+  const [count, setCount] = useState(AT_FIRST);
+  return (
+    <>
+      {items.slice(0, count).map((item) => (
+        <Fragment key={item.id}>{renderItem(item)}</Fragment>
+      ))}
+      {items.length > count && (
+        <Button label={t.action.showMore(items.length - count)} onPress={() => setCount(count + AT_A_TIME)} />
+      )}
+    </>
+  );
+}

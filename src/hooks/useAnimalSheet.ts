@@ -1,0 +1,31 @@
+import { animalSheet } from '@/documents/sheet/animalSheet';
+import type { Animal } from '@/models/types';
+import { printPage, sharePdf } from '@/platform/print';
+import { readFor, type ActionContext } from '@/storage/actions/action';
+
+import { useBook } from './useBook';
+import { useLocale } from './useLocale';
+import { useSharing } from './useSharing';
+import { useToast } from './useToast';
+
+export function useAnimalSheet(animal: Animal): { isBusy: boolean; exportPdf(): void; print(): void } {
+  const book = useBook();
+  const locale = useLocale();
+  const toast = useToast();
+  const { isBusy, share } = useSharing();
+
+  async function makeSheet(context: ActionContext) {
+    const { herd, settings, today } = context;
+    const conditionEntries = await readFor(context, 'conditionEntries', animal.id);
+    const fiberRecords = await readFor(context, 'fiberRecords', animal.id);
+    const sheet = animalSheet({ animal, herd, conditionEntries, fiberRecords, settings, today, locale });
+    return { kind: 'made', sheet } as const;
+  }
+
+  const sendWith = (send: typeof sharePdf) => () =>
+    share(async () => {
+      const outcome = await book.preview(makeSheet);
+      return outcome.kind === 'made' ? send(outcome.sheet) : toast(locale.failure(outcome, 'read'));
+    });
+  return { isBusy, exportPdf: sendWith(sharePdf), print: sendWith(printPage) };
+}

@@ -1,0 +1,47 @@
+import { useCallback, useEffect, useState } from 'react';
+
+import type { Failure } from '@/models/failure';
+import type { ByAnimal, HistoryName, Records } from '@/models/types';
+import type { Done } from '@/storage/actions/action';
+import { cachedRecords, type Cached } from '@/storage/historyCache';
+
+import { useBook, useBookState } from './useBook';
+
+export interface Loadable<Value> {
+  /** Undefined until it has been read. */
+  records: Value | undefined;
+  failure: Failure | null;
+}
+
+function useLoading(isNeeded: boolean, load: () => Promise<Done | Failure>): Failure | null {
+  const [failure, setFailure] = useState<Failure | null>(null);
+  useEffect(() => {
+    if (isNeeded) void load().then((outcome) => setFailure(outcome.kind === 'failed' ? outcome : null));
+  }, [isNeeded, load]);
+  return isNeeded ? failure : null;
+}
+
+/** The records that name an animal, read from storage the first time that they are needed. */
+export function useRecords<Name extends HistoryName>(
+  name: Name,
+  animalId: string,
+): Loadable<readonly Records[Name][]> {
+  const book = useBook();
+  const records = useBookState((state) => cachedRecords<Records[Name]>(state.histories[name], animalId));
+  const load = useCallback(() => book.load(name, animalId), [book, name, animalId]);
+  return { records, failure: useLoading(records === undefined, load) };
+}
+
+/** A whole collection, read only once it is needed. */
+export function useAllRecords<Name extends HistoryName>(
+  name: Name,
+  isNeeded = true,
+): Loadable<ByAnimal<Records[Name]>> {
+  const book = useBook();
+  const records = useBookState(({ histories }) => {
+    const { byAnimal, isWhole }: Cached<Records[Name]> = histories[name];
+    return isNeeded && isWhole ? byAnimal : undefined;
+  });
+  const load = useCallback(() => book.loadAll(name), [book, name]);
+  return { records, failure: useLoading(isNeeded && records === undefined, load) };
+}

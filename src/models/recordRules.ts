@@ -1,0 +1,59 @@
+import { checkPastDay } from './dates';
+import { CONDITION_SCORES, FIBER_MEASURES, type FiberMeasure } from './enums';
+import { checkRange, type FieldIssues, type Issue, type Range } from './issues';
+import { recordOf } from './recordOf';
+import type { Animal, CalendarDay, ConditionEntry, FiberMeasures, FiberRecord } from './types';
+
+export const FIBER_RANGES: Record<FiberMeasure, Range> = {
+  fleeceWeightKg: { min: 0, max: 10, decimals: 3 },
+  micron: { min: 10, max: 40, decimals: 2 },
+  sdMicron: { min: 0, max: 20, decimals: 2 },
+  comfortFactorPct: { min: 0, max: 100, decimals: 2 },
+  stapleLengthMm: { min: 0, max: 1000, decimals: 2 },
+};
+
+export type ConditionInput = Omit<ConditionEntry, 'score' | 'isDemo'> & { score: number | null };
+export type ConditionIssues = FieldIssues<'date' | 'score'>;
+export type FiberInput = Omit<FiberRecord, 'isDemo'>;
+export type FiberIssues = FieldIssues<'shearDate' | FiberMeasure>;
+
+export function checkRecordDate(date: CalendarDay, animal: Animal, today: CalendarDay): Issue | undefined {
+  return date === '' ? { code: 'required' } : checkPastDay(date, today, animal.birthDate);
+}
+
+export function checkScore(score: number | null): Issue | undefined {
+  return score !== null && CONDITION_SCORES.includes(score) ? undefined : { code: 'badScore' };
+}
+
+export function checkConditionEntry(
+  entry: ConditionInput,
+  animal: Animal,
+  today: CalendarDay,
+): ConditionIssues {
+  return { date: checkRecordDate(entry.date, animal, today), score: checkScore(entry.score) };
+}
+
+export function checkFiberRecord(record: FiberInput, animal: Animal, today: CalendarDay): FiberIssues {
+  const issues: FiberIssues = { shearDate: checkRecordDate(record.shearDate, animal, today) };
+  for (const measure of FIBER_MEASURES) issues[measure] = checkRange(record[measure], FIBER_RANGES[measure]);
+  if (FIBER_MEASURES.every((measure) => record[measure] === null))
+    issues.fleeceWeightKg = { code: 'noMeasure' };
+  return issues;
+}
+
+/** The measures that would take the place of a different one. */
+export function replacedMeasures(stored: FiberMeasures, added: FiberMeasures): FiberMeasure[] {
+  return FIBER_MEASURES.filter(
+    (measure) => added[measure] !== null && stored[measure] !== null && added[measure] !== stored[measure],
+  );
+}
+
+/** An animal has one record for a shear date, which later measures complete. */
+export function completeFiberRecord(stored: FiberRecord, added: FiberMeasures): FiberRecord {
+  return { ...stored, ...recordOf(FIBER_MEASURES, (measure) => added[measure] ?? stored[measure]) };
+}
+
+/** The record that a further entry for that date joins. An invented one takes no real measures. */
+export function recordOfShearing(records: readonly FiberRecord[], day: CalendarDay): FiberRecord | undefined {
+  return records.filter(({ shearDate, isDemo }) => shearDate === day && !isDemo).pop();
+}

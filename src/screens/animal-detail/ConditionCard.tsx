@@ -1,0 +1,54 @@
+import type { ReactElement } from 'react';
+
+import { AppText } from '@/components/ui/AppText';
+import { Button } from '@/components/ui/Button';
+import { Card, Fact } from '@/components/ui/Card';
+import { LinkRow } from '@/components/ui/LinkRow';
+import { Notice } from '@/components/ui/Notice';
+import { ShortList } from '@/components/ui/ShortList';
+import { useLocale } from '@/hooks/useLocale';
+import { useRecords } from '@/hooks/useRecords';
+import { currentDay } from '@/models/dates';
+import { conditionNewestFirst } from '@/selectors/history';
+import { palette } from '@/theme';
+
+interface Props {
+  animalId: string;
+  /** Without an id, opens the form for a new entry. */
+  onOpen(recordId?: string): void;
+}
+
+export function ConditionCard({ animalId, onOpen }: Props): ReactElement {
+  const locale = useLocale();
+  const { t, format } = locale;
+  const today = currentDay();
+  const { records, failure } = useRecords('conditionEntries', animalId);
+  const entries = conditionNewestFirst(records ?? [], today);
+  const [latest] = entries;
+  return (
+    <Card title={t.history.condition}>
+      {failure && <Notice tone="error" text={locale.failure(failure, 'read')} />}
+      {records?.length === 0 && <AppText>{t.history.noCondition}</AppText>}
+      {latest && (
+        <Fact
+          label={t.history.latest}
+          value={t.history.scoreOn(format.number(latest.score), format.day(latest.date))}
+        />
+      )}
+      <ShortList
+        items={entries}
+        renderItem={({ id, date, score }) => (
+          <LinkRow icon="pencil-outline" onPress={() => onOpen(id)}>
+            <Fact label={format.day(date)} value={format.number(score)} />
+            {date > today && (
+              <AppText variant="label" color={palette.error}>
+                {t.history.futureDate}
+              </AppText>
+            )}
+          </LinkRow>
+        )}
+      />
+      <Button icon="plus" label={t.history.addCondition} onPress={() => onOpen()} />
+    </Card>
+  );
+}

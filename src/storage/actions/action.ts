@@ -1,0 +1,82 @@
+import type { Failure } from '@/models/failure';
+import { Herd } from '@/models/herd';
+import type { ByAnimal, CalendarDay, HistoryName, Records, Settings } from '@/models/types';
+
+import { herdAfter, mergeChanges, type Change, type Edits } from '../change';
+import type { DamagedRow } from '../format/rows';
+import { afterEdits } from '../historyCache';
+
+/** What an action sees of the book. It can read, but only the book's commit writes. */
+export interface ActionContext {
+  herd: Herd;
+  settings: Settings;
+  damaged: readonly DamagedRow[];
+  today: CalendarDay;
+  now: string;
+  createId(): string;
+  /** Holds at least the records of these animals or, without any ids, of all. One query at most. */
+  read<Name extends HistoryName>(name: Name, animalIds?: readonly string[]): Promise<ByAnimal<Records[Name]>>;
+}
+
+export interface Done {
+  kind: 'done';
+  change?: Change;
+}
+
+export interface Invalid<Issues> {
+  kind: 'invalid';
+  issues: Issues;
+}
+
+/** Works out a change, or the reason to refuse one. */
+export type BookAction<Outcome extends { kind: string } = Done> = (
+  context: ActionContext,
+) => Promise<Outcome>;
+
+export type FormAction<Issues> = BookAction<Done | Invalid<Issues> | Failure>;
+
+export function done(change: Change = {}): Done {
+  return { kind: 'done', change };
+}
+
+export function isDone(outcome: { kind: string }): outcome is Done {
+  return outcome.kind === 'done';
+}
+
+export async function readFor<Name extends HistoryName>(
+  { read }: ActionContext,
+  name: Name,
+  animalId: string,
+): Promise<readonly Records[Name][]> {
+  return (await read(name, [animalId])).get(animalId) ?? [];
+}
+
+/** The book as it would be after a change that is not written yet. */
+export function contextAfter(context: ActionContext, change: Change): ActionContext {
+  return {
+    ...context,
+    herd: herdAfter(context.herd, change),
+    settings: change.settings ?? context.settings,
+    async read(name, animalIds) {
+      const stored = { byAnimal: await context.read(name, animalIds), isWhole: true };
+      return afterEdits(name, stored, change[name] as Edits<Records[typeof name]>).byAnimal;
+    },
+  };
+}
+
+/** Actions as one: each sees what those before it changed, the first refusal ends it, and one transaction writes it. */
+export function inSequence<Refusal extends { kind: string } = never>(
+  ...actions: BookAction<Done | Refusal>[]
+): BookAction<Done | Refusal> {
+  return async (start) => {
+    let context = start;
+    let change: Change = {};
+    for (const [index, action] of actions.entries()) {
+      const outcome = await action(context);
+      if (!isDone(outcome)) return outcome;
+      change = mergeChanges(change, outcome.change ?? {});
+      if (index < actions.length - 1) context = contextAfter(context, outcome.change ?? {});
+    }
+    return done(change);
+  };
+}

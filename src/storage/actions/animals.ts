@@ -1,0 +1,37 @@
+import { completeAnimal, unchangedInput, type AnimalInput, type AnimalIssues } from '@/models/animalRules';
+import { DEMO_TAG_PREFIX } from '@/models/earTag';
+import type { Status } from '@/models/enums';
+import { GONE } from '@/models/failure';
+import { checkAnimal, NO_COMMITMENTS } from '@/models/herdRules';
+import { hasIssues } from '@/models/issues';
+
+import { done, type FormAction } from './action';
+import { readCommitments } from './commitments';
+
+/** Adds or edits an animal. */
+export function saveAnimal(id: string, input: AnimalInput): FormAction<AnimalIssues> {
+  return async (context) => {
+    const { herd, today, now } = context;
+    const stored = herd.get(id);
+    // Other edits read no record, so a damaged page of those can't stop them.
+    const needsRecords = stored && (stored.sex !== input.sex || stored.birthDate !== input.birthDate);
+    const commitments = needsRecords ? (await readCommitments(context, [id]))(id) : NO_COMMITMENTS;
+    const issues = checkAnimal(id, input, context, commitments);
+    if (hasIssues(issues)) return { kind: 'invalid', issues };
+
+    // A demo animal given a tag of the breeder's own is theirs, and must outlive the demo data.
+    const isDemo = Boolean(stored?.isDemo) && input.earTag.toUpperCase().startsWith(DEMO_TAG_PREFIX);
+    const identity = { id, isDemo, createdAt: stored?.createdAt ?? now, updatedAt: now };
+    return done({ animals: { save: [completeAnimal(input, identity, stored, today)] } });
+  };
+}
+
+/** Marks an animal as gone from the farm, today unless it had left already. */
+export function markAsLeft(id: string, status: Status): FormAction<AnimalIssues> {
+  return async (context) => {
+    const animal = context.herd.get(id);
+    if (!animal) return GONE;
+    const leftDate = animal.status === 'Active' ? context.today : animal.leftDate;
+    return saveAnimal(id, { ...unchangedInput(animal), status, leftDate })(context);
+  };
+}

@@ -1,0 +1,38 @@
+import type { Commitments } from '@/models/herdRules';
+import type { CalendarDay, CollectionName, HistoryName } from '@/models/types';
+
+import { HISTORIES, HISTORY_NAMES } from '../format/collections';
+import type { DamagedRow } from '../format/rows';
+import type { ActionContext } from './action';
+
+/** Damaged rows can't be read as records, but an id in their text still shows whom they belong to. */
+export function isNamedByDamaged(
+  damaged: readonly DamagedRow[],
+  collection: CollectionName,
+  id: string,
+): boolean {
+  return damaged.some(
+    (row) => row.collection === collection && row.id !== id && row.json.includes(`"${id}"`),
+  );
+}
+
+/** What the records of each of these animals demand of it, read with one query for each collection. */
+export async function readCommitments(
+  { read, damaged }: ActionContext,
+  animalIds: readonly string[],
+): Promise<(animalId: string) => Commitments> {
+  async function datesIn<Name extends HistoryName>(name: Name) {
+    const byAnimal = await read(name, animalIds);
+    return (id: string) =>
+      (byAnimal.get(id) ?? []).flatMap((record) => HISTORIES[name].dateOf(record, id) ?? []);
+  }
+  const finders: ((id: string) => CalendarDay[])[] = [];
+  for (const name of HISTORY_NAMES) finders.push(await datesIn(name));
+  const matings = await read('matings', animalIds);
+  return (id) => ({
+    earliestRecord: finders.flatMap((datesOf) => datesOf(id)).sort()[0] ?? null,
+    isSexFixed:
+      Boolean(matings.get(id)?.some(({ criaId }) => criaId !== id)) ||
+      isNamedByDamaged(damaged, 'animals', id),
+  });
+}

@@ -1,0 +1,72 @@
+import { afterEach, expect, test, vi } from 'vitest';
+
+import { add, edit } from '@test/bookActions';
+import { folderDevice, launch, storedRecords } from '@test/folderDevice';
+import { expectSoundHerd } from '@test/herdChecks';
+
+import { currentDay } from '@/models/dates';
+import { hasIssues } from '@/models/issues';
+import { checkConditionEntry, checkFiberRecord } from '@/models/recordRules';
+
+import { readRows } from '../format/rows';
+import { HerdBook } from '../herdBook';
+import { createMemoryRepository } from '../memoryRepository';
+import { settingsEntry } from '../settingsEntry';
+import { loadDemo, removeDemo } from './demo';
+import { setTodaysScore } from './records';
+
+afterEach(() => vi.useRealTimers());
+
+test.each(['2027-01-01', '2027-03-31', '2027-04-01', '2028-02-29', '2030-12-31'])(
+  'the demo herd passes the rules on %s',
+  async (day) => {
+    vi.setSystemTime(new Date(`${day}T12:00`));
+    const { keyValues, createId } = folderDevice();
+    const repository = createMemoryRepository();
+    const book = await HerdBook.open(repository, settingsEntry(keyValues), createId);
+    await book.run(loadDemo);
+    const { herd } = book.state;
+    expect(herd.animals).toHaveLength(25);
+    expectSoundHerd(herd.animals, currentDay());
+    for (const [name, check] of Object.entries({
+      fiberRecords: checkFiberRecord,
+      conditionEntries: checkConditionEntry,
+    })) {
+      const { records } = readRows(name, await repository[name].list());
+      expect(records.length).toBeGreaterThan(25);
+      expect(records.filter((record) => hasIssues(check(record, herd.get(record.animalId), day)))).toEqual(
+        [],
+      );
+    }
+  },
+);
+
+test('it avoids real tags, and goes without harming a real offspring', async () => {
+  const { book, device } = await launch();
+  await add(book, 'demo-02');
+  await book.run(loadDemo);
+  const sire = book.state.herd.withTag('DEMO-03');
+  await edit(book, sire.id, { name: 'Renamed' });
+  await book.run(setTodaysScore(sire.id, 5));
+  await add(book, 'REAL', { sireId: sire.id, damId: 'demo-02' }, 3);
+  await book.run(removeDemo);
+  expect(storedRecords(device)).toMatchObject({
+    animals: [{ earTag: 'REAL', sireId: null, damId: 'demo-02' }, { earTag: 'demo-02' }],
+    conditionEntries: [{ animalId: 'REAL' }],
+    fiberRecords: [],
+  });
+});
+
+test('an animal retagged as the breeder’s own stays with what she entered, and its invented records go', async () => {
+  const { book, device } = await launch();
+  await book.run(loadDemo);
+  const { id } = book.state.herd.withTag('DEMO-10');
+  await edit(book, id, { earTag: 'A-101' });
+  await book.run(setTodaysScore(id, 5));
+  await book.run(removeDemo);
+  expect(storedRecords(device)).toMatchObject({
+    animals: [{ earTag: 'A-101', sireId: null, isDemo: false }],
+    conditionEntries: [{ score: 5 }],
+    fiberRecords: [],
+  });
+});

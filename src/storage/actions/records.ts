@@ -1,0 +1,78 @@
+import { GONE } from '@/models/failure';
+import { hasIssues, newIssues } from '@/models/issues';
+import {
+  checkConditionEntry,
+  checkFiberRecord,
+  completeFiberRecord,
+  recordOfShearing,
+  replacedMeasures,
+  type ConditionInput,
+  type ConditionIssues,
+  type FiberInput,
+  type FiberIssues,
+} from '@/models/recordRules';
+
+import { done, readFor, type BookAction, type FormAction } from './action';
+
+/** An animal has one score for a day, so a second one corrects the first. */
+export function saveConditionEntry(input: ConditionInput): FormAction<ConditionIssues> {
+  return async (context) => {
+    const animal = context.herd.get(input.animalId);
+    if (!animal) return GONE;
+    const entries = await readFor(context, 'conditionEntries', animal.id);
+    const stored = entries.find(({ id }) => id === input.id);
+    const sameDay = entries.filter(({ date }) => date === input.date).pop();
+    const issues = newIssues(
+      (entry: ConditionInput) => checkConditionEntry(entry, animal, context.today),
+      input,
+      stored,
+    );
+    if (stored && sameDay && stored.date !== input.date) issues.date ??= { code: 'dateTaken' };
+    if (hasIssues(issues)) return { kind: 'invalid', issues };
+    const { id } = stored ?? sameDay ?? input;
+    return done({ conditionEntries: { save: [{ ...input, id, score: input.score!, isDemo: false }] } });
+  };
+}
+
+/** The score as the animal's form takes it: today's entry, which null takes back. */
+export function setTodaysScore(animalId: string, score: number | null): FormAction<ConditionIssues> {
+  return async (context) => {
+    const { today, createId } = context;
+    if (score === null) {
+      const entries = await readFor(context, 'conditionEntries', animalId);
+      return done({
+        conditionEntries: { remove: entries.filter(({ date }) => date === today).map(({ id }) => id) },
+      });
+    }
+    const outcome = await saveConditionEntry({ id: createId(), animalId, date: today, score })(context);
+    if (outcome.kind !== 'invalid') return outcome;
+    return { kind: 'invalid', issues: { score: outcome.issues.score ?? outcome.issues.date } };
+  };
+}
+
+/** A new record for a date that has one completes it, and replaces a measure only if that is allowed. */
+export function saveFiberRecord(input: FiberInput, { canReplace = false } = {}): FormAction<FiberIssues> {
+  return async (context) => {
+    const animal = context.herd.get(input.animalId);
+    if (!animal) return GONE;
+    const records = await readFor(context, 'fiberRecords', animal.id);
+    const stored = records.find(({ id }) => id === input.id);
+    const sameDay = recordOfShearing(records, input.shearDate);
+    const issues = newIssues(
+      (record: FiberInput) => checkFiberRecord(record, animal, context.today),
+      input,
+      stored,
+    );
+    if (stored && sameDay && stored.shearDate !== input.shearDate) issues.shearDate ??= { code: 'dateTaken' };
+    if (!stored && sameDay && !canReplace) {
+      for (const measure of replacedMeasures(sameDay, input)) issues[measure] ??= { code: 'measureTaken' };
+    }
+    if (hasIssues(issues)) return { kind: 'invalid', issues };
+    const record = !stored && sameDay ? completeFiberRecord(sameDay, input) : { ...input, isDemo: false };
+    return done({ fiberRecords: { save: [record] } });
+  };
+}
+
+export function deleteRecord(name: 'conditionEntries' | 'fiberRecords', id: string): BookAction {
+  return async () => done({ [name]: { remove: [id] } });
+}

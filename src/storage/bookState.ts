@@ -1,0 +1,68 @@
+import { Herd } from '@/models/herd';
+import { DEFAULT_SETTINGS } from '@/models/settings';
+import type { Settings } from '@/models/types';
+
+import { herdAfter, type Change } from './change';
+import { readBookStatus, type BookStatus } from './format/bookStatus';
+import { HISTORY_NAMES } from './format/collections';
+import { readRows, type DamagedRow } from './format/rows';
+import { cacheAfter, NOTHING_CACHED, type HistoryCache } from './historyCache';
+import type { Repository } from './repository';
+import type { SettingsEntry } from './settingsEntry';
+
+export interface BookState {
+  herd: Herd;
+  settings: Settings;
+  status: BookStatus;
+  histories: HistoryCache;
+  /** Those met so far. */
+  damaged: readonly DamagedRow[];
+  /** The defaults apply unless `stored`. */
+  settingsEntry: 'stored' | 'absent' | 'damaged';
+}
+
+export function withDamaged(
+  known: readonly DamagedRow[],
+  found: readonly DamagedRow[],
+): readonly DamagedRow[] {
+  if (found.length === 0) return known;
+  return [...new Map([...known, ...found].map((row) => [`${row.collection} ${row.id}`, row])).values()];
+}
+
+/** Reads the animals and the settings. Of the other records it reads only those that no animal would lead to. */
+export async function readBookState(repository: Repository, entry: SettingsEntry): Promise<BookState> {
+  const [stored, status, animalRows, ...ownerless] = await Promise.all([
+    entry.read(),
+    readBookStatus(repository),
+    repository.animals.list(),
+    // A damaged page here must not shut the whole book; it is reported when those records are opened.
+    ...HISTORY_NAMES.map((name) =>
+      repository[name].listOwnerless().then(
+        (rows) => readRows(name, rows).damaged,
+        () => [],
+      ),
+    ),
+  ]);
+  const { records, damaged } = readRows('animals', animalRows);
+  const settings = status.pendingSettings ?? stored;
+  return {
+    herd: Herd.of(records),
+    settings: typeof settings === 'string' ? DEFAULT_SETTINGS : settings,
+    status,
+    histories: NOTHING_CACHED,
+    damaged: [...damaged, ...ownerless.flat()],
+    settingsEntry: typeof settings === 'string' ? settings : 'stored',
+  };
+}
+
+export function stateAfter(state: BookState, change: Change, status: BookStatus): BookState {
+  const isRemoved = ({ collection, id }: DamagedRow) => change[collection]?.remove?.includes(id);
+  return {
+    herd: herdAfter(state.herd, change),
+    settings: change.settings ?? state.settings,
+    status,
+    histories: cacheAfter(state.histories, change),
+    damaged: state.damaged.some(isRemoved) ? state.damaged.filter((row) => !isRemoved(row)) : state.damaged,
+    settingsEntry: change.settings ? 'stored' : state.settingsEntry,
+  };
+}

@@ -1,0 +1,34 @@
+import type { CollectionName, Records } from '@/models/types';
+
+import { COLLECTIONS } from './collections';
+import { conform, parseJson } from './schemas';
+
+/** A record as it is stored. */
+export interface Row {
+  id: string;
+  json: string;
+}
+
+/** A row that does not fit its schema. It stays in storage as it is. */
+export interface DamagedRow extends Row {
+  collection: CollectionName;
+}
+
+export function rowOf(record: { id: string }): Row {
+  return { id: record.id, json: JSON.stringify(record) };
+}
+
+export function readRows<Name extends CollectionName>(
+  collection: Name,
+  rows: readonly Row[],
+): { records: Records[Name][]; damaged: DamagedRow[] } {
+  const { schema } = COLLECTIONS[collection];
+  const records: Records[Name][] = [];
+  const damaged: DamagedRow[] = [];
+  for (const { id, json } of rows) {
+    const record = conform(schema, parseJson(json));
+    if (record?.id === id) records.push(record);
+    else damaged.push({ collection, id, json: String(json) });
+  }
+  return { records, damaged };
+}
