@@ -126,6 +126,7 @@ YOUNG,Suri,F,2026-12-20,,,PREG`);
   await app.tap('Edit');
   await app.radio('Female').click();
   await app.tap('Save');
+  await expect(app.button('Edit')).toBeVisible();
   await app.tap('Back');
   await expect(app.text('The sire must be male, and S is female.')).toBeVisible();
   await expect(app.text('0.00%')).toHaveCount(0);

@@ -21,7 +21,8 @@ const wordsOf = (messages) =>
         .match(/\p{L}{3,}/gu) ?? []);
 const spanishWords = new Set(wordsOf(createLocale('es').t));
 const englishOnly = new Set(wordsOf(createLocale('en').t).filter((word) => !spanishWords.has(word)));
-englishOnly.delete('delete');
+// The word that confirms Delete all, and two short names of Spanish months.
+for (const word of ['delete', 'may', 'set']) englishOnly.delete(word);
 
 /** A browser has no system text size, so this scales the app's own font rules as a phone would. */
 function enlargeText(scale) {
