@@ -54,3 +54,12 @@ test('iOS excludes the database’s folder from backup at launch, and asks for n
   );
   expect(generated('ios/AlpacaHerdRecords/Info.plist')).not.toMatch(/UsageDescription|UIFileSharingEnabled/);
 });
+
+test('iOS adopts the scene life cycle, without which iOS 27 stops the app at launch', () => {
+  expect(generated('ios/AlpacaHerdRecords/Info.plist')).toMatch(
+    /UIApplicationSceneManifest[\s\S]*<string>EXExpoAppSceneDelegate<\/string>/,
+  );
+  const appDelegate = generated('ios/AlpacaHerdRecords/AppDelegate.swift');
+  expect(appDelegate).toContain('ExpoAppDelegate, ExpoReactNativeFactoryProvider');
+  expect(appDelegate).not.toContain('startReactNative');
+});

@@ -1,12 +1,10 @@
 import { useState } from 'react';
-
-import { planImport, type ImportPlan } from '@/documents/import/plan';
-import { errorListFile, templateFile } from '@/documents/import/writeFiles';
-import { MAX_FILE_BYTES, TOO_LARGE, type Encoding } from '@/documents/table/decode';
+import { type ImportPlan, planImport } from '@/documents/import/plan';
+import { errorListFile, templateFile, type TextFile } from '@/documents/import/writeFiles';
+import { type Encoding, MAX_FILE_BYTES, TOO_LARGE } from '@/documents/table/decode';
 import { pickFile } from '@/platform/filePicker';
-import { shareCsv } from '@/platform/share';
+import { shareFile } from '@/platform/share';
 import { importAnimals, importContextOf } from '@/storage/actions/import';
-
 import { useBook } from './useBook';
 import { useLocale } from './useLocale';
 import { useSharing } from './useSharing';
@@ -34,6 +32,8 @@ export interface CsvImport {
 
 /** Lets the step's name reach the screen before work that blocks it. */
 const nextPaint = () => new Promise((resolve) => requestAnimationFrame(() => setTimeout(resolve)));
+
+const shareCsv = ({ name, text }: TextFile) => shareFile({ name, type: 'csv', content: text });
 
 export function useCsvImport(): CsvImport {
   const book = useBook();

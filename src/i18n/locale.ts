@@ -3,9 +3,8 @@ import { monthsBetween } from '@/models/dates';
 import type { Failure } from '@/models/failure';
 import type { ImportIssue, Refusal } from '@/models/importIssues';
 import type { AnimalFields, CalendarDay } from '@/models/types';
-
-import { english, type Messages } from './en/index';
-import { spanish } from './es/index';
+import { english, type Messages } from './en';
+import { spanish } from './es';
 import { createFormats, type Formats } from './formats';
 import type { Wording } from './phrases';
 

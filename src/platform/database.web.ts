@@ -1,39 +1,48 @@
-import { deleteDatabaseAsync, openDatabaseAsync } from 'expo-sqlite';
+import { openDatabaseAsync } from 'expo-sqlite';
 
-import { DATABASE_NAME, OPEN_OPTIONS, type SqlDatabase } from './sqlDatabase';
+import { toConnection } from './connection.web';
+import { filePool } from './filePool.web';
+import { DATABASE_NAME, OPEN_OPTIONS, type OpenRefusal, type SqlDatabase } from './sqlDatabase';
+import { startWorker, stopWorker } from './sqliteWorker.web';
 
-/** expo-sqlite keeps a pool of files here, each of which is only this header while it holds nothing. */
-const POOL_FOLDER = 'expo-sqlite';
-const POOL_HEADER_BYTES = 4096;
+const RELEASE_WAITS_MS = [50, 150, 600, 1500];
 
-let isWorkerBroken = false;
+/** Another worker holds the files, or wrote to one while it was being read. */
+function isHeldElsewhere(error: unknown): boolean {
+  return /NoModificationAllowed|Access Handle|NotReadableError/i.test(String(error));
+}
+
+/** Stops our worker, and allows time for its files, or those of a tab that is closing, to come free. */
+async function withFilesReleased<Result>(work: () => Promise<Result>): Promise<Result> {
+  stopWorker();
+  for (const wait of RELEASE_WAITS_MS) {
+    try {
+      return await work();
+    } catch (error) {
+      if (!isHeldElsewhere(error)) throw error;
+    }
+    await new Promise((resolve) => setTimeout(resolve, wait));
+  }
+  return work();
+}
+
+async function openPool(): Promise<SqlDatabase | OpenRefusal> {
+  if (await filePool.hasStrandedData()) return 'missing';
+  await filePool.fill();
+  return startWorker(() => openDatabaseAsync(DATABASE_NAME, OPEN_OPTIONS).then(toConnection));
+}
 
 export const database = {
-  async open(): Promise<SqlDatabase | 'inUse'> {
-    if (isWorkerBroken) {
-      // After one failed start expo-sqlite's worker stays broken, so a retry needs a new page.
-      location.reload();
-      return new Promise(() => {});
-    }
+  /** Ends any earlier connection. */
+  async open(): Promise<SqlDatabase | OpenRefusal> {
     try {
-      return await openDatabaseAsync(DATABASE_NAME, OPEN_OPTIONS);
+      return await withFilesReleased(openPool);
     } catch (error) {
-      isWorkerBroken = true;
-      if (/NoModificationAllowed|Access Handle/i.test(String(error))) return 'inUse';
+      if (isHeldElsewhere(error)) return 'inUse';
       throw error;
     }
   },
 
-  async destroy(): Promise<void> {
-    for (const suffix of ['', '-journal', '-wal']) await deleteDatabaseAsync(DATABASE_NAME + suffix);
-  },
-
-  async exists(): Promise<boolean> {
-    const root = await navigator.storage.getDirectory();
-    const pool = await root.getDirectoryHandle(POOL_FOLDER, { create: true });
-    for await (const entry of pool.values()) {
-      if (entry.kind === 'file' && (await entry.getFile()).size > POOL_HEADER_BYTES) return true;
-    }
-    return false;
-  },
+  destroy: (): Promise<void> => withFilesReleased(filePool.remove),
+  exists: filePool.hasData,
 };

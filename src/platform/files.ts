@@ -1,27 +1,32 @@
 import { Directory, File, Paths } from 'expo-file-system';
-import pLimit from 'p-limit';
 import { Platform } from 'react-native';
 
 const OUTBOX = 'Outbox';
 /** expo-document-picker and expo-print choose the other two names. */
 const CACHE_FOLDERS = [OUTBOX, 'DocumentPicker', 'Print'];
 
-/** Whatever writes a file takes its turn here, so that none appears just after Delete all has looked. */
-export const inFileTurn = pLimit(1);
+let eraseCount = 0;
 
-/** iOS leaves its own copy of each picked file in tmp/<bundle id>-Inbox. */
-function systemInboxes(): (Directory | File)[] {
+/** For work that ends in a file: tells whether Delete all has run since this call. */
+export function watchForErase(): () => boolean {
+  const countAtStart = eraseCount;
+  return () => eraseCount !== countAtStart;
+}
+
+function cacheFolders(): Directory[] {
+  return CACHE_FOLDERS.map((name) => new Directory(Paths.cache, name)).filter((folder) => folder.exists);
+}
+
+/** iOS leaves its own copy of each picked file in tmp/<bundle id>-Inbox. The folder is the system's, so it stays. */
+function inboxContents(): (Directory | File)[] {
   if (Platform.OS !== 'ios') return [];
   const temporary = new Directory(Paths.document.parentDirectory, 'tmp');
-  return temporary.exists ? temporary.list().filter((entry) => entry.name.endsWith('-Inbox')) : [];
+  return (temporary.exists ? temporary.list() : []).flatMap((entry) =>
+    entry instanceof Directory && entry.name.endsWith('-Inbox') ? entry.list() : [],
+  );
 }
 
-function existingFolders(): (Directory | File)[] {
-  const cached = CACHE_FOLDERS.map((name) => new Directory(Paths.cache, name));
-  return [...cached.filter((folder) => folder.exists), ...systemInboxes()];
-}
-
-/** A free place for a file that is about to be shared. */
+/** A free place for a file that is about to be shared. Fill it synchronously, so that Delete all can't come between. */
 export function outboxFile(name: string): File {
   const outbox = new Directory(Paths.cache, OUTBOX);
   outbox.create({ idempotent: true });
@@ -32,10 +37,11 @@ export function outboxFile(name: string): File {
 
 /** Every file that the app wrote or copied. */
 export const files = {
-  // A folder that won't go must not shield the others; `exists` tells whether any is left.
-  destroy: (): Promise<void> =>
-    inFileTurn(
-      async () => void (await Promise.allSettled(existingFolders().map(async (folder) => folder.delete()))),
-    ),
-  exists: (): Promise<boolean> => inFileTurn(() => existingFolders().length > 0),
+  async destroy(): Promise<void> {
+    eraseCount++;
+    // An entry that won't go must not shield the others; `exists` tells whether any is left.
+    await Promise.allSettled([...cacheFolders(), ...inboxContents()].map(async (entry) => entry.delete()));
+  },
+  exists: async (): Promise<boolean> =>
+    cacheFolders().some((folder) => folder.list().length > 0) || inboxContents().length > 0,
 };

@@ -1,25 +1,45 @@
 import { File } from 'expo-file-system';
-import { printAsync, printToFileAsync } from 'expo-print';
+import { printAsync, printToFileAsync, type FilePrintResult } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
 
-import { inFileTurn, outboxFile } from './files';
+import { outboxFile, watchForErase } from './files';
+import { withTimeLimit } from './timeLimit';
 
-/** In points. The margins are for iOS, which ignores the sheet's own `@page` rule. */
-const A4 = { width: 595, height: 842, margins: { top: 40, right: 40, bottom: 40, left: 40 } };
+const PAGE = {
+  // A4, in points.
+  width: 595,
+  height: 842,
+  // iOS ignores the sheet's own `@page` rule.
+  margins: { top: 40, right: 40, bottom: 40, left: 40 },
+  // Android would scale the sheet's text by the phone's font size.
+  textZoom: 100,
+};
+
+/** expo-print never answers if its web view dies, and can't be cancelled. */
+const RENDER_LIMIT_MS = 30_000;
+
+function discard({ uri }: FilePrintResult): void {
+  const file = new File(uri);
+  if (file.exists) file.delete();
+}
 
 export async function sharePdf({ name, html }: { name: string; html: string }): Promise<void> {
-  const uri = await inFileTurn(async () => {
-    const rendered = await printToFileAsync({ html, ...A4 });
-    const named = outboxFile(name);
-    await new File(rendered.uri).move(named);
-    return named.uri;
-  });
-  await shareAsync(uri, { mimeType: 'application/pdf', UTI: 'com.adobe.pdf', dialogTitle: name });
+  const wasErased = watchForErase();
+  const rendering = printToFileAsync({ html, ...PAGE });
+  const rendered = await withTimeLimit(rendering, RENDER_LIMIT_MS);
+  if (rendered === 'timedOut' || wasErased()) {
+    rendering.then(discard).catch(() => {});
+    if (wasErased()) return;
+    throw new Error('The PDF was not rendered in time');
+  }
+  const named = outboxFile(name);
+  new File(rendered.uri).moveSync(named);
+  await shareAsync(named.uri, { mimeType: 'application/pdf', UTI: 'com.adobe.pdf', dialogTitle: name });
 }
 
 export async function printPage({ html }: { html: string }): Promise<void> {
   try {
-    await printAsync({ html, ...A4 });
+    await printAsync({ html, ...PAGE });
   } catch (error) {
     // iOS reports a dismissed print dialog as an error.
     if ((error as { code?: string }).code !== 'ERR_PRINT_INCOMPLETE') throw error;

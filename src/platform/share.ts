@@ -1,17 +1,10 @@
 import { shareAsync } from 'expo-sharing';
 
-import { inFileTurn, outboxFile } from './files';
+import { outboxFile } from './files';
+import { FILE_TYPES, type OutgoingFile } from './fileTypes';
 
-export async function shareCsv({ name, text }: { name: string; text: string }): Promise<void> {
-  const uri = await inFileTurn(() => {
-    const file = outboxFile(name);
-    file.create();
-    file.write(text);
-    return file.uri;
-  });
-  await shareAsync(uri, {
-    mimeType: 'text/csv',
-    UTI: 'public.comma-separated-values-text',
-    dialogTitle: name,
-  });
+export async function shareFile({ name, type, content }: OutgoingFile): Promise<void> {
+  const file = outboxFile(name);
+  file.write(content);
+  await shareAsync(file.uri, { ...FILE_TYPES[type], dialogTitle: name });
 }

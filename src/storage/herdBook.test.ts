@@ -1,6 +1,4 @@
 import { describe, expect, test, vi } from 'vitest';
-import { english } from '@test/importing';
-
 import { anAnimal, inputOf } from '@test/animals';
 import {
   add,
@@ -13,9 +11,7 @@ import {
   setPreferences,
 } from '@test/bookActions';
 import { bytesIn, launch, storedCounts, storedRecords } from '@test/folderDevice';
-
-import { english } from '@/i18n/en/index';
-
+import { english } from '@test/importing';
 import { done, inSequence } from './actions/action';
 import { saveAnimal } from './actions/animals';
 import { loadDemo, removeDemo } from './actions/demo';

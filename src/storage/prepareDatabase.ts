@@ -1,7 +1,6 @@
 import type { SqlDatabase } from '@/platform/sqlDatabase';
-
-import { FORMAT_VERSION, MIGRATIONS } from './format/migrations/index';
-import { TABLE_NAMES, type Repository, type TableName } from './repository';
+import { FORMAT_VERSION, MIGRATIONS } from './format/migrations';
+import { type Repository, TABLE_NAMES, type TableName } from './repository';
 import { selectNumber, sqlNameOf } from './sqliteRepository';
 
 /**

@@ -1,7 +1,6 @@
 import type { Settings } from '@/models/types';
-
 import type { Erasable, KeyValueStore } from './device';
-import { FORMAT_VERSION, upgradeSettings } from './format/migrations/index';
+import { FORMAT_VERSION, upgradeSettings } from './format/migrations';
 import { parseJson } from './format/schemas';
 
 const KEY = 'alpaca-herd-records/settings';

@@ -3,10 +3,30 @@ import * as fs from 'node:fs';
 import { basename, dirname, join } from 'node:path';
 import { fileURLToPath, pathToFileURL } from 'node:url';
 
+import { Platform } from 'react-native';
+
 import { phone } from './phone';
+
+/** A file that Android's picker lends to the app. Deleting it would delete the breeder's only copy. */
+class OwnFile {
+  constructor(uri) {
+    this.uri = uri;
+  }
+  get exists() {
+    return phone.ownFiles.has(this.uri);
+  }
+  async bytes() {
+    phone.before('read');
+    return new Uint8Array(Buffer.from(phone.ownFiles.get(this.uri)));
+  }
+  delete() {
+    phone.ownFiles.delete(this.uri);
+  }
+}
 
 class Entry {
   constructor(parent, ...names) {
+    if (String(parent).startsWith('content://')) return new OwnFile(parent);
     this.path = join(parent.path ?? fileURLToPath(parent), ...names);
   }
   get uri() {
@@ -23,6 +43,7 @@ class Entry {
   }
   delete() {
     phone.before(`delete ${this.name}`);
+    if (this.name.endsWith('-Inbox')) throw new Error('The inbox belongs to the system');
     fs.rmSync(this.path, { recursive: true });
   }
 }
@@ -32,16 +53,23 @@ export class File extends Entry {
     return fs.statSync(this.path).size;
   }
   create() {
-    fs.writeFileSync(this.path, '', { flag: 'wx' });
+    if (this.exists) throw new Error('The file already exists');
+    try {
+      phone.before(`create ${this.name}`);
+      fs.writeFileSync(this.path, '');
+    } catch (error) {
+      // The iOS module ignores the result of FileManager's createFile.
+      if (Platform.OS !== 'ios') throw error;
+    }
   }
-  write(text) {
-    fs.writeFileSync(this.path, text);
+  write(content) {
+    fs.writeFileSync(this.path, content);
   }
   async bytes() {
     phone.before('read');
     return Uint8Array.from(fs.readFileSync(this.path));
   }
-  async move(target) {
+  moveSync(target) {
     fs.copyFileSync(this.path, target.path, fs.constants.COPYFILE_EXCL);
     fs.rmSync(this.path);
   }

@@ -7,7 +7,18 @@ import { freshFolder } from '../folderDevice';
 /** The state of the stand-in phone: its folder, what its picker will return, and what left the app. */
 export const phone = {
   reset() {
-    Object.assign(phone, { root: freshFolder(), language: 'en-US', toPick: null, shared: [], printed: [] });
+    Object.assign(phone, {
+      root: freshFolder(),
+      language: 'en-US',
+      regionCode: null,
+      decimalSeparator: null,
+      toPick: null,
+      isPickedSizeKnown: true,
+      /** The breeder's own files on Android, by content URI. They lie outside the app's folder. */
+      ownFiles: new Map(),
+      shared: [],
+      printed: [],
+    });
     phone.before = () => {};
     for (const name of ['Documents', 'Caches', 'tmp']) mkdirSync(join(phone.root, name));
   },

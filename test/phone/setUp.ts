@@ -1,4 +1,5 @@
 // Stand-ins for the native side of each Expo module. Everything above them is the app's own code.
+import { randomUUID } from 'node:crypto';
 import { mkdirSync, readFileSync } from 'node:fs';
 import { basename } from 'node:path';
 import { fileURLToPath } from 'node:url';
@@ -20,28 +21,42 @@ const mockNative = {
     mkdirSync(fileURLToPath(folder), { recursive: true });
     return (phone.sql = openNodeSqlite(fileURLToPath(`${folder}/${name}`), (step) => phone.before(step)));
   },
-  async getDocumentAsync() {
+  async getDocumentAsync({ copyToCacheDirectory = true }) {
     if (phone.toPick === null) return { canceled: true, assets: null };
-    if (Platform.OS === 'ios') phone.write('tmp/org.alpacaherdrecords.app-Inbox/herd.csv', phone.toPick);
-    return {
-      canceled: false,
-      assets: [{ name: 'herd.csv', uri: phone.write('Caches/DocumentPicker/copy.csv', phone.toPick) }],
-    };
+    let uri = 'content://documents/document/herd.csv';
+    if (Platform.OS === 'ios')
+      uri = phone.write('tmp/org.alpacaherdrecords.app-Inbox/herd.csv', phone.toPick);
+    else phone.ownFiles.set(uri, phone.toPick);
+    if (copyToCacheDirectory) {
+      phone.before('copy');
+      uri = phone.write('Caches/DocumentPicker/copy.csv', phone.toPick);
+    }
+    const size = phone.isPickedSizeKnown ? Buffer.byteLength(phone.toPick) : null;
+    return { canceled: false, assets: [{ name: 'herd.csv', uri, size }] };
   },
   async printToFileAsync({ html, ...page }) {
+    const path = `Caches/Print/${randomUUID()}.pdf`;
+    // Android opens its file before it renders, and iOS writes its file afterwards.
+    const uri = Platform.OS === 'android' ? phone.write(path, html) : undefined;
     await phone.before('render');
     phone.page = page;
-    return { uri: phone.write('Caches/Print/rendered.pdf', html) };
+    return { uri: uri ?? phone.write(path, html) };
   },
-  async printAsync({ html }) {
+  async printAsync({ html, ...page }) {
     phone.before('print');
+    phone.page = page;
     phone.printed.push(html);
   },
   async shareAsync(uri, { mimeType }) {
     const path = fileURLToPath(uri);
-    phone.shared.push({ name: basename(path), mimeType, text: readFileSync(path, 'utf8') });
+    const content = readFileSync(path);
+    const file = { name: basename(path), mimeType, text: content.toString('utf8') };
+    // Not enumerable, so that a test of a text file can compare the whole record.
+    phone.shared.push(Object.defineProperty(file, 'bytes', { value: new Uint8Array(content) }));
   },
-  useLocales: () => [{ languageTag: phone.language }],
+  useLocales: () => [
+    { languageTag: phone.language, regionCode: phone.regionCode, decimalSeparator: phone.decimalSeparator },
+  ],
 };
 
 jest.mock('expo-sqlite', () => mockNative);

@@ -1,17 +1,13 @@
 import { afterEach, describe, expect, test, vi } from 'vitest';
-import { english } from '@test/importing';
-
-import { add, aFiberRecord, aMating, edit, recordsFor } from '@test/bookActions';
-import { bytesIn, damagePage, launch, storedCounts, storedRecords } from '@test/folderDevice';
-
 import { animalSheet } from '@/documents/sheet/animalSheet';
-import { english } from '@/i18n/en/index';
 import { categoryOn } from '@/models/category';
 import { currentDay } from '@/models/dates';
 import { unfitnessOf } from '@/models/fitness';
 import { conditionNewestFirst } from '@/selectors/history';
 import { rankSires } from '@/selectors/sireRanking';
-
+import { add, aFiberRecord, aMating, edit, recordsFor } from '@test/bookActions';
+import { bytesIn, damagePage, launch, storedCounts, storedRecords } from '@test/folderDevice';
+import { english } from '@test/importing';
 import { done } from './action';
 import { markAsLeft } from './animals';
 import { saveFiberRecord, setTodaysScore } from './records';
