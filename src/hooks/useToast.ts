@@ -1,8 +1,15 @@
 import { createContext, useContext } from 'react';
 
-export const ToastContext = createContext<(message: string) => void>(() => {});
+export interface ToastAction {
+  label: string;
+  onPress(): void;
+}
 
-/** Shows a passing message that outlives the screen that sent it. */
-export function useToast(): (message: string) => void {
+export type ShowToast = (message: string, action?: ToastAction) => void;
+
+export const ToastContext = createContext<ShowToast>(() => {});
+
+/** Shows a passing message. It outlives the navigation that its own action causes, and goes at the next. */
+export function useToast(): ShowToast {
   return useContext(ToastContext);
 }

@@ -2,6 +2,7 @@ import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 
+import { useToastControl } from '@/components/ui/ToastProvider';
 import { AnimalDetailScreen } from '@/screens/AnimalDetailScreen';
 import { AnimalFormScreen } from '@/screens/AnimalFormScreen';
 import { ConditionFormScreen } from '@/screens/ConditionFormScreen';
@@ -20,8 +21,9 @@ const Stack = createNativeStackNavigator<Routes>();
 const THEME = { ...DefaultTheme, colors: { ...DefaultTheme.colors, background: palette.page } };
 
 export function HerdStack(): ReactElement {
+  const { noteNavigation } = useToastControl();
   return (
-    <NavigationContainer theme={THEME} documentTitle={{ enabled: false }}>
+    <NavigationContainer theme={THEME} documentTitle={{ enabled: false }} onStateChange={noteNavigation}>
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         <Stack.Screen name="HerdList" component={HerdListScreen} />
         <Stack.Screen name="AnimalForm" component={AnimalFormScreen} />

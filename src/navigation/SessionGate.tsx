@@ -1,25 +1,43 @@
 import type { ReactElement } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
-
-import { ToastHost } from '@/components/ui/ToastHost';
+import { StyleSheet, View } from 'react-native';
+import { OverlayHost } from '@/components/ui/OverlayHost';
+import { TapShield } from '@/components/ui/TapShield';
+import { ToastBar } from '@/components/ui/ToastBar';
+import { ToastProvider } from '@/components/ui/ToastProvider';
 import { BookContext } from '@/hooks/useBook';
 import { useSession } from '@/hooks/useSession';
 import { BookClosedScreen } from '@/screens/BookClosedScreen';
 import { CrashScreen } from '@/screens/CrashScreen';
-
 import { HerdStack } from './HerdStack';
 
 /** The screens exist only while the book is open, so Delete all takes their state and history with it. */
 export function SessionGate(): ReactElement {
   const { phase } = useSession();
-  if (phase.kind !== 'open') return <BookClosedScreen phase={phase} />;
   return (
-    <ErrorBoundary fallbackRender={({ resetErrorBoundary }) => <CrashScreen onBack={resetErrorBoundary} />}>
-      <BookContext value={phase.book}>
-        <ToastHost>
-          <HerdStack />
-        </ToastHost>
-      </BookContext>
-    </ErrorBoundary>
+    <View style={styles.app}>
+      {phase.kind === 'open' ? (
+        <ErrorBoundary
+          fallbackRender={({ resetErrorBoundary }) => <CrashScreen onBack={resetErrorBoundary} />}
+        >
+          <BookContext value={phase.book}>
+            <ToastProvider>
+              <OverlayHost>
+                <HerdStack />
+                <ToastBar />
+              </OverlayHost>
+            </ToastProvider>
+          </BookContext>
+        </ErrorBoundary>
+      ) : (
+        <OverlayHost>
+          <BookClosedScreen phase={phase} />
+        </OverlayHost>
+      )}
+      <TapShield />
+    </View>
   );
 }
+
+// A shield at the edge would otherwise make a browser's page scroll.
+const styles = StyleSheet.create({ app: { flex: 1, overflow: 'hidden' } });

@@ -1,4 +1,4 @@
-// expo-sqlite cleans up after a failed statement or transaction in a way that throws again and hides the cause.
+// expo-sqlite cleans up after a failed statement in a way that throws again and hides the cause.
 import type { SQLiteDatabase, SQLiteStatement } from 'expo-sqlite';
 
 import type { SqlDatabase } from './sqlDatabase';
@@ -28,17 +28,7 @@ export function toConnection(db: SQLiteDatabase): SqlDatabase {
     runAsync: (sql, values) => withStatement(sql, (statement) => statement.executeAsync(values)),
     getAllAsync: <Row>(sql: string, values: (string | null)[]) =>
       withStatement(sql, async (statement) => (await statement.executeAsync<Row>(values)).getAllAsync()),
-    async withTransactionAsync(work) {
-      await execAsync('BEGIN');
-      try {
-        await work();
-        await execAsync('COMMIT');
-      } catch (error) {
-        // On a full disk SQLite has already rolled back.
-        await execAsync('ROLLBACK').catch(() => {});
-        throw error;
-      }
-    },
+
     closeAsync: () => db.closeAsync(),
   };
 }

@@ -5,15 +5,14 @@ import { AnimalRow } from '@/components/animal/AnimalRow';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { Icon } from '@/components/ui/Icon';
+import { Fab } from '@/components/ui/Fab';
 import { Notice } from '@/components/ui/Notice';
 import { Page, PageScrollView } from '@/components/ui/Page';
 import { SearchBar } from '@/components/ui/SearchBar';
-import { Tappable } from '@/components/ui/Tappable';
 import { VirtualList } from '@/components/ui/VirtualList';
 import { useHerdList } from '@/hooks/useHerdList';
 import { useLocale } from '@/hooks/useLocale';
-import { faintShadow, palette, radius, size, space } from '@/theme';
+import { palette, space } from '@/theme';
 
 import { EmptyHerd } from './herd-list/EmptyHerd';
 import { FilterChips } from './herd-list/FilterChips';
@@ -76,24 +75,11 @@ export function HerdListScreen({ navigation }: ScreenProps<'HerdList'>): ReactEl
           </EmptyState>
         }
       />
-      <Tappable aria-label={t.list.addAnimal} onPress={add} style={styles.add}>
-        <Icon name="plus" size={size.fab / 2} color={palette.onAction} />
-      </Tappable>
+      <Fab icon="plus" label={t.list.addAnimal} onPress={add} />
     </Page>
   );
 }
 
 const styles = StyleSheet.create({
   header: { gap: space.xs, paddingBottom: space.sm },
-  add: {
-    position: 'absolute',
-    right: space.lg,
-    bottom: space.lg,
-    alignItems: 'center',
-    width: size.fab,
-    height: size.fab,
-    borderRadius: radius.pill,
-    backgroundColor: palette.action,
-    ...faintShadow,
-  },
 });

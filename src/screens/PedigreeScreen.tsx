@@ -1,72 +1,90 @@
-import { useEffect, useRef, useState, type ReactElement } from 'react';
+import { useRef, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { AnimalGone } from '@/components/animal/AnimalGone';
 import { AppText } from '@/components/ui/AppText';
 import { Page } from '@/components/ui/Page';
-import { Tappable } from '@/components/ui/Tappable';
 import { useAncestorTree } from '@/hooks/useAncestorTree';
 import { useLocale } from '@/hooks/useLocale';
-import { animalLabel } from '@/models/earTag';
-import { palette, radius, size, space } from '@/theme';
+import { knownAncestors, type TreeNode } from '@/selectors/ancestorTree';
+import { space } from '@/theme';
 
-import { Branch } from './pedigree/Branch';
+import { AncestorBox } from './pedigree/AncestorBox';
+import { Descendant } from './pedigree/Descendant';
+import { EarlierLink } from './pedigree/EarlierLink';
+import { RepeatMark } from './pedigree/RepeatMark';
+import { TwoGenerations } from './pedigree/TwoGenerations';
 import type { ScreenProps } from './screenProps';
 
+/** Parents and grandparents fill the first screen. Below them, each known grandparent has a chart of the same shape. */
 export function PedigreeScreen({ navigation, route }: ScreenProps<'Pedigree'>): ReactElement {
   const { t } = useLocale();
   const tree = useAncestorTree(route.params.animalId);
   const scroller = useRef<ScrollView>(null);
-  const [viewHeight, setViewHeight] = useState(0);
-  const [treeHeight, setTreeHeight] = useState(0);
-  // Starts between the sire and the dam or, if both do not fit, at the sire, a quarter of the way down.
-  useEffect(() => {
-    const y = Math.min((treeHeight - viewHeight) / 2, treeHeight / 4 - size.touch);
-    scroller.current?.scrollTo({ y: Math.max(0, y), animated: false });
-  }, [treeHeight, viewHeight]);
+  const earlierTop = useRef(0);
   if (!tree) return <AnimalGone onBack={navigation.goBack} />;
 
+  const ancestors = knownAncestors(tree.parents);
+  const grandparents = tree.parents.flatMap((parent) =>
+    parent.parents.flatMap(({ animal, role, parents }) =>
+      animal ? { animal, parents, relation: t.pedigree.grandparent[parent.role][role] } : [],
+    ),
+  );
+  const box = ({ animal }: TreeNode, relation: string, spokenRelation = relation) => (
+    <AncestorBox
+      animal={animal}
+      relation={relation}
+      spokenRelation={spokenRelation}
+      places={ancestors.filter((ancestor) => ancestor === animal).length}
+      onOpen={(animalId) => navigation.push('AnimalDetail', { animalId })}
+    />
+  );
+
   return (
-    <Page
-      title={t.pedigree.title}
-      onBack={navigation.goBack}
-      footer={tree.hasRepeats && <AppText variant="small">{t.pedigree.repeatedKey}</AppText>}
-    >
-      {/* Above the tree and not in a column of its own, which would take half of a phone's width. */}
-      <Tappable onPress={navigation.goBack} style={styles.subject}>
-        <AppText variant="title" numberOfLines={2} color={palette.onSelected}>
-          {animalLabel(tree.subject)}
-        </AppText>
-      </Tappable>
-      <ScrollView
-        ref={scroller}
-        onLayout={({ nativeEvent }) => setViewHeight(nativeEvent.layout.height)}
-        onContentSizeChange={(_, height) => setTreeHeight(height)}
-      >
-        <ScrollView horizontal contentContainerStyle={styles.tree}>
-          <View>
-            {tree.parents.map((parent) => (
-              <Branch
-                key={parent.role}
-                node={parent}
-                onOpen={(animalId) => navigation.push('AnimalDetail', { animalId })}
-              />
-            ))}
+    <Page title={t.pedigree.title} onBack={navigation.goBack}>
+      <ScrollView ref={scroller} contentContainerStyle={styles.page}>
+        <Descendant animal={tree.subject} />
+        <TwoGenerations
+          generation={1}
+          parents={tree.parents}
+          renderBox={(node, child) =>
+            box(node, child ? t.pedigree.grandparent[child.role][node.role] : t.field[node.role])
+          }
+        />
+        {grandparents.length > 0 && (
+          <EarlierLink
+            known={knownAncestors(grandparents.flatMap(({ parents }) => parents)).length}
+            onPress={() => scroller.current?.scrollTo({ y: earlierTop.current })}
+          />
+        )}
+        {tree.hasRepeats && (
+          <View style={styles.key}>
+            <RepeatMark places={2} />
+            <AppText variant="small">{t.pedigree.repeatedKey}</AppText>
           </View>
-        </ScrollView>
+        )}
+        <View onLayout={({ nativeEvent }) => (earlierTop.current = nativeEvent.layout.y)}>
+          {grandparents.map(({ animal, parents, relation }) => (
+            <View key={relation} style={styles.branch}>
+              <Descendant animal={animal} relation={relation} />
+              <TwoGenerations
+                generation={3}
+                parents={parents}
+                renderBox={(node, child) => {
+                  const childTag = child ? (child.animal?.earTag ?? t.unknown) : animal.earTag;
+                  return box(node, t.field[node.role], t.pedigree.parentOf(t.field[node.role], childTag));
+                }}
+              />
+            </View>
+          ))}
+        </View>
       </ScrollView>
     </Page>
   );
 }
 
 const styles = StyleSheet.create({
-  subject: {
-    marginHorizontal: space.lg,
-    marginBottom: space.xs,
-    paddingHorizontal: space.md,
-    paddingVertical: space.xs,
-    borderRadius: radius.field,
-    backgroundColor: palette.selected,
-  },
-  tree: { paddingHorizontal: space.lg, paddingVertical: space.sm },
+  page: { gap: space.sm, paddingHorizontal: space.md, paddingBottom: space.lg },
+  key: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  branch: { gap: space.sm, paddingTop: space.sm, paddingBottom: space.lg },
 });

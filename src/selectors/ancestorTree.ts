@@ -37,3 +37,8 @@ export function ancestorTree(herd: Herd, subject: Animal, generations: number): 
   const parents = parentsOf(subject, generations);
   return { subject, parents, hasRepeats };
 }
+
+/** The animal in each known place of these branches, so a repeated ancestor is listed each time. */
+export function knownAncestors(branches: readonly TreeNode[]): Animal[] {
+  return branches.flatMap(({ animal, parents }) => (animal ? [animal, ...knownAncestors(parents)] : []));
+}

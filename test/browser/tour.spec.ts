@@ -127,7 +127,9 @@ for (const [tag, width, textScale] of [
       await see('detail-long', t.history.noFiber);
       writeFileSync(`${folder}/sheet-long.pdf`, (await app.printed(t.detail.exportPdf)).pdf);
       await app.tap(t.pedigree.title);
-      await see('pedigree', t.pedigree.repeatedKey, { scrollsSideways: true });
+      await see('pedigree', t.pedigree.repeatedKey);
+      await app.tapRow(t.pedigree.earlier);
+      await see('pedigree-earlier', t.pedigree.generation[2]);
       await app.tap(t.action.back);
       await app.tap(t.action.delete);
       await see('delete', t.detail.deleteText);

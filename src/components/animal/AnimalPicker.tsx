@@ -6,6 +6,7 @@ import type { HerdEntry } from '@/models/herd';
 import { AnimalRow } from './AnimalRow';
 import { SearchableList } from './SearchableList';
 import { Page } from '../ui/Page';
+import { TapShield } from '../ui/TapShield';
 
 interface Props {
   title: string;
@@ -30,6 +31,8 @@ export function AnimalPicker({ title, entries, emptyText, onPick, onClose }: Pro
           renderEntry={({ animal }) => <AnimalRow animal={animal} onPress={pick} />}
         />
       </Page>
+      {/* A native modal is a window of its own, above the app's shield. */}
+      <TapShield />
     </Modal>
   );
 }

@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, ScrollView, StyleSheet, View, type GestureResponderEvent } from 'react-native';
 import { Modal, Portal } from 'react-native-paper';
 
 import { useLocale } from '@/hooks/useLocale';
@@ -7,6 +7,8 @@ import { palette, radius, size, space } from '@/theme';
 
 import { AppText } from './AppText';
 import { Button, ButtonRow } from './Button';
+import { useCoverScreen } from './OverlayHost';
+import { acceptPress } from './presses';
 
 interface Props {
   title: string;
@@ -18,17 +20,19 @@ interface Props {
 
 /**
  * A dialog, shown while it is rendered. It scrolls as a whole, so that large text and the keyboard hide nothing.
- * Its content is drawn above the open herd book, so it can't call that book's hooks.
+ * Keep a text field's state in a component inside the dialog: a value from outside crosses the portal one render
+ * late, which moves the cursor on a phone.
  */
 export function Dialog({ title, onDismiss, dismissLabel, actions, children }: Props): ReactElement {
   const { t } = useLocale();
+  useCoverScreen();
   return (
     <Portal>
       <KeyboardAvoidingView behavior="padding" style={styles.fill}>
         <View style={styles.fill}>
           <Modal
             visible
-            onDismiss={onDismiss}
+            onDismiss={(event?: GestureResponderEvent) => acceptPress(event) && onDismiss()}
             overlayAccessibilityLabel={t.action.dismiss}
             contentContainerStyle={styles.dialog}
           >

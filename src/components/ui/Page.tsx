@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode, Ref } from 'react';
+import { useImperativeHandle, useRef, type ReactElement, type ReactNode, type Ref } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -7,6 +7,7 @@ import { palette, size, space } from '@/theme';
 
 import { AppText } from './AppText';
 import { IconButton } from './Button';
+import { useFocusedFieldInView } from './useFocusedFieldInView';
 
 interface PageProps {
   title: string;
@@ -55,9 +56,15 @@ export function PageScrollView({
   children: ReactNode;
   ref?: Ref<ScrollView>;
 }): ReactElement {
+  const scroller = useRef<ScrollView>(null);
+  const content = useRef<View>(null);
+  useImperativeHandle(ref, () => scroller.current!, []);
+  const followField = useFocusedFieldInView(scroller, content);
   return (
-    <ScrollView ref={ref} keyboardShouldPersistTaps="handled" contentContainerStyle={styles.scroller}>
-      <View style={styles.stack}>{children}</View>
+    <ScrollView ref={scroller} keyboardShouldPersistTaps="handled" {...followField}>
+      <View ref={content} collapsable={false} style={styles.stack}>
+        {children}
+      </View>
     </ScrollView>
   );
 }
@@ -82,6 +89,5 @@ const styles = StyleSheet.create({
     borderTopWidth: 1,
     borderTopColor: palette.hairline,
   },
-  scroller: { padding: space.lg, paddingTop: space.sm, paddingBottom: space.xxl },
-  stack: { gap: space.lg },
+  stack: { gap: space.lg, padding: space.lg, paddingTop: space.sm, paddingBottom: space.xxl },
 });

@@ -7,6 +7,7 @@ import { palette, radius, size, space, textStyles } from '@/theme';
 import { IconButton } from './Button';
 import { Icon } from './Icon';
 
+/** Paper's Searchbar always draws its magnifier as a 40 dp button, which no prop enlarges or removes. */
 export function SearchBar({
   query,
   onChange,

@@ -3,15 +3,19 @@ import { Pressable, StyleSheet, type PressableProps, type StyleProp, type ViewSt
 
 import { size } from '@/theme';
 
-/** A button of any shape, large enough for a thumb, that shows when it is pressed or disabled. */
+import { acceptPress } from './presses';
+
+/** A button of any shape, large enough for a thumb, that shows when it is pressed or disabled. A double tap counts once. */
 export function Tappable({
   style,
+  onPress,
   ...props
 }: PressableProps & { style?: StyleProp<ViewStyle> }): ReactElement {
   return (
     <Pressable
       role="button"
       {...props}
+      onPress={(event) => acceptPress(event) && onPress?.(event)}
       style={({ pressed }) => [
         styles.target,
         style,

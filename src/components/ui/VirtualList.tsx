@@ -32,6 +32,8 @@ export function VirtualList<Item>({ data, resetKey, ...list }: Props<Item>): Rea
       initialNumToRender={FIRST_SCREEN}
       maxToRenderPerBatch={FIRST_SCREEN}
       windowSize={3}
+      // Android's default detaches rows by their last position, and can leave reused ones blank.
+      removeClippedSubviews={false}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}
       {...list}

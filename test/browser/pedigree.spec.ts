@@ -1,0 +1,67 @@
+import { createLocale } from '@/i18n/locale';
+
+import { expect, test } from './app';
+
+const LONG_NAME = 'Ñusta Sumaq Tika de la Cordillera Vilcanota';
+
+/** Four generations above animal 1. Animal n has the sire 2n and the dam 2n + 1. */
+function family({ tag = (n) => `A-${n}`, name = 'Sumaq', parentOf = (n) => n } = {}) {
+  const parent = (n) => (n < 32 && parentOf(n) ? tag(parentOf(n)) : '');
+  const rows = Array.from({ length: 31 }, (_, index) => index + 1).map((n) =>
+    [tag(n), name, 'Suri', n % 2 ? 'F' : 'M', parent(2 * n), parent(2 * n + 1)].join(),
+  );
+  return ['ear_tag,name,breed,sex,sire_tag,dam_tag', ...rows].join('\n');
+}
+
+async function openPedigree(app, t, csv, tag) {
+  await app.menu(t.csv.title);
+  await app.pick(csv, t.csv.pickFile);
+  await app.tap(t.csv.importValid);
+  await app.tap(t.action.done);
+  await app.open(tag);
+  await app.tap(t.pedigree.title);
+}
+
+test.use({ viewport: { width: 320, height: 640 } });
+
+for (const locale of ['en-US', 'es-PE']) {
+  test.describe(locale, () => {
+    test.use({ locale });
+
+    test('the longest tags and names leave two generations and the way on in view', async ({ app }) => {
+      const { t } = createLocale(locale);
+      const tag = (n) => `WM-2024-${String(n).padStart(10, '0')}-W`;
+      await openPedigree(app, t, family({ tag, name: LONG_NAME }), tag(1));
+
+      const { sire, dam } = t.pedigree.grandparent;
+      const relations = [t.field.sire, t.field.dam, sire.sire, sire.dam, dam.sire, dam.dam];
+      for (const shown of [
+        ...relations.map((relation, index) => app.button(`${relation}: ${tag(index + 2)} – ${LONG_NAME}`)),
+        ...t.pedigree.generation.slice(0, 2).map(app.text),
+        app.text(t.pedigree.earlier),
+        app.text(t.pedigree.known(24, 24)),
+      ]) {
+        await expect(shown).toBeInViewport({ ratio: 1 });
+      }
+    });
+  });
+}
+
+test('one tap reaches the earlier generations, where a box opens its animal', async ({ app, page }) => {
+  await openPedigree(app, createLocale('en').t, family(), 'A-1');
+  await app.tapRow('Two more generations');
+  await expect(app.text('Great-great-grandparents').first()).toBeInViewport();
+  await expect(app.button('Dam of A-9: A-19 – Sumaq')).toBeInViewport({ ratio: 1 });
+  await app.tap('Dam of A-15: A-31 – Sumaq');
+  await expect(page.getByRole('heading', { name: 'A-31 – Sumaq' })).toBeVisible();
+});
+
+test('gaps and repeated ancestors are marked', async ({ app }) => {
+  const halfSiblings = (n) => ({ 6: 4, 7: 0 })[n] ?? n;
+  await openPedigree(app, createLocale('en').t, family({ parentOf: halfSiblings }), 'A-1');
+  await expect(app.field("Dam's dam: Unknown")).toBeInViewport({ ratio: 1 });
+  await expect(app.button("Sire's sire: A-4 – Sumaq. Repeated")).toContainText('×2');
+  await expect(app.button("Dam's sire: A-4 – Sumaq. Repeated")).toContainText('×2');
+  await expect(app.button("Sire's dam: A-5 – Sumaq")).not.toContainText('×');
+  await expect(app.text('18 of 24 ancestors known')).toBeInViewport();
+});
