@@ -8,6 +8,7 @@ import { planImport, type ImportPlan, type ImportReading } from '@/documents/imp
 import { describeProblem } from '@/documents/import/report';
 import { MAX_FILE_BYTES, TOO_LARGE, type Encoding } from '@/documents/table/decode';
 import { createLocale } from '@/i18n/locale';
+import { categoryOn } from '@/models/category';
 import { currentDay } from '@/models/dates';
 import { Herd } from '@/models/herd';
 import { Pedigree } from '@/models/pedigree/pedigree';
@@ -44,21 +45,19 @@ function listAnimals({ rows, animals }: ImportPlan): object[] {
   return rows
     .filter((row) => row.animal)
     .map(({ sire, dam }, index) => {
-      const {
-        earTag,
-        name,
-        breed,
-        sex,
-        fiberColor,
-        birthDate,
-        status,
-        category,
-        reproStatus,
-        valueAmount,
-        notes,
-      } = animals[index];
+      const { earTag, name, breed, sex, fiberColor, birthDate, status, reproStatus, valueAmount, notes } =
+        animals[index];
       return {
-        ...{ earTag, name, breed, sex, fiberColor: fiberColor || null, birthDate, status, category },
+        ...{
+          earTag,
+          name,
+          breed,
+          sex,
+          fiberColor: fiberColor || null,
+          birthDate,
+          status,
+          category: categoryOn(animals[index], currentDay()),
+        },
         ...{ sireTag: sire?.earTag ?? null, damTag: dam?.earTag ?? null, reproStatus, valueAmount, notes },
         ...{ inbreeding: inbreeding[index], inbreedingAll: inbreedingAll[index] },
       };

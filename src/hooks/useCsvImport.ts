@@ -1,10 +1,12 @@
 import { useState } from 'react';
-import { type ImportPlan, planImport } from '@/documents/import/plan';
+
+import { planImport, type ImportPlan } from '@/documents/import/plan';
 import { errorListFile, templateFile, type TextFile } from '@/documents/import/writeFiles';
-import { type Encoding, MAX_FILE_BYTES, TOO_LARGE } from '@/documents/table/decode';
+import { MAX_FILE_BYTES, TOO_LARGE, type Encoding } from '@/documents/table/decode';
 import { pickFile } from '@/platform/filePicker';
 import { shareFile } from '@/platform/share';
 import { importAnimals, importContextOf } from '@/storage/actions/import';
+
 import { useBook } from './useBook';
 import { useLocale } from './useLocale';
 import { useSharing } from './useSharing';

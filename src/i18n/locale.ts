@@ -3,6 +3,7 @@ import { monthsBetween } from '@/models/dates';
 import type { Failure } from '@/models/failure';
 import type { ImportIssue, Refusal } from '@/models/importIssues';
 import type { AnimalFields, CalendarDay } from '@/models/types';
+
 import { english, type Messages } from './en';
 import { spanish } from './es';
 import { createFormats, type Formats } from './formats';

@@ -1,4 +1,5 @@
 import type { CollectionName, RecordCounts } from '@/models/types';
+
 import type { Messages } from './en';
 
 /** "25 animals", and a line for each other kind of record that there is. */

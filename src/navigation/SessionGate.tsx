@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import { StyleSheet, View } from 'react-native';
+
 import { OverlayHost } from '@/components/ui/OverlayHost';
 import { TapShield } from '@/components/ui/TapShield';
 import { ToastBar } from '@/components/ui/ToastBar';
@@ -9,6 +10,7 @@ import { BookContext } from '@/hooks/useBook';
 import { useSession } from '@/hooks/useSession';
 import { BookClosedScreen } from '@/screens/BookClosedScreen';
 import { CrashScreen } from '@/screens/CrashScreen';
+
 import { HerdStack } from './HerdStack';
 
 /** The screens exist only while the book is open, so Delete all takes their state and history with it. */

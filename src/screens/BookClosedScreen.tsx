@@ -6,9 +6,7 @@ import { Button } from '@/components/ui/Button';
 import { MessagePage } from '@/components/ui/MessagePage';
 import { Notice } from '@/components/ui/Notice';
 import { useLocale } from '@/hooks/useLocale';
-import { useSession } from '@/hooks/useSession';
-import { isBeyondRetry } from '@/storage/openBook';
-import type { Phase } from '@/storage/session';
+import { isBeyondRetry, useSession, type Phase } from '@/hooks/useSession';
 import { palette } from '@/theme';
 
 export function BookClosedScreen({ phase }: { phase: Exclude<Phase, { kind: 'open' }> }): ReactElement {

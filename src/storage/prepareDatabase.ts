@@ -1,6 +1,7 @@
 import type { SqlDatabase } from '@/platform/sqlDatabase';
+
 import { FORMAT_VERSION, MIGRATIONS } from './format/migrations';
-import { type Repository, TABLE_NAMES, type TableName } from './repository';
+import { TABLE_NAMES, type Repository, type TableName } from './repository';
 import { selectNumber, sqlNameOf } from './sqliteRepository';
 
 /**

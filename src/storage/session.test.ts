@@ -1,7 +1,10 @@
 import { readFileSync, truncateSync, writeFileSync } from 'node:fs';
+
 import { expect, test } from 'vitest';
+
 import { add, aFiberRecord, csvOf, edit, importText, recordsFor, setPreferences } from '@test/bookActions';
 import { folderDevice, launch } from '@test/folderDevice';
+
 import { loadDemo } from './actions/demo';
 import { saveFiberRecord } from './actions/records';
 import { FORMAT_VERSION } from './format/migrations';

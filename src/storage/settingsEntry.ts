@@ -1,4 +1,5 @@
 import type { Settings } from '@/models/types';
+
 import type { Erasable, KeyValueStore } from './device';
 import { FORMAT_VERSION, upgradeSettings } from './format/migrations';
 import { parseJson } from './format/schemas';

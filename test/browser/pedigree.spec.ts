@@ -60,8 +60,8 @@ test('gaps and repeated ancestors are marked', async ({ app }) => {
   const halfSiblings = (n) => ({ 6: 4, 7: 0 })[n] ?? n;
   await openPedigree(app, createLocale('en').t, family({ parentOf: halfSiblings }), 'A-1');
   await expect(app.field("Dam's dam: Unknown")).toBeInViewport({ ratio: 1 });
-  await expect(app.button("Sire's sire: A-4 – Sumaq. Repeated")).toContainText('×2');
-  await expect(app.button("Dam's sire: A-4 – Sumaq. Repeated")).toContainText('×2');
+  await expect(app.button("Sire's sire: A-4 ×2 – Sumaq. Repeated")).toContainText('×2');
+  await expect(app.button("Dam's sire: A-4 ×2 – Sumaq. Repeated")).toContainText('×2');
   await expect(app.button("Sire's dam: A-5 – Sumaq")).not.toContainText('×');
   await expect(app.text('18 of 24 ancestors known')).toBeInViewport();
 });

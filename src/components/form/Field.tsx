@@ -9,7 +9,10 @@ import { AppText } from '../ui/AppText';
 import { Notice } from '../ui/Notice';
 
 /** After each refused save, a field with an issue asks the form to scroll to it. */
-export const RevealContext = createContext({ reveal: (_field: View): void => {}, refusals: 0 });
+export const RevealContext = createContext<{ reveal(field: View): void; refusals: number }>({
+  reveal: () => {},
+  refusals: 0,
+});
 
 export interface FieldProps {
   label: string;

@@ -6,12 +6,12 @@ import type { FormControl } from '@/hooks/useDraft';
 import { useLocale } from '@/hooks/useLocale';
 import { palette, space } from '@/theme';
 
+import { RevealContext } from './Field';
 import { AppText } from '../ui/AppText';
 import { Button, ButtonRow } from '../ui/Button';
 import { Dialog } from '../ui/Dialog';
 import { Notice } from '../ui/Notice';
 import { Page, PageScrollView } from '../ui/Page';
-import { RevealContext } from './Field';
 
 /** Scrolls to the first of the fields that report an issue together. */
 function useReveal() {

@@ -5,10 +5,10 @@ import { useLocale } from '@/hooks/useLocale';
 import { animalLabel } from '@/models/earTag';
 import type { Animal } from '@/models/types';
 
+import { FormPage } from './FormPage';
 import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
 import { Dialog } from '../ui/Dialog';
-import { FormPage } from './FormPage';
 
 interface Props {
   title: string;

@@ -39,9 +39,11 @@ export function AncestorBox({ animal, relation, spokenRelation, places, onOpen }
     );
   }
   const isRepeated = places > 1;
+  // In the order drawn, so that voice control can go by what it reads.
+  const label = animalLabel(isRepeated ? { ...animal, earTag: `${animal.earTag} ×${places}` } : animal);
   return (
     <Tappable
-      aria-label={`${spokenRelation}: ${animalLabel(animal)}${isRepeated ? `. ${t.pedigree.repeated}` : ''}`}
+      aria-label={`${spokenRelation}: ${label}${isRepeated ? `. ${t.pedigree.repeated}` : ''}`}
       onPress={() => onOpen(animal.id)}
       style={[styles.box, isRepeated && styles.repeated]}
     >

@@ -1,9 +1,9 @@
 import type { Commitments } from '@/models/herdRules';
 import type { CalendarDay, CollectionName, HistoryName } from '@/models/types';
 
+import type { ActionContext } from './action';
 import { HISTORIES, HISTORY_NAMES } from '../format/collections';
 import type { DamagedRow } from '../format/rows';
-import type { ActionContext } from './action';
 
 /** Damaged rows can't be read as records, but an id in their text still shows whom they belong to. */
 export function isNamedByDamaged(
