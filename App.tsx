@@ -1,17 +1,16 @@
-import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
 import { Inter_400Regular } from '@expo-google-fonts/inter/400Regular';
 import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
 import { Lora_600SemiBold } from '@expo-google-fonts/lora/600SemiBold';
+import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { randomUUID } from 'expo-crypto';
 import { useFonts } from 'expo-font';
 import { useLocales } from 'expo-localization';
 import { hide as hideSplash, preventAutoHideAsync } from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
-import { useEffect, useMemo, useState, type ReactElement } from 'react';
+import { type ReactElement, useEffect, useMemo, useState } from 'react';
 import { PaperProvider } from 'react-native-paper';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
-
 import { paperTheme } from '@/components/ui/paperTheme';
 import { LocaleContext } from '@/hooks/useLocale';
 import { SessionContext } from '@/hooks/useSession';
@@ -20,6 +19,8 @@ import { SessionGate } from '@/navigation/SessionGate';
 import { database } from '@/platform/database';
 import { eraseMarker } from '@/platform/eraseMarker';
 import { files } from '@/platform/files';
+import { safetyCopies } from '@/platform/safetyCopies';
+import { setAside } from '@/platform/setAside';
 import { Session } from '@/storage/session';
 
 const FONTS = { Inter_400Regular, Inter_600SemiBold, Lora_600SemiBold, ...MaterialCommunityIcons.font };
@@ -33,7 +34,16 @@ export function App(): ReactElement | null {
     [languageTag, regionCode, decimalSeparator],
   );
   const [session] = useState(
-    () => new Session({ database, keyValues: AsyncStorage, files, eraseMarker, createId: randomUUID }),
+    () =>
+      new Session({
+        database,
+        setAside,
+        safetyCopies,
+        keyValues: AsyncStorage,
+        files,
+        eraseMarker,
+        createId: randomUUID,
+      }),
   );
   useEffect(() => void session.start(), [session]);
 

@@ -8,7 +8,7 @@ const project = (platform) => ({
   moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1', '^@test/(.*)$': '<rootDir>/test/$1' },
   modulePathIgnorePatterns: ['<rootDir>/.build/'],
   transformIgnorePatterns: [
-    'node_modules/(?!(@?react-native|@?expo|@react-navigation|@exodus|@shopify|react-error-boundary|standard-navigation))',
+    'node_modules/(?!(@?react-native|@?expo|@react-navigation|@exodus|hucre|@shopify|react-error-boundary|standard-navigation))',
   ],
 });
 

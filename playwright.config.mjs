@@ -18,6 +18,8 @@ export default defineConfig({
     locale: 'en-US',
     timezoneId: 'America/Lima',
     actionTimeout: 15_000,
+    // A worker would answer the requests that some tests make fail.
+    serviceWorkers: 'block',
     launchOptions: { executablePath: findChromium() },
   },
   webServer: { command: `sirv dist --quiet --host 127.0.0.1 --port ${PORT}`, port: PORT },

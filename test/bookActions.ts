@@ -2,11 +2,12 @@ import { planImport } from '@/documents/import/plan';
 import { unchangedInput } from '@/models/animalRules';
 import { inSequence } from '@/storage/actions/action';
 import { saveAnimal } from '@/storage/actions/animals';
+import { makeBackup } from '@/storage/actions/backup';
 import { importAnimals, importContextOf } from '@/storage/actions/import';
 import { setTodaysScore } from '@/storage/actions/records';
 import { savePreferences } from '@/storage/actions/settings';
+import { readBackup } from '@/storage/backup/readBackup';
 import { cachedRecords } from '@/storage/historyCache';
-
 import { anAnimal, inputOf } from './animals';
 
 /** Saves an animal whose id is its tag, with today's score if one is given. */
@@ -65,3 +66,12 @@ export const aMating = (id, damId, sireId, fields = {}) => ({
   isDemo: false,
   ...fields,
 });
+
+/** Makes a backup and marks it as saved. */
+export async function backUp(book) {
+  const { bytes, markSaved } = await book.preview(makeBackup);
+  await book.run(markSaved);
+  return bytes;
+}
+
+export const restoreFile = async (session, bytes) => session.restore(await readBackup(bytes));

@@ -42,7 +42,15 @@ export function folderDevice(root = freshFolder()) {
       exists: step(`${name} exists`, () => fs.readdirSync(path).length > 0),
     };
   };
-  const [database, files, marker, values] = ['database', 'files', 'marker', 'values'].map(folder);
+  const [database, aside, copies, files, marker, values] = [
+    'database',
+    'aside',
+    'copies',
+    'files',
+    'marker',
+    'values',
+  ].map(folder);
+  const move = (from, to) => fs.renameSync(join(from.path, 'herd.db'), join(to.path, 'herd.db'));
   const valueFile = (key) => join(values.path, encodeURIComponent(key));
   const device = {
     root,
@@ -55,6 +63,25 @@ export function folderDevice(root = freshFolder()) {
       open: step(
         'database open',
         () => (device.sql = openNodeSqlite(device.databaseFile, (sql) => device.before(sql))),
+      ),
+    },
+    setAside: {
+      ...aside,
+      take: step('aside take', async () => {
+        move(database, aside);
+        await database.destroy();
+      }),
+      putBack: step('aside put back', async () => {
+        await database.destroy();
+        move(aside, database);
+      }),
+    },
+    safetyCopies: {
+      ...copies,
+      write: step('copy write', (name, bytes) => fs.writeFileSync(join(copies.path, name), bytes)),
+      read: step('copy read', (name) => fs.readFileSync(join(copies.path, name))),
+      removeAllBut: step('copy remove', (kept) =>
+        fs.readdirSync(copies.path).forEach((name) => name !== kept && fs.rmSync(join(copies.path, name))),
       ),
     },
     eraseMarker: {

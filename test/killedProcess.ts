@@ -1,19 +1,24 @@
 // Does one action after another on the folder it is given, saying when each begins and ends, until it is killed.
 import { writeSync } from 'node:fs';
-
+import { makeBackup } from '@/storage/actions/backup';
 import { loadDemo, removeDemo } from '@/storage/actions/demo';
-
-import { add, csvOf, importText, setPreferences } from './bookActions';
+import { add, csvOf, importText, restoreFile, setPreferences } from './bookActions';
 import { launch } from './folderDevice';
 
 async function work() {
   const { session } = await launch(process.argv[2]);
+  let bytes;
   const actions = [
     (book) => add(book, 'SAVED', {}, 3),
     (book) => importText(book, csvOf('I', 1000)),
     (book) => book.run(loadDemo),
-    (book) => book.run(removeDemo),
+    async (book) => {
+      ({ bytes } = await book.preview(makeBackup));
+      return book.run(removeDemo);
+    },
     (book) => setPreferences(book, { farmName: 'Fundo' }),
+    () => restoreFile(session, bytes),
+    () => session.undo(),
     () => session.deleteAll(),
   ];
   for (let done = 0; done < 600; done++) {

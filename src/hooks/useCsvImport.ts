@@ -1,12 +1,11 @@
 import { useState } from 'react';
-
-import { planImport, type ImportPlan } from '@/documents/import/plan';
+import { type ImportPlan, planImport } from '@/documents/import/plan';
 import { errorListFile, templateFile, type TextFile } from '@/documents/import/writeFiles';
-import { MAX_FILE_BYTES, TOO_LARGE, type Encoding } from '@/documents/table/decode';
+import { type Encoding, MAX_FILE_BYTES, TOO_LARGE } from '@/documents/table/decode';
 import { pickFile } from '@/platform/filePicker';
 import { shareFile } from '@/platform/share';
 import { importAnimals, importContextOf } from '@/storage/actions/import';
-
+import { nextPaint } from './nextPaint';
 import { useBook } from './useBook';
 import { useLocale } from './useLocale';
 import { useSharing } from './useSharing';
@@ -31,9 +30,6 @@ export interface CsvImport {
   downloadTemplate(): void;
   downloadErrors(plan: ImportPlan): void;
 }
-
-/** Lets the step's name reach the screen before work that blocks it. */
-const nextPaint = () => new Promise((resolve) => requestAnimationFrame(() => setTimeout(resolve)));
 
 const shareCsv = ({ name, text }: TextFile) => shareFile({ name, type: 'csv', content: text });
 

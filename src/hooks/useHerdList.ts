@@ -1,8 +1,7 @@
 import { useMemo, useState } from 'react';
-
-import { isMember, type HerdEntry } from '@/models/herd';
-import { filterHerd, NO_FILTERS, search, type Filters } from '@/selectors/search';
-
+import { type HerdEntry, isMember } from '@/models/herd';
+import { filterHerd, type Filters, NO_FILTERS, search } from '@/selectors/search';
+import type { Arrival } from '@/storage/session';
 import { useBookState, useHerd } from './useBook';
 import { useSession } from './useSession';
 
@@ -19,8 +18,8 @@ export interface HerdList {
   clearFilters(): void;
   damagedRecords: number;
   hasDamagedSettings: boolean;
-  /** Delete all has finished, and nothing has been added since. */
-  isJustErased: boolean;
+  /** What replaced the whole book, until the herd changes again. */
+  arrival: Arrival | null;
 }
 
 export function useHerdList(): HerdList {
@@ -62,6 +61,6 @@ export function useHerdList(): HerdList {
     clearFilters,
     damagedRecords: useBookState((state) => state.damaged.length),
     hasDamagedSettings: useBookState((state) => state.settingsEntry === 'damaged'),
-    isJustErased: phase.kind === 'open' && phase.wasErased && herd === herdAtStart,
+    arrival: phase.kind === 'open' && herd === herdAtStart ? phase.arrival : null,
   };
 }

@@ -8,11 +8,19 @@ export { isBeyondRetry, type Phase };
 
 export const SessionContext = createContext<Session | null>(null);
 
-export function useSession(): { phase: Phase; retry(): void; deleteAll(): void } {
+export interface SessionControl extends Pick<Session, 'restore' | 'undo'> {
+  phase: Phase;
+  retry(): void;
+  deleteAll(): void;
+}
+
+export function useSession(): SessionControl {
   const session = useContext(SessionContext)!;
   return {
     phase: useStore(session.store),
     retry: () => void session.start(),
     deleteAll: () => void session.deleteAll(),
+    restore: (backup) => session.restore(backup),
+    undo: () => session.undo(),
   };
 }

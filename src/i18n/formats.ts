@@ -7,6 +7,8 @@ import type { BirthDate, CalendarDay } from '@/models/types';
 
 export interface Formats {
   day(day: CalendarDay): string;
+  /** An ISO timestamp, on the phone's clock. */
+  moment(timestamp: string): string;
   /** As exactly as it was entered. */
   birth(birth: BirthDate): string;
   /** January is 1. */
@@ -19,6 +21,8 @@ export interface Formats {
   decimalMark(): string;
 }
 
+const DAY = { day: 'numeric', month: 'short', year: 'numeric' } as const;
+
 /** A phone can be set to another decimal mark than its region's. */
 export function createFormats(tag: string, chosenMark?: string | null): Formats {
   // Each formatter is slow to build, and the herd list needs none of them.
@@ -26,7 +30,7 @@ export function createFormats(tag: string, chosenMark?: string | null): Formats 
     const formatter = memoize<void, Intl.DateTimeFormat>(() => new Intl.DateTimeFormat(tag, options));
     return (day: CalendarDay) => formatter().format(noonOf(day));
   };
-  const day = dateFormat({ day: 'numeric', month: 'short', year: 'numeric' });
+  const day = dateFormat(DAY);
   const monthAndYear = dateFormat({ month: 'short', year: 'numeric' });
   const month = dateFormat({ month: 'short' });
   const regionMark = memoize<void, string>(() =>
@@ -38,8 +42,13 @@ export function createFormats(tag: string, chosenMark?: string | null): Formats 
       new Intl.NumberFormat(tag, { style: 'currency', currency, minimumFractionDigits: 2 }),
   );
   const fixed = (value: number, decimals: number) => value.toFixed(decimals).replace('.', decimalMark());
+  const moments = memoize<void, Intl.DateTimeFormat>(
+    () => new Intl.DateTimeFormat(tag, { ...DAY, hour: 'numeric', minute: '2-digit' }),
+  );
+
   return {
     day,
+    moment: (timestamp) => moments().format(new Date(timestamp)),
     birth(birth) {
       if (isExactBirth(birth)) return day(birth);
       return birth.includes('-') ? monthAndYear(earliestDayOf(birth)) : birth;

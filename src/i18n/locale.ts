@@ -21,7 +21,7 @@ export interface Locale {
   color(stored: string): string;
   issue(issue: ImportIssue): string;
   refusal(refusal: Refusal): string;
-  failure(failure: Failure, attempt?: 'save' | 'read' | 'share'): string;
+  failure(failure: Failure, attempt?: keyof Messages['errors']['attempt']): string;
 }
 
 /** What a phone can be set to apart from its language. */

@@ -60,5 +60,5 @@ export const NATURAL_COLORS = [
 export type NaturalColor = (typeof NATURAL_COLORS)[number];
 
 /** The places where the app keeps data, which Delete all empties and checks. */
-export const DATA_PLACES = ['records', 'settings', 'files'] as const;
+export const DATA_PLACES = ['records', 'setAside', 'safetyCopies', 'settings', 'files'] as const;
 export type DataPlace = (typeof DATA_PLACES)[number];

@@ -33,6 +33,7 @@ export interface RefusalDetails {
   tooLarge: { megabytes: number };
   tooManyRows: { max: number };
   workbook: NoDetails;
+  backup: NoDetails;
   notUtf8: NoDetails;
   notText: NoDetails;
   empty: NoDetails;

@@ -1,10 +1,10 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
-
 import { useToastControl } from '@/components/ui/ToastProvider';
 import { AnimalDetailScreen } from '@/screens/AnimalDetailScreen';
 import { AnimalFormScreen } from '@/screens/AnimalFormScreen';
+import { BackupScreen } from '@/screens/BackupScreen';
 import { ConditionFormScreen } from '@/screens/ConditionFormScreen';
 import { FiberFormScreen } from '@/screens/FiberFormScreen';
 import { HerdListScreen } from '@/screens/HerdListScreen';
@@ -14,7 +14,6 @@ import { MatingResultScreen } from '@/screens/MatingResultScreen';
 import { PedigreeScreen } from '@/screens/PedigreeScreen';
 import { SettingsScreen } from '@/screens/SettingsScreen';
 import { palette } from '@/theme';
-
 import type { Routes } from './routes';
 
 const Stack = createNativeStackNavigator<Routes>();
@@ -34,6 +33,7 @@ export function HerdStack(): ReactElement {
         <Stack.Screen name="MatingCheck" component={MatingCheckScreen} />
         <Stack.Screen name="MatingResult" component={MatingResultScreen} />
         <Stack.Screen name="Import" component={ImportScreen} />
+        <Stack.Screen name="Backup" component={BackupScreen} />
         <Stack.Screen name="Settings" component={SettingsScreen} />
       </Stack.Navigator>
     </NavigationContainer>

@@ -13,13 +13,14 @@ import { CrashScreen } from '@/screens/CrashScreen';
 
 import { HerdStack } from './HerdStack';
 
-/** The screens exist only while the book is open, so Delete all takes their state and history with it. */
+/** The screens exist only while the book is open, so Delete all or a restore takes their state and history with it. */
 export function SessionGate(): ReactElement {
   const { phase } = useSession();
   return (
     <View style={styles.app}>
       {phase.kind === 'open' ? (
         <ErrorBoundary
+          key={phase.era}
           fallbackRender={({ resetErrorBoundary }) => <CrashScreen onBack={resetErrorBoundary} />}
         >
           <BookContext value={phase.book}>

@@ -9,5 +9,6 @@ export type Routes = {
   MatingCheck: { damId: string };
   MatingResult: { damId: string; sireId: string };
   Import: undefined;
+  Backup: undefined;
   Settings: undefined;
 };

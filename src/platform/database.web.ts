@@ -13,7 +13,7 @@ function isHeldElsewhere(error: unknown): boolean {
 }
 
 /** Stops our worker, and allows time for its files, or those of a tab that is closing, to come free. */
-async function withFilesReleased<Result>(work: () => Promise<Result>): Promise<Result> {
+export async function withFilesReleased<Result>(work: () => Promise<Result>): Promise<Result> {
   stopWorker();
   for (const wait of RELEASE_WAITS_MS) {
     try {

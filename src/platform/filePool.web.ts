@@ -1,26 +1,15 @@
 // In a browser expo-sqlite keeps the database and its journal in a pool of files with random names.
 import { HEADER_BYTES, parseHeader } from './poolHeader.web';
+import { siteFolder } from './siteFolder.web';
 import { DATABASE_NAME } from './sqlDatabase';
 
-const FOLDER = 'expo-sqlite';
+export const poolFolder = siteFolder('expo-sqlite');
 const CAPACITY = 6;
 /** A journal no longer than its own header has no pages, as when the very first write was cut short. */
 const JOURNAL_HEADER_BYTES = 4096;
 
-async function openFolder(): Promise<FileSystemDirectoryHandle | undefined> {
-  const root = await navigator.storage.getDirectory();
-  // Creating the folder just to look in it would fail on a full disk.
-  for await (const entry of root.values())
-    if (entry.kind === 'directory' && entry.name === FOLDER) return entry;
-  return undefined;
-}
-
 async function listFiles(): Promise<File[]> {
-  const found: File[] = [];
-  for await (const entry of (await openFolder())?.values() ?? []) {
-    if (entry.kind === 'file') found.push(await entry.getFile());
-  }
-  return found;
+  return Promise.all((await poolFolder.list()).map((handle) => handle.getFile()));
 }
 
 async function filesWithData(): Promise<File[]> {
@@ -45,16 +34,12 @@ export const filePool = {
 
   /** The library fills only a pool that has no file at all, but it adopts an empty file as a free one. */
   async fill(): Promise<void> {
-    const root = await navigator.storage.getDirectory();
-    const folder = await root.getDirectoryHandle(FOLDER, { create: true });
+    const folder = await poolFolder.create();
     for (let count = (await listFiles()).length; count < CAPACITY; count++) {
       await folder.getFileHandle(crypto.randomUUID(), { create: true });
     }
   },
 
   /** Throws while a worker holds any of the files. */
-  async remove(): Promise<void> {
-    const root = await navigator.storage.getDirectory();
-    if (await openFolder()) await root.removeEntry(FOLDER, { recursive: true });
-  },
+  remove: poolFolder.remove,
 };

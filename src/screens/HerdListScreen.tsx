@@ -1,6 +1,5 @@
-import { useCallback, type ReactElement } from 'react';
+import { type ReactElement, useCallback } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
-
 import { AnimalRow } from '@/components/animal/AnimalRow';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
@@ -13,7 +12,7 @@ import { VirtualList } from '@/components/ui/VirtualList';
 import { useHerdList } from '@/hooks/useHerdList';
 import { useLocale } from '@/hooks/useLocale';
 import { palette, space } from '@/theme';
-
+import { BackupReminder } from './herd-list/BackupReminder';
 import { EmptyHerd } from './herd-list/EmptyHerd';
 import { FilterChips } from './herd-list/FilterChips';
 import { HerdMenu } from './herd-list/HerdMenu';
@@ -32,10 +31,11 @@ export function HerdListScreen({ navigation }: ScreenProps<'HerdList'>): ReactEl
     [navigation],
   );
 
-  const menu = <HerdMenu onImport={startImport} onSettings={() => navigation.navigate('Settings')} />;
+  const menu = <HerdMenu onOpen={(screen) => navigation.navigate(screen)} />;
   const notices = (
     <>
-      {list.isJustErased && <Notice tone="good" title={t.erase.done} text={t.erase.doneText} />}
+      {list.arrival === 'erased' && <Notice tone="good" title={t.erase.done} text={t.erase.doneText} />}
+      {list.arrival && list.arrival !== 'erased' && <Notice tone="good" text={t.backup[list.arrival]} />}
       {list.damagedRecords > 0 && (
         <Notice tone="caution" text={t.errors.damagedRecords(list.damagedRecords)} />
       )}
@@ -63,6 +63,7 @@ export function HerdListScreen({ navigation }: ScreenProps<'HerdList'>): ReactEl
         ListHeaderComponent={
           <View style={styles.header}>
             {notices}
+            {list.query === '' && <BackupReminder />}
             <FilterChips filters={list.filters} onChange={list.setFilters} />
             <AppText variant="label" color={palette.secondaryText} aria-live="polite">
               {t.list.count(list.matching, list.total)}

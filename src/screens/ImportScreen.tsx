@@ -1,15 +1,11 @@
 import type { ReactElement } from 'react';
-import { ActivityIndicator } from 'react-native';
-
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { Page, PageScrollView } from '@/components/ui/Page';
-import { WrapRow } from '@/components/ui/WrapRow';
+import { Working } from '@/components/ui/Working';
 import { useCsvImport } from '@/hooks/useCsvImport';
 import { useLocale } from '@/hooks/useLocale';
-import { palette } from '@/theme';
-
 import { PlanList } from './import/PlanList';
 import type { ScreenProps } from './screenProps';
 
@@ -21,12 +17,7 @@ export function ImportScreen({ navigation }: ScreenProps<'Import'>): ReactElemen
   const status = (
     <>
       {message && <Notice tone={message.isError ? 'error' : 'muted'} text={message.text} />}
-      {step && (
-        <WrapRow>
-          <ActivityIndicator aria-label={t.csv.step[step]} color={palette.action} />
-          <AppText aria-live="polite">{t.csv.step[step]}</AppText>
-        </WrapRow>
-      )}
+      {step && <Working label={t.csv.step[step]} />}
     </>
   );
   const isFirstPick = stage.kind === 'start' && !readAsWindows;

@@ -1,12 +1,11 @@
 import { Herd } from '@/models/herd';
 import { DEFAULT_SETTINGS } from '@/models/settings';
 import type { Settings } from '@/models/types';
-
-import { herdAfter, type Change } from './change';
-import { readBookStatus, type BookStatus } from './format/bookStatus';
+import { type Change, herdAfter } from './change';
+import { type BookStatus, firstStatus, readBookStatus } from './format/bookStatus';
 import { HISTORY_NAMES } from './format/collections';
-import { readRows, type DamagedRow } from './format/rows';
-import { cacheAfter, NOTHING_CACHED, type HistoryCache } from './historyCache';
+import { type DamagedRow, readRows } from './format/rows';
+import { cacheAfter, type HistoryCache, NOTHING_CACHED } from './historyCache';
 import type { Repository } from './repository';
 import type { SettingsEntry } from './settingsEntry';
 
@@ -31,7 +30,7 @@ export function withDamaged(
 
 /** Reads the animals and the settings. Of the other records it reads only those that no animal would lead to. */
 export async function readBookState(repository: Repository, entry: SettingsEntry): Promise<BookState> {
-  const [stored, status, animalRows, ...ownerless] = await Promise.all([
+  const [stored, storedStatus, animalRows, ...ownerless] = await Promise.all([
     entry.read(),
     readBookStatus(repository),
     repository.animals.list(),
@@ -44,6 +43,7 @@ export async function readBookState(repository: Repository, entry: SettingsEntry
     ),
   ]);
   const { records, damaged } = readRows('animals', animalRows);
+  const status = storedStatus ?? firstStatus(records);
   const settings = status.pendingSettings ?? stored;
   return {
     herd: Herd.of(records),
@@ -56,6 +56,10 @@ export async function readBookState(repository: Repository, entry: SettingsEntry
 }
 
 export function stateAfter(state: BookState, change: Change, status: BookStatus): BookState {
+  if (change.replacesAll) {
+    const emptied = { ...state, ...change.replacesAll, herd: Herd.empty, histories: NOTHING_CACHED };
+    return stateAfter(emptied, { ...change, replacesAll: undefined }, status);
+  }
   const isRemoved = ({ collection, id }: DamagedRow) => change[collection]?.remove?.includes(id);
   return {
     herd: herdAfter(state.herd, change),

@@ -12,9 +12,18 @@ export interface KeyValueStore {
   removeItem(key: string): Promise<void>;
 }
 
+export interface SafetyCopies extends Erasable {
+  write(name: string, bytes: Uint8Array): Promise<void>;
+  read(name: string): Promise<Uint8Array>;
+  removeAllBut(name: string | undefined): Promise<void>;
+}
+
 /** Everything on the phone that the app stores data in. */
 export interface Device {
   database: Erasable & { open(): Promise<SqlDatabase | OpenRefusal> };
+  /** Where a closed database waits while a restore replaces it. */
+  setAside: Erasable & { take(): Promise<void>; putBack(): Promise<void> };
+  safetyCopies: SafetyCopies;
   keyValues: KeyValueStore;
   files: Erasable;
   /** Exists from the moment Delete all is confirmed until it has been checked. */

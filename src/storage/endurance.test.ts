@@ -22,16 +22,18 @@ import { deleteAnimal } from './actions/removal';
 import { HISTORY_NAMES, linksOf } from './format/collections';
 
 const IS_LONG_RUN = import.meta.env.MODE === 'long';
-const KILLS = IS_LONG_RUN ? 200 : 18;
+const KILLS = IS_LONG_RUN ? 200 : 24;
 const ACTIONS = IS_LONG_RUN ? 10_000 : 1000;
 
-/** Animals, condition entries, fiber records and farm name before each of the killed process's six actions. */
+/** Animals, condition entries, fiber records and farm name before each of the killed process's actions. */
 const STATES = [
   '0 0 0 null',
   '1 1 0 null',
   '1001 1 0 null',
   '1026 40 50 null',
   '1001 1 0 null',
+  '1001 1 0 Fundo',
+  '1026 40 50 null',
   '1001 1 0 Fundo',
 ];
 
@@ -48,9 +50,9 @@ test(`killed ${KILLS} times, each action is whole or absent and every finished o
   for (const [run, microseconds] of fc.sample(fc.noBias(fc.nat(6000)), KILLS).entries()) {
     const root = freshFolder();
     const child = spawn(process.execPath, [outfile, root], { stdio: ['ignore', 'pipe', 'inherit'] });
-    // Imports take longest, so their kills are spread wider.
+    // Imports, restores and undos take longest, so their kills are spread wider.
     const target = run % STATES.length;
-    const delay = (microseconds / 1000) * (target === 1 ? 10 : 1);
+    const delay = (microseconds / 1000) * ([1, 5, 6].includes(target) ? 15 : 1);
     let output = '';
     child.stdout.on('data', (chunk) => {
       output += chunk;
@@ -70,7 +72,7 @@ test(`killed ${KILLS} times, each action is whole or absent and every finished o
     );
     expect(settings.demoLoaded).toBe(herd.hasDemo);
     expect(device.sql.raw.pragma('integrity_check', { simple: true })).toBe('ok');
-    if (begun === 5 && counts[0] === 0) expect(bytesIn(root)).not.toMatch(/SAVED|Fundo/);
+    if (begun === STATES.length - 1 && counts[0] === 0) expect(bytesIn(root)).not.toMatch(/SAVED|Fundo/);
     device.sql.raw.close();
   }
   expect(interrupted.size).toBeGreaterThan(1);

@@ -27,6 +27,8 @@ const MARKERS = [
   'ZQFARM',
   'ZQCOLOR',
   'ZQFILE',
+  'ZQASIDE',
+  'ZQCOPY',
   'DEMO-',
 ];
 const markersIn = (root) => MARKERS.filter((marker) => bytesIn(root).includes(marker));
@@ -38,7 +40,10 @@ let steps;
 async function launchFilled() {
   const root = freshFolder();
   cpSync(filledFolder, root, { recursive: true });
-  return launch(root);
+  const app = await launch(root);
+  writeFileSync(join(app.device.setAside.path, 'herd.db'), 'ZQASIDE');
+  await app.device.safetyCopies.write('copy', 'ZQCOPY');
+  return app;
 }
 
 function expectAsInstalled({ session, device }) {
@@ -81,7 +86,7 @@ test('every marker is in the raw bytes before, and none after', async () => {
   const app = await launchFilled();
   expect(markersIn(app.device.root)).toEqual(MARKERS);
   await app.session.deleteAll();
-  expect(app.session.phase.wasErased).toBe(true);
+  expect(app.session.phase.arrival).toBe('erased');
   expectAsInstalled(app);
 });
 
@@ -114,8 +119,12 @@ test('with a fault at any step it succeeds truthfully, or says so and succeeds o
   expect(unfinished).toEqual([
     'files destroy: files',
     'database destroy: records',
+    'aside destroy: setAside',
+    'copies destroy: safetyCopies',
     'value remove: settings',
     'database exists: records',
+    'aside exists: setAside',
+    'copies exists: safetyCopies',
     'value get: settings',
     'files exists: files',
     'marker destroy: ',

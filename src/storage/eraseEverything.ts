@@ -30,6 +30,8 @@ export async function eraseEverything(device: Device, book?: HerdBook): Promise<
   const { eraseMarker } = device;
   const places: Record<DataPlace, Erasable> = {
     records: device.database,
+    setAside: device.setAside,
+    safetyCopies: device.safetyCopies,
     settings: settingsEntry(device.keyValues),
     files: device.files,
   };
@@ -54,6 +56,8 @@ export async function eraseEverything(device: Device, book?: HerdBook): Promise<
   }
   // Unlike VACUUM, deleting the files needs no free space and works on a damaged database.
   await step(() => places.records.destroy());
+  await step(() => places.setAside.destroy());
+  await step(() => places.safetyCopies.destroy());
   await step(() => places.settings.destroy());
 
   const left: DataPlace[] = [];

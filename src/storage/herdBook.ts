@@ -1,18 +1,18 @@
 import pLimit from 'p-limit';
 import { createStore, type StoreApi } from 'zustand/vanilla';
-
 import { currentDay } from '@/models/dates';
-import { failureOf, type Failure } from '@/models/failure';
+import { type Failure, failureOf } from '@/models/failure';
 import type { ByAnimal, HistoryName, RecordCounts, Records } from '@/models/types';
-
-import { done, isDone, type ActionContext, type BookAction, type Done } from './actions/action';
-import { readBookState, stateAfter, withDamaged, type BookState } from './bookState';
-import { writeRecords, type Change } from './change';
+import { type ActionContext, type BookAction, done, type Done, isDone } from './actions/action';
+import { writeSafetyCopy } from './backup/safetyCopy';
+import { type BookState, readBookState, stateAfter, withDamaged } from './bookState';
+import { type Change, statusAfter, writeRecords } from './change';
+import type { Device } from './device';
 import { writeBookStatus } from './format/bookStatus';
 import { readRows } from './format/rows';
 import { afterReading, type Cached } from './historyCache';
 import { countRecords, type Repository } from './repository';
-import type { SettingsEntry } from './settingsEntry';
+import { settingsEntry, type SettingsEntry } from './settingsEntry';
 
 /** The open herd book: its records in memory, and the one queue through which storage is reached. */
 export class HerdBook {
@@ -26,24 +26,30 @@ export class HerdBook {
   private constructor(
     private readonly repository: Repository,
     private readonly settingsEntry: SettingsEntry,
-    readonly createId: () => string,
+    private readonly device: Device,
     readonly store: StoreApi<BookState>,
   ) {}
 
-  static async open(repository: Repository, entry: SettingsEntry, createId: () => string): Promise<HerdBook> {
+  static async open(repository: Repository, device: Device): Promise<HerdBook> {
+    const entry = settingsEntry(device.keyValues);
     const state = await readBookState(repository, entry);
     const book = new HerdBook(
       repository,
       entry,
-      createId,
+      device,
       createStore(() => state),
     );
     await book.storeSettings();
+    await book.dropOldCopies();
     return book;
   }
 
   get state(): BookState {
     return this.store.getState();
+  }
+
+  createId(): string {
+    return this.device.createId();
   }
 
   /** Runs an action after those before it, and commits its change. If it fails, nothing has changed. */
@@ -102,13 +108,15 @@ export class HerdBook {
     return {
       herd: this.state.herd,
       settings: this.state.settings,
+      status: this.state.status,
       // Reading can find more of them.
       get damaged() {
         return store.getState().damaged;
       },
       today: currentDay(),
       now: new Date().toISOString(),
-      createId: this.createId,
+      createId: this.device.createId,
+      readSafetyCopy: this.device.safetyCopies.read,
       read: (name, animalIds) => this.read(name, animalIds),
     };
   }
@@ -131,15 +139,26 @@ export class HerdBook {
 
   /** Writes in one transaction, and only then shows the change. */
   private async commit(change: Change): Promise<void> {
-    const { repository, state } = this;
-    const status = { ...state.status, pendingSettings: change.settings ?? state.status.pendingSettings };
-    const next = stateAfter(state, change, status);
-    await repository.transaction(async () => {
-      await writeRecords(repository, change);
-      await writeBookStatus(repository, status);
-    });
-    this.store.setState(next);
-    await this.storeSettings();
+    const { repository, device } = this;
+    const context = this.context();
+    try {
+      const copy = change.undoable && (await writeSafetyCopy(context, device.safetyCopies, change.undoable));
+      const status = statusAfter(context.status, change, context.now, copy);
+      const next = stateAfter(this.state, change, status);
+      await repository.transaction(async () => {
+        await writeRecords(repository, change);
+        await writeBookStatus(repository, status);
+      });
+      this.store.setState(next);
+      await this.storeSettings();
+    } finally {
+      if (change.undoable ?? change.replacesAll) await this.dropOldCopies();
+    }
+  }
+
+  /** What fails to go now goes at the next start. */
+  private dropOldCopies(): Promise<void> {
+    return this.device.safetyCopies.removeAllBut(this.state.status.safetyCopy?.name).catch(() => {});
   }
 
   /**

@@ -25,14 +25,19 @@ export function blockedBy(error: unknown): Blocked {
   return { kind: 'blocked', reason: cause as BlockReason, detail };
 }
 
-async function openOn(db: SqlDatabase, device: Device): Promise<HerdBook | Blocked> {
-  const entry = settingsEntry(device.keyValues);
+/** `interrupted`: the database is blank, because a restore that had set the old one aside did not finish. */
+async function openOn(db: SqlDatabase, device: Device): Promise<HerdBook | Blocked | 'interrupted'> {
   const format = await formatOf(db);
   if (typeof format === 'string') return { kind: 'blocked', reason: format };
-  if (format === 0 && (await entry.exists())) return { kind: 'blocked', reason: 'missing' };
+  if (format === 0) {
+    if (await device.setAside.exists()) return 'interrupted';
+    if (await settingsEntry(device.keyValues).exists()) return { kind: 'blocked', reason: 'missing' };
+  }
   const repository = createSqliteRepository(db);
   await migrate(db, repository, format);
-  return HerdBook.open(repository, entry, device.createId);
+  const book = await HerdBook.open(repository, device);
+  await device.setAside.destroy().catch(() => {});
+  return book;
 }
 
 /** Writes only to a sound database, to set it up or to upgrade it. */
@@ -41,6 +46,9 @@ export async function openBook(device: Device): Promise<HerdBook | Blocked> {
   if (typeof db === 'string') return { kind: 'blocked', reason: db };
   if ('reason' in db) return db;
   const opened = await openOn(db, device).catch(blockedBy);
-  if ('reason' in opened) await db.closeAsync().catch(() => {});
-  return opened;
+  if (opened instanceof HerdBook) return opened;
+  await db.closeAsync().catch(() => {});
+  return opened === 'interrupted'
+    ? device.setAside.putBack().then(() => openBook(device), blockedBy)
+    : opened;
 }

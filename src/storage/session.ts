@@ -1,21 +1,32 @@
 import { createStore } from 'zustand/vanilla';
-
 import type { DataPlace } from '@/models/enums';
-
+import { type Failure, failureOf, GONE } from '@/models/failure';
+import { done, type Done } from './actions/action';
+import { restoreChange, undoReplacement } from './actions/backup';
+import type { Backup } from './backup/backup';
+import { rebuildDatabase } from './backup/rebuild';
+import type { Change } from './change';
 import type { Device } from './device';
 import { eraseEverything } from './eraseEverything';
 import { HerdBook } from './herdBook';
-import { blockedBy, isBeyondRetry, openBook, type Blocked } from './openBook';
+import { type Blocked, blockedBy, isBeyondRetry, openBook } from './openBook';
+
+/** What has just replaced the whole book. */
+export type Arrival = 'erased' | 'restored' | 'undone';
 
 export type Phase =
   | { kind: 'idle' | 'opening' | 'erasing' }
-  | { kind: 'open'; book: HerdBook; wasErased: boolean }
+  /** `era` changes whenever the book has been replaced, so that the screens start afresh. */
+  | { kind: 'open'; book: HerdBook; arrival: Arrival | null; era: number }
   | Blocked
   | { kind: 'eraseUnfinished'; left: DataPlace[] };
 
 /** The life of the app's data from launch: open, blocked, or being deleted. Only an open phase holds any. */
 export class Session {
   readonly store = createStore<Phase>(() => ({ kind: 'idle' }));
+
+  private era = 0;
+  private isReplacing = false;
 
   constructor(private readonly device: Device) {}
 
@@ -27,17 +38,52 @@ export class Session {
   async start(): Promise<void> {
     const { kind } = this.phase;
     if (kind === 'eraseUnfinished') return this.erase();
-    if (kind !== 'idle' && kind !== 'blocked') return;
+    if (this.isReplacing || (kind !== 'idle' && kind !== 'blocked')) return;
     this.enter({ kind: 'opening' });
     const isErasePending = await this.device.eraseMarker.exists().catch(blockedBy);
     if (typeof isErasePending !== 'boolean') return this.enter(isErasePending);
-    return isErasePending ? this.erase() : this.open(false);
+    return isErasePending ? this.erase() : this.open(null);
   }
 
   async deleteAll(): Promise<void> {
     const { phase } = this;
+    if (this.isReplacing) return;
     if (phase.kind === 'open') return this.erase(phase.book);
     if (phase.kind === 'blocked' && isBeyondRetry(phase.reason)) return this.erase();
+  }
+
+  /** Replaces everything, whole or not at all. Also serves where the database is damaged or missing. */
+  restore(backup: Backup): Promise<Done | Failure> {
+    return this.replace(restoreChange(backup), 'restored');
+  }
+
+  /** Goes back to the book as it was before the last restore or import. */
+  async undo(): Promise<Done | Failure> {
+    const prepared = this.phase.kind === 'open' ? await this.phase.book.preview(undoReplacement) : GONE;
+    return prepared.kind === 'done' ? this.replace(prepared.change!, 'undone') : prepared;
+  }
+
+  private async replace(change: Change, arrival: Arrival): Promise<Done | Failure> {
+    const { phase } = this;
+    const canReplace = phase.kind === 'open' || (phase.kind === 'blocked' && isBeyondRetry(phase.reason));
+    if (this.isReplacing || !canReplace) return GONE;
+    this.isReplacing = true;
+    try {
+      if (phase.kind !== 'open') return await this.rebuild(change, arrival);
+      const outcome = await phase.book.run(async () => done(change));
+      if (outcome.kind === 'done') this.enterOpen(phase.book, arrival);
+      // A damaged page can't even be emptied.
+      else if (outcome.cause === 'damaged') return await this.rebuild(change, arrival, phase.book);
+      return outcome;
+    } finally {
+      this.isReplacing = false;
+    }
+  }
+
+  private async rebuild(change: Change, arrival: Arrival, book?: HerdBook): Promise<Done | Failure> {
+    const outcome = await rebuildDatabase(this.device, change, book).then(() => done(), failureOf);
+    await this.open(outcome.kind === 'done' ? arrival : null);
+    return outcome;
   }
 
   private async erase(book?: HerdBook): Promise<void> {
@@ -45,13 +91,18 @@ export class Session {
     this.enter({ kind: 'erasing' });
     const result = await erasing;
     return result.kind === 'done'
-      ? this.open(true)
+      ? this.open('erased')
       : this.enter({ kind: 'eraseUnfinished', left: result.left });
   }
 
-  private async open(wasErased: boolean): Promise<void> {
+  private async open(arrival: Arrival | null): Promise<void> {
     const book = await openBook(this.device);
-    this.enter('reason' in book ? book : { kind: 'open', book, wasErased });
+    return 'reason' in book ? this.enter(book) : this.enterOpen(book, arrival);
+  }
+
+  private enterOpen(book: HerdBook, arrival: Arrival | null): void {
+    if (arrival) this.era++;
+    this.enter({ kind: 'open', book, arrival, era: this.era });
   }
 
   private enter(phase: Phase): void {

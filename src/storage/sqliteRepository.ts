@@ -6,6 +6,9 @@ import type { Row } from './format/rows';
 import { linkSql } from './format/tableSql';
 import { linkFieldsOf, TABLE_NAMES, type Repository, type Table, type TableName } from './repository';
 
+/** Keeps a restore's memory flat. */
+const ROWS_AT_ONCE = 5000;
+
 export function sqlNameOf(name: TableName): string {
   return name === 'bookStatus' ? 'book_status' : COLLECTIONS[name].table;
 }
@@ -24,9 +27,11 @@ function createTable(db: SqlDatabase, name: TableName): Table {
   const selectWhere = (condition: string, values: string[]) =>
     db.getAllAsync<Row>(`SELECT id, json FROM ${table} WHERE ${condition} ORDER BY +rowid`, values);
 
-  // A whole list crosses to SQLite as one JSON value: a call for each row would dominate an import.
+  // A list crosses to SQLite as one JSON value: a call for each row would dominate an import.
   async function runOnEach(sql: string, items: readonly unknown[]): Promise<void> {
-    if (items.length > 0) await db.runAsync(sql, [JSON.stringify(items)]);
+    for (let start = 0; start < items.length; start += ROWS_AT_ONCE) {
+      await db.runAsync(sql, [JSON.stringify(items.slice(start, start + ROWS_AT_ONCE))]);
+    }
   }
 
   return {

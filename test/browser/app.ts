@@ -59,9 +59,9 @@ export function drive(page) {
       }
     },
 
-    async pick(content, label = 'Pick file') {
+    async pick(content, label = 'Pick file', name = 'alpacas.csv') {
       const [chooser] = await Promise.all([page.waitForEvent('filechooser'), app.tap(label)]);
-      await chooser.setFiles({ name: 'alpacas.csv', mimeType: 'text/csv', buffer: Buffer.from(content) });
+      await chooser.setFiles({ name, mimeType: 'application/octet-stream', buffer: Buffer.from(content) });
     },
 
     async importCsv(content) {
@@ -76,6 +76,19 @@ export function drive(page) {
       return { name: download.suggestedFilename(), text: readFileSync(await download.path(), 'utf8') };
     },
 
+    /** From the list, and back to it. Gives the file's bytes. */
+    async backUp() {
+      await app.menu('Backup');
+      const [download] = await Promise.all([page.waitForEvent('download'), app.tap('Save backup')]);
+      await expect(app.text('No changes since.')).toBeVisible();
+      await app.tap('Back');
+      return readFileSync(await download.path());
+    },
+    async restore(bytes) {
+      await app.pick(bytes, 'Restore backup', 'backup.zip');
+      await app.tapInDialog('Restore');
+      await expect(app.text('Backup restored')).toBeVisible();
+    },
     /** Renders what the app sends to the print dialog as a PDF, and reads it back. */
     async printed(name = 'Export PDF') {
       await app.tap(name);

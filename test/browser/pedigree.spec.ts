@@ -51,8 +51,8 @@ test('one tap reaches the earlier generations, where a box opens its animal', as
   await openPedigree(app, createLocale('en').t, family(), 'A-1');
   await app.tapRow('Two more generations');
   await expect(app.text('Great-great-grandparents').first()).toBeInViewport();
-  await expect(app.button('Dam of A-9: A-19 – Sumaq')).toBeInViewport({ ratio: 1 });
-  await app.tap('Dam of A-15: A-31 – Sumaq');
+  await expect(app.button('Dam: A-19 – Sumaq. Dam of A-9')).toBeInViewport({ ratio: 1 });
+  await app.tap('Dam: A-31 – Sumaq. Dam of A-15');
   await expect(page.getByRole('heading', { name: 'A-31 – Sumaq' })).toBeVisible();
 });
 

@@ -183,6 +183,20 @@ for (const [tag, width, textScale] of [
       await app.tap(t.action.save);
       await app.tap(t.detail.toList);
 
+      await app.menu(t.backup.title);
+      await see('backup', t.backup.never);
+      const [download] = await Promise.all([page.waitForEvent('download'), app.tap(t.backup.save)]);
+      await see('backup-made', t.backup.changesSince(0));
+      await app.pick(readFileSync(await download.path()), t.backup.restore, 'backup.zip');
+      await see('restore', t.backup.restoreTitle);
+      await app.tapInDialog(t.backup.confirm);
+      await see('restored', t.backup.restored);
+      await app.menu(t.backup.title);
+      await app.tap(t.backup.undo.restore);
+      await see('undo', t.backup.undoLosesNothing);
+      await app.tapInDialog(t.action.cancel);
+      await app.tap(t.action.back);
+
       await app.menu(t.settings.title);
       await see('settings', t.settings.currency);
       await scrollTo(app.text(t.settings.yourData));

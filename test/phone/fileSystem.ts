@@ -19,6 +19,10 @@ class OwnFile {
     phone.before('read');
     return new Uint8Array(Buffer.from(phone.ownFiles.get(this.uri)));
   }
+  write(bytes) {
+    phone.ownFiles.set(this.uri, bytes.slice(0, phone.cardSpace));
+  }
+
   delete() {
     phone.ownFiles.delete(this.uri);
   }
@@ -69,13 +73,18 @@ export class File extends Entry {
     phone.before('read');
     return Uint8Array.from(fs.readFileSync(this.path));
   }
-  moveSync(target) {
-    fs.copyFileSync(this.path, target.path, fs.constants.COPYFILE_EXCL);
+  moveSync(target, { overwrite = false } = {}) {
+    fs.copyFileSync(this.path, target.path, overwrite ? 0 : fs.constants.COPYFILE_EXCL);
     fs.rmSync(this.path);
   }
 }
 
 export class Directory extends Entry {
+  static async pickDirectoryAsync() {
+    if (phone.cardSpace === null)
+      throw Object.assign(new Error('Cancelled'), { code: 'ERR_PICKER_CANCELLED' });
+    return { createFile: (name) => new OwnFile(`content://card/${name}`) };
+  }
   create({ idempotent = false } = {}) {
     if (!(idempotent && this.exists)) fs.mkdirSync(this.path);
   }

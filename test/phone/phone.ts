@@ -14,6 +14,8 @@ export const phone = {
       decimalSeparator: null,
       toPick: null,
       isPickedSizeKnown: true,
+      /** The bytes that fit in the folder that Android's picker gives; null cancels the picker. */
+      cardSpace: Infinity,
       /** The breeder's own files on Android, by content URI. They lie outside the app's folder. */
       ownFiles: new Map(),
       shared: [],

@@ -1,16 +1,15 @@
-import { useState, type ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
-
 import { useLocale } from '@/hooks/useLocale';
 import { useRecordCounts } from '@/hooks/useRecordCounts';
 import { useSession } from '@/hooks/useSession';
 import { describeCounts } from '@/i18n/recordCounts';
 import { palette } from '@/theme';
-
 import { TextField } from '../form/TextField';
 import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
 import { Dialog } from '../ui/Dialog';
+import { SaveBackupButtons } from './SaveBackupButtons';
 
 const CONFIRMING_WORD = 'DELETE';
 
@@ -39,6 +38,7 @@ function DeleteAllDialog({ onClose }: { onClose(): void }): ReactElement {
         {erase.final}
       </AppText>
       <AppText variant="small">{erase.outOfReach}</AppText>
+      {Boolean(counts?.animals) && <SaveBackupButtons isOffer />}
       <ConfirmingField label={erase.typeWord(CONFIRMING_WORD)} onMatch={setConfirmed} />
     </Dialog>
   );

@@ -1,5 +1,5 @@
 import { TextDecoder } from '@exodus/bytes/encoding-lite.js';
-
+import { startsAsBackup } from '@/documents/backup/backupFile';
 import type { Refusal } from '@/models/importIssues';
 
 export type Encoding = 'utf-8' | 'windows-1252';
@@ -16,6 +16,7 @@ const WORKBOOK_SIGNATURES = [
 
 /** Strict, with no guessing: a guess would turn a Windows "Ñ" into another letter without a word. */
 export function decodeFile(bytes: Uint8Array, encoding: Encoding): string | Refusal {
+  if (startsAsBackup(bytes)) return { code: 'backup' };
   if (bytes.length > MAX_FILE_BYTES) return TOO_LARGE;
   if (WORKBOOK_SIGNATURES.some((signature) => signature.every((byte, at) => bytes[at] === byte))) {
     return { code: 'workbook' };

@@ -54,6 +54,7 @@ const refusal: Wording<RefusalDetails> = {
   tooManyRows: ({ max }) =>
     `The file has more than ${max.toLocaleString('en')} rows. Split it, and import the oldest animals first.`,
   workbook: () => `This is an Excel workbook or another packed file, not CSV. ${SAVE_AS}`,
+  backup: () => 'This file is a backup, not a spreadsheet. Go back and choose Backup, then Restore backup.',
   notUtf8: () => `The file is not UTF-8 text. ${SAVE_AS}`,
   notText: () => `The file is not CSV text that the app can read. ${SAVE_AS}`,
   empty: () => 'The file is empty: it has no rows with animals.',

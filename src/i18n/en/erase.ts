@@ -4,9 +4,10 @@ export const erase = {
   title: 'Delete all data',
   willGo: 'This deletes from this phone:',
   everyRecord: 'Every animal and all its records',
-  theRest: 'Your settings, and the PDF and CSV files that the app keeps',
+  theRest: 'Your settings, and every file and copy that the app keeps',
   final: "This can't be undone.",
-  outOfReach: "Files that you already shared and your own spreadsheets are out of the app's reach.",
+  outOfReach:
+    "Backups saved elsewhere, files that you shared and your own spreadsheets are out of the app's reach.",
   typeWord: (word: string) => `Type ${word} to confirm`,
   useCapitals: (word: string) => `Type it in capitals: ${word}`,
   confirm: 'Delete everything',
@@ -19,6 +20,8 @@ export const erase = {
   place: {
     records: 'the herd records',
     settings: 'the settings',
-    files: 'PDF or CSV files',
+    setAside: 'a damaged database',
+    safetyCopies: 'the safety copy',
+    files: 'exported files',
   } satisfies Record<DataPlace, string>,
 };

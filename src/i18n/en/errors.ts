@@ -17,13 +17,14 @@ export const errors = {
   },
   attempt: {
     save: "Can't save. Nothing was changed.",
+    restore: "Can't restore. Nothing was changed.",
     read: "Can't read these records.",
     share: "Can't make or share the file.",
   },
   cause: {
     full: () => "The phone's storage is full: free some space and try again.",
     storage: () => "The phone's storage did not respond, and may be full. Free some space and try again.",
-    damaged: () => 'Part of the database is damaged.',
+    damaged: () => 'Part of the database is damaged. Restoring a backup replaces it.',
     gone: () => 'The animal or the record no longer exists.',
     unexpected: (detail: string) => `The app met an error (${detail}).`,
   },

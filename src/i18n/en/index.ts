@@ -1,3 +1,4 @@
+import { backup } from './backup';
 import { breeding } from './breeding';
 import { csv } from './csv';
 import { erase } from './erase';
@@ -12,6 +13,7 @@ export const english = {
   ...terms,
   issues,
   csv,
+  backup,
   list,
   form,
   detail,

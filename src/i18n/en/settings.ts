@@ -14,7 +14,7 @@ export const settings = {
   saved: 'Settings saved.',
   yourData: 'Your data',
   onlyCopy:
-    'This phone holds the only copy of your herd book. If the phone is lost or the app is removed, the records go with it.',
+    'Your herd book is only on this phone. To keep it if the phone is lost, save a backup from the menu.',
 };
 
 export const demo = {

@@ -91,6 +91,7 @@ export const terms = {
     retry: 'Retry',
     save: 'Save',
     search: 'Search',
+    undo: 'Undo',
     showMore: (count: number) => `Show more (${count})`,
   },
 };

@@ -57,6 +57,8 @@ export const csv: typeof english = {
     tooManyRows: ({ max }) =>
       `El archivo tiene más de ${max} filas. Divídalo e importe primero los animales mayores.`,
     workbook: () => `Es un libro de Excel u otro archivo comprimido, no un CSV. ${SAVE_AS}`,
+    backup: () =>
+      'Este archivo es una copia de seguridad, no una hoja de cálculo. Vuelva y elija Copia de seguridad, luego Restaurar copia.',
     notUtf8: () => `El archivo no es texto UTF-8. ${SAVE_AS}`,
     notText: () => `El archivo no es un texto CSV que se pueda leer. ${SAVE_AS}`,
     empty: () => 'El archivo está vacío: no tiene filas con animales.',

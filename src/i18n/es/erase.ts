@@ -4,9 +4,10 @@ export const erase: typeof english.erase = {
   title: 'Borrar todos los datos',
   willGo: 'Se borrará de este teléfono:',
   everyRecord: 'Todos los animales y sus registros',
-  theRest: 'Sus ajustes y los archivos PDF y CSV que guarda la aplicación',
+  theRest: 'Sus ajustes y todos los archivos y copias que guarda la aplicación',
   final: 'No se puede deshacer.',
-  outOfReach: 'La aplicación no puede borrar los archivos que ya compartió ni sus propias hojas de cálculo.',
+  outOfReach:
+    'La aplicación no puede borrar las copias guardadas en otro lugar, los archivos que compartió ni sus propias hojas de cálculo.',
   typeWord: (word) => `Escriba ${word} para confirmar`,
   useCapitals: (word) => `Escríbalo en mayúsculas: ${word}`,
   confirm: 'Borrar todo',
@@ -18,5 +19,11 @@ export const erase: typeof english.erase = {
     `Aún quedan en este teléfono: ${places}. Reintente, o reinicie el teléfono y abra la aplicación.`,
   unconfirmed:
     'Los datos se borraron, pero la aplicación no pudo anotarlo. Reintente antes de volver a usarla.',
-  place: { records: 'los registros del rebaño', settings: 'los ajustes', files: 'archivos PDF o CSV' },
+  place: {
+    records: 'los registros del rebaño',
+    settings: 'los ajustes',
+    setAside: 'una base de datos dañada',
+    safetyCopies: 'la copia para deshacer',
+    files: 'archivos exportados',
+  },
 };

@@ -20,6 +20,7 @@ export const errors: typeof english.errors = {
   },
   attempt: {
     save: 'No se pudo guardar. No se cambió nada.',
+    restore: 'No se pudo restaurar. No se cambió nada.',
     read: 'No se pueden leer estos registros.',
     share: 'No se pudo crear o compartir el archivo.',
   },
@@ -27,7 +28,7 @@ export const errors: typeof english.errors = {
     full: () => 'La memoria del teléfono está llena: libere espacio e intente otra vez.',
     storage: () =>
       'La memoria del teléfono no respondió, y quizá esté llena. Libere espacio e intente otra vez.',
-    damaged: () => 'Una parte de la base de datos está dañada.',
+    damaged: () => 'Una parte de la base de datos está dañada. Al restaurar una copia se reemplaza.',
     gone: () => 'El animal o el registro ya no existe.',
     unexpected: (detail) => `La aplicación tuvo un error (${detail}).`,
   },

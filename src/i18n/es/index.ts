@@ -1,4 +1,5 @@
 import type { Messages } from '../en';
+import { backup } from './backup';
 import { breeding } from './breeding';
 import { csv } from './csv';
 import { erase } from './erase';
@@ -13,6 +14,7 @@ export const spanish: Messages = {
   ...terms,
   issues,
   csv,
+  backup,
   list,
   form,
   detail,

@@ -15,7 +15,7 @@ export const settings: typeof english.settings = {
   saved: 'Ajustes guardados.',
   yourData: 'Sus datos',
   onlyCopy:
-    'Este teléfono tiene la única copia de sus registros. Si pierde el teléfono o desinstala la aplicación, los registros se pierden.',
+    'Sus registros están solo en este teléfono. Para no perderlos con él, guarde una copia de seguridad desde el menú.',
 };
 
 export const demo: typeof english.demo = {

@@ -89,6 +89,7 @@ export const terms: typeof english = {
     retry: 'Reintentar',
     save: 'Guardar',
     search: 'Buscar',
+    undo: 'Deshacer',
     showMore: (count) => `Ver más (${count})`,
   },
 };

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-
+import { RestoreButton } from '@/components/data/RestoreButton';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { useDemoData } from '@/hooks/useDemoData';
@@ -13,6 +13,7 @@ export function EmptyHerd({ onAdd, onImport }: { onAdd(): void; onImport(): void
       <Button variant="primary" icon="plus" label={t.list.addAnimal} onPress={onAdd} />
       <Button icon="file-import-outline" label={t.csv.title} onPress={onImport} />
       <Button icon="flask-outline" label={t.demo.load} onPress={demo.load} disabled={demo.isBusy} />
+      <RestoreButton />
     </EmptyState>
   );
 }

@@ -4,7 +4,9 @@ import { DemoDialog } from '@/components/data/DemoDialog';
 import { Menu } from '@/components/ui/Menu';
 import { useLocale } from '@/hooks/useLocale';
 
-export function HerdMenu({ onImport, onSettings }: { onImport(): void; onSettings(): void }): ReactElement {
+type MenuScreen = 'Import' | 'Backup' | 'Settings';
+
+export function HerdMenu({ onOpen }: { onOpen(screen: MenuScreen): void }): ReactElement {
   const { t } = useLocale();
   const [isOfferingDemo, setOfferingDemo] = useState(false);
   return (
@@ -12,8 +14,9 @@ export function HerdMenu({ onImport, onSettings }: { onImport(): void; onSetting
       <Menu
         label={t.list.menu}
         items={[
-          { icon: 'file-import-outline', label: t.csv.title, onPress: onImport },
-          { icon: 'cog-outline', label: t.settings.title, onPress: onSettings },
+          { icon: 'file-import-outline', label: t.csv.title, onPress: () => onOpen('Import') },
+          { icon: 'content-save-outline', label: t.backup.title, onPress: () => onOpen('Backup') },
+          { icon: 'cog-outline', label: t.settings.title, onPress: () => onOpen('Settings') },
           { icon: 'flask-outline', label: t.demo.title, onPress: () => setOfferingDemo(true) },
         ]}
       />

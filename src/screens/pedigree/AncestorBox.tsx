@@ -43,7 +43,13 @@ export function AncestorBox({ animal, relation, spokenRelation, places, onOpen }
   const label = animalLabel(isRepeated ? { ...animal, earTag: `${animal.earTag} ×${places}` } : animal);
   return (
     <Tappable
-      aria-label={`${spokenRelation}: ${label}${isRepeated ? `. ${t.pedigree.repeated}` : ''}`}
+      aria-label={[
+        `${relation}: ${label}`,
+        isRepeated && t.pedigree.repeated,
+        spokenRelation !== relation && spokenRelation,
+      ]
+        .filter(Boolean)
+        .join('. ')}
       onPress={() => onOpen(animal.id)}
       style={[styles.box, isRepeated && styles.repeated]}
     >

@@ -1,8 +1,8 @@
 import type { Failure } from '@/models/failure';
 import { Herd } from '@/models/herd';
 import type { ByAnimal, CalendarDay, HistoryName, Records, Settings } from '@/models/types';
-
-import { herdAfter, mergeChanges, type Change, type Edits } from '../change';
+import type { BookStatus } from '@/storage/format/bookStatus';
+import { type Change, type Edits, herdAfter, mergeChanges } from '../change';
 import type { DamagedRow } from '../format/rows';
 import { afterEdits } from '../historyCache';
 
@@ -10,10 +10,12 @@ import { afterEdits } from '../historyCache';
 export interface ActionContext {
   herd: Herd;
   settings: Settings;
+  status: BookStatus;
   damaged: readonly DamagedRow[];
   today: CalendarDay;
   now: string;
   createId(): string;
+  readSafetyCopy(name: string): Promise<Uint8Array>;
   /** Holds at least the records of these animals or, without any ids, of all. One query at most. */
   read<Name extends HistoryName>(name: Name, animalIds?: readonly string[]): Promise<ByAnimal<Records[Name]>>;
 }

@@ -1,17 +1,13 @@
 import { afterEach, expect, test, vi } from 'vitest';
-
-import { add, edit } from '@test/bookActions';
-import { folderDevice, launch, storedRecords } from '@test/folderDevice';
-import { expectSoundHerd } from '@test/herdChecks';
-
 import { currentDay } from '@/models/dates';
 import { hasIssues } from '@/models/issues';
 import { checkConditionEntry, checkFiberRecord } from '@/models/recordRules';
-
+import { add, edit } from '@test/bookActions';
+import { folderDevice, launch, storedRecords } from '@test/folderDevice';
+import { expectSoundHerd } from '@test/herdChecks';
 import { readRows } from '../format/rows';
 import { HerdBook } from '../herdBook';
 import { createMemoryRepository } from '../memoryRepository';
-import { settingsEntry } from '../settingsEntry';
 import { loadDemo, removeDemo } from './demo';
 import { setTodaysScore } from './records';
 
@@ -21,9 +17,9 @@ test.each(['2027-01-01', '2027-03-31', '2027-04-01', '2028-02-29', '2030-12-31']
   'the demo herd passes the rules on %s',
   async (day) => {
     vi.setSystemTime(new Date(`${day}T12:00`));
-    const { keyValues, createId } = folderDevice();
+
     const repository = createMemoryRepository();
-    const book = await HerdBook.open(repository, settingsEntry(keyValues), createId);
+    const book = await HerdBook.open(repository, folderDevice());
     await book.run(loadDemo);
     const { herd } = book.state;
     expect(herd.animals).toHaveLength(25);

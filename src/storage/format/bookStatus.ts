@@ -1,27 +1,72 @@
 import * as v from 'valibot';
-
-import type { Settings } from '@/models/types';
-
-import type { Tables } from '../repository';
+import type { Animal, Settings } from '@/models/types';
+import type { Tables } from '@/storage/repository';
 import { conform, parseJson, SETTINGS_SCHEMA } from './schemas';
+
+/** The breeder's changes that no backup holds. */
+export interface Unsaved {
+  changes: number;
+  /** When the book last changed. */
+  lastAt: string | null;
+  /** The time and the count that the reminder waits from: the first such change, or its last putting off. */
+  remindFrom: { at: string; changes: number } | null;
+}
+
+export type UndoReason = 'restore' | 'import';
+
+/** A file with the book as it was before the last restore or import. */
+export interface SafetyCopy {
+  name: string;
+  reason: UndoReason;
+  madeAt: string;
+  /** What undoing would lose. */
+  laterChanges: number;
+  /** What undoing puts back. */
+  unsaved: Unsaved;
+}
 
 /** What the book keeps about itself, in the same transactions as its records. */
 export interface BookStatus {
   /** Settings that a transaction has saved but their own store does not hold yet. */
   pendingSettings: Settings | null;
+  unsaved: Unsaved;
+  safetyCopy: SafetyCopy | null;
 }
 
-export const NEW_BOOK_STATUS: BookStatus = { pendingSettings: null };
-
 const ROW_ID = 'status';
-
+const UNSAVED = v.object({
+  changes: v.number(),
+  lastAt: v.nullable(v.string()),
+  remindFrom: v.nullable(v.object({ at: v.string(), changes: v.number() })),
+});
 const SCHEMA: v.GenericSchema<unknown, BookStatus> = v.object({
   pendingSettings: v.nullable(SETTINGS_SCHEMA),
+  unsaved: UNSAVED,
+  safetyCopy: v.nullable(
+    v.object({
+      name: v.string(),
+      reason: v.picklist(['restore', 'import']),
+      madeAt: v.string(),
+      laterChanges: v.number(),
+      unsaved: UNSAVED,
+    }),
+  ),
 });
 
-export async function readBookStatus({ bookStatus }: Tables): Promise<BookStatus> {
+/** For a book without a status of its own, each of whose real animals is then a change that no backup holds. */
+export function firstStatus(animals: readonly Animal[]): BookStatus {
+  const times = animals
+    .filter((animal) => !animal.isDemo)
+    .map((animal) => animal.updatedAt)
+    .sort();
+  const remindFrom = times.length > 0 ? { at: times[0], changes: 0 } : null;
+  const unsaved = { changes: times.length, lastAt: times[times.length - 1] ?? null, remindFrom };
+  return { pendingSettings: null, unsaved, safetyCopy: null };
+}
+
+export async function readBookStatus({ bookStatus }: Tables): Promise<BookStatus | undefined> {
   const row = await bookStatus.get(ROW_ID);
-  return (row && conform(SCHEMA, parseJson(row.json))) ?? NEW_BOOK_STATUS;
+  return row && conform(SCHEMA, parseJson(row.json));
 }
 
 export function writeBookStatus({ bookStatus }: Tables, status: BookStatus): Promise<void> {

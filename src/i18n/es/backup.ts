@@ -1,0 +1,61 @@
+import { counted } from '@/i18n/phrases';
+import type { Messages } from '../en';
+
+const changes = counted('cambio', 'cambios');
+const UNCHANGED = 'No se cambió nada.';
+
+export const backup: Messages['backup'] = {
+  title: 'Copia de seguridad',
+  fileName: 'copia',
+  keepTitle: 'Guarde una copia',
+  never: 'Aún no ha hecho ninguna copia.',
+  last: (moment) => `Última copia: ${moment}`,
+  changesSince: (count) =>
+    count === 0 ? 'Sin cambios desde entonces.' : `${changes(count)} desde entonces.`,
+  save: 'Guardar copia',
+  saveFirst: 'Guardar una copia antes',
+  toFolder: 'Guardar en una carpeta',
+  making: 'Preparando la copia…',
+  shared: (name) => `Se creó ${name}. Revise que haya llegado a un lugar fuera de este teléfono.`,
+  savedToFolder: (name) =>
+    `Se guardó y comprobó ${name}. Si la carpeta no está en una tarjeta, cópielo también fuera del teléfono.`,
+  advice:
+    'La copia es un archivo pequeño con todos sus registros. Guárdela fuera de este teléfono: envíela por WhatsApp o Bluetooth, o pásela a una tarjeta de memoria. Quien tenga el archivo puede leerlo.',
+  mayBeCleared:
+    'Este navegador no se ha comprometido a conservar sus registros y podría borrarlos. Instale la aplicación desde su menú y guarde copias seguido.',
+  damaged: (count) => `Lleva ${counted('registro dañado', 'registros dañados')(count)}, sin modificar.`,
+  unreadable: (count) =>
+    `No incluye algunos registros de ${counted('animal', 'animales')(count)}, que no se pudieron leer.`,
+  reminder: (count) => `Hay ${changes(count)} sin copia de seguridad.`,
+  later: 'Después',
+  bringBackTitle: 'Recupere una copia',
+  bringBack: 'En un teléfono nuevo, o para volver a un día anterior. Primero verá qué contiene el archivo.',
+  restore: 'Restaurar copia',
+  checking: 'Revisando la copia…',
+  restoreTitle: '¿Restaurar esta copia?',
+  inFile: 'En la copia',
+  onPhone: 'En este teléfono',
+  newerChanges: 'Este teléfono tiene cambios que no están en la copia.',
+  replaces:
+    'La copia reemplaza todos los registros y ajustes de este teléfono. Puede deshacerlo en Copia de seguridad.',
+  replacesDamaged: 'La copia reemplaza a los registros que no se pueden abrir.',
+  confirm: 'Restaurar',
+  restoring: 'Restaurando…',
+  restored: 'Copia restaurada',
+  undo: { restore: 'Deshacer restauración', import: 'Deshacer importación' },
+  undoText: (moment) => `Los registros quedarán como estaban en esta fecha: ${moment}`,
+  undoLoses: (count) => `Perderá ${counted('cambio hecho', 'cambios hechos')(count)} desde entonces.`,
+  undoLosesNothing: 'No ha cambiado nada más desde entonces.',
+  undone: 'Los registros quedaron como estaban',
+  refusal: {
+    cut: () => `Esta copia está incompleta: se cortó en el camino. Envíela o cópiela otra vez. ${UNCHANGED}`,
+    altered: () => `Esta copia se modificó o se dañó después de crearla. Use otra. ${UNCHANGED}`,
+    foreign: () =>
+      `Este archivo no es una copia de esta aplicación. Elija el archivo .zip que creó Guardar copia. ${UNCHANGED}`,
+    spreadsheet: () => 'Es una hoja de cálculo, no una copia de seguridad. Tráigala con Importar CSV.',
+    newer: () => `Esta copia es de una versión más nueva de la aplicación. Actualícela primero. ${UNCHANGED}`,
+    tooLarge: (megabytes) =>
+      `El archivo es muy grande para ser una copia, que pesa hasta ${megabytes} MB. ${UNCHANGED}`,
+    unsound: () => `Los registros de esta copia no concuerdan entre sí. Use otra. ${UNCHANGED}`,
+  },
+};

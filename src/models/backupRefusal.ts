@@ -1,0 +1,2 @@
+/** Why a file is not restored. */
+export type BackupRefusal = 'cut' | 'altered' | 'foreign' | 'spreadsheet' | 'newer' | 'tooLarge' | 'unsound';

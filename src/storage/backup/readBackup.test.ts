@@ -1,0 +1,96 @@
+import { randomBytes } from 'node:crypto';
+import { readFileSync } from 'node:fs';
+import fc from 'fast-check';
+import { unzipSync, zipSync } from 'fflate';
+import { expect, test } from 'vitest';
+import { MAX_BACKUP_BYTES, packBackup } from '@/documents/backup/backupFile';
+import { toColumns } from '@/documents/backup/columns';
+import { datedFileName } from '@/documents/fileName';
+import { DEFAULT_SETTINGS } from '@/models/settings';
+import { FORMAT_VERSION } from '@/storage/format/migrations';
+import { anAnimal, female, male } from '@test/animals';
+import { aMating } from '@test/bookActions';
+import { readBackup } from './readBackup';
+
+const contentsOf = (animals, fields = {}) => ({
+  format: FORMAT_VERSION,
+  madeAt: '2026-06-15T12:00:00.000Z',
+  settings: DEFAULT_SETTINGS,
+  records: { animals: toColumns(animals) },
+  damaged: [],
+  unreadable: 0,
+  knownFlaws: [],
+  ...fields,
+});
+const read = (animals, fields) => readBackup(packBackup(contentsOf(animals, fields)));
+const good = packBackup(contentsOf([male('S'), female('A', 'S')]));
+
+test('a file cut at any length is named as cut', async () => {
+  for (let length = 60; length < good.length; length++)
+    expect(await readBackup(good.subarray(0, length))).toBe('cut');
+  expect(await readBackup(new Uint8Array())).toBe('cut');
+});
+
+test('a changed byte is refused, or lies outside the records', async () => {
+  const whole = await readBackup(good);
+  const outcomes = new Set();
+  for (let at = 0; at < good.length; at++) {
+    const result = await readBackup(good.map((byte, index) => (index === at ? byte ^ 0x55 : byte)));
+    if (typeof result === 'string') outcomes.add(result);
+    else expect(result).toEqual(whole);
+  }
+  expect(outcomes).toContain('altered');
+});
+
+test('a file that was unzipped, edited and zipped again is altered', async () => {
+  const entries = unzipSync(good);
+  const [name] = Object.keys(entries);
+  entries[name] = Buffer.from(Buffer.from(entries[name]).toString().replace('Huacaya', 'Suri'));
+  expect(await readBackup(zipSync(entries))).toBe('altered');
+});
+
+test('other files are foreign', async () => {
+  expect(await readBackup(zipSync({ 'photo.jpg': new Uint8Array(9) }))).toBe('foreign');
+  await fc.assert(
+    fc.asyncProperty(
+      fc.uint8Array({ minLength: 1, size: 'medium' }),
+      async (bytes) => (await readBackup(bytes)) === 'foreign',
+    ),
+  );
+});
+
+test('a file or its contents over the limit is refused before unpacking', async () => {
+  expect(await readBackup(new Uint8Array(MAX_BACKUP_BYTES + 1))).toBe('tooLarge');
+  const claimsMore = Buffer.from(zipSync({ 'alpaca-herd-backup.json': randomBytes(2 ** 20) }));
+  claimsMore.writeUInt32LE(2 ** 29, claimsMore.indexOf('PK\x01\x02') + 24);
+  expect(await readBackup(claimsMore)).toBe('tooLarge');
+});
+
+test.each([
+  ['a newer format', [], { format: FORMAT_VERSION + 1, records: 'anything' }, 'newer'],
+  ['a record outside its schema', [anAnimal('A', { breed: 'Llama' })], {}, 'unsound'],
+  ['a tag used twice', [anAnimal('A'), anAnimal('a')], {}, 'unsound'],
+  ['an id used twice', [anAnimal('A'), anAnimal('B', { id: 'A' })], {}, 'unsound'],
+  ['a parent that is not there', [female('A', 'S')], {}, 'unsound'],
+  ['a loop', [male('A', 'B'), male('B', 'A')], {}, 'unsound'],
+  ['a record of no animal', [], { records: { matings: toColumns([aMating('m', 'D', null)]) } }, 'unsound'],
+  ['no settings', [], { settings: null }, 'unsound'],
+])('%s is refused', async (_, animals, fields, refusal) => {
+  expect(await read(animals, fields)).toBe(refusal);
+});
+
+test('an earlier format goes through the migrations', async () => {
+  const { animals, settings } = JSON.parse(readFileSync('test/fixtures/format-1/contents.json', 'utf8'));
+  const backup = await read(animals, { format: 1, settings });
+  expect(backup.records.animals).toEqual(
+    animals.map((animal) => ({ ...animal, birthWeightKg: null, leftDate: null, isAncestorOnly: false })),
+  );
+  expect(backup.settings).toEqual({ ...DEFAULT_SETTINGS, ...settings });
+});
+
+test('a file name holds the farm and the day, and nothing that a system would read as a path', () => {
+  expect(datedFileName('copia', '../Fundo "Ñaupa": C\\D', '2027-01-06', 'zip')).toBe(
+    'copia-Fundo-Ñaupa-C-D-2027-01-06.zip',
+  );
+  expect(datedFileName('backup', null, '2027-01-06', 'zip')).toBe('backup-2027-01-06.zip');
+});

@@ -1,0 +1,40 @@
+import { type Change, statusAfter, writeRecords } from '@/storage/change';
+import type { Device } from '@/storage/device';
+import { firstStatus, type SafetyCopy, writeBookStatus } from '@/storage/format/bookStatus';
+import { HerdBook } from '@/storage/herdBook';
+import { formatOf, migrate } from '@/storage/prepareDatabase';
+import { createSqliteRepository } from '@/storage/sqliteRepository';
+import { writeSafetyCopy } from './safetyCopy';
+
+/** Closes a partly damaged book, after making a safety copy of what can be read if the change asks for one. */
+async function retire(book: HerdBook, device: Device, { undoable }: Change): Promise<SafetyCopy | undefined> {
+  const copied = await book.preview(async (context) => ({
+    kind: 'copied' as const,
+    copy: undoable && (await writeSafetyCopy(context, device.safetyCopies, undoable)),
+  }));
+  await (await book.stop()).close();
+  if (copied.kind === 'failed') throw new Error(copied.detail);
+  return copied.copy;
+}
+
+/**
+ * Restores where the database can't be written to: sets it aside, and fills a new one in one transaction.
+ * The next opening keeps the new one if it was filled, and otherwise puts the old one back.
+ */
+export async function rebuildDatabase(device: Device, change: Change, book?: HerdBook): Promise<void> {
+  const copy = book && (await retire(book, device, change));
+  await device.setAside.take();
+  const db = await device.database.open();
+  if (typeof db === 'string') throw new Error(`Unable to open database: ${db}`);
+  try {
+    if ((await formatOf(db)) !== 0) throw new Error('The database was not set aside');
+    const repository = createSqliteRepository(db);
+    await repository.transaction(async () => {
+      await migrate(db, repository, 0);
+      await writeRecords(repository, change);
+      await writeBookStatus(repository, statusAfter(firstStatus([]), change, new Date().toISOString(), copy));
+    });
+  } finally {
+    await db.closeAsync().catch(() => {});
+  }
+}
