@@ -6,6 +6,7 @@ const project = (platform) => ({
   testMatch: ['<rootDir>/src/**/*.test.tsx'],
   setupFilesAfterEnv: ['<rootDir>/test/phone/setUp.ts'],
   moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1', '^@test/(.*)$': '<rootDir>/test/$1' },
+  transform: { '\\.mjs$': 'babel-jest' },
   modulePathIgnorePatterns: ['<rootDir>/.build/'],
   transformIgnorePatterns: [
     'node_modules/(?!(@?react-native|@?expo|@react-navigation|@exodus|hucre|@shopify|react-error-boundary|standard-navigation))',

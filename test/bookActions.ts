@@ -1,9 +1,9 @@
-import { planImport } from '@/documents/import/plan';
+import { readImportFile } from '@/documents/import/readFile';
 import { unchangedInput } from '@/models/animalRules';
 import { inSequence } from '@/storage/actions/action';
 import { saveAnimal } from '@/storage/actions/animals';
 import { makeBackup } from '@/storage/actions/backup';
-import { importAnimals, importContextOf } from '@/storage/actions/import';
+import { importRows, planWith } from '@/storage/actions/import';
 import { setTodaysScore } from '@/storage/actions/records';
 import { savePreferences } from '@/storage/actions/settings';
 import { readBackup } from '@/storage/backup/readBackup';
@@ -30,13 +30,13 @@ export async function recordsFor(book, name, animalId) {
   return cachedRecords(book.state.histories[name], animalId);
 }
 
-export async function planOf(book, text) {
-  return (
-    await book.preview(async (context) => planImport(Buffer.from(text), 'utf-8', importContextOf(context)))
-  ).plan;
+export async function planOf(book, content, answers = {}) {
+  const sheets = await readImportFile(Buffer.from(content), 'utf-8', 'PEN');
+  return (await book.preview(planWith(sheets, answers))).plan;
 }
 
-export const importText = async (book, text) => book.run(importAnimals(await planOf(book, text)));
+export const importText = async (book, content, answers) =>
+  book.run(importRows(await planOf(book, content, answers)));
 
 export const csvOf = (prefix, count) =>
   ['ear_tag,breed,sex', ...Array.from({ length: count }, (_, i) => `${prefix}-${i},Suri,F`)].join('\n');

@@ -1,39 +1,50 @@
 import { randomUUID } from 'node:crypto';
-
-import { planImport, recordsOf } from '@/documents/import/plan';
+import { planImport } from '@/documents/import/plan';
+import { recordsOf } from '@/documents/import/planRecords';
+import { readImportFile } from '@/documents/import/readFile';
 import { describeProblem } from '@/documents/import/report';
 import { createLocale } from '@/i18n/locale';
+import { groupBy } from '@/models/groups';
 import { Herd } from '@/models/herd';
+import { NO_COMMITMENTS } from '@/models/herdRules';
 import { DEFAULT_SETTINGS } from '@/models/settings';
-
 import { TODAY } from './animals';
 
 export const english = createLocale('en-US');
 
-export function importContext({ herd = Herd.empty, ...preferences } = {}) {
+export function importContext({ herd = Herd.empty, fiber = [], ...preferences } = {}) {
   return {
     herd,
     preferences: { ...DEFAULT_SETTINGS, ...preferences },
     today: TODAY,
+    readCommitments: async () => () => NO_COMMITMENTS,
+    readFiber: async () => groupBy(fiber, (record) => record.animalId),
   };
 }
 
 /** Plans an import, and lays the result out by ear tag for easy assertions. */
-export function importFile(content, { encoding = 'utf-8', ...context } = {}) {
-  const reading = planImport(Buffer.from(content), encoding, importContext(context));
-  if (reading.kind === 'refused') return { refusal: reading.refusal };
-  const { plan } = reading;
-  const animals = plan.rows
-    .filter((row) => row.animal)
-    .map(({ animal: { id, sireId, damId, ...fields }, sire, dam }) => [
-      fields.earTag,
-      { ...fields, sire: sire?.earTag ?? null, dam: dam?.earTag ?? null },
-    ]);
+export async function importFile(content, { encoding = 'utf-8', answers = {}, ...options } = {}) {
+  const context = importContext(options);
+  const sheets = await readImportFile(Buffer.from(content), encoding, context.preferences.currency);
+  if ('code' in sheets) return { refusal: sheets };
+  const plan = await planImport(sheets, answers, context);
+  const { animals: records, fiberRecords } = recordsOf(plan, randomUUID, `${TODAY}T12:00:00.000Z`);
+  const herd = context.herd.changed(records, []);
+  const tagOf = (id) => herd.get(id)?.earTag ?? null;
   const eachProblem = (show) => plan.rows.flatMap((row) => row.problems.map((problem) => show(row, problem)));
   return {
     plan,
-    records: recordsOf(plan, randomUUID, `${TODAY}T12:00:00.000Z`),
-    animals: Object.fromEntries(animals),
+    refusal: plan.blocker,
+    records,
+    fiberRecords,
+    herd,
+    animals: Object.fromEntries(
+      records.map(({ id, sireId, damId, ...fields }) => [
+        fields.earTag,
+        { ...fields, sire: tagOf(sireId), dam: tagOf(damId) },
+      ]),
+    ),
+    outcomes: plan.rows.map((row) => row.outcome),
     problems: eachProblem(
       (row, { level, column, issue }) => `${row.rowNumber} ${level} ${column} ${issue.code}`,
     ),
@@ -42,11 +53,11 @@ export function importFile(content, { encoding = 'utf-8', ...context } = {}) {
 }
 
 /** Imports one female for each cell of a column; gives each one's field, or its first problem's code. */
-export function importColumn(heading, field, cells, { delimiter = ',', ...context } = {}) {
+export async function importColumn(heading, field, cells, { delimiter = ',', ...options } = {}) {
   const lines = cells.map((cell, index) => [`A-${index}`, 'Suri', 'F', `"${cell}"`].join(delimiter));
-  const { plan } = importFile(
+  const { plan } = await importFile(
     [['ear_tag', 'breed', 'sex', heading].join(delimiter), ...lines].join('\n'),
-    context,
+    options,
   );
   return plan.rows.map((row) => (row.animal ? row.animal[field] : row.problems[0].issue.code));
 }

@@ -43,7 +43,7 @@ export function createLocale(phoneTag: string, { regionCode, decimalSeparator }:
   );
   const colorNames = new Map(Object.entries(t.color));
   const color = (stored: string) => colorNames.get(stored) ?? stored;
-  const issues = { ...t.issues, ...t.csv.cell };
+  const issues = { ...t.issues, ...t.csvIssues.cell };
 
   function word<Details, Code extends keyof Details>(table: Wording<Details>, coded: { code: Code }): string {
     return table[coded.code](coded as Details[Code], { day: format.birth, number: format.number, color });
@@ -61,7 +61,7 @@ export function createLocale(phoneTag: string, { regionCode, decimalSeparator }:
     },
     color,
     issue: (issue) => word(issues, issue),
-    refusal: (refusal) => word(t.csv.refusal, refusal),
+    refusal: (refusal) => word(t.csvIssues.refusal, refusal),
     failure: ({ cause, detail }, attempt = 'save') =>
       `${t.errors.attempt[attempt]} ${t.errors.cause[cause](detail)}`,
   };

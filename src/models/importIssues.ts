@@ -1,38 +1,56 @@
 import type { Currency } from './enums';
 import type { Coded, IssueDetails, NoDetails } from './issues';
 
-export type WordColumn = 'breed' | 'sex' | 'status' | 'category' | 'repro_status';
+export type WordColumn =
+  'breed' | 'sex' | 'status' | 'category' | 'repro_status' | 'currency' | 'ancestor_only';
+
+export const DATE_ORDERS = ['dmy', 'mdy', 'ymd'] as const;
+export type DateOrder = (typeof DATE_ORDERS)[number];
 
 /** What can be wrong with a spreadsheet's cell, besides breaking a rule of the form. */
 export interface CellIssueDetails {
   unknownWord: { column: WordColumn };
   ambiguousStatus: NoDetails;
   dateOrderUnknown: NoDetails;
-  dateOrderMixed: { dayFirstRow: number; monthFirstRow: number };
-  yearOnly: NoDetails;
+  againstDateOrder: { order: DateOrder };
+  shortYear: NoDetails;
+  dateNotKept: { field: 'bredDate' | 'leftDate' };
   unreadableDate: NoDetails;
   unreadableAmount: { decimalMark: string };
   mixedDecimalMarks: NoDetails;
   foreignCurrency: { currency: Currency };
+  unreadableNumber: NoDetails;
+  unitUnknown: NoDetails;
+  tagIsMark: NoDetails;
+  tagLikeDate: NoDetails;
   tagInHerd: NoDetails;
-  tagRepeated: { firstRow: number };
+  tagNotInHerd: NoDetails;
+  tagRepeated: { otherRow: number };
   tagAlsoSkipped: { skippedRow: number };
   extraCells: { cells: number; columns: number };
   parentMissing: NoDetails;
+  parentIsName: { earTag: string };
+  parentInBothRoles: NoDetails;
   parentSkipped: { parentRow: number };
   parentInLoop: { tags: readonly string[]; size: number };
   parentTagTwice: { parentRow: number };
   parentLikeMark: NoDetails;
   parentDiffers: { parentRow: number };
+  measureInHerd: NoDetails;
+  measureRepeated: { otherRow: number };
 }
 
 export type ImportIssue = Coded<IssueDetails & CellIssueDetails>;
 
-/** Why a whole file is turned away. */
+/** Why a whole file or sheet is turned away. */
 export interface RefusalDetails {
   tooLarge: { megabytes: number };
+  tooLargeUnpacked: { megabytes: number };
   tooManyRows: { max: number };
-  workbook: NoDetails;
+  tooManyColumns: { max: number };
+  notATable: NoDetails;
+  lockedWorkbook: NoDetails;
+  damagedWorkbook: NoDetails;
   backup: NoDetails;
   notUtf8: NoDetails;
   notText: NoDetails;

@@ -40,3 +40,8 @@ export function wordKey(text: string): string {
     .replace(/[^\p{L}\d]|[ºª]/gu, '');
   return letters.length > 3 ? letters.replace(/a$/, 'o') : letters;
 }
+
+/** For keys that sort as plain text, such as days. */
+export function compareText(a: string, b: string): number {
+  return a < b ? -1 : Number(a > b);
+}

@@ -4,10 +4,13 @@ import { RestoreButton } from '@/components/data/RestoreButton';
 import { SaveBackupButtons } from '@/components/data/SaveBackupButtons';
 import { UndoButton } from '@/components/data/UndoButton';
 import { AppText } from '@/components/ui/AppText';
+import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Notice } from '@/components/ui/Notice';
 import { Page, PageScrollView } from '@/components/ui/Page';
+import { Working } from '@/components/ui/Working';
 import { useBackupStatus } from '@/hooks/useBackupStatus';
+import { useExcelExport } from '@/hooks/useExcelExport';
 import { useLocale } from '@/hooks/useLocale';
 import type { ScreenProps } from './screenProps';
 
@@ -15,6 +18,7 @@ export function BackupScreen({ navigation }: ScreenProps<'Backup'>): ReactElemen
   const { t, format } = useLocale();
   const { backup } = t;
   const { lastBackupAt, changesSince, mayBeCleared } = useBackupStatus();
+  const excel = useExcelExport();
   return (
     <Page title={backup.title} onBack={navigation.goBack}>
       <PageScrollView>
@@ -33,6 +37,16 @@ export function BackupScreen({ navigation }: ScreenProps<'Backup'>): ReactElemen
           <AppText>{backup.bringBack}</AppText>
           <RestoreButton />
           <UndoButton />
+        </Card>
+        <Card title={t.workbook.title}>
+          <AppText>{t.workbook.about}</AppText>
+          <Button
+            icon="table-arrow-right"
+            label={t.workbook.export}
+            onPress={excel.exportExcel}
+            disabled={excel.isBusy}
+          />
+          {excel.isBusy && <Working label={t.workbook.making} />}
         </Card>
       </PageScrollView>
     </Page>

@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-
 import { DateField } from '@/components/form/DateField';
 import { PendingPage } from '@/components/form/PendingPage';
 import { RecordFormPage } from '@/components/form/RecordFormPage';
@@ -8,9 +7,9 @@ import { Notice } from '@/components/ui/Notice';
 import { useEditedRecord } from '@/hooks/useEditedRecord';
 import { useFiberForm } from '@/hooks/useFiberForm';
 import { useLocale } from '@/hooks/useLocale';
+import { measureLabel } from '@/i18n/labels';
 import { FIBER_MEASURES } from '@/models/enums';
 import type { FiberRecord } from '@/models/types';
-
 import type { RecordFormProps, ScreenProps } from './screenProps';
 
 function FiberFields({ title, edited, onDone }: RecordFormProps<FiberRecord>): ReactElement {
@@ -24,7 +23,7 @@ function FiberFields({ title, edited, onDone }: RecordFormProps<FiberRecord>): R
       {FIBER_MEASURES.map((measure) => (
         <TextField
           key={measure}
-          label={t.measure[measure]}
+          label={measureLabel(measure, 'kg', t)}
           hint={sameDay?.[measure] ? t.history.recorded(format.number(sameDay[measure])) : undefined}
           keyboard="number"
           {...form.bind(measure)}

@@ -1,18 +1,23 @@
 import type { ReactElement } from 'react';
+import { UndoButton } from '@/components/data/UndoButton';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { Page, PageScrollView } from '@/components/ui/Page';
 import { Working } from '@/components/ui/Working';
-import { useCsvImport } from '@/hooks/useCsvImport';
+import { isWritten } from '@/documents/import/planRecords';
+import { SHEET } from '@/documents/import/questions';
+import { useImport } from '@/hooks/useImport';
+import { useImportDownloads } from '@/hooks/useImportDownloads';
 import { useLocale } from '@/hooks/useLocale';
+import { ImportHelp } from './import/ImportHelp';
 import { PlanList } from './import/PlanList';
 import type { ScreenProps } from './screenProps';
 
 export function ImportScreen({ navigation }: ScreenProps<'Import'>): ReactElement {
   const { t } = useLocale();
-  const { stage, step, message, pick, readAsWindows, commit, downloadTemplate, downloadErrors } =
-    useCsvImport();
+  const { stage, step, message, pick, readAsWindows, answer, commit } = useImport();
+  const { downloadTemplate, downloadErrors } = useImportDownloads();
   const isBusy = step !== null;
   const status = (
     <>
@@ -20,10 +25,9 @@ export function ImportScreen({ navigation }: ScreenProps<'Import'>): ReactElemen
       {step && <Working label={t.csv.step[step]} />}
     </>
   );
-  const isFirstPick = stage.kind === 'start' && !readAsWindows;
   const pickButton = (
     <Button
-      variant={isFirstPick ? 'primary' : 'secondary'}
+      variant={stage.kind === 'start' && !readAsWindows ? 'primary' : 'secondary'}
       icon="file-import-outline"
       label={t.csv.pickFile}
       onPress={pick}
@@ -40,41 +44,41 @@ export function ImportScreen({ navigation }: ScreenProps<'Import'>): ReactElemen
           {readAsWindows && <Button variant="primary" label={t.csv.readAsWindows} onPress={readAsWindows} />}
           {pickButton}
           <Button icon="download" label={t.csv.downloadTemplate} onPress={downloadTemplate} />
+          <ImportHelp />
         </PageScrollView>
       </Page>
     );
   }
 
-  const { plan } = stage;
+  const { plan, fileName } = stage;
+  const isPreview = stage.kind === 'preview';
+  const writes = plan.rows.some(isWritten);
+  const sheetQuestion = plan.questions.find(({ id }) => id === SHEET);
+  const nextSheet = sheetQuestion?.choices[sheetQuestion.choices.indexOf(sheetQuestion.answer!) + 1];
   const footer = (
     <>
       {status}
-      {stage.kind === 'preview' ? (
-        <Button
-          variant="primary"
-          label={t.csv.importValid}
-          onPress={() => commit(plan)}
-          disabled={isBusy || plan.animals.length === 0}
-        />
-      ) : null}
+      {isPreview && (
+        <Button variant="primary" label={t.csv.importValid} onPress={commit} disabled={isBusy || !writes} />
+      )}
     </>
   );
+
   return (
-    <Page
-      title={t.csv.title}
-      onBack={navigation.goBack}
-      footer={(stage.kind === 'preview' || isBusy || message) && footer}
-    >
+    <Page title={t.csv.title} onBack={navigation.goBack} footer={(isPreview || isBusy || message) && footer}>
       <PlanList
         key={stage.kind}
         plan={plan}
-        fileName={stage.kind === 'preview' ? stage.fileName : undefined}
+        fileName={isPreview ? fileName : undefined}
+        onAnswer={answer}
         onDownloadErrors={() => downloadErrors(plan)}
       >
         {/* Done is not in the footer, where a second tap on Import would hit it and hide the summary. */}
-        {stage.kind === 'summary' && (
-          <Button variant="primary" label={t.action.done} onPress={navigation.goBack} />
+        {!isPreview && <Button variant="primary" label={t.action.done} onPress={navigation.goBack} />}
+        {!isPreview && nextSheet && (
+          <Button label={t.csv.nextSheet(nextSheet)} onPress={() => answer(SHEET, nextSheet)} />
         )}
+        {!isPreview && writes && <UndoButton />}
         {pickButton}
       </PlanList>
     </Page>

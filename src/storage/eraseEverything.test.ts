@@ -1,16 +1,12 @@
 import { cpSync, rmSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
-
 import { beforeAll, expect, test } from 'vitest';
-
+import { DEFAULT_SETTINGS } from '@/models/settings';
 import { add, aFiberRecord, aMating, csvOf, importText, planOf, setPreferences } from '@test/bookActions';
 import { bytesIn, filesIn, freshFolder, launch } from '@test/folderDevice';
-
-import { DEFAULT_SETTINGS } from '@/models/settings';
-
 import { done } from './actions/action';
 import { loadDemo } from './actions/demo';
-import { importAnimals } from './actions/import';
+import { importRows } from './actions/import';
 import { saveConditionEntry, saveFiberRecord } from './actions/records';
 import { deleteAnimal } from './actions/removal';
 import { NOTHING_CACHED } from './historyCache';
@@ -172,7 +168,7 @@ test('a save or import in flight cannot bring data back', async () => {
   let erasing;
   app.device.before = (name) => void (name.startsWith('INSERT') && (erasing ??= app.session.deleteAll()));
   const results = await Promise.all([
-    app.book.run(importAnimals(plan)),
+    app.book.run(importRows(plan)),
     add(app.book, 'ZQTAG-2'),
     setPreferences(app.book, { farmName: 'ZQFARM' }),
   ]);

@@ -1,5 +1,4 @@
 import { describe, expect, test, vi } from 'vitest';
-
 import { anAnimal, inputOf } from '@test/animals';
 import {
   add,
@@ -13,11 +12,11 @@ import {
 } from '@test/bookActions';
 import { bytesIn, launch, storedCounts, storedRecords } from '@test/folderDevice';
 import { english } from '@test/importing';
-
 import { done, inSequence } from './actions/action';
 import { saveAnimal } from './actions/animals';
+import { makeBackup } from './actions/backup';
 import { loadDemo, removeDemo } from './actions/demo';
-import { importAnimals } from './actions/import';
+import { importRows } from './actions/import';
 import { deleteRecord, saveConditionEntry, saveFiberRecord, setTodaysScore } from './actions/records';
 import { deleteAnimal } from './actions/removal';
 import { HISTORY_NAMES } from './format/collections';
@@ -65,12 +64,13 @@ describe('a failed write changes neither memory nor disk', () => {
     const app = await launch();
     const { raw } = app.device.sql;
     raw.pragma(`max_page_count = ${raw.pragma('page_count', { simple: true }) + 2}`);
+    await app.book.preview(makeBackup);
     const before = snapshot(app);
     expect(await importText(app.book, csvOf('I', 500))).toMatchObject({ kind: 'failed', cause: 'full' });
     expect(await app.book.run(loadDemo)).toMatchObject({ kind: 'failed', cause: 'full' });
     expect(snapshot(app)).toEqual(before);
     raw.pragma('max_page_count = 100000');
-    expect((await importText(app.book, csvOf('I', 500))).plan.animals).toHaveLength(500);
+    expect((await importText(app.book, csvOf('I', 500))).plan.rows).toHaveLength(500);
   });
 });
 
@@ -97,7 +97,7 @@ test('a double tap saves once', async () => {
   const { book, device } = await launch();
   const plan = await planOf(book, csvOf('I', 3));
   const twice = (action) => Promise.all([action(), action()]);
-  await twice(() => book.run(importAnimals(plan)));
+  await twice(() => book.run(importRows(plan)));
   await twice(() => add(book, 'A', {}, 3));
   await twice(() => book.run(saveFiberRecord(aFiberRecord('f', 'A'))));
   expect(storedCounts(device)).toEqual([4, 1, 1, 0, 0]);

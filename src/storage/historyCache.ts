@@ -1,6 +1,6 @@
+import { addTo } from '@/models/groups';
 import { recordOf } from '@/models/recordOf';
 import type { ByAnimal, HistoryName, Records } from '@/models/types';
-
 import type { Change, Edits } from './change';
 import { HISTORY_NAMES, linkedId, linksOf } from './format/collections';
 
@@ -37,10 +37,7 @@ function groupByAnimal<Item extends object>(
   for (const record of records) {
     for (let i = 0; i < links.length; i++) {
       const animalId = linkedId(record, links[i][0]);
-      if (animalId === null) continue;
-      const group = groups.get(animalId);
-      if (group) group.push(record);
-      else groups.set(animalId, [record]);
+      if (animalId !== null) addTo(groups, animalId, record);
     }
   }
   return groups;

@@ -1,5 +1,5 @@
 // Visits every screen, dialog and empty state, checks each, and leaves its picture in .build/screens.
-import { readFileSync, writeFileSync } from 'node:fs';
+import { readFileSync, rmSync, writeFileSync } from 'node:fs';
 
 import { createLocale } from '@/i18n/locale';
 
@@ -11,7 +11,7 @@ const LONG_NAME = 'Ñusta Sumaq Tika de la Cordillera Vilcanota';
 const SHEET = `Arete;Nombre;Raza;Sexo;Padre;Madre;Corral
 ${LONG_TAG};${LONG_NAME};Suri;H;DEMO-16;DEMO-15;1
 P-1;;Llama;M;;;1
-P-2;Sumaq;Suri;H;P-1;;2`;
+P-2;Sumaq;Suri;H;P-1;V-9;2`;
 
 const wordsOf = (messages) =>
   typeof messages === 'object'
@@ -63,6 +63,7 @@ for (const [tag, width, textScale] of [
     test('every screen is accessible, fits, and speaks one language', async ({ app, page }) => {
       const { t, language } = createLocale(tag);
       const folder = `.build/screens/${tag}-${width}`;
+      rmSync(folder, { recursive: true, force: true });
       let count = 0;
       async function see(name, shown, { scrollsSideways = false } = {}) {
         await expect(app.text(shown).first()).toBeVisible();
@@ -113,10 +114,16 @@ for (const [tag, width, textScale] of [
 
       await app.menu(t.csv.title);
       await see('import', t.csv.intro);
+      await app.tap(t.csv.help);
+      await scrollTo(app.text(t.csv.helpText));
+      await see('import-help', t.csv.helpText);
       await app.pick(Buffer.from(SHEET, 'latin1'), t.csv.pickFile);
       await see('import-refused', t.csv.readAsWindows);
       await app.tap(t.csv.readAsWindows);
       await see('import-preview', t.csv.totals(2, 1));
+      await app.button(/^Corral/).click();
+      await see('import-column', t.csv.addToNotes);
+      await app.radio(t.csv.addToNotes).click();
       await scrollTo(page.getByTestId('import-row'));
       await see('import-rows', t.csv.level.ok);
       await app.tap(t.csv.importValid);
@@ -179,6 +186,10 @@ for (const [tag, width, textScale] of [
       await see('form-end', t.field.bredDate);
       await app.tapRow('Tupaq');
       await see('picker', t.form.chooseParent.sire);
+      await app.tap(t.form.addAncestor);
+      await see('ancestor', t.form.addAncestor);
+      await app.tapInDialog(t.action.cancel);
+      await app.tapRow('Tupaq');
       await app.open('Kuntur');
       await app.tap(t.action.save);
       await app.tap(t.detail.toList);

@@ -1,12 +1,11 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useRef } from 'react';
 import { Modal } from 'react-native';
-
+import { Button } from '@/components/ui/Button';
 import type { HerdEntry } from '@/models/herd';
-
-import { AnimalRow } from './AnimalRow';
-import { SearchableList } from './SearchableList';
 import { Page } from '../ui/Page';
 import { TapShield } from '../ui/TapShield';
+import { AnimalRow } from './AnimalRow';
+import { SearchableList } from './SearchableList';
 
 interface Props {
   title: string;
@@ -14,20 +13,33 @@ interface Props {
   emptyText: string;
   onPick(animalId: string): void;
   onClose(): void;
+  /** For an animal that is not listed. It gets what was searched for. */
+  addition?: { label: string; onPress(query: string): void };
 }
 
 /** A searchable list over the whole screen, shown while it is rendered. */
-export function AnimalPicker({ title, entries, emptyText, onPick, onClose }: Props): ReactElement {
+export function AnimalPicker({ title, entries, emptyText, onPick, onClose, addition }: Props): ReactElement {
+  const query = useRef('');
+
+  function add(): void {
+    onClose();
+    addition?.onPress(query.current.trim());
+  }
   function pick(animalId: string): void {
     onClose();
     onPick(animalId);
   }
   return (
     <Modal aria-label={title} onRequestClose={onClose} statusBarTranslucent navigationBarTranslucent>
-      <Page title={title} onBack={onClose}>
+      <Page
+        title={title}
+        onBack={onClose}
+        footer={addition && <Button icon="plus" label={addition.label} onPress={add} />}
+      >
         <SearchableList
           entries={entries}
           emptyText={emptyText}
+          onQuery={(text) => (query.current = text)}
           renderEntry={({ animal }) => <AnimalRow animal={animal} onPress={pick} />}
         />
       </Page>

@@ -14,6 +14,7 @@ interface Props<Entry> {
   header?: ReactElement;
   /** Shown when there are no entries at all. */
   emptyText: string;
+  onQuery?(query: string): void;
 }
 
 export function SearchableList<Entry extends HerdEntry>({
@@ -21,13 +22,20 @@ export function SearchableList<Entry extends HerdEntry>({
   renderEntry,
   header,
   emptyText,
+  onQuery,
 }: Props<Entry>): ReactElement {
   const { t } = useLocale();
   const [query, setQuery] = useState('');
   const shown = useMemo(() => search(entries, query), [entries, query]);
   return (
     <>
-      <SearchBar query={query} onChange={setQuery} />
+      <SearchBar
+        query={query}
+        onChange={(text) => {
+          setQuery(text);
+          onQuery?.(text);
+        }}
+      />
       <VirtualList
         data={shown}
         resetKey={query}

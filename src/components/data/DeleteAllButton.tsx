@@ -1,11 +1,11 @@
 import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
+import { DialogTextField } from '@/components/form/DialogTextField';
 import { useLocale } from '@/hooks/useLocale';
 import { useRecordCounts } from '@/hooks/useRecordCounts';
 import { useSession } from '@/hooks/useSession';
 import { describeCounts } from '@/i18n/recordCounts';
 import { palette } from '@/theme';
-import { TextField } from '../form/TextField';
 import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
 import { Dialog } from '../ui/Dialog';
@@ -18,7 +18,9 @@ function DeleteAllDialog({ onClose }: { onClose(): void }): ReactElement {
   const { erase } = t;
   const { deleteAll } = useSession();
   const counts = useRecordCounts();
-  const [isConfirmed, setConfirmed] = useState(false);
+  const [typed, setTyped] = useState('');
+  const isConfirmed = typed.trim() === CONFIRMING_WORD;
+  const lacksCapitals = !isConfirmed && typed.trim().toUpperCase() === CONFIRMING_WORD;
   const records = counts ? describeCounts(counts, t) : [erase.everyRecord];
   return (
     <Dialog
@@ -39,28 +41,15 @@ function DeleteAllDialog({ onClose }: { onClose(): void }): ReactElement {
       </AppText>
       <AppText variant="small">{erase.outOfReach}</AppText>
       {Boolean(counts?.animals) && <SaveBackupButtons isOffer />}
-      <ConfirmingField label={erase.typeWord(CONFIRMING_WORD)} onMatch={setConfirmed} />
+      <DialogTextField
+        label={erase.typeWord(CONFIRMING_WORD)}
+        hint={lacksCapitals ? erase.useCapitals(CONFIRMING_WORD) : undefined}
+        keyboard="code"
+        value={typed}
+        onChange={setTyped}
+      />
     </Dialog>
   );
-}
-
-/** Holds its own text: a value passed through the dialog's portal arrives late and moves the cursor. */
-function ConfirmingField({
-  label,
-  onMatch,
-}: {
-  label: string;
-  onMatch(matches: boolean): void;
-}): ReactElement {
-  const { erase } = useLocale().t;
-  const [typed, setTyped] = useState('');
-  const lacksCapitals = typed.trim() !== CONFIRMING_WORD && typed.trim().toUpperCase() === CONFIRMING_WORD;
-  const hint = lacksCapitals ? erase.useCapitals(CONFIRMING_WORD) : undefined;
-  function change(text: string): void {
-    setTyped(text);
-    onMatch(text.trim() === CONFIRMING_WORD);
-  }
-  return <TextField label={label} hint={hint} keyboard="code" value={typed} onChange={change} />;
 }
 
 export function DeleteAllButton(): ReactElement {

@@ -20,8 +20,7 @@ interface Props {
 
 /**
  * A dialog, shown while it is rendered. It scrolls as a whole, so that large text and the keyboard hide nothing.
- * Keep a text field's state in a component inside the dialog: a value from outside crosses the portal one render
- * late, which moves the cursor on a phone.
+ * Use `DialogTextField` for typing in one.
  */
 export function Dialog({ title, onDismiss, dismissLabel, actions, children }: Props): ReactElement {
   const { t } = useLocale();

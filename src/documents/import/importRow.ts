@@ -1,14 +1,19 @@
-import type { Herd } from '@/models/herd';
+import type { Sheet } from '@/documents/table/sheet';
+import { Herd } from '@/models/herd';
+import type { Commitments } from '@/models/herdRules';
+import type { Column } from '@/models/importColumns';
 import type { ImportIssue } from '@/models/importIssues';
-import type { Animal, CalendarDay, Preferences } from '@/models/types';
-
-import type { Column } from './columns';
+import type { Animal, ByAnimal, CalendarDay, FiberRecord, Preferences } from '@/models/types';
+import type { Header } from './header';
+import { Questions } from './questions';
 
 /** What an import needs besides the file. */
 export interface ImportContext {
   herd: Herd;
   preferences: Preferences;
   today: CalendarDay;
+  readCommitments(animalIds: readonly string[]): Promise<(animalId: string) => Commitments>;
+  readFiber(animalIds: readonly string[]): Promise<ByAnimal<FiberRecord>>;
 }
 
 export interface Problem {
@@ -25,14 +30,66 @@ export interface ImportRow {
   rowNumber: number;
   /** As written, even if the row is skipped. */
   earTag: string;
-  /** Null when the row is skipped. Its id is only its row number until it is saved. */
-  animal: Animal | null;
-  sire: Animal | null;
-  dam: Animal | null;
+  outcome: 'added' | 'updated' | 'unchanged' | 'skipped';
   problems: Problem[];
+  /** The herd's animal with this tag. */
+  stored: Animal | undefined;
+  /** The animal as the row leaves it; null if it is skipped. A new one has no real id until it is saved. */
+  animal: Animal | null;
+  /** For a row of fiber results. */
+  fiber?: { before: FiberRecord | undefined; after: FiberRecord };
 }
 
-export function rowStatus({ animal, problems }: ImportRow): 'ok' | 'warning' | 'error' {
-  if (!animal) return 'error';
-  return problems.length > 0 ? 'warning' : 'ok';
+/** How much each of the two choices would do. */
+export interface Offers {
+  updates: number;
+  /** Of parents that the herd lacks and an update would set. */
+  restoredLinks: number;
+  missingParents: number;
+}
+
+/** One sheet while it is being read. */
+export interface Reading {
+  sheet: Sheet;
+  header: Header;
+  /** One for each of the sheet's rows. */
+  rows: ImportRow[];
+  questions: Questions;
+  offers: Offers;
+  context: ImportContext;
+}
+
+export function addError(
+  { sheet, header, rows }: Reading,
+  index: number,
+  column: Column,
+  issue: ImportIssue,
+): void {
+  const row = rows[index];
+  const cell = sheet.rows[index].cells[header.positions[column]!]?.trim() ?? '';
+  row.problems.push({ level: 'error', column, value: column === 'ear_tag' ? row.earTag : cell, issue });
+  row.outcome = 'skipped';
+  row.animal = null;
+}
+
+export function hasError({ problems }: ImportRow): boolean {
+  return problems.length > 0 && problems.some(({ level }) => level === 'error');
+}
+
+/** A cell's value, null if it is empty, or why it can't be read. */
+export type CellReading<Value> = Value | null | ImportIssue;
+
+/** Reports a column's unreadable cells, and leaves null in their place. */
+export function valuesOf<Value extends string | number | boolean>(
+  reading: Reading,
+  column: Column,
+  cells: CellReading<Value>[],
+): (Value | null)[] {
+  for (let index = 0; index < cells.length; index++) {
+    const cell = cells[index];
+    if (typeof cell !== 'object' || cell === null) continue;
+    addError(reading, index, column, cell);
+    cells[index] = null;
+  }
+  return cells as (Value | null)[];
 }

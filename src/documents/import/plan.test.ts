@@ -1,16 +1,14 @@
 import fc from 'fast-check';
 import Papa from 'papaparse';
 import { expect, test } from 'vitest';
-
-import { tangledHerds, TODAY } from '@test/animals';
-import { expectSoundHerd } from '@test/herdChecks';
-import { english, importFile } from '@test/importing';
-
 import { createLocale } from '@/i18n/locale';
 import { BREEDS, NATURAL_COLORS, STATUSES } from '@/models/enums';
 import { Herd } from '@/models/herd';
-
-import { TEMPLATE_COLUMNS } from './columns';
+import { TEMPLATE_COLUMNS } from '@/models/importColumns';
+import { tangledHerds, TODAY } from '@test/animals';
+import { expectSoundHerd } from '@test/herdChecks';
+import { english, importFile } from '@test/importing';
+import { totalsOf } from './report';
 
 const spanish = createLocale('es-PE');
 const SPANISH_HEADINGS =
@@ -58,14 +56,14 @@ function write(animals, { locale, delimiter, newline, quotes, above, columns, en
   return Buffer.from(text, encoding === 'utf-8' ? 'utf8' : 'latin1');
 }
 
-test('any valid herd, in any accepted form and row order, imports to the same herd', () => {
+test('any valid herd, in any accepted form and row order, imports to the same herd', async () => {
   const herds = fc
     .tuple(tangledHerds(20), fc.array(details, { minLength: 20, maxLength: 20 }))
     .map(([animals, extras]) =>
       animals.map((animal, index) => {
         const { cents, month, day, ...fields } = extras[index];
-        // The first day is over 12, so that the column proves its order.
-        const parts = [1980 + 2 * index, month, index === 0 ? 25 : day].map((part) =>
+        // The first two days are over 12, so that the column proves its order.
+        const parts = [1980 + 2 * index, month, index < 2 ? 25 : day].map((part) =>
           String(part).padStart(2, '0'),
         );
         return {
@@ -77,35 +75,37 @@ test('any valid herd, in any accepted form and row order, imports to the same he
       }),
     )
     .chain((animals) => fc.shuffledSubarray(animals, { minLength: animals.length }));
-  fc.assert(
-    fc.property(herds, style, (herd, how) => {
+  await fc.assert(
+    fc.asyncProperty(herds, style, async (herd, how) => {
       const file = write(herd, how);
-      const { animals, problems, records } = importFile(file, { encoding: how.encoding });
+      const { animals, problems, records } = await importFile(file, { encoding: how.encoding });
       expect(problems).toEqual([]);
       for (const { id, sireId, damId, createdAt, updatedAt, ...fields } of herd) {
         expect(animals[id]).toMatchObject({ ...fields, sire: sireId, dam: damId });
       }
-      expect(importFile(file, { encoding: how.encoding, herd: Herd.of(records) }).animals).toEqual({});
+      expect((await importFile(file, { encoding: how.encoding, herd: Herd.of(records) })).animals).toEqual(
+        {},
+      );
     }),
     { numRuns: 300 },
   );
 });
 
-test('careless rows are all counted, and never leave a link that the form would refuse', () => {
+test('careless rows are all counted, and never leave a link that the form would refuse', async () => {
   const tag = fc.constantFrom('A', 'a', 'B', 'C', 'D', 'E', 'F', '0', '', 'x y');
   const sex = fc.constantFrom('M', 'H', 'M', 'F', '?');
   const birth = fc.constantFrom('', '', '2019-01-01', '2019-06-01', '2021-01-01', '1/2/20');
   const file = fc.array(fc.tuple(tag, sex, birth, tag, tag), { minLength: 1, maxLength: 10 });
-  fc.assert(
-    fc.property(file, file, (...files) => {
+  await fc.assert(
+    fc.asyncProperty(file, file, async (...files) => {
       let herd = Herd.empty;
       for (const rows of files) {
         const text = ['raza,arete,sexo,F. Nac.,padre,madre', ...rows.map((cells) => `Suri,${cells}`)].join(
           '\n',
         );
-        const { plan, records } = importFile(text, { herd });
+        const { plan, records } = await importFile(text, { herd });
         const skipped = plan.rows.filter((row) => row.problems.some(({ level }) => level === 'error'));
-        expect(plan.animals.length + skipped.length).toBe(rows.length);
+        expect(records.length + skipped.length + totalsOf(plan).unchanged).toBe(rows.length);
         herd = herd.changed(records, []);
         expectSoundHerd(herd.animals, TODAY);
       }
@@ -114,7 +114,7 @@ test('careless rows are all counted, and never leave a link that the form would 
   );
 });
 
-test('arbitrary bytes give a refusal or a sound herd', () => {
+test('arbitrary bytes give a refusal or a sound herd', async () => {
   const pieces = fc.constantFrom(
     '"',
     ',',
@@ -137,9 +137,9 @@ test('arbitrary bytes give a refusal or a sound herd', () => {
     fc.array(pieces, { maxLength: 80, size: 'max' }).map((parts) => parts.join('')),
   );
   const start = fc.constantFrom('', 'ear_tag,breed,sex,value,birth_date,dam_tag\nZ,Suri,F,');
-  fc.assert(
-    fc.property(start, noise, fc.constantFrom('utf-8', 'windows-1252'), (head, tail, encoding) => {
-      const { refusal, records } = importFile(Buffer.concat([Buffer.from(head), Buffer.from(tail)]), {
+  await fc.assert(
+    fc.asyncProperty(start, noise, fc.constantFrom('utf-8', 'windows-1252'), async (head, tail, encoding) => {
+      const { refusal, records } = await importFile(Buffer.concat([Buffer.from(head), Buffer.from(tail)]), {
         encoding,
       });
       if (refusal) expect(english.refusal(refusal)).toMatch(/\w/);

@@ -1,54 +1,131 @@
-import type { Herd } from '@/models/herd';
+import { type Sheet, shownAt } from '@/documents/table/sheet';
+import type { Currency } from '@/models/enums';
+import { Herd } from '@/models/herd';
+import { COLUMN_OF_MEASURE, IMPORT_KINDS, type ImportKind } from '@/models/importColumns';
 import type { Refusal } from '@/models/importIssues';
 import type { Animal } from '@/models/types';
+import { planAnimals } from './animals/planAnimals';
+import { assignColumns } from './assignColumns';
+import { planFiber } from './fiber/planFiber';
+import { type Header, readHeader } from './header';
+import type { ImportContext, ImportRow, Offers, Reading } from './importRow';
+import { type Answers, type Question, Questions, SHEET } from './questions';
+import { findFoldedRow, withoutTotalRow } from './rowShapes';
 
-import { claimTags } from './animals/claimTags';
-import { linkParents } from './animals/linkParents';
-import { readAnimals } from './animals/readAnimals';
-import type { ImportContext, ImportRow } from './importRow';
-import { readTable, type Table } from './table';
-import { decodeFile, type Encoding } from '../table/decode';
-
-/** What importing a file would do. Making one writes nothing. */
+/** What importing a file would do, given the answers so far. Making one writes nothing. */
 export interface ImportPlan {
-  table: Table;
+  sheets: readonly Sheet[];
+  answers: Answers;
   /** The herd that the rows were checked against. */
   herd: Herd;
+  kind: ImportKind;
+  header: Header;
+  ignoredColumns: string[];
+  questions: Question[];
+  offers: Offers;
+  /** Why no row can go in as things stand. An answer may lift it. */
+  blocker?: Refusal;
   rows: ImportRow[];
-  animals: Animal[];
+  /** Paper ancestors for the parents that have no row. */
+  ancestors: Animal[];
 }
 
-export type ImportReading = { kind: 'planned'; plan: ImportPlan } | { kind: 'refused'; refusal: Refusal };
-
-export function planTable(table: Table, context: ImportContext): ImportPlan {
-  const { herd } = context;
-  const rows = readAnimals(table, context);
-  linkParents(table, rows, claimTags(rows, herd), herd);
-  return { table, herd, rows, animals: rows.map((row) => row.animal).filter((animal) => animal !== null) };
+/** Those with an ear tag column or, if none has one, all. The first with the most known columns is assumed. */
+function chooseSheet(
+  sheets: readonly Sheet[],
+  currency: Currency,
+  questions: Questions,
+): { sheet: Sheet; header: Header } {
+  const all = sheets.map((sheet) => ({ sheet, header: readHeader(sheet.headings, currency) }));
+  const tagged = all.filter(({ header }) => header.positions.ear_tag !== undefined);
+  const candidates = tagged.length > 0 ? tagged : all;
+  const known = ({ header }: (typeof all)[number]) => Object.keys(header.positions).length;
+  const best = candidates.reduce((sofar, next) => (known(next) > known(sofar) ? next : sofar));
+  if (candidates.length === 1) return best;
+  const choices = candidates.map(({ sheet }) => sheet.name);
+  const name = questions.ask({ id: SHEET, kind: 'sheet', rows: 0, choices, assumed: best.sheet.name });
+  return candidates[choices.indexOf(name!)];
 }
 
-export function planImport(bytes: Uint8Array, encoding: Encoding, context: ImportContext): ImportReading {
-  const text = decodeFile(bytes, encoding);
-  const table = typeof text === 'string' ? readTable(text, context.preferences.currency) : text;
-  return 'code' in table
-    ? { kind: 'refused', refusal: table }
-    : { kind: 'planned', plan: planTable(table, context) };
+function chooseKind(sheet: Sheet, { positions }: Header, herd: Herd, questions: Questions): ImportKind {
+  const hasMeasure = Object.values(COLUMN_OF_MEASURE).some((column) => positions[column] !== undefined);
+  const tags = positions.ear_tag === undefined ? [] : shownAt(sheet, positions.ear_tag);
+  const isMostlyInHerd = () => tags.filter((tag) => herd.withTag(tag)).length * 2 > tags.length;
+  const canBeAnimals = positions.sex !== undefined;
+  // Without a known measure it may still be a lab's file, under headings of its own.
+  if (
+    !hasMeasure &&
+    (canBeAnimals || Object.keys(positions).length === sheet.headings.length || !isMostlyInHerd())
+  )
+    return 'animals';
+  const assumed = hasMeasure && (!canBeAnimals || isMostlyInHerd()) ? 'fiber' : 'animals';
+  return questions.ask({ id: 'importKind', kind: 'importKind', rows: 0, choices: IMPORT_KINDS, assumed })!;
 }
 
-/** The plan's animals as they are stored. Ids are made only now, since each costs a native call on a phone. */
-export function recordsOf({ rows, animals }: ImportPlan, createId: () => string, now: string): Animal[] {
-  const ids = new Map(animals.map((animal) => [animal, createId()]));
-  const idOf = (parent: Animal | null) => parent && (ids.get(parent) ?? parent.id);
-  return rows.flatMap(({ animal, sire, dam }) =>
-    animal
-      ? {
-          ...animal,
-          id: ids.get(animal)!,
-          sireId: idOf(sire),
-          damId: idOf(dam),
-          createdAt: now,
-          updatedAt: now,
-        }
-      : [],
+function findBlocker(sheet: Sheet, header: Header): Refusal | undefined {
+  if (header.repeated) return { code: 'repeatedColumn', heading: header.repeated };
+  if (header.positions.ear_tag === undefined) return { code: 'missingColumns', columns: ['ear_tag'] };
+  const row = findFoldedRow(sheet, header);
+  return row === undefined ? undefined : { code: 'brokenQuote', row };
+}
+
+/** Only a new animal needs a breed and a sex. */
+function findMissingColumns({ header: { positions }, rows, questions }: Reading): Refusal | undefined {
+  const isBreedGiven = questions.asked.some(({ kind, answer }) => kind === 'breed' && answer);
+  const columns = (['breed', 'sex'] as const).filter(
+    (column) => positions[column] === undefined && !(column === 'breed' && isBreedGiven),
   );
+  return columns.length > 0 && !rows.some((row) => row.stored)
+    ? { code: 'missingColumns', columns }
+    : undefined;
+}
+
+export async function planImport(
+  sheets: readonly Sheet[],
+  answers: Answers,
+  context: ImportContext,
+): Promise<ImportPlan> {
+  const { herd } = context;
+  const questions = new Questions(answers);
+  const offers = { updates: 0, restoredLinks: 0, missingParents: 0 };
+  const chosen = chooseSheet(sheets, context.preferences.currency, questions);
+  const empty = { sheets, answers, herd, questions: questions.asked, offers, rows: [], ancestors: [] };
+  if (chosen.sheet.refusal)
+    return {
+      ...empty,
+      kind: 'animals',
+      header: chosen.header,
+      ignoredColumns: [],
+      blocker: chosen.sheet.refusal,
+    };
+
+  const sheet = withoutTotalRow(chosen.sheet, chosen.header);
+  const kind = chooseKind(sheet, chosen.header, herd, questions);
+  const { header, intoNotes, ignored } = assignColumns(sheet, chosen.header, kind, questions);
+  const plan: ImportPlan = {
+    ...empty,
+    kind,
+    header,
+    ignoredColumns: ignored,
+    blocker: findBlocker(sheet, header),
+  };
+  if (plan.blocker) return plan;
+
+  const rows = shownAt(sheet, header.positions.ear_tag!).map((earTag, index): ImportRow => {
+    const stored = herd.animals.length > 0 ? herd.withTag(earTag) : undefined;
+    return {
+      rowNumber: sheet.rows[index].rowNumber,
+      earTag,
+      outcome: 'skipped',
+      problems: [],
+      stored,
+      animal: null,
+    };
+  });
+  const reading: Reading = { sheet, header, rows, questions, offers, context };
+  if (kind === 'fiber') return planFiber(reading).then(() => ({ ...plan, rows }));
+
+  const ancestors = await planAnimals(reading, intoNotes);
+  const blocker = findMissingColumns(reading);
+  return blocker ? { ...plan, blocker } : { ...plan, rows, ancestors };
 }

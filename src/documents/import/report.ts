@@ -1,11 +1,10 @@
+import { columnLabels } from '@/i18n/labels';
 import type { Locale } from '@/i18n/locale';
-import type { ParentRole } from '@/models/enums';
+import type { ParentRole, Sex } from '@/models/enums';
 import { singleLine } from '@/models/text';
-
-import { PARENT_COLUMN } from './animals/linkParents';
 import type { ImportRow, Problem } from './importRow';
 import type { ImportPlan } from './plan';
-import { ignoredColumns } from './table';
+import { UPDATE } from './questions';
 
 const MAX_QUOTED = 60;
 
@@ -17,7 +16,10 @@ interface BlockingRow {
 }
 
 export interface ImportTotals {
-  valid: number;
+  added: number;
+  updated: number;
+  /** Without an update these count as skipped too. */
+  unchanged: number;
   skipped: number;
   females: number;
   males: number;
@@ -25,15 +27,14 @@ export interface ImportTotals {
   lostLinks: number;
   /** Most offspring first. */
   blockingRows: BlockingRow[];
-  ignoredColumns: string[];
 }
 
-export function totalsOf({ table, rows, animals }: ImportPlan): ImportTotals {
+export function totalsOf({ rows, answers }: ImportPlan): ImportTotals {
   const lostLinks = rows.flatMap((row) => row.problems.filter((problem) => problem.dropsLink));
   const blocking = new Map<string, BlockingRow>();
   for (const { issue, column } of lostLinks) {
     if (issue.code !== 'parentSkipped') continue;
-    const role = column === PARENT_COLUMN.sire ? 'sire' : 'dam';
+    const role = column === 'sire_tag' ? 'sire' : 'dam';
     const key = `${issue.parentRow} ${role}`;
     blocking.set(key, {
       rowNumber: issue.parentRow,
@@ -41,16 +42,19 @@ export function totalsOf({ table, rows, animals }: ImportPlan): ImportTotals {
       offspring: (blocking.get(key)?.offspring ?? 0) + 1,
     });
   }
-  const females = animals.filter((animal) => animal.sex === 'F').length;
+  const count = (outcome: ImportRow['outcome']) => rows.filter((row) => row.outcome === outcome).length;
+  const added = (sex: Sex) =>
+    rows.filter(({ outcome, animal }) => outcome === 'added' && animal?.sex === sex).length;
   return {
-    valid: animals.length,
-    skipped: rows.length - animals.length,
-    females,
-    males: animals.length - females,
-    withWarnings: rows.filter((row) => row.animal && row.problems.length > 0).length,
+    added: count('added'),
+    updated: count('updated'),
+    unchanged: count('unchanged'),
+    skipped: count('skipped') + (answers[UPDATE] ? 0 : count('unchanged')),
+    females: added('F'),
+    males: added('M'),
+    withWarnings: rows.filter((row) => row.outcome !== 'skipped' && row.problems.length > 0).length,
     lostLinks: lostLinks.length,
     blockingRows: [...blocking.values()].sort((a, b) => b.offspring - a.offspring),
-    ignoredColumns: ignoredColumns(table),
   };
 }
 
@@ -60,14 +64,16 @@ export function excerpt(value: string): string {
 }
 
 /** The file's own heading, which is what the breeder will look for. */
-export function headingOf({ table: { header } }: ImportPlan, { column }: Problem): string {
-  return column === null ? '' : header.headings[header.positions[column]!];
+export function headingOf({ header }: ImportPlan, { column }: Problem, { t }: Locale): string {
+  return column === null
+    ? ''
+    : excerpt(header.headings[header.positions[column]!] ?? columnLabels(t)[column]);
 }
 
 /** Names the row, the column, the value found and what would be accepted. */
 export function describeProblem(plan: ImportPlan, row: ImportRow, problem: Problem, locale: Locale): string {
   const { csv } = locale.t;
-  const place = [csv.row(row.rowNumber), headingOf(plan, problem)].filter(Boolean).join(', ');
+  const place = [csv.row(row.rowNumber), headingOf(plan, problem, locale)].filter(Boolean).join(', ');
   const found = problem.value === '' ? `(${csv.emptyCell})` : `"${excerpt(problem.value)}"`;
   return `${place} ${found}: ${locale.issue(problem.issue)}${problem.dropsLink ? ` ${csv.leftUnlinked}` : ''}`;
 }

@@ -10,16 +10,16 @@ import { errorListFile, templateFile } from './writeFiles';
 const HEADER =
   'ear_tag,name,breed,sex,fiber_color,birth_date,status,category,sire_tag,dam_tag,repro_status,value';
 
-test('the template is marked as UTF-8, uses the region’s separator and imports once filled in', () => {
+test('the template is marked as UTF-8, uses the region’s separator and imports once filled in', async () => {
   expect(templateFile(english).text).toBe(`\ufeff${HEADER}\r\n`);
   expect(templateFile(createLocale('es-PE')).text).toBe(`\ufeff${HEADER}\r\n`);
   const bolivian = templateFile(createLocale('es-BO')).text;
   expect(bolivian).toBe(`\ufeff${HEADER.replaceAll(',', ';')}\r\n`);
-  expect(importFile(`${bolivian}A-1;Killa;Suri;H`).animals['A-1'].name).toBe('Killa');
+  expect((await importFile(`${bolivian}A-1;Killa;Suri;H`)).animals['A-1'].name).toBe('Killa');
 });
 
-test('the error list carries errors and warnings', () => {
-  const { plan } = importFile('arete,raza,sexo,padre\nA,"Lla""ma",H,\nB,Suri,H,Z');
+test('the error list carries errors and warnings', async () => {
+  const { plan } = await importFile('arete,raza,sexo,padre\nA,"Lla""ma",H,\nB,Suri,H,Z');
   expect(Papa.parse(errorListFile(plan, createLocale('es-PE')).text.trim()).data).toEqual([
     ['Fila', 'Tipo', 'Arete', 'Columna', 'Dato', 'Mensaje'],
     ['2', 'Con error', 'A', 'raza', 'Lla"ma', 'Fila 2, raza "Lla"ma": Use Huacaya o Suri.'],
@@ -27,9 +27,9 @@ test('the error list carries errors and warnings', () => {
   ]);
 });
 
-test.each([',', ';', '\t'])('no cell of the error list is a formula when split at %j', (delimiter) => {
+test.each([',', ';', '\t'])('no cell of the error list is a formula when split at %j', async (delimiter) => {
   const cells = ['=1+1', '+1', '-2+3', '@SUM(A1)', ' \n=1', 'x;=1+1', 'x,=1+1', 'x;""=1'];
-  const { plan } = importFile(
+  const { plan } = await importFile(
     `ear_tag,breed,sex\n${cells.map((cell) => `"${cell}","${cell}",F`).join('\n')}`,
   );
   const lines = errorListFile(plan, english).text.trim().split('\r\n');

@@ -1,6 +1,5 @@
 import type { Locale } from '@/i18n/locale';
-
-import { TEMPLATE_COLUMNS } from './columns';
+import { TEMPLATE_COLUMNS } from '@/models/importColumns';
 import type { ImportPlan } from './plan';
 import { describeProblem, excerpt, headingOf } from './report';
 
@@ -37,7 +36,7 @@ export function errorListFile(plan: ImportPlan, locale: Locale): TextFile {
       String(row.rowNumber),
       csv.level[problem.level],
       excerpt(row.earTag),
-      headingOf(plan, problem),
+      headingOf(plan, problem, locale),
       excerpt(problem.value),
       describeProblem(plan, row, problem, locale),
     ]),

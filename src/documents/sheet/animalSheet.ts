@@ -1,4 +1,5 @@
 import { animalFacts, type FactName } from '@/i18n/animalFacts';
+import { measureLabel } from '@/i18n/labels';
 import type { Locale } from '@/i18n/locale';
 import { describeAncestor, describeCompleteness } from '@/i18n/pedigreeNotes';
 import { animalLabel } from '@/models/earTag';
@@ -10,8 +11,7 @@ import { recordOf } from '@/models/recordOf';
 import type { Animal, CalendarDay, ConditionEntry, FiberRecord, Preferences } from '@/models/types';
 import { ancestorTree, type TreeNode } from '@/selectors/ancestorTree';
 import { conditionNewestFirst, fiberNewestFirst } from '@/selectors/history';
-
-import { markup, type Html } from './html';
+import { type Html, markup } from './html';
 import { printedPage } from './printedPage';
 
 const GENERATIONS = 3;
@@ -109,7 +109,7 @@ function fiber({ fiberRecords, today, locale: { t, format } }: SheetSource): Htm
     });
     return markup`<tr><td>${format.day(record.shearDate)}</td>${cells}</tr>`;
   });
-  const headings = [t.field.shearDate, ...FIBER_MEASURES.map((measure) => t.measure[measure])];
+  const headings = [t.field.shearDate, ...FIBER_MEASURES.map((measure) => measureLabel(measure, 'kg', t))];
   const table = markup`<table class="data">
     <thead><tr>${headings.map((heading) => markup`<th>${heading}</th>`)}</tr></thead>
     <tbody>${rows}</tbody>

@@ -60,3 +60,18 @@ export const backup = {
   undone: 'The herd book is back as it was',
   refusal,
 };
+
+export const workbook = {
+  title: 'Your herd in Excel',
+  about: 'A workbook to read, print or edit and import again. It is not a backup.',
+  export: 'Export to Excel',
+  making: 'Making the workbook…',
+  leftOut: 'Damaged records are not in the workbook.',
+  fileName: 'herd',
+  animals: 'Animals',
+  fiber: 'Fiber',
+  condition: 'Condition',
+  matings: 'Matings',
+  sixGenerations: 'Inbreeding, 6 generations',
+  allGenerations: 'Inbreeding, all generations',
+};

@@ -27,6 +27,7 @@ export const form = {
   birthYear: 'Year of birth',
   birthMonth: 'Month, if known',
   ancestorHint: 'For an animal known only on paper. It counts in pedigrees, but not in your herd.',
+  addAncestor: 'Add an ancestor',
   endsPregnancy: 'This ends her recorded pregnancy.',
   todaysScore: 'Body condition score today',
   lastScore: (score: string) => `The latest is ${score}.`,

@@ -1,6 +1,7 @@
-import { backup } from './backup';
+import { backup, workbook } from './backup';
 import { breeding } from './breeding';
 import { csv } from './csv';
+import { csvIssues } from './csvIssues';
 import { erase } from './erase';
 import { errors } from './errors';
 import { detail, form, history, list, sheet } from './herd';
@@ -13,7 +14,9 @@ export const english = {
   ...terms,
   issues,
   csv,
+  csvIssues,
   backup,
+  workbook,
   list,
   form,
   detail,

@@ -1,6 +1,13 @@
-import type { Category, FiberMeasure, NaturalColor, ReproStatus, Sex, Status } from '@/models/enums';
+import type {
+  Category,
+  FiberMeasure,
+  MatingResult,
+  NaturalColor,
+  ReproStatus,
+  Sex,
+  Status,
+} from '@/models/enums';
 import type { CollectionName } from '@/models/types';
-
 import { counted } from '../phrases';
 
 export const terms = {
@@ -11,6 +18,7 @@ export const terms = {
   years: counted('year', 'years'),
   about: (age: string) => `about ${age}`,
   yes: 'Yes',
+  no: 'No',
   records: {
     animals: counted('animal', 'animals'),
     conditionEntries: counted('condition entry', 'condition entries'),
@@ -36,6 +44,13 @@ export const terms = {
     Lactating: 'Lactating',
     ActiveSire: 'Active sire',
   } satisfies Record<ReproStatus, string>,
+  matingResult: {
+    unchecked: 'Not checked',
+    pregnant: 'Pregnant',
+    empty: 'Empty',
+    aborted: 'Aborted',
+    born: 'Gave birth',
+  } satisfies Record<MatingResult, string>,
   color: {
     White: 'White',
     Beige: 'Beige',
@@ -64,6 +79,9 @@ export const terms = {
     category: 'Category',
     sire: 'Sire',
     dam: 'Dam',
+    geneticDam: 'Genetic dam',
+    result: 'Result',
+    resultDate: 'Date of result',
     reproStatus: 'Reproductive status',
     bredDate: 'Bred date',
     score: 'Body condition score',
@@ -73,11 +91,11 @@ export const terms = {
     shearDate: 'Shear date',
   },
   measure: {
-    fleeceWeightKg: 'Fleece weight (kg)',
-    micron: 'Micron (µm)',
-    sdMicron: 'Standard deviation (µm)',
-    comfortFactorPct: 'Comfort factor (%)',
-    stapleLengthMm: 'Staple length (mm)',
+    fleeceWeightKg: 'Fleece weight',
+    micron: 'Micron',
+    sdMicron: 'Standard deviation',
+    comfortFactorPct: 'Comfort factor',
+    stapleLengthMm: 'Staple length',
   } satisfies Record<FiberMeasure, string>,
   action: {
     back: 'Back',

@@ -59,3 +59,18 @@ export const backup: Messages['backup'] = {
     unsound: () => `Los registros de esta copia no concuerdan entre sí. Use otra. ${UNCHANGED}`,
   },
 };
+
+export const workbook: Messages['workbook'] = {
+  title: 'Su rebaño en Excel',
+  about: 'Un libro para leer, imprimir o corregir y volver a importar. No es una copia de seguridad.',
+  export: 'Exportar a Excel',
+  making: 'Preparando el libro…',
+  leftOut: 'Los registros dañados no están en el libro.',
+  fileName: 'rebaño',
+  animals: 'Animales',
+  fiber: 'Fibra',
+  condition: 'Condición',
+  matings: 'Empadres',
+  sixGenerations: 'Consanguinidad, 6 generaciones',
+  allGenerations: 'Consanguinidad, todas las generaciones',
+};

@@ -1,106 +1,80 @@
-import { BREEDS } from '@/models/enums';
+import { counted, firstNames } from '@/i18n/phrases';
+import type { Messages } from '../en';
 
-import type { csv as english } from '../en/csv';
-import { alternatives, counted, firstNames } from '../phrases';
-import { terms } from './terms';
+const inRows = counted('fila', 'filas');
 
-const SAVE_AS = 'En Excel, elija Guardar como, luego "CSV UTF-8", y use ese archivo.';
-const ISO_DATE = 'Escríbala como año-mes-día, por ejemplo 2021-03-25.';
-
-const accepted = {
-  breed: BREEDS,
-  sex: ['M (macho)', 'H (hembra)'],
-  status: Object.values(terms.status),
-  category: Object.values(terms.category),
-  repro_status: Object.values(terms.reproStatus),
-};
-
-const requiredColumn = { ear_tag: terms.field.earTag, breed: terms.field.breed, sex: terms.field.sex };
-
-export const csv: typeof english = {
-  cell: {
-    unknownWord: ({ column }) => `Use ${alternatives(accepted[column], 'o')}.`,
-    ambiguousStatus: () =>
-      'Esta palabra es ambigua: puede ser venta, muerte o descarte. Use Vendido, Muerto o Descarte.',
-    dateOrderUnknown: () => `Ninguna fecha de la columna muestra si va primero el día o el mes. ${ISO_DATE}`,
-    dateOrderMixed: ({ dayFirstRow, monthFirstRow }) =>
-      `En la fila ${dayFirstRow} va primero el día y en la fila ${monthFirstRow}, el mes. ${ISO_DATE}`,
-    yearOnly: () => 'Es solo un año. Escriba la fecha completa, por ejemplo 2021-03-25, o déjela vacía.',
-    unreadableDate: () => `No es una fecha completa. ${ISO_DATE}`,
-    unreadableAmount: ({ decimalMark }) =>
-      `Use un número de 0 o más con hasta 2 decimales, por ejemplo 1200${decimalMark}50.`,
-    mixedDecimalMarks: () =>
-      'La columna usa punto y también coma para los decimales, así que este número es ambiguo. Use solo uno.',
-    foreignCurrency: ({ currency }) =>
-      `La moneda del fundo es ${currency}. Ponga el valor en ${currency} o cambie la moneda en Ajustes.`,
-    tagInHerd: () => 'Ese arete ya está en uso en el rebaño. Cada animal necesita el suyo.',
-    tagRepeated: ({ firstRow }) => `Ese arete ya está en la fila ${firstRow}. Cada animal necesita el suyo.`,
-    tagAlsoSkipped: ({ skippedRow }) =>
-      `La fila ${skippedRow}, que se omite, tiene el mismo arete. Revise que esta sea la fila correcta.`,
-    extraCells: ({ cells, columns }) =>
-      `La fila tiene ${cells} celdas para ${columns} columnas. Ponga entre comillas la celda que lleva el separador.`,
-    parentMissing: () => 'Ningún animal del rebaño ni del archivo tiene este arete. Use uno que exista.',
-    parentSkipped: ({ parentRow }) =>
-      `Ese animal está en la fila ${parentRow}, que se omite. Corrija esa fila.`,
-    parentInLoop: ({ tags, size }) =>
-      `Estos animales serían sus propios ancestros: ${firstNames(tags, size)}. Revise sus padres.`,
-    parentTagTwice: ({ parentRow }) =>
-      `Este arete se repite en el archivo. Se enlaza con la fila ${parentRow}: revise que sea la correcta.`,
-    parentLikeMark: () =>
-      'Suele significar "sin dato", pero un animal tiene este arete y se enlaza. Revíselo.',
-    parentDiffers: ({ parentRow }) =>
-      `Se enlaza con el animal del rebaño que tiene este arete, pero su sexo o nacimiento no coincide con la fila ${parentRow}. Revíselo.`,
-  },
-  refusal: {
-    tooLarge: ({ megabytes }) =>
-      `El archivo pesa más de ${megabytes} MB. Guarde solo la lista de animales como CSV.`,
-    tooManyRows: ({ max }) =>
-      `El archivo tiene más de ${max} filas. Divídalo e importe primero los animales mayores.`,
-    workbook: () => `Es un libro de Excel u otro archivo comprimido, no un CSV. ${SAVE_AS}`,
-    backup: () =>
-      'Este archivo es una copia de seguridad, no una hoja de cálculo. Vuelva y elija Copia de seguridad, luego Restaurar copia.',
-    notUtf8: () => `El archivo no es texto UTF-8. ${SAVE_AS}`,
-    notText: () => `El archivo no es un texto CSV que se pueda leer. ${SAVE_AS}`,
-    empty: () => 'El archivo está vacío: no tiene filas con animales.',
-    missingColumns: ({ columns }) =>
-      `En la fila de títulos faltan estas columnas: ${columns.map((column) => requiredColumn[column]).join(', ')}. Use esos títulos y separe las columnas con coma, punto y coma o tabulación.`,
-    repeatedColumn: ({ heading }) =>
-      `Hay dos columnas llamadas "${heading}". Cambie el nombre de una o quítela.`,
-    brokenQuote: ({ row }) =>
-      `La fila ${row} tiene unas comillas (") que no cierran su celda, y las filas siguientes se leerían mal. Quítelas.`,
-  },
+export const csv: Messages['csv'] = {
   row: (row) => `Fila ${row}`,
   emptyCell: 'vacío',
   leftUnlinked: 'Queda sin enlazar.',
-  level: { ok: 'Correcta', warning: 'Aviso', error: 'Con error' },
+  level: {
+    ok: 'Correcta',
+    updated: 'Se actualiza',
+    unchanged: 'Ya está en el rebaño',
+    warning: 'Aviso',
+    error: 'Con error',
+  },
   errorListHeadings: ['Fila', 'Tipo', 'Arete', 'Columna', 'Dato', 'Mensaje'],
   templateFile: 'plantilla-alpacas',
   errorListFile: 'errores-importacion',
-
   title: 'Importar CSV',
   intro:
-    'Traiga su rebaño desde una hoja de cálculo guardada como CSV. Debe tener las columnas Arete, Raza y Sexo. Verá cada fila antes de guardar.',
+    'Traiga sus animales, o los resultados de fibra del laboratorio, desde un libro de Excel o un archivo CSV. Verá cada fila antes de guardar.',
   pickFile: 'Elegir archivo',
   downloadTemplate: 'Descargar plantilla',
+  help: '¿Qué puede llevar el archivo?',
+  helpText:
+    'Una fila por animal o vellón, con estos títulos en cualquier orden. Un animal nuevo necesita arete y sexo; en Padre y Madre va el arete. El nacimiento puede ser solo un año. La aplicación le preguntará por lo demás.',
+  alsoCalled: (headings) => `O: ${headings}`,
   noFile: 'No se eligió ningún archivo',
   unreadable: 'No se puede leer el archivo',
+  likelyWindows:
+    'Este archivo no es UTF-8, algo común en Excel. Léalo como texto de Excel y revise las eñes y las tildes.',
   readAsWindows: 'Leer como texto de Excel (Windows)',
-  step: {
-    reading: 'Leyendo el archivo…',
-    checking: 'Revisando las filas…',
-    saving: 'Guardando los animales…',
+  step: { reading: 'Leyendo el archivo…', checking: 'Revisando las filas…', saving: 'Guardando…' },
+  kind: { animals: 'Animales', fiber: 'Resultados de fibra' },
+  question: {
+    sheet: () => '¿Qué hoja?',
+    importKind: () => '¿Qué contiene?',
+    column: ({ heading, text }) => `¿Qué hay en la columna "${heading}"? Por ejemplo: ${text}`,
+    word: ({ heading, text, rows }) => `¿Qué significa "${text}" en ${heading}? (${inRows(rows)})`,
+    breed: ({ rows }) => `¿De qué raza son, donde el archivo no lo dice? (${inRows(rows)})`,
+    dateOrder: ({ heading, text, rows }) => `¿Cómo se lee ${text} en ${heading}? (${inRows(rows)})`,
+    shearDate: ({ rows }) => `¿Cuándo fue la esquila? (${inRows(rows)})`,
+    unit: ({ heading, rows }) => `¿En qué unidad está "${heading}"? (${inRows(rows)})`,
   },
-  totals: (valid, skipped) => `${valid} por agregar, ${skipped} por omitir`,
+  dateOrder: { dmy: 'Día, mes, año', mdy: 'Mes, día, año', ymd: 'Año, mes, día' },
+  readInOrder: (heading, order) => `${heading} se lee como: ${order}`,
+  leaveOut: 'No usar',
+  addToNotes: 'Agregar a observaciones',
+  keepParents: (count) => `Guardar como ancestros a los padres que faltan (${count})`,
+  keepParentsHint: 'Contarán en la genealogía y la consanguinidad, pero no en su rebaño.',
+  update: {
+    animals: (count) => `Actualizar animales que ya están en el rebaño (${count})`,
+    fiber: (count) => `Actualizar cifras ya registradas (${count})`,
+  },
+  updateHint: 'Una celda vacía no borra nada.',
+  restoresLinks: (count) =>
+    `Así puede reponer ${counted('padre o madre que falta', 'padres o madres que faltan')(count)} en el rebaño.`,
+  totals: (added, skipped, updated = 0) =>
+    `${added} por agregar, ${updated > 0 ? `${updated} por actualizar, ` : ''}${skipped} por omitir`,
+  summary: (added, skipped, updated = 0) =>
+    [
+      counted('agregado', 'agregados')(added),
+      ...(updated > 0 ? [counted('actualizado', 'actualizados')(updated)] : []),
+      counted('omitido', 'omitidos')(skipped),
+    ].join(', '),
   bySex: (females, males) => `${counted('hembra', 'hembras')(females)}, ${counted('macho', 'machos')(males)}`,
+  ancestors: (count) => `Además, ${counted('ancestro', 'ancestros')(count)}`,
+  unchanged: counted('ya está en el rebaño', 'ya están en el rebaño'),
   withWarnings: counted('fila con aviso', 'filas con aviso'),
   ignoredColumns: (headings) => `Columnas que no se usan: ${firstNames(headings)}`,
   fixFirst: (row, role, count) =>
     `Corrija primero la fila ${row}, o ${counted('animal quedará', 'animales quedarán')(count)} sin ${role === 'sire' ? 'padre' : 'madre'}.`,
   lostLinks: (count) =>
-    `${counted('padre o madre quedará', 'padres o madres quedarán')(count)} sin enlazar. Importar el archivo otra vez no lo corrige.`,
-  problemsOnly: 'Solo problemas',
+    `${counted('padre o madre quedará', 'padres o madres quedarán')(count)} sin enlazar, y la consanguinidad puede salir muy baja.`,
+  only: { problems: 'Solo problemas', updates: 'Solo cambios' },
   importValid: 'Importar filas válidas',
-  summary: (added, skipped) =>
-    `${counted('agregado', 'agregados')(added)}, ${counted('omitido', 'omitidos')(skipped)}`,
+  nextSheet: (name) => `Seguir con la hoja "${name}"`,
   downloadErrors: 'Descargar lista de errores',
 };

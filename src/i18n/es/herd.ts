@@ -28,6 +28,7 @@ export const form: typeof english.form = {
   birthYear: 'Año de nacimiento',
   birthMonth: 'Mes, si lo sabe',
   ancestorHint: 'Para un animal que solo figura en papeles. Cuenta en la genealogía, pero no en su rebaño.',
+  addAncestor: 'Agregar un ancestro',
   endsPregnancy: 'Con esto termina su preñez registrada.',
   todaysScore: 'Condición corporal de hoy',
   lastScore: (score) => `La última es ${score}.`,

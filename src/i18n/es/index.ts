@@ -1,7 +1,8 @@
 import type { Messages } from '../en';
-import { backup } from './backup';
+import { backup, workbook } from './backup';
 import { breeding } from './breeding';
 import { csv } from './csv';
+import { csvIssues } from './csvIssues';
 import { erase } from './erase';
 import { errors } from './errors';
 import { detail, form, history, list, sheet } from './herd';
@@ -14,7 +15,9 @@ export const spanish: Messages = {
   ...terms,
   issues,
   csv,
+  csvIssues,
   backup,
+  workbook,
   list,
   form,
   detail,

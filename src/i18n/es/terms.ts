@@ -9,6 +9,7 @@ export const terms: typeof english = {
   years: counted('año', 'años'),
   about: (age) => `aprox. ${age}`,
   yes: 'Sí',
+  no: 'No',
   records: {
     animals: counted('animal', 'animales'),
     conditionEntries: counted('registro de condición', 'registros de condición'),
@@ -33,6 +34,13 @@ export const terms: typeof english = {
     Pregnant: 'Preñada',
     Lactating: 'Lactante',
     ActiveSire: 'En servicio',
+  },
+  matingResult: {
+    unchecked: 'Sin revisar',
+    pregnant: 'Preñada',
+    empty: 'Vacía',
+    aborted: 'Abortó',
+    born: 'Parió',
   },
   color: {
     White: 'Blanco',
@@ -62,6 +70,9 @@ export const terms: typeof english = {
     category: 'Categoría',
     sire: 'Padre',
     dam: 'Madre',
+    geneticDam: 'Madre genética',
+    result: 'Resultado',
+    resultDate: 'Fecha del resultado',
     reproStatus: 'Estado reproductivo',
     bredDate: 'Fecha de empadre',
     score: 'Puntaje de condición corporal',
@@ -71,11 +82,11 @@ export const terms: typeof english = {
     shearDate: 'Fecha de esquila',
   },
   measure: {
-    fleeceWeightKg: 'Peso de vellón (kg)',
-    micron: 'Finura (µm)',
-    sdMicron: 'Desviación estándar (µm)',
-    comfortFactorPct: 'Factor de confort (%)',
-    stapleLengthMm: 'Largo de mecha (mm)',
+    fleeceWeightKg: 'Peso de vellón',
+    micron: 'Finura',
+    sdMicron: 'Desviación estándar',
+    comfortFactorPct: 'Factor de confort',
+    stapleLengthMm: 'Largo de mecha',
   },
   action: {
     back: 'Volver',

@@ -1,3 +1,5 @@
+import type { Animal } from '@/models/types';
+
 /** The number of an unknown parent. Animals are numbered from 1. */
 export const UNKNOWN = 0;
 
@@ -65,4 +67,17 @@ export function withDescendants(lineage: Lineage, founders: readonly number[]): 
     if (isInLine[animal]) line.push(animal);
   }
   return line;
+}
+
+/** Numbered in the order given. A parent that is not among them counts as unknown. */
+export function lineageOf(animals: readonly Pick<Animal, 'id' | 'sireId' | 'damId'>[]): Lineage {
+  const numbers = new Map<string | null, number>();
+  for (let i = 0; i < animals.length; i++) numbers.set(animals[i].id, i + 1);
+  const sires = new Int32Array(animals.length + 1);
+  const dams = new Int32Array(animals.length + 1);
+  for (let i = 0; i < animals.length; i++) {
+    sires[i + 1] = numbers.get(animals[i].sireId) ?? UNKNOWN;
+    dams[i + 1] = numbers.get(animals[i].damId) ?? UNKNOWN;
+  }
+  return createLineage(sires, dams);
 }

@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Card, Fact } from '@/components/ui/Card';
@@ -8,6 +7,7 @@ import { Notice } from '@/components/ui/Notice';
 import { ShortList } from '@/components/ui/ShortList';
 import { useLocale } from '@/hooks/useLocale';
 import { useRecords } from '@/hooks/useRecords';
+import { measureLabel } from '@/i18n/labels';
 import { currentDay } from '@/models/dates';
 import { FIBER_MEASURES } from '@/models/enums';
 import { fiberNewestFirst } from '@/selectors/history';
@@ -32,7 +32,11 @@ export function FiberCard({ animalId, onOpen }: Props): ReactElement {
           <LinkRow icon="pencil-outline" onPress={() => onOpen(record.id)}>
             <AppText variant="strong">{format.day(record.shearDate)}</AppText>
             {FIBER_MEASURES.filter((measure) => record[measure] !== null).map((measure) => (
-              <Fact key={measure} label={t.measure[measure]} value={format.number(record[measure])} />
+              <Fact
+                key={measure}
+                label={measureLabel(measure, 'kg', t)}
+                value={format.number(record[measure])}
+              />
             ))}
           </LinkRow>
         )}

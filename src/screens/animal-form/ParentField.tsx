@@ -1,5 +1,4 @@
-import { useState, type ReactElement } from 'react';
-
+import { type ReactElement, useState } from 'react';
 import { AnimalPicker } from '@/components/animal/AnimalPicker';
 import { Field } from '@/components/form/Field';
 import { PickerBox } from '@/components/form/PickerBox';
@@ -8,10 +7,12 @@ import { useLocale } from '@/hooks/useLocale';
 import { animalLabel } from '@/models/earTag';
 import type { ParentRole } from '@/models/enums';
 import { PARENT_FIELD } from '@/models/parentRules';
+import { AncestorDialog } from './AncestorDialog';
 
 export function ParentField({ role, form }: { role: ParentRole; form: AnimalForm }): ReactElement {
   const { t } = useLocale();
   const [isPicking, setPicking] = useState(false);
+  const [ancestorTag, setAncestorTag] = useState<string | null>(null);
   const parent = form.parent(role);
   const setParent = (id: string | null) => form.change({ [PARENT_FIELD[role]]: id });
   return (
@@ -35,6 +36,16 @@ export function ParentField({ role, form }: { role: ParentRole; form: AnimalForm
           emptyText={t.form.noCandidates[role]}
           onPick={setParent}
           onClose={() => setPicking(false)}
+          addition={{ label: t.form.addAncestor, onPress: setAncestorTag }}
+        />
+      )}
+      {ancestorTag !== null && (
+        <AncestorDialog
+          role={role}
+          earTag={ancestorTag}
+          breed={form.input.breed}
+          onAdded={setParent}
+          onClose={() => setAncestorTag(null)}
         />
       )}
     </Field>

@@ -1,89 +1,95 @@
-import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
+import { type ReactElement, type ReactNode, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-
 import { AppText } from '@/components/ui/AppText';
 import { Button, ButtonRow } from '@/components/ui/Button';
 import { Chip, ChipRow } from '@/components/ui/Chip';
-import { Notice } from '@/components/ui/Notice';
 import { VirtualList } from '@/components/ui/VirtualList';
+import { rowDescriber } from '@/documents/import/describeRow';
 import type { ImportPlan } from '@/documents/import/plan';
-import { totalsOf, type ImportTotals } from '@/documents/import/report';
+import { totalsOf } from '@/documents/import/report';
+import { useSettings } from '@/hooks/useBook';
 import { useLocale } from '@/hooks/useLocale';
+import { currentDay } from '@/models/dates';
 import { space } from '@/theme';
-
+import { PlanChoices } from './PlanChoices';
 import { PreviewRow } from './PreviewRow';
-
-const BLOCKING_ROWS_NAMED = 3;
-
-function Cautions({ totals }: { totals: ImportTotals }): ReactElement {
-  const { csv } = useLocale().t;
-  const lines = [
-    ...totals.blockingRows
-      .slice(0, BLOCKING_ROWS_NAMED)
-      .map((row) => csv.fixFirst(row.rowNumber, row.role, row.offspring)),
-    csv.lostLinks(totals.lostLinks),
-  ];
-  return (
-    <>
-      {totals.lostLinks > 0 && <Notice tone="caution" text={lines.join('\n')} />}
-      {totals.ignoredColumns.length > 0 && (
-        <Notice tone="muted" text={csv.ignoredColumns(totals.ignoredColumns)} />
-      )}
-    </>
-  );
-}
 
 interface Props {
   plan: ImportPlan;
   /** The file's name in a preview; absent in the summary, which lists only the problems. */
   fileName?: string;
+  onAnswer(id: string, value: string | undefined): void;
   onDownloadErrors(): void;
   children: ReactNode;
 }
 
-export function PlanList({ plan, fileName, onDownloadErrors, children }: Props): ReactElement {
-  const { csv } = useLocale().t;
+export function PlanList({ plan, fileName, onAnswer, onDownloadErrors, children }: Props): ReactElement {
+  const locale = useLocale();
+  const { csv } = locale.t;
+  const { fleeceUnit } = useSettings();
   const isPreview = fileName !== undefined;
-  const [problemsOnly, setProblemsOnly] = useState(false);
+  const [only, setOnly] = useState<'problems' | 'updates' | null>(null);
   const totals = useMemo(() => totalsOf(plan), [plan]);
-  const problemRows = useMemo(() => plan.rows.filter((row) => row.problems.length > 0), [plan]);
-  const hasProblems = problemRows.length > 0;
+  const describe = useMemo(
+    () => rowDescriber(plan, locale, fleeceUnit, currentDay()),
+    [plan, locale, fleeceUnit],
+  );
+  const subsets = useMemo(
+    () => ({
+      problems: plan.rows.filter((row) => row.problems.length > 0),
+      updates: plan.rows.filter((row) => row.outcome === 'updated'),
+    }),
+    [plan],
+  );
+  const filters = (['problems', 'updates'] as const).filter((subset) => subsets[subset].length > 0);
+  const details = [
+    totals.females + totals.males > 0 && csv.bySex(totals.females, totals.males),
+    plan.ancestors.length > 0 && csv.ancestors(plan.ancestors.length),
+    totals.unchanged > 0 && csv.unchanged(totals.unchanged),
+    totals.withWarnings > 0 && csv.withWarnings(totals.withWarnings),
+  ];
 
   const header = (
     <View style={styles.header}>
       <View>
         {isPreview && <AppText variant="small">{fileName}</AppText>}
-        <AppText variant="heading" role="heading" aria-level={2} aria-live="polite">
-          {(isPreview ? csv.totals : csv.summary)(totals.valid, totals.skipped)}
-        </AppText>
-        <AppText>{csv.bySex(totals.females, totals.males)}</AppText>
-        {totals.withWarnings > 0 && <AppText>{csv.withWarnings(totals.withWarnings)}</AppText>}
+        {!plan.blocker && (
+          <AppText variant="heading" role="heading" aria-level={2} aria-live="polite">
+            {(isPreview ? csv.totals : csv.summary)(totals.added, totals.skipped, totals.updated)}
+          </AppText>
+        )}
+        {details.map((line) => line && <AppText key={line}>{line}</AppText>)}
       </View>
-      {isPreview && <Cautions totals={totals} />}
+      {isPreview && <PlanChoices plan={plan} totals={totals} onAnswer={onAnswer} />}
       <ButtonRow>
         {children}
-        {hasProblems && <Button icon="download" label={csv.downloadErrors} onPress={onDownloadErrors} />}
+        {subsets.problems.length > 0 && (
+          <Button icon="download" label={csv.downloadErrors} onPress={onDownloadErrors} />
+        )}
       </ButtonRow>
-      {isPreview && hasProblems && (
-        <ChipRow>
+      <ChipRow>
+        {(isPreview ? filters : []).map((subset) => (
           <Chip
+            key={subset}
             role="checkbox"
-            label={csv.problemsOnly}
-            isSelected={problemsOnly}
-            onPress={() => setProblemsOnly(!problemsOnly)}
+            label={csv.only[subset]}
+            isSelected={only === subset}
+            onPress={() => setOnly(only === subset ? null : subset)}
           />
-        </ChipRow>
-      )}
+        ))}
+      </ChipRow>
     </View>
   );
+
+  const previewed = only && filters.includes(only) ? subsets[only] : plan.rows;
   return (
     <VirtualList
-      data={!isPreview || (hasProblems && problemsOnly) ? problemRows : plan.rows}
-      resetKey={plan}
-      renderItem={({ item }) => <PreviewRow plan={plan} row={item} />}
+      data={isPreview ? previewed : subsets.problems}
+      resetKey={plan.sheets}
+      renderItem={({ item }) => <PreviewRow plan={plan} row={item} describe={describe} />}
       ListHeaderComponent={header}
     />
   );
 }
 
-const styles = StyleSheet.create({ header: { gap: space.sm, paddingBottom: space.sm } });
+const styles = StyleSheet.create({ header: { gap: space.md, paddingBottom: space.sm } });

@@ -1,17 +1,37 @@
-import type { ImportContext } from '@/documents/import/importRow';
-import { planTable, recordsOf, type ImportPlan } from '@/documents/import/plan';
+import { type ImportPlan, planImport } from '@/documents/import/plan';
+import { recordsOf } from '@/documents/import/planRecords';
+import type { Answers } from '@/documents/import/questions';
+import type { Sheet } from '@/documents/table/sheet';
+import type { Change } from '@/storage/change';
+import { type BookAction, done, type Done } from './action';
+import { readCommitments } from './commitments';
 
-import { done, type ActionContext, type BookAction, type Done } from './action';
-
-export function importContextOf({ herd, settings, today }: ActionContext): ImportContext {
-  return { herd, preferences: settings, today };
+export function planWith(
+  sheets: readonly Sheet[],
+  answers: Answers,
+): BookAction<{ kind: 'planned'; plan: ImportPlan }> {
+  return async (context) => ({
+    kind: 'planned',
+    plan: await planImport(sheets, answers, {
+      herd: context.herd,
+      preferences: context.settings,
+      today: context.today,
+      readCommitments: (animalIds) => readCommitments(context, animalIds),
+      readFiber: (animalIds) => context.read('fiberRecords', animalIds),
+    }),
+  });
 }
 
-/** Adds a plan's valid rows. If the herd has changed since the preview, the rows are checked again. */
-export function importAnimals(previewed: ImportPlan): BookAction<Done & { plan: ImportPlan }> {
+/** Writes a plan's valid rows. Where the book may have changed since the preview, they are checked again. */
+export function importRows(previewed: ImportPlan): BookAction<Done & { plan: ImportPlan }> {
   return async (context) => {
-    const plan =
-      previewed.herd === context.herd ? previewed : planTable(previewed.table, importContextOf(context));
-    return { ...done({ animals: { save: recordsOf(plan, context.createId, context.now) } }), plan };
+    const isCurrent = previewed.kind === 'animals' && previewed.herd === context.herd;
+    const { plan } = isCurrent
+      ? { plan: previewed }
+      : await planWith(previewed.sheets, previewed.answers)(context);
+    const { animals, fiberRecords } = recordsOf(plan, context.createId, context.now);
+    const countsAs = animals.length + fiberRecords.length;
+    const change: Change = { animals: { save: animals }, fiberRecords: { save: fiberRecords }, countsAs };
+    return { ...done(countsAs > 0 ? { ...change, undoable: 'import' } : change), plan };
   };
 }

@@ -1,7 +1,7 @@
 import { tagKey } from '@/models/earTag';
 import { PARENT_ROLES } from '@/models/enums';
 import { PARENT_FIELD } from '@/models/parentRules';
-import { createLineage, UNKNOWN } from '@/models/pedigree/lineage';
+import { lineageOf } from '@/models/pedigree/lineage';
 import { findLoops } from '@/models/pedigree/loops';
 import { COLLECTION_NAMES, HISTORY_NAMES, linkedId, linksOf } from '@/storage/format/collections';
 import type { AllRecords } from './backup';
@@ -19,13 +19,13 @@ function repeats<Item>(items: readonly Item[], keyOf: (item: Item) => string): s
  */
 export function flawsOf(records: AllRecords): string[] {
   const { animals } = records;
-  const numbers = new Map<string | null, number>(animals.map(({ id }, index) => [id, index + 1]));
+  const ids = new Set(animals.map(({ id }) => id));
   const flaws = repeats(animals, ({ earTag }) => tagKey(earTag)).map((tag) => `tag ${tag}`);
 
   function checkLinks(linked: readonly object[], field: string): void {
     for (const record of linked) {
       const id = linkedId(record, field);
-      if (id !== null && !numbers.has(id)) flaws.push(`link ${id}`);
+      if (id !== null && !ids.has(id)) flaws.push(`link ${id}`);
     }
   }
   for (const name of COLLECTION_NAMES) {
@@ -33,12 +33,7 @@ export function flawsOf(records: AllRecords): string[] {
   }
   for (const name of HISTORY_NAMES) for (const [field] of linksOf(name)) checkLinks(records[name], field);
 
-  const [sires, dams] = PARENT_ROLES.map((role) => {
-    const field = PARENT_FIELD[role];
-    checkLinks(animals, field);
-    return Int32Array.from([UNKNOWN, ...animals.map((animal) => numbers.get(animal[field]) ?? UNKNOWN)]);
-  });
-  for (const animal of findLoops(createLineage(sires, dams)).keys())
-    flaws.push(`loop ${animals[animal - 1].id}`);
+  for (const role of PARENT_ROLES) checkLinks(animals, PARENT_FIELD[role]);
+  for (const animal of findLoops(lineageOf(animals)).keys()) flaws.push(`loop ${animals[animal - 1].id}`);
   return [...new Set(flaws)];
 }

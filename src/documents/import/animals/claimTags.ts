@@ -1,59 +1,52 @@
+import { looksLikeExcelDate } from '@/documents/import/cells/dateText';
+import { addError, type ImportRow, type Reading } from '@/documents/import/importRow';
 import { tagKey } from '@/models/earTag';
-import type { Herd } from '@/models/herd';
 import type { ImportIssue } from '@/models/importIssues';
-import type { Animal } from '@/models/types';
 
-import type { ImportRow, Problem } from '../importRow';
-
-/** Who holds an ear tag that stands in the file. */
+/** The row that stands for an ear tag in the file. */
 export interface TagClaim {
-  /** The row that is added under the tag, or else the first one with it. */
+  /** The row that is used, or else the first one with the tag. */
+  row: ImportRow;
   index: number;
-  /** That row's animal, the herd's own if it has the tag, or null if every row with it is skipped. */
-  animal: Animal | null;
   /** Why a link to this tag may reach the wrong animal. */
   doubt?: ImportIssue;
 }
 
-function report(row: ImportRow, level: Problem['level'], issue: ImportIssue): void {
-  row.problems.push({ level, column: 'ear_tag', value: row.earTag, issue });
-  if (level === 'error') row.animal = null;
-}
-
-function contradicts(written: Animal | null, held: Animal): boolean {
-  if (!written) return false;
-  return (
-    written.sex !== held.sex ||
-    Boolean(written.birthDate && held.birthDate && written.birthDate !== held.birthDate)
-  );
-}
-
-/** Gives each tag to the herd's animal or to its first valid row, and skips the other rows with it. */
-export function claimTags(rows: readonly ImportRow[], herd: Herd): Map<string, TagClaim> {
+/** Gives each tag to its first valid row, and skips the other rows with it. */
+export function claimTags(reading: Reading): Map<string, TagClaim> {
   const claims = new Map<string, TagClaim>();
+  const { rows, sheet, header } = reading;
+  const skip = (index: number, other: ImportRow) =>
+    addError(reading, index, 'ear_tag', { code: 'tagRepeated', otherRow: other.rowNumber });
+  // An update needs no sex or breed, but a row with them goes first, so that a second import picks the same row.
+  const fitness = (index: number) =>
+    rows[index].animal
+      ? 1 +
+        Number(
+          [header.positions.sex, header.positions.breed].every(
+            (at) => sheet.rows[index].cells[at!]?.trim() !== '',
+          ),
+        )
+      : 0;
+
   rows.forEach((row, index) => {
-    if (row.earTag === '') return;
-    const key = tagKey(row.earTag);
+    const { earTag: value } = row;
+    if (value === '') return;
+    if (!row.stored && looksLikeExcelDate(value)) {
+      row.problems.push({ level: 'warning', column: 'ear_tag', value, issue: { code: 'tagLikeDate' } });
+    }
+    const key = tagKey(value);
     const earlier = claims.get(key);
-    const held = herd.withTag(row.earTag);
-    if (held) {
-      const differs = contradicts(row.animal, held);
-      const doubt = differs ? ({ code: 'parentDiffers', parentRow: row.rowNumber } as const) : earlier?.doubt;
-      claims.set(key, { index, animal: held, doubt });
-      report(row, 'error', { code: 'tagInHerd' });
-    } else if (!earlier) {
-      claims.set(key, { index, animal: row.animal });
-    } else if (earlier.animal || !row.animal) {
-      const firstRow = rows[earlier.index].rowNumber;
-      earlier.doubt = { code: 'parentTagTwice', parentRow: firstRow };
-      report(row, 'error', { code: 'tagRepeated', firstRow });
+    if (!earlier) {
+      claims.set(key, { row, index });
+    } else if (fitness(index) <= fitness(earlier.index)) {
+      skip(index, earlier.row);
+      earlier.doubt = { code: 'parentTagTwice', parentRow: earlier.row.rowNumber };
     } else {
-      claims.set(key, {
-        index,
-        animal: row.animal,
-        doubt: { code: 'parentTagTwice', parentRow: row.rowNumber },
-      });
-      report(row, 'warning', { code: 'tagAlsoSkipped', skippedRow: rows[earlier.index].rowNumber });
+      if (earlier.row.animal) skip(earlier.index, row);
+      claims.set(key, { row, index, doubt: { code: 'parentTagTwice', parentRow: row.rowNumber } });
+      const issue: ImportIssue = { code: 'tagAlsoSkipped', skippedRow: earlier.row.rowNumber };
+      row.problems.push({ level: 'warning', column: 'ear_tag', value, issue });
     }
   });
   return claims;

@@ -1,20 +1,17 @@
 import { expect, test } from 'vitest';
-
-import { male } from '@test/animals';
-import { importFile } from '@test/importing';
-
 import { Herd } from '@/models/herd';
-
+import { female, male } from '@test/animals';
+import { importFile } from '@test/importing';
 import { totalsOf } from '../report';
 
-const read = (rows, context) =>
-  importFile(
+const read = async (rows, context) =>
+  await importFile(
     `ear_tag,sex,sire_tag,dam_tag,birth_date,breed\n${rows.map((row) => `${row},Suri`).join('\n')}`,
     context,
   );
 
-test('parents come from later rows and from the herd, whatever the case, and tags stay text', () => {
-  const { animals, problems } = read(['X,F,s-1,007,', '7,F,,,', '007,F,,,'], {
+test('parents come from later rows and from the herd, whatever the case, and tags stay text', async () => {
+  const { animals, problems } = await read(['X,F,s-1,007,', '7,F,,,', '007,F,,,'], {
     herd: Herd.of([male('S-1')]),
   });
   expect(animals.X).toMatchObject({ sire: 'S-1', dam: '007' });
@@ -23,15 +20,15 @@ test('parents come from later rows and from the herd, whatever the case, and tag
 
 test.each(['0', '-', '?', 'NA', 'n/a', 'N.N.', 'S/A', 'Unknown', 'desconocida'])(
   '%s means no parent',
-  (mark) => {
-    const { animals, problems } = read([`X,F,${mark},${mark},`]);
+  async (mark) => {
+    const { animals, problems } = await read([`X,F,${mark},${mark},`]);
     expect(animals.X).toMatchObject({ sire: null, dam: null });
     expect(problems).toEqual([]);
   },
 );
 
-test('a bad parent is left unlinked with a warning', () => {
-  const { animals, problems } = read([
+test('a bad parent is left unlinked with a warning', async () => {
+  const { animals, problems } = await read([
     'D,F,,,2020-03-15',
     'A,F,SA,D,',
     'B,F,D,,',
@@ -47,10 +44,10 @@ test('a bad parent is left unlinked with a warning', () => {
   expect(Object.values(animals).map(({ sire, dam }) => sire ?? dam)).toEqual([null, 'D', null, null, null]);
 });
 
-test('a doubtful link is kept with a warning', () => {
-  const rows = ['Q,M,,,', 'q,M,,,', 'NN,M,,,', 'H,F,,,', 'A,F,Q,,', 'B,F,NN,,', 'C,F,H,,'];
-  const { animals, problems } = read(rows, { herd: Herd.of([male('H')]) });
-  expect([animals.A.sire, animals.B.sire, animals.C.sire]).toEqual(['Q', 'NN', 'H']);
+test('a doubtful link gets a warning, and a mark never links', async () => {
+  const rows = ['Q,M,,,', 'q,M,,,', '0,M,,,', 'H,F,,,', 'A,F,Q,,', 'B,F,0,,', 'C,F,H,,'];
+  const { animals, problems } = await read(rows, { herd: Herd.of([male('H')]) });
+  expect([animals.A.sire, animals.B.sire, animals.C.sire]).toEqual(['Q', null, 'H']);
   expect(problems).toEqual([
     '3 error ear_tag tagRepeated',
     '5 error ear_tag tagInHerd',
@@ -60,8 +57,8 @@ test('a doubtful link is kept with a warning', () => {
   ]);
 });
 
-test('a tag whose first row is skipped goes to its next row, with a warning', () => {
-  const { problems } = read(['Q,x,,,', 'Q,M,,,', 'A,F,Q,,']);
+test('a tag whose first row is skipped goes to its next row, with a warning', async () => {
+  const { problems } = await read(['Q,x,,,', 'Q,M,,,', 'A,F,Q,,']);
   expect(problems).toEqual([
     '2 error sex unknownWord',
     '3 warning ear_tag tagAlsoSkipped',
@@ -69,19 +66,19 @@ test('a tag whose first row is skipped goes to its next row, with a warning', ()
   ]);
 });
 
-test('a long loop names its first ten animals, and links into and out of it stay', () => {
+test('a long loop names its first ten animals, and links into and out of it stay', async () => {
   const loop = Array.from({ length: 12 }, (_, i) => `K${i},F,S,K${(i + 1) % 12},`);
-  const { animals, messages } = read([...loop, 'S,M,,,', 'X,F,,K3,']);
+  const { animals, messages } = await read([...loop, 'S,M,,,', 'X,F,,K3,']);
   expect(messages).toHaveLength(12);
   expect(messages[0]).toContain('K0, K1, K2, K3, K4, K5, K6, K7, K8, K9 (+2)');
   expect(animals.K0).toMatchObject({ sire: 'S', dam: null });
   expect(animals.X.dam).toBe('K3');
 });
 
-test('the totals say which skipped row costs the most links', () => {
-  const { plan } = read(['D,?,,,', 'S,?,,,', 'A,F,S,D,', 'B,M,S,,', 'C,F,S,GHOST,']);
+test('the totals say which skipped row costs the most links', async () => {
+  const { plan } = await read(['D,?,,,', 'S,?,,,', 'A,F,S,D,', 'B,M,S,,', 'C,F,S,GHOST,']);
   expect(totalsOf(plan)).toMatchObject({
-    valid: 3,
+    added: 3,
     skipped: 2,
     females: 2,
     males: 1,
@@ -92,4 +89,34 @@ test('the totals say which skipped row costs the most links', () => {
       { rowNumber: 2, role: 'dam', offspring: 1 },
     ],
   });
+});
+
+test('a row tagged NN is refused, and is no one’s dam', async () => {
+  const { problems, animals } = await read(['NN,F,,,', 'A,F,,NN,']);
+  expect([problems, animals.A.dam]).toEqual([['2 error ear_tag tagIsMark'], null]);
+});
+
+test('the genetic dam wins row by row, and a recipient is never linked', async () => {
+  const rows = ['G,Suri,F,,,', 'B,Suri,F,,,', 'X,Suri,F,B,G,B', 'Y,Suri,F,B,-,', 'Z,Suri,F,,,B'];
+  const { animals } = await importFile(
+    ['tag,breed,sex,Dam (birth),Dam (genetic),Dam (recipient)', ...rows].join('\n'),
+  );
+  expect([animals.X.dam, animals.Y.dam, animals.Z.dam]).toEqual(['G', 'B', null]);
+});
+
+test('missing parents become one ancestor each, unless they can’t be told for one animal', async () => {
+  const rows = ['A,F,OLD,BOTH,', 'B,M,old,Killa,', 'C,F,BOTH,BAD,', 'BAD,?,,,', 'E,F,x y,,'];
+  const herd = Herd.of([female('K-1', null, null, { name: 'Killa' })]);
+  expect((await read(rows, { herd })).plan.offers.missingParents).toBe(1);
+  const { animals, problems } = await read(rows, { herd, answers: { keepParents: 'yes' } });
+  expect(animals.OLD).toMatchObject({ sex: 'M', breed: 'Suri', isAncestorOnly: true });
+  expect([animals.A.sire, animals.B.sire]).toEqual(['OLD', 'OLD']);
+  expect(problems.map((problem) => problem.split(' ')[3])).toEqual([
+    'parentInBothRoles',
+    'parentIsName',
+    'parentInBothRoles',
+    'parentSkipped',
+    'unknownWord',
+    'parentMissing',
+  ]);
 });

@@ -1,81 +1,108 @@
+import type { ImportRow, Problem, Reading } from '@/documents/import/importRow';
+import { KEEP_PARENTS } from '@/documents/import/questions';
 import { tagKey } from '@/models/earTag';
 import { PARENT_ROLES, type ParentRole } from '@/models/enums';
-import type { Herd } from '@/models/herd';
 import type { ImportIssue } from '@/models/importIssues';
 import { checkParent, PARENT_FIELD } from '@/models/parentRules';
-import { createLineage } from '@/models/pedigree/lineage';
+import { lineageOf } from '@/models/pedigree/lineage';
 import { findLoops } from '@/models/pedigree/loops';
+import type { Animal } from '@/models/types';
+import type { NamedParent, NamedParents } from './namedParents';
 
-import type { TagClaim } from './claimTags';
-import type { ImportRow } from '../importRow';
-import { readCells, type Table } from '../table';
-import { isNoParentMark } from '../words';
-
-export const PARENT_COLUMN = { sire: 'sire_tag', dam: 'dam_tag' } as const;
 const MAX_NAMED_IN_LOOP = 10;
 
-function dropLink(row: ImportRow, role: ParentRole, value: string, issue: ImportIssue): void {
-  row.problems.push({ level: 'warning', column: PARENT_COLUMN[role], value, issue, dropsLink: true });
+export interface Linking {
+  reading: Reading;
+  parents: NamedParents;
+  missing: Map<string, Animal | ImportIssue>;
+}
+
+const isLinkProblem = ({ issue, level }: Problem) => level === 'warning' && issue.code.startsWith('parent');
+
+/** The row's own copy, so that the herd's record is never written to. */
+function setLink(row: ImportRow, role: ParentRole, id: string | null): void {
+  const field = PARENT_FIELD[role];
+  if (row.animal![field] === id) return;
+  if (row.animal === row.stored) row.animal = { ...row.stored! };
+  row.animal![field] = id;
+}
+
+function dropLink(row: ImportRow, role: ParentRole, { column, tag }: NamedParent, issue: ImportIssue): void {
+  row.problems.push({
+    level: 'warning',
+    column,
+    value: tag,
+    issue,
+    dropsLink: issue.code !== 'parentLikeMark',
+  });
+  setLink(row, role, row.stored?.[PARENT_FIELD[role]] ?? null);
+}
+
+/** Nothing shows which link of a loop is the wrong one, so all that the file brings go. The herd's own stay. */
+function unlinkLoops({ reading: { rows, context }, parents }: Linking): void {
+  const changed = rows.filter((row) => row.animal && row.animal !== row.stored);
+  const animals = changed.map((row) => row.animal!);
+  // A loop can pass through the herd only where one of its animals gets another parent.
+  if (
+    changed.some(
+      ({ animal, stored }) => stored && (animal!.sireId !== stored.sireId || animal!.damId !== stored.damId),
+    )
+  ) {
+    const replaced = new Set(changed.map((row) => row.stored));
+    for (const animal of context.herd.animals) if (!replaced.has(animal)) animals.push(animal);
+  }
+
+  // A dropped link gives way to the stored one, which can close another loop.
+  for (let isDropping = true; isDropping;) {
+    isDropping = false;
+    const lineage = lineageOf(animals);
+    const loops = findLoops(lineage);
+    const indexes = loops.size > 0 ? new Map(rows.map((row, index) => [row, index])) : undefined;
+    for (const [member, loop] of loops) {
+      const row = changed[member - 1];
+      const tags = loop.slice(0, MAX_NAMED_IN_LOOP).map((other) => animals[other - 1].earTag);
+      for (const role of row ? PARENT_ROLES : []) {
+        const isStored = row.animal![PARENT_FIELD[role]] === row.stored?.[PARENT_FIELD[role]];
+        if (isStored || loops.get((role === 'sire' ? lineage.sires : lineage.dams)[member]) !== loop)
+          continue;
+        const named = parents[role][indexes!.get(row)!]!;
+        row.problems = row.problems.filter(({ column }) => column !== named.column);
+        dropLink(row, role, named, { code: 'parentInLoop', tags, size: loop.length });
+        isDropping = true;
+      }
+    }
+  }
 }
 
 /** Links each row to its parents, in the herd or anywhere in the file. A link that the form would refuse is left out. */
-export function linkParents(
-  table: Table,
-  rows: readonly ImportRow[],
-  claims: Map<string, TagClaim>,
-  herd: Herd,
-): void {
-  function lookUp(tag: string) {
-    if (tag === '') return null;
-    const claim = claims.get(tagKey(tag));
-    const parent = claim ? claim.animal : herd.withTag(tag);
-    const isMark = isNoParentMark(tag);
-    if (isMark && !parent) return null;
-    const doubt: ImportIssue | undefined = isMark ? { code: 'parentLikeMark' } : claim?.doubt;
-    // The herd's animals have no parent in the file, so only links between rows can close a loop.
-    const parentNumber = claim && parent === rows[claim.index].animal ? claim.index + 1 : 0;
-    return { tag, claim, parent, doubt, parentNumber };
+export function linkParents(linking: Linking): void {
+  const { reading, parents, missing } = linking;
+  const { rows } = reading;
+  const keepsParents = reading.questions.isChosen(KEEP_PARENTS);
+
+  function resolve({ tag, claim, stored, isMark }: NamedParent): Animal | ImportIssue {
+    if (isMark) return { code: 'parentLikeMark' };
+    if (claim) return claim.row.animal ?? stored ?? { code: 'parentSkipped', parentRow: claim.row.rowNumber };
+    if (stored) return stored;
+    const standIn = missing.get(tagKey(tag))!;
+    return keepsParents || 'code' in standIn ? standIn : { code: 'parentMissing' };
   }
 
-  const [sires, dams] = PARENT_ROLES.map((role) => {
-    const column = PARENT_COLUMN[role];
+  for (const row of rows)
+    if (row.problems.length > 0) row.problems = row.problems.filter((problem) => !isLinkProblem(problem));
+  for (const role of PARENT_ROLES) {
     const field = PARENT_FIELD[role];
-    const parentNumbers = new Int32Array(rows.length + 1);
-    readCells(table, table.header.positions[column], lookUp).forEach((named, index) => {
+    parents[role].forEach((named, index) => {
       const row = rows[index];
-      if (!named || !row.animal) return;
-      const { tag, claim, parent, doubt } = named;
-      if (!parent) {
-        const issue: ImportIssue = claim
-          ? { code: 'parentSkipped', parentRow: rows[claim.index].rowNumber }
-          : { code: 'parentMissing' };
-        return dropLink(row, role, tag, issue);
-      }
-      const issue = checkParent(role, parent, row.animal.birthDate);
-      if (issue) return dropLink(row, role, tag, issue);
-      row[role] = parent;
-      row.animal[field] = parent.id;
-      parentNumbers[index + 1] = named.parentNumber;
-      if (doubt) row.problems.push({ level: 'warning', column, value: tag, issue: doubt });
+      if (!named || !row.animal || (named.stored && named.stored.id === row.stored?.[field])) return;
+      const parent = resolve(named);
+      const issue = 'code' in parent ? parent : checkParent(role, parent, row.animal.birthDate);
+      if (issue) return dropLink(row, role, named, issue);
+      setLink(row, role, (parent as Animal).id);
+      const doubt = named.claim?.doubt;
+      if (doubt)
+        row.problems.push({ level: 'warning', column: named.column, value: named.tag, issue: doubt });
     });
-    return parentNumbers;
-  });
-  unlinkLoops(rows, sires, dams);
-}
-
-/** Nothing shows which link of a loop is the wrong one, so all of them go. */
-function unlinkLoops(rows: readonly ImportRow[], sires: Int32Array, dams: Int32Array): void {
-  const loops = findLoops(createLineage(sires, dams));
-  for (const [member, loop] of loops) {
-    const row = rows[member - 1];
-    const tags = loop.slice(0, MAX_NAMED_IN_LOOP).map((other) => rows[other - 1].earTag);
-    for (const role of PARENT_ROLES) {
-      const parent = (role === 'sire' ? sires : dams)[member];
-      if (loops.get(parent) !== loop) continue;
-      row[role] = null;
-      row.animal![PARENT_FIELD[role]] = null;
-      row.problems = row.problems.filter(({ column }) => column !== PARENT_COLUMN[role]);
-      dropLink(row, role, rows[parent - 1].earTag, { code: 'parentInLoop', tags, size: loop.length });
-    }
   }
+  unlinkLoops(linking);
 }

@@ -1,11 +1,9 @@
 import { describe, expect, test } from 'vitest';
-
-import { importColumn, importFile } from '@test/importing';
-
+import { meaningOf } from '@/documents/import/cells/words';
 import { english } from '@/i18n/en';
 import { spanish } from '@/i18n/es';
-
-import { categoryOf, reproStatusOf, sexOf, statusOf } from '../words';
+import { wordLabels } from '@/i18n/labels';
+import { importColumn, importFile } from '@test/importing';
 
 describe('words', () => {
   test.each([
@@ -29,25 +27,24 @@ describe('words', () => {
     ['fiberColor', ['N/A', '?'], ['', '']],
     ['name', ['-', 'Na'], [null, 'Na']],
     ['category', ['Tui hembra', 'Reproductora'], ['Tui', 'Adult Female']],
-  ])('%s %j', (field, cells, expected) => {
-    expect(importColumn(field, field, cells)).toEqual(expected);
+  ])('%s %j', async (field, cells, expected) => {
+    expect(await importColumn(field, field, cells)).toEqual(expected);
   });
 
-  test('a color joins the farm’s own spelling', () => {
-    expect(importColumn('color', 'fiberColor', ['APÍ'], { fiberColors: ['Api'] })).toEqual(['Api']);
+  test('a color joins the farm’s own spelling', async () => {
+    expect(await importColumn('color', 'fiberColor', ['APÍ'], { fiberColors: ['Api'] })).toEqual(['Api']);
   });
 
-  test('every word that the app shows can be imported', () => {
-    const finders = { sex: sexOf, status: statusOf, category: categoryOf, reproStatus: reproStatusOf };
-    for (const messages of [english, spanish]) {
-      for (const [field, find] of Object.entries(finders)) {
-        for (const [value, word] of Object.entries(messages[field])) expect(find(word)).toBe(value);
+  test('every word that the app shows can be imported', async () => {
+    for (const labels of [english, spanish].map(wordLabels)) {
+      for (const [column, words] of Object.entries(labels)) {
+        for (const [value, word] of Object.entries(words)) expect(meaningOf(column, word)).toBe(value);
       }
     }
   });
 
-  test('a message names the row, the column, the value and what is accepted', () => {
-    expect(importFile('arete,Raza,sexo\nA,Llama,\nB,wakaya,h').messages).toEqual([
+  test('a message names the row, the column, the value and what is accepted', async () => {
+    expect((await importFile('arete,Raza,sexo\nA,Llama,\nB,wakaya,h')).messages).toEqual([
       'Row 2, Raza "Llama": Use Huacaya or Suri.',
       'Row 2, sexo (empty): Use M or F.',
     ]);
@@ -64,8 +61,24 @@ test.each([
     ['2021-04-03', '2018-02-14'],
   ],
   [
-    ['3/4/2021', '2-14-2018 12:00 AM'],
-    ['2021-03-04', '2018-02-14'],
+    ['3/4/2021', '2-14-2018 12:00 AM', '2/15/2018'],
+    ['2021-03-04', '2018-02-14', '2018-02-15'],
+  ],
+  [
+    ['18-03-05', '19-02-28', '21-01-31'],
+    ['2018-03-05', '2019-02-28', '2021-01-31'],
+  ],
+  [
+    ['18-03-05', '19-02-12'],
+    ['dateOrderUnknown', 'dateOrderUnknown'],
+  ],
+  [
+    ['25/2/2016', '18/3/2017', '30/1/2020', '12/3/2022', '2/15/2021'],
+    ['2016-02-25', '2017-03-18', '2020-01-30', '2022-03-12', 'againstDateOrder'],
+  ],
+  [
+    ['1/2/2016', '5/13/2021'],
+    ['dateOrderUnknown', 'dateOrderUnknown'],
   ],
   [
     ['3/4/2021', '5/5/2021', '2021-03-25'],
@@ -73,7 +86,7 @@ test.each([
   ],
   [
     ['3/4/2021', '14/2/2018', '2/14/2018'],
-    ['dateOrderMixed', 'dateOrderMixed', 'dateOrderMixed'],
+    ['dateOrderUnknown', 'dateOrderUnknown', 'dateOrderUnknown'],
   ],
   [
     ['3/4/2021', '13/13/2021'],
@@ -81,7 +94,7 @@ test.each([
   ],
   [
     ['14/2/26', '14/2/27', '14/12/26'],
-    ['2026-02-14', '1927-02-14', 'futureDate'],
+    ['2026-02-14', 'shortYear', 'futureDate'],
   ],
   [
     ['14-feb-18', '1 de setiembre de 2020', 'Aug 3, 2019'],
@@ -89,20 +102,20 @@ test.each([
   ],
   [
     ['2019', '43145', 'feb-18', '30/2/2021', '1-xyz-2020'],
-    ['yearOnly', 'unreadableDate', 'unreadableDate', 'notADate', 'notADate'],
+    ['2019', '2018-02-14', '2018-02', 'notADate', 'notADate'],
   ],
   [
     ['', '-', 'S/F'],
     [null, null, null],
   ],
-])('the dates %j are %j', (cells, expected) => {
-  expect(importColumn('F. Nac.', 'birthDate', cells)).toEqual(expected);
+])('the dates %j are %j', async (cells, expected) => {
+  expect(await importColumn('F. Nac.', 'birthDate', cells)).toEqual(expected);
 });
 
 test.each([
   [',', ['1200.5', '4,500', 'S/ 1,200.50', 'S/.80', '1 200 soles'], [1200.5, 4500, 1200.5, 80, 1200]],
   [',', ['950,75', '4.500', '1.200,5', '1\u00a0200'], [950.75, 4500, 1200.5, 1200]],
-  [';', ['4.500', '4,500'], [4500, 'unreadableAmount']],
+  [';', ['4.500', '4,500', 'S/ 4,500'], [4500, 'unreadableAmount', 4500]],
   [';', ['4.500', '9.50'], ['unreadableAmount', 9.5]],
   [',', ['9.50', '9,5', '4.500', '4500'], [9.5, 9.5, 'mixedDecimalMarks', 4500]],
   [
@@ -116,12 +129,12 @@ test.each([
     ['unreadableAmount', 'unreadableAmount', 'unreadableAmount', 'unreadableAmount'],
   ],
   [',', ['0', '', 'S/ -', '99999999999'], [0, null, null, 'badAmount']],
-])('with "%s" the values %j are %j', (delimiter, cells, expected) => {
-  expect(importColumn('precio', 'valueAmount', cells, { delimiter })).toEqual(expected);
+])('with "%s" the values %j are %j', async (delimiter, cells, expected) => {
+  expect(await importColumn('precio', 'valueAmount', cells, { delimiter })).toEqual(expected);
 });
 
-test('the accepted sign follows the farm’s currency', () => {
-  expect(importColumn('valor', 'valueAmount', ['Bs. 50', 'S/ 50'], { currency: 'BOB' })).toEqual([
+test('the accepted sign follows the farm’s currency', async () => {
+  expect(await importColumn('valor', 'valueAmount', ['Bs. 50', 'S/ 50'], { currency: 'BOB' })).toEqual([
     50,
     'foreignCurrency',
   ]);

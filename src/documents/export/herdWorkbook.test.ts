@@ -1,0 +1,132 @@
+import fc from 'fast-check';
+import { readXlsx } from 'hucre';
+import { expect, test } from 'vitest';
+import { createLocale } from '@/i18n/locale';
+import { completeAnimal } from '@/models/animalRules';
+import { categoryOn } from '@/models/category';
+import {
+  BREEDS,
+  CATEGORIES,
+  CURRENCIES,
+  FLEECE_UNITS,
+  NATURAL_COLORS,
+  REPRO_STATUSES,
+  STATUSES,
+} from '@/models/enums';
+import { Herd } from '@/models/herd';
+import { suitsSex } from '@/models/sexRules';
+import { anAnimal, tangledHerds, TODAY } from '@test/animals';
+import { aFiberRecord, aMating } from '@test/bookActions';
+import { english, importFile } from '@test/importing';
+import { herdWorkbook } from './herdWorkbook';
+
+const NO_RECORDS = { fiberRecords: [], conditionEntries: [], matings: [], plannedSires: [] };
+const TAGS = ['007', '11-3', '68E4458', 'Ñ-1', '-5', '7', 'TRUE', 'TOTAL'];
+const orNull = (arbitrary) => fc.option(arbitrary, { freq: 3 });
+const typed = fc.constantFrom('=1+1', '@A1', 'La "Negra" <b>&amp;', '0012', '1/2', '_x0041_', 'Ch’aska 🦙');
+
+const details = fc.record({
+  name: orNull(typed),
+  notes: orNull(fc.oneof(typed, fc.constant('two\n  lines\tand a \u0001 tab'))),
+  breed: fc.constantFrom(...BREEDS),
+  fiberColor: fc.oneof(typed, fc.constantFrom('', ...NATURAL_COLORS)),
+  birthWeightKg: orNull(fc.constantFrom(6.25, 8)),
+  status: fc.constantFrom(...STATUSES),
+  leftDate: orNull(fc.constant('2025-12-31')),
+  category: orNull(fc.constantFrom(...CATEGORIES)),
+  reproStatus: fc.constantFrom(...REPRO_STATUSES),
+  bredDate: orNull(fc.constant('2026-02-01')),
+  valueAmount: orNull(fc.nat(9e8).map((cents) => cents / 100)),
+  valueCurrency: fc.constantFrom(...CURRENCIES),
+  isAncestorOnly: fc.boolean(),
+  birth: fc.constantFrom(null, '', '-03', '-03-01'),
+  grams: fc.integer({ min: 1, max: 10_000 }),
+});
+
+/** Without what a spreadsheet does not hold: ids, timestamps, and the currency of no value. */
+function portable(herd) {
+  return herd.animals.map(({ id, sireId, damId, createdAt, updatedAt, ...animal }) => ({
+    ...animal,
+    category: categoryOn(animal, TODAY),
+    valueCurrency: animal.valueAmount === null ? null : animal.valueCurrency,
+    parents: [sireId, damId].map((parent) => herd.get(parent)?.earTag),
+  }));
+}
+
+test('export then import is lossless, and changes nothing in the same herd', async () => {
+  const locales = fc.constantFrom(english, createLocale('es-BO'));
+  await fc.assert(
+    fc.asyncProperty(
+      tangledHerds(8),
+      fc.infiniteStream(details),
+      locales,
+      fc.constantFrom(...FLEECE_UNITS),
+      async (linked, stream, locale, fleeceUnit) => {
+        const fiber = [];
+        const animals = linked.map((animal, index) => {
+          const { birth, grams, ...fields } = stream.next().value;
+          const input = {
+            ...animal,
+            ...fields,
+            earTag: TAGS[index],
+            birthDate: birth === null ? null : `${2010 + 2 * index}${birth}`,
+          };
+          if (!suitsSex(input.category, input.sex)) input.category = null;
+          if (!suitsSex(input.reproStatus, input.sex)) input.reproStatus = 'NotApplicable';
+          fiber.push(
+            aFiberRecord(`f${index}`, animal.id, {
+              fleeceWeightKg: grams / 1000,
+              comfortFactorPct: 95.15,
+              stapleLengthMm: 9,
+              isDemo: false,
+            }),
+          );
+          return completeAnimal(input, animal, undefined, TODAY);
+        });
+        const herd = Herd.of(animals);
+        const bytes = await herdWorkbook({
+          herd,
+          records: { ...NO_RECORDS, fiberRecords: fiber },
+          fleeceUnit,
+          today: TODAY,
+          locale,
+        });
+        const fiberSheet = { sheet: locale.t.workbook.fiber };
+
+        const first = await importFile(bytes);
+        expect([first.problems, first.plan.questions.map(({ id }) => id)]).toEqual([[], ['sheet']]);
+        expect(portable(first.herd)).toEqual(portable(herd));
+        const second = await importFile(bytes, { herd: first.herd, answers: fiberSheet });
+        const byTag = (records, owners) =>
+          new Set(records.map(({ id, animalId, ...rest }) => [owners.get(animalId).earTag, rest]));
+        expect(byTag(second.fiberRecords, first.herd)).toEqual(byTag(fiber, herd));
+
+        for (const answers of [{ update: 'yes' }, { update: 'yes', ...fiberSheet }]) {
+          expect(new Set((await importFile(bytes, { herd, fiber, answers })).outcomes)).toEqual(
+            new Set(['unchanged']),
+          );
+        }
+      },
+    ),
+    { numRuns: 60 },
+  );
+});
+
+test('text stays text, dates and numbers are real, and a herd over the import limit goes whole', async () => {
+  const first = anAnimal('007', { name: '=1+1', birthDate: '2018-03-01', valueAmount: 12.5 });
+  const herd = Herd.of([first, ...Array.from({ length: 5001 }, (_, i) => anAnimal(`A-${i}`))]);
+  const records = { ...NO_RECORDS, matings: [aMating('m', '007', null)] };
+  const { sheets } = await readXlsx(
+    await herdWorkbook({ herd, records, fleeceUnit: 'kg', today: TODAY, locale: english }),
+  );
+  expect(sheets.map(({ name, rows }) => `${name} ${rows.length}`)).toEqual([
+    'Animals 5003',
+    'Fiber 1',
+    'Condition 1',
+    'Matings 2',
+  ]);
+  expect(sheets[0].rows[1]).toEqual(
+    expect.arrayContaining(['007', '=1+1', new Date('2018-03-01T00:00Z'), 12.5]),
+  );
+  expect([...(sheets[0].cells?.values() ?? [])].filter((cell) => cell.formula)).toEqual([]);
+});

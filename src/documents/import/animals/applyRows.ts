@@ -1,0 +1,150 @@
+import { isUnknownMark } from '@/documents/import/cells/words';
+import {
+  addError,
+  hasError,
+  type ImportContext,
+  type ImportRow,
+  type Reading,
+} from '@/documents/import/importRow';
+import {
+  type AnimalIdentity,
+  type AnimalInput,
+  type AnimalIssues,
+  blankAnimal,
+  checkOwnFields,
+  completeAnimal,
+  unchangedInput,
+} from '@/models/animalRules';
+import { categoryOn } from '@/models/category';
+import type { Breed } from '@/models/enums';
+import { COLUMN_OF_FIELD } from '@/models/importColumns';
+import { hasIssues, newIssues } from '@/models/issues';
+import type { Animal, AnimalFields, CalendarDay } from '@/models/types';
+import type { FieldColumn, OwnField } from './readFields';
+
+/** Stands for an id until the animal is saved. */
+export const draftIdentity = (id: string): AnimalIdentity => ({
+  id,
+  isDemo: false,
+  createdAt: '',
+  updatedAt: '',
+});
+
+const FIELDS = Object.keys(COLUMN_OF_FIELD) as (keyof AnimalFields)[];
+
+/** Those that read differently on screen, which for the category is not always the stored value. */
+export function changedFields(before: Animal, after: Animal, today: CalendarDay): (keyof AnimalFields)[] {
+  if (before === after) return [];
+  return FIELDS.filter((field) =>
+    field === 'category'
+      ? categoryOn(before, today) !== categoryOn(after, today)
+      : before[field] !== after[field],
+  );
+}
+
+function fill(input: AnimalInput, fields: readonly FieldColumn[], index: number): AnimalInput {
+  for (let i = 0; i < fields.length; i++) {
+    const value = fields[i][1][index];
+    if (value !== null) (input as Record<OwnField, unknown>)[fields[i][0]] = value;
+  }
+  return input;
+}
+
+/** The stored animal with the row's filled cells, or undefined if they say nothing new. */
+function editOf(
+  stored: Animal,
+  fields: readonly FieldColumn[],
+  index: number,
+  context: ImportContext,
+): AnimalInput | undefined {
+  let isSame = true;
+  for (let i = 0; i < fields.length && isSame; i++) {
+    const value = fields[i][1][index];
+    isSame = value === null || value === stored[fields[i][0]];
+  }
+  if (isSame) return undefined;
+
+  const input = unchangedInput(stored);
+  input.valueCurrency = null!;
+  fill(input, fields, index);
+  input.valueCurrency ??=
+    input.valueAmount === stored.valueAmount ? stored.valueCurrency : context.preferences.currency;
+  // A year that agrees with a known day must not replace it.
+  if (stored.birthDate?.startsWith(input.birthDate!)) input.birthDate = stored.birthDate;
+  return input;
+}
+
+function reportIssues(reading: Reading, index: number, issues: AnimalIssues): void {
+  for (const [field, issue] of Object.entries(issues)) {
+    const column = COLUMN_OF_FIELD[field as keyof AnimalInput];
+    if (
+      !issue ||
+      reading.rows[index].problems.some((problem) => problem.column === column && problem.level === 'error')
+    )
+      continue;
+    // This lists the accepted words, which "required" would not.
+    addError(
+      reading,
+      index,
+      column,
+      column === 'breed' || column === 'sex' ? { code: 'unknownWord', column } : issue,
+    );
+  }
+}
+
+/** Gives each row its animal, under the rules that need no other animal. Its links are still those of the herd. */
+export function applyRows(
+  reading: Reading,
+  fields: readonly FieldColumn[],
+  defaultBreed: Breed | null,
+): void {
+  const { rows, context } = reading;
+  const { today, preferences } = context;
+
+  function complete(row: ImportRow, input: AnimalInput): void {
+    const { stored } = row;
+    const animal = (row.animal = completeAnimal(
+      input,
+      stored ?? draftIdentity(`row ${row.rowNumber}`),
+      stored,
+      today,
+    ));
+    if (input.bredDate === animal.bredDate && input.leftDate === animal.leftDate) return;
+    for (const field of ['bredDate', 'leftDate'] as const) {
+      const value = input[field];
+      if (value === null || value === animal[field] || value === stored?.[field]) continue;
+      row.problems.push({
+        level: 'warning',
+        column: COLUMN_OF_FIELD[field],
+        value,
+        issue: { code: 'dateNotKept', field },
+      });
+    }
+  }
+
+  function add(row: ImportRow, index: number): void {
+    const input = fill(blankAnimal(preferences.currency), fields, index);
+    input.earTag = row.earTag;
+    input.breed ??= defaultBreed;
+    if (row.earTag !== '' && isUnknownMark(row.earTag))
+      addError(reading, index, 'ear_tag', { code: 'tagIsMark' });
+    const issues = checkOwnFields(input, today);
+    if (hasIssues(issues)) reportIssues(reading, index, issues);
+    else if (!hasError(row)) complete(row, input);
+  }
+
+  function update(row: ImportRow, index: number, stored: Animal): void {
+    if (hasError(row)) return;
+    const input = editOf(stored, fields, index, context);
+    if (!input) return void (row.animal = stored);
+    const issues = newIssues((edit: AnimalInput) => checkOwnFields(edit, today), input, stored);
+    if (hasIssues(issues)) reportIssues(reading, index, issues);
+    else complete(row, input);
+  }
+
+  rows.forEach((row, index) => {
+    if (row.problems[0]?.issue.code === 'extraCells') return;
+    if (row.stored) update(row, index, row.stored);
+    else add(row, index);
+  });
+}

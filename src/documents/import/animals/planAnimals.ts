@@ -1,0 +1,92 @@
+import { addError, type Reading } from '@/documents/import/importRow';
+import { UPDATE } from '@/documents/import/questions';
+import { skipShiftedRows } from '@/documents/import/rowShapes';
+import { type Breed, BREEDS, PARENT_ROLES } from '@/models/enums';
+import { PARENT_FIELD } from '@/models/parentRules';
+import type { Animal } from '@/models/types';
+import { applyRows, changedFields } from './applyRows';
+import { skipAgainstKin, skipAgainstRecords } from './checkUpdates';
+import { claimTags, type TagClaim } from './claimTags';
+import { linkParents } from './linkParents';
+import { missingParents } from './missingParents';
+import { type NamedParents, readNamedParents } from './namedParents';
+import { readFields } from './readFields';
+
+/** Counts what an update would do and, unless it is chosen, takes the herd's own animals out of the import. */
+function offerUpdates(reading: Reading, parents: NamedParents): void {
+  const { rows, offers, questions, context } = reading;
+  const isUpdating = questions.isChosen(UPDATE);
+  rows.forEach((row, index) => {
+    const { stored, animal } = row;
+    if (!stored || !animal) return;
+    let isRelinked = false;
+    let namesMissingParent = false;
+    for (const role of PARENT_ROLES) {
+      const named = parents[role][index];
+      const current = stored[PARENT_FIELD[role]];
+      if (!named || named.isMark || named.stored?.id === current) continue;
+      const isFound = Boolean(named.stored ?? named.claim?.row.animal);
+      isRelinked ||= isFound;
+      namesMissingParent ||= !isFound;
+      if (current === null && (isFound || !named.claim)) offers.restoredLinks++;
+    }
+    const isEdited = changedFields(stored, animal, context.today).length > 0;
+    if (isEdited || isRelinked || namesMissingParent) offers.updates++;
+    if (isUpdating) return void (isEdited || (row.animal = stored));
+
+    if (isEdited || isRelinked) addError(reading, index, 'ear_tag', { code: 'tagInHerd' });
+    else row.outcome = 'unchanged';
+    row.animal = null;
+  });
+}
+
+/** Without an update, a row that disagrees with the herd may be another animal under a used tag. */
+function doubtOtherAnimals(claims: Map<string, TagClaim>): void {
+  claims.forEach((claim) => {
+    const { stored, animal, rowNumber } = claim.row;
+    if (!stored || !animal) return;
+    const isOtherBirth = stored.birthDate !== null && stored.birthDate !== animal.birthDate;
+    if (stored.sex !== animal.sex || isOtherBirth)
+      claim.doubt = { code: 'parentDiffers', parentRow: rowNumber };
+  });
+}
+
+function askForBreed({ header, rows, questions, sheet }: Reading): Breed | null {
+  const position = header.positions.breed;
+  const lacking = rows.filter(
+    (row, index) => !row.stored && !sheet.rows[index].cells[position!]?.trim(),
+  ).length;
+  return lacking > 0 ? questions.ask({ id: 'breed', kind: 'breed', rows: lacking, choices: BREEDS }) : null;
+}
+
+/** Settles what each row does to the herd, and returns the paper ancestors that the rows need. */
+export async function planAnimals(reading: Reading, intoNotes: readonly number[]): Promise<Animal[]> {
+  const { rows, offers, questions, context } = reading;
+  const breed = askForBreed(reading);
+  const fields = readFields(reading, intoNotes);
+  skipShiftedRows(reading);
+  applyRows(reading, fields, breed);
+
+  const claims = claimTags(reading);
+  const parents = readNamedParents(reading, claims);
+  if (!questions.isChosen(UPDATE)) doubtOtherAnimals(claims);
+  offerUpdates(reading, parents);
+  await skipAgainstRecords(reading);
+
+  const missing = missingParents(reading, parents);
+  do linkParents({ reading, parents, missing });
+  while (skipAgainstKin(reading));
+
+  for (const row of rows) {
+    const { animal, stored } = row;
+    if (!animal) continue;
+    if (!stored) row.outcome = 'added';
+    else row.outcome = changedFields(stored, animal, context.today).length > 0 ? 'updated' : 'unchanged';
+  }
+
+  const ancestors = [...missing.values()].filter((standIn): standIn is Animal => !('code' in standIn));
+  offers.missingParents = ancestors.length;
+  if (ancestors.length === 0) return [];
+  const linked = new Set(rows.flatMap(({ animal }) => [animal?.sireId, animal?.damId]));
+  return ancestors.filter(({ id }) => linked.has(id));
+}

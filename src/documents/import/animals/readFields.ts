@@ -1,0 +1,80 @@
+import { readAmounts } from '@/documents/import/cells/amountColumn';
+import { readDates, readDays } from '@/documents/import/cells/dateColumn';
+import { readMeasures } from '@/documents/import/cells/measureColumn';
+import { readWords } from '@/documents/import/cells/wordColumn';
+import { isUnknownMark, meaningOf } from '@/documents/import/cells/words';
+import type { Reading } from '@/documents/import/importRow';
+import { cellsAt, shownAt } from '@/documents/table/sheet';
+import { colorSpeller } from '@/i18n/colors';
+import { type AnimalInput, BIRTH_WEIGHT_RANGE } from '@/models/animalRules';
+import type { Currency } from '@/models/enums';
+import { COLUMN_OF_FIELD } from '@/models/importColumns';
+import { memoize } from '@/models/memoize';
+import { singleLine } from '@/models/text';
+
+export type OwnField = Exclude<keyof AnimalInput, 'earTag' | 'sireId' | 'damId'>;
+
+/** A field with its value in each row, or null where the cell gives none. */
+export type FieldColumn = [field: OwnField, values: readonly unknown[]];
+
+const NO_NAME = /^[-–—?]*$/;
+
+function readNotes({ sheet, header }: Reading, intoNotes: readonly number[]): (string | null)[] {
+  const own = header.positions.notes === undefined ? [] : [shownAt(sheet, header.positions.notes)];
+  const others = intoNotes.map((position) =>
+    shownAt(sheet, position).map((cell) => cell && `${header.headings[position]}: ${cell}`),
+  );
+  const columns = [...own, ...others];
+  return sheet.rows.map(
+    (_, index) =>
+      columns
+        .map((cells) => cells[index])
+        .filter(Boolean)
+        .join('\n') || null,
+  );
+}
+
+/** A sex of "Gelding" is a category too. */
+function withWethers({ sheet, header }: Reading, categories: readonly unknown[] = []): readonly unknown[] {
+  const isWether = memoize((cell: string) => meaningOf('category', cell) === 'Wether');
+  const sexes = cellsAt(sheet, header.positions.sex!);
+  return sexes.map((sex, index) => (isWether(sex) ? 'Wether' : (categories[index] ?? null)));
+}
+
+/** The fields that the file has, read column by column. */
+export function readFields(reading: Reading, intoNotes: readonly number[]): FieldColumn[] {
+  const { sheet, header, context } = reading;
+  const { positions } = header;
+  const fields: Partial<Record<OwnField, readonly unknown[]>> = {};
+  function read(field: OwnField, valuesAt: (position: number) => readonly unknown[]): void {
+    const position = positions[COLUMN_OF_FIELD[field]];
+    if (position !== undefined) fields[field] = valuesAt(position);
+  }
+  const texts = (readText: (cell: string) => string | null) => (position: number) =>
+    shownAt(sheet, position).map(memoize(readText));
+  const spellColor = colorSpeller(context.preferences.fiberColors);
+
+  read(
+    'name',
+    texts((cell) => (NO_NAME.test(cell) ? null : singleLine(cell))),
+  );
+  read('breed', () => readWords(reading, 'breed'));
+  read('sex', () => readWords(reading, 'sex'));
+  read(
+    'fiberColor',
+    texts((cell) => (cell === '' || isUnknownMark(cell) ? null : spellColor(cell))),
+  );
+  read('birthDate', () => readDates(reading, 'birth_date'));
+  read('birthWeightKg', () => readMeasures(reading, 'birth_weight', BIRTH_WEIGHT_RANGE));
+  read('status', () => readWords(reading, 'status'));
+  read('leftDate', () => readDays(reading, 'left_date'));
+  read('category', () => readWords(reading, 'category'));
+  read('reproStatus', () => readWords(reading, 'repro_status'));
+  read('bredDate', () => readDays(reading, 'bred_date'));
+  read('valueCurrency', () => readWords(reading, 'currency'));
+  read('valueAmount', () => readAmounts(reading, fields.valueCurrency as Currency[]));
+  read('isAncestorOnly', () => readWords(reading, 'ancestor_only').map((word) => word && word === 'yes'));
+  if (fields.sex) fields.category = withWethers(reading, fields.category);
+  if (positions.notes !== undefined || intoNotes.length > 0) fields.notes = readNotes(reading, intoNotes);
+  return Object.entries(fields) as FieldColumn[];
+}

@@ -1,0 +1,96 @@
+import { type AnimalFact, animalFacts } from '@/i18n/animalFacts';
+import { measureLabel } from '@/i18n/labels';
+import type { Locale } from '@/i18n/locale';
+import { animalLabel } from '@/models/earTag';
+import { FIBER_MEASURES, type FleeceUnit, type ParentRole } from '@/models/enums';
+import { PARENT_FIELD } from '@/models/parentRules';
+import type { Animal, AnimalFields, CalendarDay } from '@/models/types';
+import { shownMeasure } from '@/models/units';
+import { changedFields } from './animals/applyRows';
+import type { ImportRow } from './importRow';
+import type { ImportPlan } from './plan';
+import { excerpt } from './report';
+
+type Field = keyof AnimalFields;
+
+const UNDERSTOOD: readonly Field[] = [
+  'sex',
+  'breed',
+  'birthDate',
+  'fiberColor',
+  'status',
+  'leftDate',
+  'category',
+  'reproStatus',
+  'bredDate',
+  'birthWeightKg',
+  'valueAmount',
+  'sireId',
+  'damId',
+  'notes',
+];
+const LABELLED: readonly Field[] = ['leftDate', 'bredDate', 'birthWeightKg', 'sireId', 'damId'];
+
+/** Gives the lines that say what a row does: each field as the app understood it, or as it was and will be. */
+export function rowDescriber(
+  plan: ImportPlan,
+  locale: Locale,
+  unit: FleeceUnit,
+  today: CalendarDay,
+): (row: ImportRow) => string[] {
+  const { t, format } = locale;
+  const planned = new Map(
+    [...plan.ancestors, ...plan.rows.flatMap((row) => row.animal ?? [])].map((animal) => [animal.id, animal]),
+  );
+  const change = (label: string, before: string | null, after: string | null) =>
+    `${label}: ${excerpt(before || '–')} → ${excerpt(after || '–')}`;
+
+  function factsOf(animal: Animal): Record<Field, AnimalFact> {
+    const facts = animalFacts(animal, locale, today);
+    const parent = (role: ParentRole) => {
+      const found = planned.get(animal[PARENT_FIELD[role]]!) ?? plan.herd.get(animal[PARENT_FIELD[role]]);
+      return { label: t.field[role], value: found ? animalLabel(found) : null };
+    };
+    return {
+      ...facts,
+      sireId: parent('sire'),
+      damId: parent('dam'),
+      valueCurrency: { label: t.settings.currency, value: animal.valueCurrency },
+    };
+  }
+
+  function describeFiber({ before, after }: NonNullable<ImportRow['fiber']>): string[] {
+    const lines = FIBER_MEASURES.filter((measure) => after[measure] !== (before?.[measure] ?? null)).map(
+      (measure) => {
+        const [old, next] = [before, after].map((record) =>
+          format.number(record ? shownMeasure(record, measure, unit) : null),
+        );
+        return old
+          ? change(measureLabel(measure, unit, t), old, next)
+          : `${measureLabel(measure, unit, t)}: ${next}`;
+      },
+    );
+    return [[format.day(after.shearDate), ...lines].join(' · ')];
+  }
+
+  return ({ animal, stored, fiber }) => {
+    if (fiber) return describeFiber(fiber);
+    if (!animal) return [];
+    const after = factsOf(animal);
+    if (stored) {
+      const before = factsOf(stored);
+      return changedFields(stored, animal, today).map((field) =>
+        change(after[field].label, before[field].value, after[field].value),
+      );
+    }
+    const shown = UNDERSTOOD.filter((field) => after[field].value && animal[field] !== 'NotApplicable');
+    return [
+      shown
+        .map(
+          (field) =>
+            (LABELLED.includes(field) ? `${after[field].label}: ` : '') + excerpt(after[field].value!),
+        )
+        .join(' · '),
+    ];
+  };
+}

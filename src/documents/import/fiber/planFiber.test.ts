@@ -1,0 +1,65 @@
+import { expect, test } from 'vitest';
+import { Herd } from '@/models/herd';
+import { importRows } from '@/storage/actions/import';
+import { female } from '@test/animals';
+import { add, aFiberRecord, planOf } from '@test/bookActions';
+import { launch, storedRecords } from '@test/folderDevice';
+import { importFile } from '@test/importing';
+
+const herd = Herd.of([female('A'), female('B')]);
+const fiber = [aFiberRecord('f', 'A', { fleeceWeightKg: 2.4, micron: null, isDemo: false })];
+const read = (text, options) => importFile(text, { herd, ...options });
+
+test.each([
+  ['Peso vellón (lb)', '5,5', { fleeceWeightKg: 2.495 }],
+  ['Peso de vellón g', '2.495', { fleeceWeightKg: 2.495 }],
+  ['Fleece weight', '3 kg', { fleeceWeightKg: 3 }],
+  ['Mic Ave', '21.456', { micron: 21.46 }],
+  ['CF %', '95,1%', { comfortFactorPct: 95.1 }],
+  ['Mecha (cm)', '9,8', { stapleLengthMm: 98 }],
+  ['Mecha', '98', { stapleLengthMm: 98 }],
+])('%s of %s', async (heading, cell, measures) => {
+  const { fiberRecords } = await read(`Animal Eartag;Fecha;CV;${heading}\na;2025-11-15;20;${cell}`);
+  expect(fiberRecords).toMatchObject([{ animalId: 'A', sdMicron: null, ...measures }]);
+});
+
+test('it asks for the date and for a unit that the heading lacks', async () => {
+  const text = 'Arete,Peso vellón,Mecha\nA,5,9';
+  expect((await read(text)).problems).toEqual([
+    '2 error fleece_weight unitUnknown',
+    '2 error staple_length unitUnknown',
+  ]);
+  const answers = { shearDate: '2025-11-15', 'unit fleece_weight': 'lb', 'unit staple_length': 'cm' };
+  expect((await read(text, { answers })).fiberRecords).toMatchObject([
+    { shearDate: '2025-11-15', fleeceWeightKg: 2.268, stapleLengthMm: 90 },
+  ]);
+});
+
+test('a row completes the record of its date, and replaces a figure only with Update', async () => {
+  const rows = (...lines) => ['Arete,Fecha,Finura,Peso vellón kg', ...lines].join('\n');
+  expect((await read(rows('A,2025-11-15,20,'), { fiber })).fiberRecords).toEqual([
+    { ...fiber[0], micron: 20 },
+  ]);
+  const replacing = rows('A,2025-11-15,,3', 'A,2025-11-15,,4', 'Z,2025-11-15,20,');
+  expect((await read(replacing, { fiber })).problems[0]).toBe('2 error fleece_weight measureInHerd');
+  const updated = await read(replacing, { fiber, answers: { update: 'yes' } });
+  expect(updated.problems).toEqual(['3 error fleece_weight measureRepeated', '4 error ear_tag tagNotInHerd']);
+  expect(updated.fiberRecords).toMatchObject([{ id: 'f', fleeceWeightKg: 3 }]);
+  expect(
+    (await read(replacing, { fiber: updated.fiberRecords, answers: { update: 'yes' } })).fiberRecords,
+  ).toEqual([]);
+});
+
+test('two rows of one shearing make one record, and a second tap on Import adds nothing', async () => {
+  const { book, device } = await launch();
+  await add(book, 'A');
+  const plan = await planOf(book, 'Arete,Fecha,MDF,DE\nA,2025-11-15,20,\nA,2025-11-15,,4');
+  await Promise.all([book.run(importRows(plan)), book.run(importRows(plan))]);
+  expect(storedRecords(device).fiberRecords).toMatchObject([{ micron: 20, sdMicron: 4 }]);
+});
+
+test('new animals with a micron column are animals, unless the breeder switches', async () => {
+  const text = 'Arete,Raza,Sexo,Finura\nN,Suri,H,20';
+  expect((await read(text)).plan).toMatchObject({ kind: 'animals', ignoredColumns: ['Finura'] });
+  expect((await read(text, { answers: { importKind: 'fiber' } })).plan.kind).toBe('fiber');
+});

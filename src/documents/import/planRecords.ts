@@ -1,0 +1,40 @@
+import type { Animal, FiberRecord } from '@/models/types';
+import type { ImportRow } from './importRow';
+import type { ImportPlan } from './plan';
+
+export interface ImportedRecords {
+  animals: Animal[];
+  fiberRecords: FiberRecord[];
+}
+
+export function isWritten({ outcome }: ImportRow): boolean {
+  return outcome === 'added' || outcome === 'updated';
+}
+
+/** What a plan stores. Ids are made only now, since each costs a native call on a phone. */
+export function recordsOf(
+  { rows, ancestors }: ImportPlan,
+  createId: () => string,
+  now: string,
+): ImportedRecords {
+  const written = rows.filter(isWritten);
+  const added = written
+    .filter(({ outcome }) => outcome === 'added')
+    .map(({ animal, fiber }) => animal ?? fiber!.after);
+  const ids = new Map([...ancestors, ...added].map(({ id }) => [id, createId()]));
+  const real = <Id extends string | null>(id: Id): Id | string => ids.get(id!) ?? id;
+
+  const animals = [...ancestors, ...written.flatMap(({ animal }) => animal ?? [])].map((animal) => ({
+    ...animal,
+    id: real(animal.id),
+    sireId: real(animal.sireId),
+    damId: real(animal.damId),
+    createdAt: animal.createdAt || now,
+    updatedAt: now,
+  }));
+  // Several rows can complete one record, and the last has it whole.
+  const fiber = new Map(
+    written.flatMap(({ fiber: change }) => (change ? [[change.after.id, change.after] as const] : [])),
+  );
+  return { animals, fiberRecords: [...fiber.values()].map((record) => ({ ...record, id: real(record.id) })) };
+}

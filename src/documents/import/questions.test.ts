@@ -1,0 +1,61 @@
+import { expect, test } from 'vitest';
+import { importColumn, importFile } from '@test/importing';
+
+const FILE = `ID;Sexo;Estado;Nacimiento;Corral;Lote
+A-1;H;Saca;03/04/2021;Norte;7
+A-2;M;SACA;05/06/2020;;8
+A-3;H;vivo;2019;Sur;9`;
+
+test('a clean file asks nothing', async () => {
+  expect((await importFile('arete,raza,sexo,nacimiento\nA,Suri,H,2021-03-04')).plan.questions).toEqual([]);
+});
+
+test('each answer lets more of the file in, with no edit to it', async () => {
+  const answers = { 'column 0': 'ear_tag' };
+  expect((await importFile(FILE)).refusal).toEqual({ code: 'missingColumns', columns: ['ear_tag'] });
+  const { plan, refusal } = await importFile(FILE, { answers });
+  expect(refusal).toEqual({ code: 'missingColumns', columns: ['breed'] });
+  expect(plan.questions.map(({ id, rows }) => `${id}: ${rows}`)).toEqual([
+    'column 0: 3',
+    'column 4: 2',
+    'column 5: 3',
+    'breed: 3',
+    'dateOrder birth_date: 2',
+    'status saco: 2',
+  ]);
+
+  Object.assign(answers, {
+    breed: 'Suri',
+    'status saco': 'Culled',
+    'dateOrder birth_date': 'dmy',
+    'column 4': 'notes',
+  });
+  const answered = await importFile(FILE, { answers });
+  expect(answered.problems).toEqual([]);
+  expect(answered.plan.ignoredColumns).toEqual(['Lote']);
+  expect(answered.records).toMatchObject([
+    { breed: 'Suri', status: 'Culled', birthDate: '2021-04-03', notes: 'Corral: Norte' },
+    { status: 'Culled', notes: null },
+    { status: 'Active', birthDate: '2019' },
+  ]);
+});
+
+test('a proven date order can still be changed', async () => {
+  const answers = { 'dateOrder birth_date': 'mdy' };
+  expect(await importColumn('DOB', 'birthDate', ['3/4/2021', '14/2/2018'], { answers })).toEqual([
+    '2021-03-04',
+    'againstDateOrder',
+  ]);
+});
+
+test('a closing total is passed over, but not an animal with that tag', async () => {
+  expect((await importFile('arete,raza,sexo\nA,Suri,H\nTotal:,1,')).outcomes).toEqual(['added']);
+  expect((await importFile('arete,raza,sexo\nA,Suri,H\nTOTAL,Suri,H')).outcomes).toEqual(['added', 'added']);
+});
+
+test('a date that its status can’t keep, and a tag that was a date, get a warning', async () => {
+  const { problems } = await importFile(
+    'arete,raza,sexo,fecha de empadre\n17-sep,Suri,H,\n17-abc,Suri,H,2026-01-01',
+  );
+  expect(problems).toEqual(['2 warning ear_tag tagLikeDate', '3 warning bred_date dateNotKept']);
+});

@@ -1,0 +1,19 @@
+import { startsAsBackup } from '@/documents/backup/backupFile';
+import { type Encoding, readSheets } from '@/documents/table/readSheets';
+import type { Sheet } from '@/documents/table/sheet';
+import type { Currency } from '@/models/enums';
+import type { Refusal } from '@/models/importIssues';
+import { headerScore } from './header';
+
+/** The sheets that have rows. Only a workbook can have more than one. */
+export async function readImportFile(
+  bytes: Uint8Array,
+  encoding: Encoding,
+  currency: Currency,
+): Promise<Sheet[] | Refusal> {
+  if (startsAsBackup(bytes)) return { code: 'backup' };
+  const sheets = await readSheets(bytes, encoding, (cells) => headerScore(cells, currency));
+  if ('code' in sheets) return sheets;
+  const filled = sheets.filter(({ rows, refusal }) => rows.length > 0 || refusal);
+  return filled.length > 0 ? filled : { code: 'empty' };
+}

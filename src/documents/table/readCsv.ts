@@ -1,0 +1,73 @@
+import Papa from 'papaparse';
+import type { Refusal } from '@/models/importIssues';
+import {
+  bestHeader,
+  HEADER_WITHIN_ROWS,
+  type HeaderScore,
+  isFilled,
+  MAX_COLUMNS,
+  MAX_ROWS,
+  plainText,
+  type Sheet,
+  TOO_MANY_COLUMNS,
+  TOO_MANY_ROWS,
+} from './sheet';
+
+/** Excel's own limit, which bounds the time spent on empty rows. */
+const MAX_LINES = 1_048_576;
+/** No herd sheet comes near these two, and beyond them the parser is slow or runs out of memory. */
+const MAX_LINE_LENGTH = 100_000;
+const MAX_QUOTES = 600_000;
+const DELIMITERS = [',', ';', '\t'];
+
+function isOutOfShape(text: string): boolean {
+  for (let start = 0; start + MAX_LINE_LENGTH < text.length;) {
+    const end = text.lastIndexOf('\n', start + MAX_LINE_LENGTH);
+    if (end < start) return true;
+    start = end + 1;
+  }
+  let quotes = 0;
+  for (let at = text.indexOf('"'); at >= 0 && quotes <= MAX_QUOTES; at = text.indexOf('"', at + 1)) quotes++;
+  return quotes > MAX_QUOTES;
+}
+
+/** The separator of the best header row is the file's. */
+function findHeader(text: string, scoreOf: HeaderScore): { delimiter: string; index: number } {
+  const start = text.slice(0, MAX_LINE_LENGTH);
+  let best = { delimiter: ',', index: 0, score: -1 };
+  for (const delimiter of DELIMITERS) {
+    if (best.score === Infinity) break;
+    const options = { delimiter, newline: '\n', preview: HEADER_WITHIN_ROWS, fastMode: false } as const;
+    const found = bestHeader(Papa.parse<string[]>(start, options).data, scoreOf);
+    if (found.score > best.score) best = { delimiter, ...found };
+  }
+  return best;
+}
+
+export function readCsv(fileText: string, scoreOf: HeaderScore): Sheet | Refusal {
+  if (fileText.includes('\0')) return { code: 'notText' };
+  // Papa Parse merges rows on mixed line ends. Excel hides a "sep=" line and gives it no row number.
+  const text = plainText(fileText).replace(/^"?sep=.[",;\t]*\n/i, '');
+  if (isOutOfShape(text)) return { code: 'notATable' };
+  const { delimiter, index } = findHeader(text, scoreOf);
+
+  const sheet: Sheet = { name: '', headings: [], rows: [], delimiter };
+  const { rows } = sheet;
+  let rowNumber = 0;
+  Papa.parse<string[]>(text, {
+    delimiter,
+    newline: '\n',
+    step({ data, errors }, parser) {
+      rowNumber++;
+      const isWide = data.length > MAX_COLUMNS;
+      const cells = isWide ? data.slice(0, MAX_COLUMNS) : data;
+      if (isWide && data.slice(MAX_COLUMNS).join('').trim() !== '') sheet.refusal = TOO_MANY_COLUMNS;
+      if (rowNumber === index + 1) sheet.headings = cells;
+      if (rowNumber > index + 1 && cells.some(isFilled)) rows.push({ rowNumber, cells });
+      if (rowNumber > index && errors.length > 0) sheet.refusal = { code: 'brokenQuote', row: rowNumber };
+      if (rows.length > MAX_ROWS || rowNumber > MAX_LINES + 1) sheet.refusal ??= TOO_MANY_ROWS;
+      if (sheet.refusal) parser.abort();
+    },
+  });
+  return sheet.refusal ?? sheet;
+}

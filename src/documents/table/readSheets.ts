@@ -1,0 +1,38 @@
+import { TextDecoder } from '@exodus/bytes/encoding-lite.js';
+import type { Refusal } from '@/models/importIssues';
+import { readCsv } from './readCsv';
+import { readWorkbook } from './readWorkbook';
+import type { HeaderScore, Sheet } from './sheet';
+
+export type Encoding = 'utf-8' | 'windows-1252';
+
+const MAX_MEGABYTES = 10;
+export const MAX_FILE_BYTES = MAX_MEGABYTES * 2 ** 20;
+export const TOO_LARGE: Refusal = { code: 'tooLarge', megabytes: MAX_MEGABYTES };
+
+const ZIP_START = [0x50, 0x4b, 0x03, 0x04];
+/** Both an old .xls and a workbook with a password begin so. */
+const OLE_START = [0xd0, 0xcf, 0x11, 0xe0];
+
+/** Strict, with no guessing: a guess would turn a Windows "Ñ" into another letter without a word. */
+function decode(bytes: Uint8Array, encoding: Encoding): string | undefined {
+  try {
+    return new TextDecoder(encoding, { fatal: true }).decode(bytes);
+  } catch {
+    return undefined;
+  }
+}
+
+export async function readSheets(
+  bytes: Uint8Array,
+  encoding: Encoding,
+  scoreOf: HeaderScore,
+): Promise<Sheet[] | Refusal> {
+  const startsWith = (start: number[]) => start.every((byte, at) => bytes[at] === byte);
+  if (bytes.length > MAX_FILE_BYTES) return TOO_LARGE;
+  if (startsWith(OLE_START)) return { code: 'lockedWorkbook' };
+  if (startsWith(ZIP_START)) return readWorkbook(bytes, scoreOf);
+  const text = decode(bytes, encoding);
+  const sheet = text === undefined ? ({ code: 'notUtf8' } as const) : readCsv(text, scoreOf);
+  return 'code' in sheet ? sheet : [sheet];
+}

@@ -1,0 +1,70 @@
+import { unzipSync, zipSync } from 'fflate';
+import { expect, test } from 'vitest';
+import { Herd } from '@/models/herd';
+import { female } from '@test/animals';
+import { importFile } from '@test/importing';
+import { workbookOf } from '@test/workbooks';
+
+const HEAD = ['Arete', 'Raza', 'Sexo', 'Nacimiento', 'Madre', 'Valor'];
+const day = (text, numFmt = 'dd/mm/yyyy') => ({ value: new Date(`${text}T00:00Z`), numFmt });
+const padded = (value) => ({ value, numFmt: '0000' });
+
+test('a tag is the text shown, a date its day, and a number its value', async () => {
+  const bytes = await workbookOf({
+    Portada: [['Fundo Alto'], ['2026']],
+    Alpacas: [
+      ['Inventario'],
+      HEAD,
+      [padded(457), 'Suri', 'H', day('2018-03-01'), null, { value: 1200.5, numFmt: '"S/" #,##0.00' }],
+      [123, 'Suri', 'H', 2021, padded(457), 0.1 + 0.2],
+      ['B', 'Suri', 'H', day('2021-03-01', 'mmm-yy'), null, 1.234],
+      ['C', 'Suri', 'H', null, null, { value: 5, numFmt: '"US$" 0' }],
+      [day('2026-09-17', 'd-mmm'), 'Suri', 'H'],
+    ],
+  });
+  const { animals, problems, plan } = await importFile(bytes);
+  expect(animals).toMatchObject({
+    '0457': { birthDate: '2018-03-01', valueAmount: 1200.5 },
+    123: { birthDate: '2021', dam: '0457', valueAmount: 0.3 },
+    B: { birthDate: '2021-03', valueAmount: 1.23 },
+  });
+  expect(problems).toEqual(['6 error value foreignCurrency', '7 warning ear_tag tagLikeDate']);
+  expect(plan.questions).toEqual([]);
+});
+
+test('of several sheets it asks which, and a cell merged down counts for each row', async () => {
+  const rows = (prefix) => [HEAD.slice(0, 3), [`${prefix}1`, 'Suri', 'H'], [`${prefix}2`, null, 'M']];
+  const bytes = await workbookOf(
+    { A: rows('A'), B: rows('B') },
+    { merges: [{ startRow: 1, endRow: 2, startCol: 1, endCol: 1 }] },
+  );
+  expect((await importFile(bytes)).plan.questions).toMatchObject([
+    { id: 'sheet', choices: ['A', 'B'], answer: 'A' },
+  ]);
+  expect(Object.keys((await importFile(bytes, { answers: { sheet: 'B' } })).animals)).toEqual(['B1', 'B2']);
+});
+
+test('a percentage is read as shown', async () => {
+  const bytes = await workbookOf({
+    Lab: [
+      ['Arete', 'Fecha', 'FC'],
+      ['A', day('2025-11-15'), { value: 0.951, numFmt: '0.0%' }],
+    ],
+  });
+  expect((await importFile(bytes, { herd: Herd.of([female('A')]) })).fiberRecords).toMatchObject([
+    { comfortFactorPct: 95.1 },
+  ]);
+});
+
+test('the limits hold, and a cut workbook is named', async () => {
+  const refusalOf = async (bytes) => (await importFile(bytes)).refusal.code;
+  const small = await workbookOf({ A: [HEAD, ['A', 'Suri', 'H']] });
+  expect(await refusalOf(small.subarray(0, -40))).toBe('damagedWorkbook');
+  expect(
+    await refusalOf(zipSync({ ...unzipSync(small), big: new Uint8Array(51 * 2 ** 20) }, { level: 1 })),
+  ).toBe('tooLargeUnpacked');
+  expect(await refusalOf(await workbookOf({ A: [HEAD, ...Array(5001).fill(['A'])] }))).toBe('tooManyRows');
+  expect(await refusalOf(await workbookOf({ A: [[...HEAD, ...Array(16_000).fill('x')], ['A']] }))).toBe(
+    'tooManyColumns',
+  );
+});

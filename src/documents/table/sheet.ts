@@ -1,0 +1,75 @@
+import type { Refusal } from '@/models/importIssues';
+
+export const MAX_ROWS = 5000;
+export const MAX_COLUMNS = 256;
+export const HEADER_WITHIN_ROWS = 100;
+
+export const TOO_MANY_ROWS: Refusal = { code: 'tooManyRows', max: MAX_ROWS };
+export const TOO_MANY_COLUMNS: Refusal = { code: 'tooManyColumns', max: MAX_COLUMNS };
+
+export interface SheetRow {
+  /** As a spreadsheet numbers it. */
+  rowNumber: number;
+  /** A workbook's number is in full, and its date is year-month-day. */
+  cells: string[];
+}
+
+/** A CSV file or one sheet of a workbook: its header row, and the filled rows below. */
+export interface Sheet {
+  name: string;
+  headings: string[];
+  rows: SheetRow[];
+  /** Null for a workbook. */
+  delimiter: string | null;
+  /** A workbook's cell that holds a number or a date: the text that it shows, and its number unless it is a date. */
+  typedCell?(row: SheetRow, position: number): { shown: string; number: number | null } | undefined;
+  /** Why its rows can't be used. */
+  refusal?: Refusal;
+}
+
+/** How much a row looks like the header. The search ends at the first that scores Infinity. */
+export type HeaderScore = (cells: readonly string[]) => number;
+
+export const isFilled = (cell: string): boolean => cell.trim() !== '';
+
+export function bestHeader(
+  rows: readonly string[][],
+  scoreOf: HeaderScore,
+): { index: number; score: number } {
+  let best = { index: 0, score: -1 };
+  for (let index = 0; index < rows.length && best.score < Infinity; index++) {
+    const score = scoreOf(rows[index].slice(0, MAX_COLUMNS));
+    if (score > best.score) best = { index, score };
+  }
+  return best;
+}
+
+/** One kind of line end, no invisible marks, and each accented letter as one character. */
+export function plainText(text: string): string {
+  return text
+    .replaceAll('\r\n', '\n')
+    .replaceAll('\r', '\n')
+    .replace(/[\u200b\ufeff]/g, '')
+    .normalize('NFC');
+}
+
+export function columnLetters(position: number): string {
+  return (
+    (position >= 26 ? columnLetters(Math.floor(position / 26) - 1) : '') +
+    String.fromCharCode(65 + (position % 26))
+  );
+}
+
+/** A column's trimmed cells, one for each row. */
+export function cellsAt({ rows }: Sheet, position: number): string[] {
+  return rows.map(({ cells }) => cells[position]?.trim() ?? '');
+}
+
+/** The same as the sheet shows them: 457 formatted as `0000` is "0457". */
+export function shownAt(sheet: Sheet, position: number): string[] {
+  const { rows, typedCell } = sheet;
+  const cells = cellsAt(sheet, position);
+  return typedCell
+    ? cells.map((cell, index) => typedCell(rows[index], position)?.shown.trim() ?? cell)
+    : cells;
+}

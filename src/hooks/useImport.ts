@@ -1,0 +1,108 @@
+import { useState } from 'react';
+import type { ImportPlan } from '@/documents/import/plan';
+import { type Answers, SHEET } from '@/documents/import/questions';
+import { readImportFile } from '@/documents/import/readFile';
+import { type Encoding, MAX_FILE_BYTES, TOO_LARGE } from '@/documents/table/readSheets';
+import type { Sheet } from '@/documents/table/sheet';
+import { failureOf } from '@/models/failure';
+import { pickFile } from '@/platform/filePicker';
+import { importRows, planWith } from '@/storage/actions/import';
+import { nextPaint } from './nextPaint';
+import { useBook } from './useBook';
+import { useLocale } from './useLocale';
+import { useTask } from './useTask';
+
+type PickedFile = { name: string; bytes: Uint8Array };
+
+export type ImportStage =
+  { kind: 'start' } | { kind: 'preview' | 'summary'; plan: ImportPlan; fileName: string };
+
+export interface Import {
+  stage: ImportStage;
+  /** The step in progress. */
+  step: 'reading' | 'checking' | 'saving' | null;
+  message: { text: string; isError: boolean } | null;
+  pick(): void;
+  /** Present only after a file has failed as UTF-8. */
+  readAsWindows?: () => void;
+  /** Undefined takes the answer back. */
+  answer(id: string, value: string | undefined): void;
+  commit(): void;
+}
+
+export function useImport(): Import {
+  const book = useBook();
+  const locale = useLocale();
+  const { t } = locale;
+  const { isBusy, run } = useTask();
+  const [stage, setStage] = useState<ImportStage>({ kind: 'start' });
+  const [step, setStep] = useState<Import['step']>(null);
+  const [message, setMessage] = useState<Import['message']>(null);
+  const [undecoded, setUndecoded] = useState<PickedFile | null>(null);
+
+  function refuse(text: string, isError = true): void {
+    setStage({ kind: 'start' });
+    setMessage({ text, isError });
+  }
+
+  async function begin(next: Import['step']): Promise<void> {
+    setStep(next);
+    setMessage(null);
+    setUndecoded(null);
+    if (next !== 'reading') await nextPaint();
+  }
+
+  async function preview(sheets: readonly Sheet[], answers: Answers, fileName: string): Promise<void> {
+    const outcome = await book.preview(planWith(sheets, answers));
+    if (outcome.kind === 'failed') refuse(locale.failure(outcome, 'read'));
+    else setStage({ kind: 'preview', plan: outcome.plan, fileName });
+  }
+
+  async function read(file: PickedFile, encoding: Encoding): Promise<void> {
+    await begin('checking');
+    const sheets = await readImportFile(file.bytes, encoding, book.state.settings.currency);
+    if (!('code' in sheets)) return preview(sheets, {}, file.name);
+    if (sheets.code !== 'notUtf8') return refuse(locale.refusal(sheets));
+    refuse(t.csv.likelyWindows, false);
+    setUndecoded(file);
+  }
+
+  async function pick(): Promise<void> {
+    await begin('reading');
+    const picked = await pickFile(MAX_FILE_BYTES);
+    if (picked.kind === 'picked') return read(picked, 'utf-8');
+    if (picked.kind === 'cancelled') return setMessage({ text: t.csv.noFile, isError: false });
+    refuse(picked.kind === 'tooLarge' ? locale.refusal(TOO_LARGE) : t.csv.unreadable);
+  }
+
+  async function answer(id: string, value: string | undefined): Promise<void> {
+    if (stage.kind === 'start') return;
+    await begin('checking');
+    // Answers about one sheet say nothing about another.
+    await preview(
+      stage.plan.sheets,
+      { ...(id !== SHEET && stage.plan.answers), [id]: value },
+      stage.fileName,
+    );
+  }
+
+  async function commit(): Promise<void> {
+    if (stage.kind !== 'preview') return;
+    await begin('saving');
+    const result = await book.run(importRows(stage.plan));
+    if (result.kind === 'done') setStage({ ...stage, kind: 'summary', plan: result.plan });
+    else setMessage({ text: locale.failure(result), isError: true });
+  }
+
+  const start = (work: () => Promise<void>) =>
+    void run(work).catch((error) => refuse(locale.failure(failureOf(error), 'read')));
+  return {
+    stage,
+    step: isBusy ? step : null,
+    message,
+    pick: () => start(pick),
+    readAsWindows: undecoded ? () => start(() => read(undecoded, 'windows-1252')) : undefined,
+    answer: (id, value) => start(() => answer(id, value)),
+    commit: () => start(commit),
+  };
+}

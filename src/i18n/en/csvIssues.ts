@@ -1,0 +1,91 @@
+import { alternatives, firstNames, type Wording } from '@/i18n/phrases';
+import { BREEDS, CURRENCIES } from '@/models/enums';
+import type { CellIssueDetails, RefusalDetails, WordColumn } from '@/models/importIssues';
+import { csv } from './csv';
+import { terms } from './terms';
+
+const SAVE_AS = 'In Excel, choose Save As, then "Excel Workbook (.xlsx)" or "CSV UTF-8", and pick that file.';
+const ISO_DATE = 'Write it as year-month-day, like 2021-03-25.';
+
+const accepted: Record<WordColumn, readonly string[]> = {
+  breed: BREEDS,
+  sex: ['M', 'F'],
+  status: Object.values(terms.status),
+  category: Object.values(terms.category),
+  repro_status: Object.values(terms.reproStatus),
+  currency: CURRENCIES,
+  ancestor_only: [terms.yes, terms.no],
+};
+
+const cell: Wording<CellIssueDetails> = {
+  unknownWord: ({ column }) => `Use ${alternatives(accepted[column], 'or')}.`,
+  ambiguousStatus: () =>
+    'This word is ambiguous: it can mean sold, dead or culled. Say which above, or use Sold, Dead or Culled.',
+  dateOrderUnknown: () =>
+    `This column does not show whether the day or the month comes first. Choose the order above. ${ISO_DATE}`,
+  againstDateOrder: ({ order }) =>
+    `The dates in this column are read as ${csv.dateOrder[order].toLowerCase()}, and this one can't be. ${ISO_DATE}`,
+  dateNotKept: ({ field }) =>
+    `This date is left out, since the animal is not ${field === 'bredDate' ? 'Bred or Pregnant' : 'Sold, Dead or Culled'}.`,
+  shortYear: () => 'A two-digit year must fall within the last 50 years. Write all four digits.',
+  unreadableDate: () => `This is not a whole date. ${ISO_DATE}`,
+  unreadableAmount: ({ decimalMark }) =>
+    `Use a number of 0 or more with up to 2 decimals, like 1200${decimalMark}50.`,
+  mixedDecimalMarks: () =>
+    'This column uses both a point and a comma for decimals, so this number is ambiguous. Use only one.',
+  foreignCurrency: ({ currency }) =>
+    `The farm's currency is ${currency}. Give the value in ${currency}, or change the currency in Settings.`,
+  unreadableNumber: () => 'Use a plain number, like 21.4.',
+  unitUnknown: () => 'The heading gives no unit. Choose it above, or add it to the heading in brackets.',
+  tagIsMark: () => 'This means "no ear tag". Give the animal a tag of its own.',
+  tagLikeDate: () => 'Excel may have turned this ear tag into a date. Check it.',
+  tagInHerd: () =>
+    'Ear tag already used in the herd, with other details. If it is the same animal, tick Update.',
+  tagNotInHerd: () => 'No animal in the herd has this ear tag.',
+  tagRepeated: ({ otherRow }) =>
+    `Ear tag already used in row ${otherRow}. Each animal needs its own, and one row.`,
+  tagAlsoSkipped: ({ skippedRow }) =>
+    `Row ${skippedRow}, which is skipped, has the same ear tag. Check that this row is the right one.`,
+  extraCells: ({ cells, columns }) =>
+    `The row has ${cells} cells for ${columns} columns. Put quotes around a cell that holds the separator.`,
+  parentMissing: () => 'No animal in the herd or the file has this ear tag.',
+  parentIsName: ({ earTag }) => `This is the name of ${earTag}, not an ear tag. Write the tag.`,
+  parentInBothRoles: () => 'No animal has this ear tag, and the file uses it for both a sire and a dam.',
+  parentSkipped: ({ parentRow }) => `This parent is in row ${parentRow}, which is skipped. Fix that row.`,
+  parentInLoop: ({ tags, size }) =>
+    `These animals would be their own ancestors: ${firstNames(tags, size)}. Check their parents.`,
+  parentTagTwice: ({ parentRow }) =>
+    `This ear tag is in the file more than once. Linked to row ${parentRow}: check that it is the right one.`,
+  parentLikeMark: () =>
+    'This is read as "no parent", although an animal has this ear tag. If it is the parent, choose it in the form.',
+  parentDiffers: ({ parentRow }) =>
+    `Linked to the herd's animal with this tag, whose sex or birth differs from row ${parentRow}. Check it.`,
+  measureInHerd: () => 'The record of that date has another figure. To replace it, tick Update.',
+  measureRepeated: ({ otherRow }) => `Row ${otherRow} gives another figure for the same animal and date.`,
+};
+
+const refusal: Wording<RefusalDetails> = {
+  tooLarge: ({ megabytes }) =>
+    `The file is over ${megabytes} MB. Save only the list of animals, without pictures.`,
+  tooLargeUnpacked: ({ megabytes }) =>
+    `The workbook is over ${megabytes} MB when unpacked. Copy the list of animals to a new one.`,
+  tooManyRows: ({ max }) =>
+    `The file has more than ${max.toLocaleString('en')} rows. Split it, and import the oldest animals first.`,
+  tooManyColumns: ({ max }) => `The file has more than ${max} columns. Keep only those about the animals.`,
+  notATable: () =>
+    `The file has a line far too long, or far too many quotes, to be a list of animals. ${SAVE_AS}`,
+  lockedWorkbook: () =>
+    `This is an old .xls workbook, or one with a password. Remove any password. ${SAVE_AS}`,
+  damagedWorkbook: () => `This is a damaged workbook, or another kind of packed file. ${SAVE_AS}`,
+  backup: () => 'This file is a backup, not a spreadsheet. Go back and choose Backup, then Restore backup.',
+  notUtf8: () => `The file is not UTF-8 text. ${SAVE_AS}`,
+  notText: () => `The file is not CSV text that the app can read. ${SAVE_AS}`,
+  empty: () => 'The file is empty: it has no rows with animals.',
+  missingColumns: ({ columns }) =>
+    `The header row lacks these columns: ${columns.join(', ')}. Answer below, or name the columns as in the template.`,
+  repeatedColumn: ({ heading }) => `Two columns are named "${heading}". Rename or remove one.`,
+  brokenQuote: ({ row }) =>
+    `Row ${row} has a quote mark (") that does not close its cell, so later rows can't be trusted. Remove it.`,
+};
+
+export const csvIssues = { cell, refusal };

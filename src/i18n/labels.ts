@@ -1,0 +1,55 @@
+import { BREEDS, CURRENCIES, type FiberMeasure, type FleeceUnit } from '@/models/enums';
+import type { Column } from '@/models/importColumns';
+import type { WordColumn } from '@/models/importIssues';
+import { recordOf } from '@/models/recordOf';
+import type { Messages } from './en';
+
+const UNITS = { micron: 'µm', sdMicron: 'µm', comfortFactorPct: '%', stapleLengthMm: 'mm' };
+
+/** A measure's name with its unit. */
+export function measureLabel(measure: FiberMeasure, unit: FleeceUnit, t: Messages): string {
+  return `${t.measure[measure]} (${measure === 'fleeceWeightKg' ? unit : UNITS[measure]})`;
+}
+
+export function columnLabels({ field, measure, settings }: Messages): Record<Column, string> {
+  return {
+    ear_tag: field.earTag,
+    name: field.name,
+    breed: field.breed,
+    sex: field.sex,
+    fiber_color: field.fiberColor,
+    birth_date: field.birthDate,
+    status: field.status,
+    category: field.category,
+    sire_tag: field.sire,
+    dam_tag: field.dam,
+    genetic_dam: field.geneticDam,
+    repro_status: field.reproStatus,
+    value: field.valueAmount,
+    birth_weight: field.birthWeightKg,
+    left_date: field.leftDate,
+    bred_date: field.bredDate,
+    currency: settings.currency,
+    ancestor_only: field.isAncestorOnly,
+    notes: field.notes,
+    shear_date: field.shearDate,
+    fleece_weight: measure.fleeceWeightKg,
+    micron: measure.micron,
+    sd: measure.sdMicron,
+    comfort_factor: measure.comfortFactorPct,
+    staple_length: measure.stapleLengthMm,
+  };
+}
+
+/** The values of each column of words, with the app's own word for each. */
+export function wordLabels(t: Messages): Record<WordColumn, Record<string, string>> {
+  return {
+    breed: recordOf(BREEDS, String),
+    sex: t.sex,
+    status: t.status,
+    category: t.category,
+    repro_status: t.reproStatus,
+    currency: recordOf(CURRENCIES, String),
+    ancestor_only: { yes: t.yes, no: t.no },
+  };
+}

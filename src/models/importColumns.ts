@@ -1,0 +1,66 @@
+import type { FiberMeasure } from './enums';
+import type { AnimalFields } from './types';
+
+export const TEMPLATE_COLUMNS = [
+  'ear_tag',
+  'name',
+  'breed',
+  'sex',
+  'fiber_color',
+  'birth_date',
+  'status',
+  'category',
+  'sire_tag',
+  'dam_tag',
+  'repro_status',
+  'value',
+] as const;
+
+export const IMPORT_KINDS = ['animals', 'fiber'] as const;
+export type ImportKind = (typeof IMPORT_KINDS)[number];
+
+/** The columns that each kind of import reads. */
+export const COLUMNS_OF = {
+  animals: [
+    ...TEMPLATE_COLUMNS,
+    'genetic_dam',
+    'birth_weight',
+    'left_date',
+    'bred_date',
+    'currency',
+    'ancestor_only',
+    'notes',
+  ],
+  fiber: ['ear_tag', 'shear_date', 'fleece_weight', 'micron', 'sd', 'comfort_factor', 'staple_length'],
+} as const;
+
+export type Column = (typeof COLUMNS_OF)[ImportKind][number];
+
+export const COLUMN_OF_FIELD = {
+  earTag: 'ear_tag',
+  name: 'name',
+  breed: 'breed',
+  sex: 'sex',
+  fiberColor: 'fiber_color',
+  birthDate: 'birth_date',
+  birthWeightKg: 'birth_weight',
+  status: 'status',
+  leftDate: 'left_date',
+  category: 'category',
+  sireId: 'sire_tag',
+  damId: 'dam_tag',
+  reproStatus: 'repro_status',
+  bredDate: 'bred_date',
+  valueAmount: 'value',
+  valueCurrency: 'currency',
+  notes: 'notes',
+  isAncestorOnly: 'ancestor_only',
+} as const satisfies Record<keyof AnimalFields, Column>;
+
+export const COLUMN_OF_MEASURE = {
+  fleeceWeightKg: 'fleece_weight',
+  micron: 'micron',
+  sdMicron: 'sd',
+  comfortFactorPct: 'comfort_factor',
+  stapleLengthMm: 'staple_length',
+} as const satisfies Record<FiberMeasure, Column>;

@@ -1,0 +1,87 @@
+import { readFileSync } from 'node:fs';
+import { workbookOf } from '../workbooks';
+import { expect, test } from './app';
+
+test.describe('in Spanish', () => {
+  test.use({ locale: 'es-PE' });
+
+  test('a workbook with years, an unknown word, no breed and parents without rows goes in whole', async ({
+    app,
+  }) => {
+    const rows = [
+      ['N° Arete', 'Sexo', 'Nacimiento', 'Estado', 'Padre', 'Madre'],
+      ['S-1', 'M', 2016, 'Activo', 'V-1', 'NN'],
+      ['D-1', 'H', 2017, 'Saca', 'V-1', 'V-2'],
+      ['X-1', 'H', 2021, 'Activo', 'S-1', 'D-1'],
+    ];
+    await app.pick(
+      await app.tap('Importar CSV').then(() => workbookOf({ Hoja1: rows })),
+      'Elegir archivo',
+      'alpacas.xlsx',
+    );
+    await app.radio('Huacaya').click();
+    await expect(app.text('2 por agregar, 1 por omitir')).toBeVisible();
+    await app.radio('Descarte').click();
+    await expect(app.text(/^3 padres o madres quedarán sin enlazar/)).toBeVisible();
+    await app.chip('Guardar como ancestros a los padres que faltan (2)').click();
+    await expect(app.text(/sin enlazar/)).toHaveCount(0);
+    await app.tap('Importar filas válidas');
+    await expect(app.text('3 agregados, 0 omitidos')).toBeVisible();
+    await app.tap('Listo');
+    await expect(app.text('3 de 3')).toBeVisible();
+    await app.open('X-1');
+    await expect(app.text('12.50%')).toBeVisible();
+  });
+});
+
+test('a skipped sire is mended by a second import, which can be undone', async ({ app }) => {
+  const file = (breed) =>
+    `ear_tag,breed,sex,sire_tag,dam_tag\nS,${breed},M,,\nD,Suri,F,S,\nX,Suri,F,S,D\nY,Suri,F,,`;
+  await app.importCsv(file('Llama'));
+  await app.menu('Import CSV');
+  await app.pick(file('Suri'));
+  await expect(app.text(/can restore 2 parent links/)).toBeVisible();
+  await app.chip('Update animals already in the herd (2)').click();
+  await expect(app.text('Sire: – → S')).toHaveCount(2);
+  await expect(app.text('Already in the herd')).toHaveCount(1);
+  await app.tap('Import valid rows');
+  await expect(app.text('1 added, 2 updated, 0 skipped')).toBeVisible();
+  await app.tap('Done');
+  await app.open('X');
+  await expect(app.text('25.00%')).toBeVisible();
+  await app.home();
+  await app.menu('Backup');
+  await app.tap('Undo import');
+  await app.tapInDialog('Undo');
+  await expect(app.text('3 of 3')).toBeVisible();
+});
+
+test('the export comes back into an empty herd, sheet by sheet', async ({ app, page }) => {
+  await app.tap('Load demo data');
+  await app.menu('Backup');
+  const [download] = await Promise.all([page.waitForEvent('download'), app.tap('Export to Excel')]);
+  await download.saveAs('.build/screens/herd.xlsx');
+  await app.tap('Back');
+  await app.deleteAll();
+  await app.tap('Import CSV');
+  await app.pick(readFileSync(await download.path()), 'Pick file', download.suggestedFilename());
+  await app.tap('Import valid rows');
+  await expect(app.text('25 added, 0 skipped')).toBeVisible();
+  await app.tap('Go on to the sheet "Fiber"');
+  await app.tap('Import valid rows');
+  await expect(app.text('50 added, 0 skipped')).toBeVisible();
+});
+
+test('the parent picker adds an ancestor on the spot', async ({ app, page }) => {
+  await app.tap('Add animal');
+  await app.fillAnimal({ tag: 'A-1' });
+  await app.button(/^Sire:/).click();
+  await page.getByRole('searchbox').last().fill('OLD-1');
+  await app.tap('Add an ancestor');
+  await app.dialog().getByLabel('Name').fill('Inti');
+  await app.tapInDialog('Save');
+  await expect(app.button('Sire: OLD-1 – Inti')).toBeVisible();
+  await app.tap('Save');
+  await app.home();
+  await expect(app.text('1 of 1')).toBeVisible();
+});
