@@ -1,8 +1,7 @@
 // Visits every screen, dialog and empty state, checks each, and leaves its picture in .build/screens.
 import { readFileSync, rmSync, writeFileSync } from 'node:fs';
-
+import { measureLabel } from '@/i18n/labels';
 import { createLocale } from '@/i18n/locale';
-
 import { expect, test } from './app';
 
 const AXE = readFileSync('node_modules/axe-core/axe.min.js', 'utf8');
@@ -161,7 +160,7 @@ for (const [tag, width, textScale] of [
       await app.tap(t.action.back);
 
       await app.tap(t.history.addFiber);
-      await app.field(t.measure.micron).fill('99');
+      await app.field(measureLabel('micron', 'kg', t)).fill('99');
       await app.tap(t.action.save);
       await see('fiber-form', t.form.fixFields);
       await app.tap(t.action.cancel);
