@@ -14,6 +14,8 @@ export interface AnimalDraft extends Omit<AnimalInput, 'name' | 'birthWeightKg' 
   valueAmount: string;
   notes: string;
   isOtherColor: boolean;
+  /** Otherwise the dam's matings may name the sire. */
+  isSireChosen: boolean;
   /** Undefined until touched. */
   score?: number | null;
 }
@@ -28,11 +30,12 @@ export function draftOf(input: AnimalInput, settings: Settings, format: Formats)
     valueCurrency: input.valueAmount === null ? settings.currency : input.valueCurrency,
     notes: input.notes ?? '',
     isOtherColor: false,
+    isSireChosen: false,
   };
 }
 
 export function inputOfDraft(
-  { isOtherColor, score, ...draft }: AnimalDraft,
+  { isOtherColor, isSireChosen, score, ...draft }: AnimalDraft,
   settings: Settings,
 ): AnimalInput {
   return {

@@ -1,25 +1,25 @@
 import { useMemo, useState } from 'react';
-
-import { blankAnimal, unchangedInput, type AnimalInput, type AnimalIssues } from '@/models/animalRules';
+import { type AnimalInput, type AnimalIssues, blankAnimal, unchangedInput } from '@/models/animalRules';
 import { isBirthDate } from '@/models/birthDates';
-import { categoryOn, categoryToStore, offeredCategories, type Growth } from '@/models/category';
+import type { SireCandidate } from '@/models/breeding/births';
+import { categoryOn, categoryToStore, type Growth, offeredCategories } from '@/models/category';
 import { currentDay, isCalendarDay } from '@/models/dates';
-import { CATEGORIES, type Category, type ParentRole } from '@/models/enums';
+import { CATEGORIES, type Category, type Currency, type ParentRole } from '@/models/enums';
 import type { Failure } from '@/models/failure';
 import type { HerdEntry } from '@/models/herd';
 import { warningsAbout } from '@/models/herdRules';
 import type { FieldIssues } from '@/models/issues';
 import { PARENT_FIELD } from '@/models/parentRules';
 import type { Animal } from '@/models/types';
-import { parentCandidates } from '@/selectors/search';
-import { inSequence, type Invalid } from '@/storage/actions/action';
+import { parentCandidates } from '@/selectors/parentCandidates';
+import { type FormAction, inSequence, type Invalid } from '@/storage/actions/action';
 import { saveAnimal } from '@/storage/actions/animals';
 import { setTodaysScore } from '@/storage/actions/records';
-
-import { draftOf, inputOfDraft, type AnimalDraft } from './animalDraft';
+import { type AnimalDraft, draftOf, inputOfDraft } from './animalDraft';
 import { useBook, useHerd, useSettings } from './useBook';
-import { useDraft, type Form } from './useDraft';
+import { type Form, useDraft } from './useDraft';
 import { useLocale } from './useLocale';
+import { useSuggestedSire } from './useSuggestedSire';
 
 type AnimalField = keyof AnimalInput | 'score';
 
@@ -34,6 +34,8 @@ export interface AnimalForm extends Form<AnimalDraft, AnimalField> {
   categories: readonly Category[];
   parent(role: ParentRole): Animal | 'damaged' | null;
   candidates(role: ParentRole): HerdEntry[];
+  /** From the dam's matings. */
+  likelySires: SireCandidate[];
 }
 
 /** The category that saving would give, and those that can be chosen. A half-typed date counts as none. */
@@ -57,7 +59,25 @@ function categoriesOf(
   return { category, categories: offeredCategories(growth, today) };
 }
 
-export function useAnimalForm(animalId: string | undefined, onSaved: (animalId: string) => void): AnimalForm {
+export interface AnimalTarget {
+  /** Absent for a new animal. */
+  animalId?: string;
+  /** The dam of a cria born today. */
+  damId?: string;
+}
+
+function startingInput(stored: Animal | undefined, dam: Animal | undefined, currency: Currency): AnimalInput {
+  if (stored) return unchangedInput(stored);
+  return {
+    ...blankAnimal(currency),
+    ...(dam && { damId: dam.id, breed: dam.breed, birthDate: currentDay() }),
+  };
+}
+
+export function useAnimalForm(
+  { animalId, damId: motherId }: AnimalTarget,
+  onSaved: (animalId: string) => void,
+): AnimalForm {
   const book = useBook();
   const herd = useHerd();
   const settings = useSettings();
@@ -66,16 +86,24 @@ export function useAnimalForm(animalId: string | undefined, onSaved: (animalId: 
   const [id] = useState(() => animalId ?? book.createId());
   const [stored] = useState(() => herd.get(id));
   const form = useDraft<AnimalDraft, AnimalField>(
-    () => draftOf(stored ? unchangedInput(stored) : blankAnimal(settings.currency), settings, format),
-    (draft) =>
+    () => draftOf(startingInput(stored, herd.get(motherId ?? null), settings.currency), settings, format),
+    (draft): FormAction<FieldIssues<AnimalField>> =>
       inSequence<Invalid<FieldIssues<AnimalField>> | Failure>(
-        saveAnimal(id, inputOfDraft(draft, settings)),
+        saveAnimal(id, input),
         ...(draft.score === undefined || draft.isAncestorOnly ? [] : [setTodaysScore(id, draft.score)]),
       ),
     () => onSaved(id),
   );
-  const input = inputOfDraft(form.draft, settings);
+  const suggested = useSuggestedSire(form.draft, stored);
+  const input = { ...inputOfDraft(form.draft, settings), sireId: suggested.sireId };
   const { sireId, damId, birthDate } = input;
+  const warnings = useMemo(
+    () => warningsAbout(id, { sireId, damId, birthDate }, herd, currentDay()),
+    [id, sireId, damId, birthDate, herd],
+  );
+  const likelyIds = suggested.candidates.map((candidate) => candidate.sireId);
+  const isUnlikely =
+    sireId !== null && likelyIds.length > 0 && !likelyIds.includes(sireId) && !likelyIds.includes(null);
 
   return {
     ...form,
@@ -83,15 +111,14 @@ export function useAnimalForm(animalId: string | undefined, onSaved: (animalId: 
     id,
     stored,
     input,
-    warnings: useMemo(
-      () => warningsAbout(id, { sireId, damId, birthDate }, herd, currentDay()),
-      [id, sireId, damId, birthDate, herd],
-    ),
+    isBusy: form.isBusy || suggested.isLoading,
+    warnings: isUnlikely ? { ...warnings, sireId: { code: 'sireAgainstMatings' } } : warnings,
+    likelySires: suggested.candidates,
     colors: [...new Set([...settings.fiberColors, ...(stored?.fiberColor ? [stored.fiberColor] : [])])],
     parent(role) {
       const parentId = input[PARENT_FIELD[role]];
       return parentId === null ? null : (herd.get(parentId) ?? 'damaged');
     },
-    candidates: (role) => parentCandidates(herd, id, role),
+    candidates: (role) => parentCandidates(herd, id, role, currentDay(), likelyIds),
   };
 }

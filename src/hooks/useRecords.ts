@@ -13,6 +13,8 @@ export interface Loadable<Value> {
   failure: Failure | null;
 }
 
+const NONE: readonly never[] = [];
+
 function useLoading(isNeeded: boolean, load: () => Promise<Done | Failure>): Failure | null {
   const [failure, setFailure] = useState<Failure | null>(null);
   useEffect(() => {
@@ -24,11 +26,13 @@ function useLoading(isNeeded: boolean, load: () => Promise<Done | Failure>): Fai
 /** The records that name an animal, read from storage the first time that they are needed. */
 export function useRecords<Name extends HistoryName>(
   name: Name,
-  animalId: string,
+  animalId: string | null,
 ): Loadable<readonly Records[Name][]> {
   const book = useBook();
-  const records = useBookState((state) => cachedRecords<Records[Name]>(state.histories[name], animalId));
-  const load = useCallback(() => book.load(name, animalId), [book, name, animalId]);
+  const records = useBookState((state) =>
+    animalId === null ? NONE : cachedRecords<Records[Name]>(state.histories[name], animalId),
+  );
+  const load = useCallback(() => book.load(name, animalId!), [book, name, animalId]);
   return { records, failure: useLoading(records === undefined, load) };
 }
 

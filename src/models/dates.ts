@@ -54,3 +54,14 @@ export function checkPastDay(
   if (birthDate !== null && day < birthDate) return { code: 'beforeBirth', birthDate };
   return day > today ? { code: 'futureDate' } : undefined;
 }
+
+const DAY_MS = 24 * 60 * 60 * 1000;
+
+// Both count in UTC, where every day is as long as the next.
+export function daysBetween(earlier: CalendarDay, later: CalendarDay): number {
+  return (Date.parse(later) - Date.parse(earlier)) / DAY_MS;
+}
+
+export function daysAfter(day: CalendarDay, days: number): CalendarDay {
+  return new Date(Date.parse(day) + days * DAY_MS).toISOString().slice(0, 10);
+}

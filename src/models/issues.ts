@@ -27,6 +27,9 @@ export interface IssueDetails {
   outOfRange: Range;
   noMeasure: NoDetails;
   measureTaken: NoDetails;
+  matingRepeated: NoDetails;
+  afterResult: { resultDate: CalendarDay };
+  badLimit: NoDetails;
   parentGone: NoDetails;
   parentSex: { role: ParentRole; parent: string };
   parentTooYoung: { parent: string };
@@ -35,7 +38,8 @@ export interface IssueDetails {
   birthAgainstOffspring: { offspring: readonly string[] };
   sexAgainstRecords: NoDetails;
   colorListed: { color: string };
-  /** These two are warnings, which refuse nothing. */
+  /** The rest are warnings, which refuse nothing. */
+  sireAgainstMatings: NoDetails;
   parentUnderAge: { parent: string };
   birthsTooClose: { sibling: string };
 }

@@ -5,11 +5,14 @@ import { useToastControl } from '@/components/ui/ToastProvider';
 import { AnimalDetailScreen } from '@/screens/AnimalDetailScreen';
 import { AnimalFormScreen } from '@/screens/AnimalFormScreen';
 import { BackupScreen } from '@/screens/BackupScreen';
+import { BreedingScreen } from '@/screens/BreedingScreen';
 import { ConditionFormScreen } from '@/screens/ConditionFormScreen';
 import { FiberFormScreen } from '@/screens/FiberFormScreen';
 import { HerdListScreen } from '@/screens/HerdListScreen';
 import { ImportScreen } from '@/screens/ImportScreen';
 import { MatingCheckScreen } from '@/screens/MatingCheckScreen';
+import { MatingFormScreen } from '@/screens/MatingFormScreen';
+import { MatingPlanScreen } from '@/screens/MatingPlanScreen';
 import { MatingResultScreen } from '@/screens/MatingResultScreen';
 import { PedigreeScreen } from '@/screens/PedigreeScreen';
 import { SettingsScreen } from '@/screens/SettingsScreen';
@@ -32,6 +35,9 @@ export function HerdStack(): ReactElement {
         <Stack.Screen name="ConditionForm" component={ConditionFormScreen} />
         <Stack.Screen name="MatingCheck" component={MatingCheckScreen} />
         <Stack.Screen name="MatingResult" component={MatingResultScreen} />
+        <Stack.Screen name="MatingForm" component={MatingFormScreen} />
+        <Stack.Screen name="Breeding" component={BreedingScreen} />
+        <Stack.Screen name="MatingPlan" component={MatingPlanScreen} />
         <Stack.Screen name="Import" component={ImportScreen} />
         <Stack.Screen name="Backup" component={BackupScreen} />
         <Stack.Screen name="Settings" component={SettingsScreen} />

@@ -1,13 +1,17 @@
 /** Each screen's parameters. This file imports nothing, so screens can use it without an import circle. */
 export type Routes = {
   HerdList: undefined;
-  AnimalForm: { animalId?: string };
+  /** With a dam, it registers her cria. */
+  AnimalForm: { animalId?: string; damId?: string };
   AnimalDetail: { animalId: string };
   Pedigree: { animalId: string };
   FiberForm: { animalId: string; recordId?: string };
   ConditionForm: { animalId: string; recordId?: string };
   MatingCheck: { damId: string };
   MatingResult: { damId: string; sireId: string };
+  MatingForm: { damId: string; matingId?: string; sireId?: string };
+  Breeding: { part: 'toMate' } | undefined;
+  MatingPlan: undefined;
   Import: undefined;
   Backup: undefined;
   Settings: undefined;

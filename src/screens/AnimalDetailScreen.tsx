@@ -1,6 +1,5 @@
-import { useState, type ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-
 import { AnimalGone } from '@/components/animal/AnimalGone';
 import { InbreedingCard } from '@/components/animal/InbreedingCard';
 import { Button, ButtonRow, IconButton } from '@/components/ui/Button';
@@ -8,14 +7,15 @@ import { Page, PageScrollView } from '@/components/ui/Page';
 import { useAnimalDetail } from '@/hooks/useAnimalDetail';
 import { useLocale } from '@/hooks/useLocale';
 import { space } from '@/theme';
-
 import { ConditionCard } from './animal-detail/ConditionCard';
+import { DamCard } from './animal-detail/DamCard';
 import { DeleteAnimalDialog } from './animal-detail/DeleteAnimalDialog';
 import { DetailHeader } from './animal-detail/DetailHeader';
 import { FactCards } from './animal-detail/FactCards';
 import { FamilyCards } from './animal-detail/FamilyCards';
 import { FiberCard } from './animal-detail/FiberCard';
 import { SheetButtons } from './animal-detail/SheetButtons';
+import { SireCard } from './animal-detail/SireCard';
 import type { ScreenProps } from './screenProps';
 
 export function AnimalDetailScreen({ navigation, route }: ScreenProps<'AnimalDetail'>): ReactElement {
@@ -35,15 +35,21 @@ export function AnimalDetailScreen({ navigation, route }: ScreenProps<'AnimalDet
     >
       <PageScrollView>
         <DetailHeader animal={animal} />
+        {animal.sex === 'F' && !animal.isAncestorOnly && (
+          <DamCard
+            dam={animal}
+            onOpenMating={(matingId) => navigation.navigate('MatingForm', { damId: animalId, matingId })}
+            onRegisterCria={() => navigation.navigate('AnimalForm', { damId: animalId })}
+            onCheck={() => navigation.navigate('MatingCheck', { damId: animalId })}
+          />
+        )}
+        {animal.sex === 'M' && !animal.isAncestorOnly && (
+          <SireCard
+            sire={animal}
+            onOpenMating={({ damId, id }) => navigation.navigate('MatingForm', { damId, matingId: id })}
+          />
+        )}
         <View style={styles.actions}>
-          {animal.sex === 'F' && !animal.isAncestorOnly && (
-            <Button
-              variant="primary"
-              icon="gender-male-female"
-              label={t.breeding.matingCheck}
-              onPress={() => navigation.navigate('MatingCheck', { damId: animalId })}
-            />
-          )}
           <ButtonRow>
             <Button
               icon="pencil-outline"

@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
-
 import { CheckboxField } from '@/components/form/CheckboxField';
 import { ChoiceField } from '@/components/form/ChoiceField';
 import { FormPage } from '@/components/form/FormPage';
 import { TextField } from '@/components/form/TextField';
 import { useAnimalForm } from '@/hooks/useAnimalForm';
 import { useLocale } from '@/hooks/useLocale';
+import { useToast } from '@/hooks/useToast';
+import { animalLabel } from '@/models/earTag';
 import { BREEDS, PARENT_ROLES, SEXES } from '@/models/enums';
-
 import { BirthDateField } from './animal-form/BirthDateField';
 import { ColorField } from './animal-form/ColorField';
 import { ParentField } from './animal-form/ParentField';
@@ -18,15 +18,24 @@ import type { ScreenProps } from './screenProps';
 export function AnimalFormScreen({ navigation, route }: ScreenProps<'AnimalForm'>): ReactElement {
   const { t } = useLocale();
   const isNew = route.params.animalId === undefined;
-  const form = useAnimalForm(route.params.animalId, (animalId) =>
-    isNew ? navigation.replace('AnimalDetail', { animalId }) : navigation.goBack(),
-  );
+  const isCria = route.params.damId !== undefined;
+  const toast = useToast();
+  const form = useAnimalForm(route.params, (animalId) => {
+    if (isCria) toast(t.mating.criaRegistered(animalLabel(form.input)));
+    if (isNew && !isCria) navigation.replace('AnimalDetail', { animalId });
+    else navigation.goBack();
+  });
   const { draft, issues, bind } = form;
   // A field that can stop the save is never hidden.
   const showsStanding = !draft.isAncestorOnly || Boolean(issues.leftDate ?? issues.bredDate);
 
+  const birthWeight = (
+    <TextField label={`${t.field.birthWeightKg} (kg)`} keyboard="number" {...bind('birthWeightKg')} />
+  );
+  const newTitle = isCria ? t.mating.registerCria : t.list.addAnimal;
+
   return (
-    <FormPage title={isNew ? t.list.addAnimal : t.form.editAnimal} form={form}>
+    <FormPage title={isNew ? newTitle : t.form.editAnimal} form={form}>
       <TextField isRequired label={t.field.earTag} keyboard="code" {...bind('earTag')} />
       <TextField label={t.field.name} keyboard="name" {...bind('name')} />
       <ChoiceField
@@ -44,10 +53,11 @@ export function AnimalFormScreen({ navigation, route }: ScreenProps<'AnimalForm'
       {PARENT_ROLES.map((role) => (
         <ParentField key={role} role={role} form={form} />
       ))}
+      {isCria && birthWeight}
       <ColorField form={form} />
       {showsStanding && <StandingFields form={form} />}
       {!draft.isAncestorOnly && <TodaysScoreField form={form} />}
-      <TextField label={`${t.field.birthWeightKg} (kg)`} keyboard="number" {...bind('birthWeightKg')} />
+      {!isCria && birthWeight}
       <TextField
         label={`${t.field.valueAmount} (${draft.valueCurrency})`}
         keyboard="number"

@@ -1,3 +1,6 @@
+// Here, so that Jest transforms the library before the clock of a test runs.
+import 'hucre';
+
 import { currentDay } from '@/models/dates';
 import { filesIn, storedRecords } from '@test/folderDevice';
 import { importCsv, menu, phone, sees, start, tap, waitFor } from '@test/phone/drive';

@@ -1,7 +1,6 @@
 import { tagKey } from '@/models/earTag';
-import type { Breed, ParentRole, Sex, Status } from '@/models/enums';
+import type { Breed, Sex, Status } from '@/models/enums';
 import type { Herd, HerdEntry } from '@/models/herd';
-import { PARENT_SEX } from '@/models/parentRules';
 import { searchKey, tidy } from '@/models/text';
 import type { Animal } from '@/models/types';
 
@@ -46,12 +45,6 @@ export function filterHerd(
       (!sex || animal.sex === sex) &&
       (!breed || animal.breed === breed),
   );
-}
-
-/** Those of the parent's sex, less the animal itself and its descendants. */
-export function parentCandidates(herd: Herd, animalId: string, role: ParentRole): HerdEntry[] {
-  const line = herd.get(animalId) ? herd.pedigree.lineOf(animalId) : undefined;
-  return herd.entries.filter(({ animal }) => animal.sex === PARENT_SEX[role] && !line?.has(animal.id));
 }
 
 export function entriesOf(herd: Herd, animals: readonly Animal[]): HerdEntry[] {

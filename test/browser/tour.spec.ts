@@ -111,6 +111,35 @@ for (const [tag, width, textScale] of [
       await see('no-match', t.list.noMatch);
       await app.tap(t.list.clearFilters);
 
+      await app.menu(t.mating.listTitle);
+      await see('breeding-due', t.mating.whatHappened);
+      await app.button(t.mating.registerCria).last().click();
+      await scrollTo(app.text(t.field.birthDate));
+      await see('register-cria', t.mating.fromMating(t.mating.daysBefore('335')));
+      await app.tap(t.action.cancel);
+      await app.radio(`${t.mating.part.toCheck} 1`).click();
+      await see('breeding-check', t.matingResult.empty);
+      await app.tap(t.matingResult.pregnant);
+      await see('breeding-empty', t.mating.emptyPart.toCheck);
+      await app.tap(t.action.undo);
+      await app.radio(`${t.mating.part.toMate} 3`).click();
+      await see('breeding-mate', t.plan.penList);
+      await app.tap(t.plan.clear);
+      await see('clear-plan', t.plan.clearText(3));
+      await app.tapInDialog(t.action.cancel);
+      await app.button(t.mating.record).first().click();
+      await see('mating-form', t.breeding.offspringInbreeding);
+      await app.tap(t.action.cancel);
+      await app.tap(t.plan.title);
+      await see('plan', t.plan.intro);
+      await app.tap(t.plan.choose.sire);
+      await see('plan-sires', t.plan.none);
+      await app.tap(t.action.done);
+      await app.tap(t.plan.make);
+      await see('plan-result', t.plan.byChance);
+      writeFileSync(`${folder}/pen-list.pdf`, (await app.printed(t.plan.penList)).pdf);
+      for (let step = 0; step < 3; step++) await app.tap(t.action.back);
+
       await app.menu(t.csv.title);
       await see('import', t.csv.intro);
       await app.tap(t.csv.help);

@@ -1,9 +1,7 @@
 import { type ReactElement, useRef } from 'react';
-import { Modal } from 'react-native';
 import { Button } from '@/components/ui/Button';
+import { ModalPage } from '@/components/ui/ModalPage';
 import type { HerdEntry } from '@/models/herd';
-import { Page } from '../ui/Page';
-import { TapShield } from '../ui/TapShield';
 import { AnimalRow } from './AnimalRow';
 import { SearchableList } from './SearchableList';
 
@@ -30,21 +28,17 @@ export function AnimalPicker({ title, entries, emptyText, onPick, onClose, addit
     onPick(animalId);
   }
   return (
-    <Modal aria-label={title} onRequestClose={onClose} statusBarTranslucent navigationBarTranslucent>
-      <Page
-        title={title}
-        onBack={onClose}
-        footer={addition && <Button icon="plus" label={addition.label} onPress={add} />}
-      >
-        <SearchableList
-          entries={entries}
-          emptyText={emptyText}
-          onQuery={(text) => (query.current = text)}
-          renderEntry={({ animal }) => <AnimalRow animal={animal} onPress={pick} />}
-        />
-      </Page>
-      {/* A native modal is a window of its own, above the app's shield. */}
-      <TapShield />
-    </Modal>
+    <ModalPage
+      title={title}
+      onClose={onClose}
+      footer={addition && <Button icon="plus" label={addition.label} onPress={add} />}
+    >
+      <SearchableList
+        entries={entries}
+        emptyText={emptyText}
+        onQuery={(text) => (query.current = text)}
+        renderEntry={({ animal }) => <AnimalRow animal={animal} onPress={pick} />}
+      />
+    </ModalPage>
   );
 }

@@ -7,15 +7,15 @@ type Props<Item> = Pick<FlatListProps<Item>, 'renderItem' | 'ListHeaderComponent
   data: readonly Item[];
   /** The list returns to its top when this changes. */
   resetKey?: unknown;
+  /** How many rows fill the screen. */
+  firstScreen?: number;
 };
-
-const FIRST_SCREEN = 8;
 
 // Keyed by position, a row that now shows another item is updated and not rebuilt.
 const byPosition = (_: unknown, index: number) => String(index);
 
 /** A list that draws only the rows near the screen, however many there are. */
-export function VirtualList<Item>({ data, resetKey, ...list }: Props<Item>): ReactElement {
+export function VirtualList<Item>({ data, resetKey, firstScreen = 8, ...list }: Props<Item>): ReactElement {
   const ref = useRef<FlatList<Item>>(null);
   useEffect(() => ref.current?.scrollToOffset({ offset: 0, animated: false }), [resetKey]);
   // A key press waits only for the rows on screen. Those below catch up once the typing allows.
@@ -23,14 +23,14 @@ export function VirtualList<Item>({ data, resetKey, ...list }: Props<Item>): Rea
   const shown =
     settled.resetKey === resetKey
       ? data
-      : data.slice(0, FIRST_SCREEN).concat(settled.data.slice(FIRST_SCREEN, data.length));
+      : data.slice(0, firstScreen).concat(settled.data.slice(firstScreen, data.length));
   return (
     <FlatList
       ref={ref}
       data={shown}
       keyExtractor={byPosition}
-      initialNumToRender={FIRST_SCREEN}
-      maxToRenderPerBatch={FIRST_SCREEN}
+      initialNumToRender={firstScreen}
+      maxToRenderPerBatch={firstScreen}
       windowSize={3}
       // Android's default detaches rows by their last position, and can leave reused ones blank.
       removeClippedSubviews={false}

@@ -4,7 +4,7 @@ import type { CalendarDay, Preferences } from '@/models/types';
 import { Html, markup } from './html';
 import { SHEET_STYLE } from './sheetStyle';
 
-interface Letterhead {
+export interface Letterhead {
   settings: Preferences;
   today: CalendarDay;
   locale: Locale;

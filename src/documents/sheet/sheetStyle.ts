@@ -58,4 +58,10 @@ td { padding: 0; font-size: 13px; }
 .data th:first-child, .data td:first-child { padding-left: 0; text-align: left; white-space: nowrap; }
 .data tr { break-inside: avoid; }
 .key { margin-top: 4px; }
+  .pen { table-layout: auto; }
+  .pen th, .pen td { text-align: left; }
+  .pen tbody td { height: 30px; border-bottom: ${LINE}; }
+  .pen thead td { border: 0; }
+  .pen td:first-child { white-space: normal; }
+  .pen .blank { width: 20%; border-left: ${LINE}; }
 `);

@@ -6,6 +6,7 @@ import { erase } from './erase';
 import { errors } from './errors';
 import { detail, form, history, list, sheet } from './herd';
 import { issues } from './issues';
+import { mating, plan } from './mating';
 import { pedigree } from './pedigree';
 import { demo, settings } from './settings';
 import { terms } from './terms';
@@ -17,6 +18,8 @@ export const english = {
   csvIssues,
   backup,
   workbook,
+  mating,
+  plan,
   list,
   form,
   detail,

@@ -21,6 +21,10 @@ export const issues: Wording<IssueDetails> = {
     `Use a number from ${number(min)} to ${number(max)}, with up to ${decimals} decimals.`,
   noMeasure: () => 'Fill in at least one measure.',
   measureTaken: () => 'The record of that date has another figure here. Open that record to change it.',
+  matingRepeated: () => 'A mating with this sire on this date is already recorded.',
+  afterResult: ({ resultDate }, { day }) => `The mating must not be after its result (${day(resultDate)}).`,
+  badLimit: () => "Each sire's limit must be a whole number.",
+  sireAgainstMatings: () => "The dam's matings point to another sire for this birth date.",
   parentGone: () => 'This animal is no longer in the herd.',
   parentSex: ({ role, parent }) =>
     role === 'sire'

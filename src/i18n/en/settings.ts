@@ -26,7 +26,7 @@ export const demo = {
   remove: 'Remove demo data',
   removeTitle: 'Remove demo data?',
   removeText: (count: number) =>
-    `This removes ${counted('demo animal', 'demo animals')(count)} with their fiber and condition records. Your own animals stay.`,
+    `This removes ${counted('demo animal', 'demo animals')(count)} with their records, matings and plans. Your own animals stay.`,
   losesLinks: (count: number) => `${count} of your animals will lose the link to a demo parent.`,
   confirm: 'Remove',
   removed: 'Demo data removed.',

@@ -7,6 +7,7 @@ import { erase } from './erase';
 import { errors } from './errors';
 import { detail, form, history, list, sheet } from './herd';
 import { issues } from './issues';
+import { mating, plan } from './mating';
 import { pedigree } from './pedigree';
 import { demo, settings } from './settings';
 import { terms } from './terms';
@@ -18,6 +19,8 @@ export const spanish: Messages = {
   csvIssues,
   backup,
   workbook,
+  mating,
+  plan,
   list,
   form,
   detail,

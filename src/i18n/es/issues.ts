@@ -22,6 +22,11 @@ export const issues: typeof english = {
     `Use un número de ${number(min)} a ${number(max)}, con hasta ${decimals} decimales.`,
   noMeasure: () => 'Anote al menos una medida.',
   measureTaken: () => 'El registro de esa fecha tiene otra cifra aquí. Ábralo para cambiarla.',
+  matingRepeated: () => 'Ya hay un empadre registrado con este padrillo en esta fecha.',
+  afterResult: ({ resultDate }, { day }) =>
+    `El empadre no puede ser posterior a su resultado (${day(resultDate)}).`,
+  badLimit: () => 'El máximo de cada padrillo debe ser un número entero.',
+  sireAgainstMatings: () => 'Según los empadres de la madre, con esta fecha el padre sería otro.',
   parentGone: () => 'Este animal ya no está en el rebaño.',
   parentSex: ({ role, parent }) =>
     role === 'sire'

@@ -27,7 +27,7 @@ export const demo: typeof english.demo = {
   remove: 'Quitar datos de ejemplo',
   removeTitle: '¿Quitar los datos de ejemplo?',
   removeText: (count) =>
-    `Esto quita ${counted('animal', 'animales')(count)} de ejemplo con sus registros de fibra y de condición. Sus propios animales se quedan.`,
+    `Esto quita ${counted('animal', 'animales')(count)} de ejemplo con sus registros, empadres y planes. Sus propios animales se quedan.`,
   losesLinks: (count) =>
     `${counted('animal suyo perderá', 'animales suyos perderán')(count)} el enlace con un padre o una madre de ejemplo.`,
   confirm: 'Quitar',

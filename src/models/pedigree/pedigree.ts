@@ -2,9 +2,9 @@ import type { Animal } from '../types';
 import { Coefficients } from './coefficients';
 import { createColumnMethod } from './columnMethod';
 import type { Completeness } from './completeness';
-import { createLineage, UNKNOWN, withDescendants, type Lineage } from './lineage';
+import { createLineage, type Lineage, UNKNOWN, withDescendants } from './lineage';
 import { createPathMethod, type PathMethod } from './pathMethod';
-import type { Inbreeding } from './risk';
+import { type Figures, type Inbreeding, inbreedingAt } from './risk';
 
 type Linked = Pick<Animal, 'id' | 'sireId' | 'damId'>;
 
@@ -61,12 +61,18 @@ export class Pedigree {
 
   /** The inbreeding that the dam's offspring would have with each sire. */
   matings(damId: string, sireIds: readonly string[]): Inbreeding[] {
-    const dam = this.numberOf(damId);
-    const sires = sireIds.map(this.numberOf);
-    const allGenerations = this.byColumns.ofOffspring(dam, sires);
-    return this.byPaths
-      .ofOffspring(dam, sires)
-      .map((sixGenerations, index) => ({ sixGenerations, allGenerations: allGenerations[index] }));
+    const figures = this.figuresWith(damId, sireIds);
+    return sireIds.map((_, index) => inbreedingAt(figures, index));
+  }
+
+  /** The same as two lists, for a parent of either sex. */
+  figuresWith(parentId: string, mateIds: readonly string[]): Figures {
+    const parent = this.numberOf(parentId);
+    const mates = mateIds.map(this.numberOf);
+    return {
+      sixGenerations: this.byPaths.ofOffspring(parent, mates),
+      allGenerations: this.byColumns.ofOffspring(parent, mates),
+    };
   }
 
   /** Each common ancestor's part of the six-generation figure, largest first. */

@@ -4,6 +4,13 @@ export interface Inbreeding {
   allGenerations: number;
 }
 
+/** The same for several animals. */
+export type Figures = { [Kind in keyof Inbreeding]: ArrayLike<number> };
+
+export function inbreedingAt({ sixGenerations, allGenerations }: Figures, index: number): Inbreeding {
+  return { sixGenerations: sixGenerations[index], allGenerations: allGenerations[index] };
+}
+
 /** First cousins' offspring. */
 export const WARNING_LEVEL = 0.0625;
 
@@ -16,9 +23,15 @@ export function figuresDiffer({ sixGenerations, allGenerations }: Inbreeding): b
   return asDisplayed(sixGenerations) !== asDisplayed(allGenerations);
 }
 
+const DISPLAYED_WARNING_LEVEL = asDisplayed(WARNING_LEVEL);
+
+export function isAtWarningLevel(coefficient: number): boolean {
+  return asDisplayed(coefficient) >= DISPLAYED_WARNING_LEVEL;
+}
+
 export type MatingRisk = 'warning' | 'caution' | 'none';
 
 export function matingRisk({ sixGenerations, allGenerations }: Inbreeding): MatingRisk {
-  if (asDisplayed(sixGenerations) >= asDisplayed(WARNING_LEVEL)) return 'warning';
-  return asDisplayed(allGenerations) >= asDisplayed(WARNING_LEVEL) ? 'caution' : 'none';
+  if (isAtWarningLevel(sixGenerations)) return 'warning';
+  return isAtWarningLevel(allGenerations) ? 'caution' : 'none';
 }

@@ -15,12 +15,6 @@ export function FactCards({ animal }: { animal: Animal }): ReactElement {
   const ifKnown = (fact: AnimalFact) => fact.value !== null && always(fact);
   return (
     <>
-      {!animal.isAncestorOnly && (
-        <Card title={t.detail.reproduction}>
-          {always(facts.reproStatus)}
-          {ifKnown(facts.bredDate)}
-        </Card>
-      )}
       <Card title={t.detail.facts}>
         {always(facts.birthDate)}
         {ifKnown(facts.birthWeightKg)}

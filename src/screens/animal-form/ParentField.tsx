@@ -8,13 +8,15 @@ import { animalLabel } from '@/models/earTag';
 import type { ParentRole } from '@/models/enums';
 import { PARENT_FIELD } from '@/models/parentRules';
 import { AncestorDialog } from './AncestorDialog';
+import { LikelySires } from './LikelySires';
 
 export function ParentField({ role, form }: { role: ParentRole; form: AnimalForm }): ReactElement {
   const { t } = useLocale();
   const [isPicking, setPicking] = useState(false);
   const [ancestorTag, setAncestorTag] = useState<string | null>(null);
   const parent = form.parent(role);
-  const setParent = (id: string | null) => form.change({ [PARENT_FIELD[role]]: id });
+  const setParent = (id: string | null) =>
+    form.change(role === 'sire' ? { sireId: id, isSireChosen: true } : { damId: id });
   return (
     <Field
       label={t.field[role]}
@@ -29,6 +31,7 @@ export function ParentField({ role, form }: { role: ParentRole; form: AnimalForm
         onOpen={() => setPicking(true)}
         onClear={() => setParent(null)}
       />
+      {role === 'sire' && <LikelySires form={form} onChoose={setParent} />}
       {isPicking && (
         <AnimalPicker
           title={t.form.chooseParent[role]}

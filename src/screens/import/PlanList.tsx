@@ -11,7 +11,7 @@ import { useSettings } from '@/hooks/useBook';
 import { useLocale } from '@/hooks/useLocale';
 import { currentDay } from '@/models/dates';
 import { space } from '@/theme';
-import { PlanChoices } from './PlanChoices';
+import { ImportChoices } from './ImportChoices';
 import { PreviewRow } from './PreviewRow';
 
 interface Props {
@@ -60,7 +60,7 @@ export function PlanList({ plan, fileName, onAnswer, onDownloadErrors, children 
         )}
         {details.map((line) => line && <AppText key={line}>{line}</AppText>)}
       </View>
-      {isPreview && <PlanChoices plan={plan} totals={totals} onAnswer={onAnswer} />}
+      {isPreview && <ImportChoices plan={plan} totals={totals} onAnswer={onAnswer} />}
       <ButtonRow>
         {children}
         {subsets.problems.length > 0 && (

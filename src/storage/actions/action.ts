@@ -1,5 +1,6 @@
 import type { Failure } from '@/models/failure';
 import { Herd } from '@/models/herd';
+import { memoize } from '@/models/memoize';
 import type { ByAnimal, CalendarDay, HistoryName, Records, Settings } from '@/models/types';
 import type { BookStatus } from '@/storage/format/bookStatus';
 import { type Change, type Edits, herdAfter, mergeChanges } from '../change';
@@ -55,9 +56,19 @@ export async function readFor<Name extends HistoryName>(
 
 /** The book as it would be after a change that is not written yet. */
 export function contextAfter(context: ActionContext, change: Change): ActionContext {
+  const herd = memoize<void, Herd>(() => herdAfter(context.herd, change));
+  const { status, damaged, today, now, createId, readSafetyCopy } = context;
   return {
-    ...context,
-    herd: herdAfter(context.herd, change),
+    status,
+    damaged,
+    today,
+    now,
+    createId,
+    readSafetyCopy,
+    // Only if an action asks, since most that follow an edit find nothing to do.
+    get herd() {
+      return herd();
+    },
     settings: change.settings ?? context.settings,
     async read(name, animalIds) {
       const stored = { byAnimal: await context.read(name, animalIds), isWhole: true };

@@ -1,12 +1,12 @@
-import { completeAnimal, unchangedInput, type AnimalInput, type AnimalIssues } from '@/models/animalRules';
+import { type AnimalInput, type AnimalIssues, completeAnimal, unchangedInput } from '@/models/animalRules';
 import { DEMO_TAG_PREFIX } from '@/models/earTag';
 import type { Status } from '@/models/enums';
 import { GONE } from '@/models/failure';
 import { checkAnimal, NO_COMMITMENTS } from '@/models/herdRules';
 import { hasIssues } from '@/models/issues';
-
-import { done, type FormAction } from './action';
+import { done, type FormAction, inSequence } from './action';
 import { readCommitments } from './commitments';
+import { followBirths, followStatusEdits } from './followEdits';
 
 /** Adds or edits an animal. */
 export function saveAnimal(id: string, input: AnimalInput): FormAction<AnimalIssues> {
@@ -22,7 +22,9 @@ export function saveAnimal(id: string, input: AnimalInput): FormAction<AnimalIss
     // A demo animal given a tag of the breeder's own is theirs, and must outlive the demo data.
     const isDemo = Boolean(stored?.isDemo) && input.earTag.toUpperCase().startsWith(DEMO_TAG_PREFIX);
     const identity = { id, isDemo, createdAt: stored?.createdAt ?? now, updatedAt: now };
-    return done({ animals: { save: [completeAnimal(input, identity, stored, today)] } });
+    const edit = { before: stored, after: completeAnimal(input, identity, stored, today) };
+    const save = async () => done({ animals: { save: [edit.after] } });
+    return inSequence(save, followStatusEdits([edit]), followBirths([edit], { isNews: true }))(context);
   };
 }
 

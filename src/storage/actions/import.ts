@@ -3,8 +3,9 @@ import { recordsOf } from '@/documents/import/planRecords';
 import type { Answers } from '@/documents/import/questions';
 import type { Sheet } from '@/documents/table/sheet';
 import type { Change } from '@/storage/change';
-import { type BookAction, done, type Done } from './action';
+import { type BookAction, done, type Done, inSequence } from './action';
 import { readCommitments } from './commitments';
+import { type AnimalEdit, followBirths, followStatusEdits } from './followEdits';
 
 export function planWith(
   sheets: readonly Sheet[],
@@ -22,6 +23,15 @@ export function planWith(
   });
 }
 
+/** Only a dam that was in the herd has matings to close, and what the file itself says of her stands. */
+function birthsToFollow(edits: readonly AnimalEdit[], { herd, header, rows }: ImportPlan): AnimalEdit[] {
+  const isStated = new Set(header.positions.repro_status === undefined ? [] : rows.map((row) => row.stored));
+  return edits.filter(({ before, after }) => {
+    const dam = herd.get(after!.damId);
+    return before !== undefined || (dam !== undefined && !isStated.has(dam));
+  });
+}
+
 /** Writes a plan's valid rows. Where the book may have changed since the preview, they are checked again. */
 export function importRows(previewed: ImportPlan): BookAction<Done & { plan: ImportPlan }> {
   return async (context) => {
@@ -32,6 +42,10 @@ export function importRows(previewed: ImportPlan): BookAction<Done & { plan: Imp
     const { animals, fiberRecords } = recordsOf(plan, context.createId, context.now);
     const countsAs = animals.length + fiberRecords.length;
     const change: Change = { animals: { save: animals }, fiberRecords: { save: fiberRecords }, countsAs };
-    return { ...done(countsAs > 0 ? { ...change, undoable: 'import' } : change), plan };
+    if (countsAs === 0) return { ...done(change), plan };
+    const write = async () => done({ ...change, undoable: 'import' });
+    const edits = animals.map((after) => ({ before: context.herd.get(after.id), after }));
+    const births = followBirths(birthsToFollow(edits, plan), { isNews: false });
+    return { ...(await inSequence(write, followStatusEdits(edits), births)(context)), plan };
   };
 }

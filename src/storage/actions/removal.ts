@@ -1,11 +1,11 @@
 import type { AnimalIssues } from '@/models/animalRules';
 import type { HistoryName, Records } from '@/models/types';
-
 import type { Change } from '../change';
-import { done, type ActionContext, type BookAction, type Done, type Invalid } from './action';
-import { isNamedByDamaged } from './commitments';
 import { HISTORIES, HISTORY_NAMES, linkedId, linksOf } from '../format/collections';
 import type { DamagedRow } from '../format/rows';
+import { type ActionContext, type BookAction, done, type Done, inSequence, type Invalid } from './action';
+import { isNamedByDamaged } from './commitments';
+import { followBirths } from './followEdits';
 
 export type DeletionBlock = 'offspring' | 'damagedOffspring' | 'matings';
 
@@ -52,6 +52,8 @@ export function deleteAnimal(
 ): BookAction<Done | (Invalid<AnimalIssues> & { block: DeletionBlock })> {
   return async (context) => {
     const block = await deletionBlockOf(context, id);
-    return block ? { kind: 'invalid', issues: {}, block } : removeAnimals([id])(context);
+    if (block) return { kind: 'invalid', issues: {}, block };
+    const edit = { before: context.herd.get(id), after: undefined };
+    return inSequence(removeAnimals([id]), followBirths([edit], { isNews: false }))(context);
   };
 }

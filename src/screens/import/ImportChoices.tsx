@@ -18,7 +18,7 @@ interface Props {
 }
 
 /** What the breeder can decide about a file. Links about to be lost come first, and unknown columns last. */
-export function PlanChoices({ plan, totals, onAnswer }: Props): ReactElement {
+export function ImportChoices({ plan, totals, onAnswer }: Props): ReactElement {
   const { t, refusal } = useLocale();
   const { csv } = t;
   const { offers, answers, blocker } = plan;

@@ -1,0 +1,37 @@
+import { datedFileName } from '@/documents/fileName';
+import { type Pair, pairsBySire } from '@/models/breeding/matingPlan';
+import { animalLabel } from '@/models/earTag';
+import { markup } from './html';
+import { type Letterhead, printedPage } from './printedPage';
+
+/** The plan as an A4 list, sire by sire, with room to write each date. */
+export function penList(pairs: readonly Pair[], letterhead: Letterhead): { name: string; html: string } {
+  const { locale, settings, today } = letterhead;
+  const { t, format } = locale;
+  const headings = [t.field.dam, t.field.fiberColor, t.breeding.inbreeding, t.field.bredDate, t.field.result];
+
+  const tables = pairsBySire(pairs).map(([sire, own]) => {
+    const rows = own.map(
+      ({ dam, inbreeding }) => markup`<tr>
+        <td><b>${animalLabel(dam)}</b></td><td>${locale.color(dam.fiberColor)}</td>
+        <td>${format.percent(inbreeding.allGenerations)}</td><td class="blank"></td><td class="blank"></td>
+      </tr>`,
+    );
+    // In the table's head, so that a list that runs on names its sire again.
+    return markup`<table class="data pen">
+      <thead>
+        <tr><td colspan="5"><h2>${animalLabel(sire)} · ${t.plan.dams(own.length)}</h2></td></tr>
+        <tr>${headings.map((heading) => markup`<th>${heading}</th>`)}</tr>
+      </thead>
+      <tbody>${rows}</tbody>
+    </table>`;
+  });
+  const name = datedFileName(t.plan.fileName, settings.farmName, today, 'pdf');
+  const content = {
+    title: t.plan.title,
+    subject: t.plan.dams(pairs.length),
+    fileName: name.replace(/\.pdf$/, ''),
+    body: markup`${tables}`,
+  };
+  return { name, html: printedPage(letterhead, content) };
+}

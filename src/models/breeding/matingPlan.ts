@@ -1,0 +1,135 @@
+import { tagOrder } from '@/models/earTag';
+import { BREEDS } from '@/models/enums';
+import { groupBy } from '@/models/groups';
+import { memoize } from '@/models/memoize';
+import { Pedigree } from '@/models/pedigree/pedigree';
+import { type Figures, type Inbreeding, inbreedingAt, isAtWarningLevel } from '@/models/pedigree/risk';
+import { asPart, type Steps } from '@/models/steps';
+import { compareText } from '@/models/text';
+import type { Animal } from '@/models/types';
+import { assignDams, UNPLACED } from './assign';
+
+/** Past this a cheap phone would run out of memory. */
+export const MAX_PAIRS = 1_000_000;
+export const MAX_SIRES = 500;
+
+export interface PlanRequest {
+  dams: readonly Animal[];
+  sires: readonly { animal: Animal; limit: number }[];
+  /** The sire's id by the dam's, for the pairs that the breeder has chosen. */
+  fixed: ReadonlyMap<string, string>;
+}
+
+export interface Pair {
+  dam: Animal;
+  sire: Animal;
+  inbreeding: Inbreeding;
+}
+
+export interface UnplacedDam {
+  dam: Animal;
+  reason: 'noSire' | 'tooClose' | 'full';
+  /** Her best sire, if all hers are full. */
+  sire?: Animal;
+}
+
+export interface MatingPlan {
+  pairs: Pair[];
+  unplaced: UnplacedDam[];
+  /** The mean over all pairs within a breed. Like the plan's own mean, it is over all generations. */
+  byChance: number;
+}
+
+export function meanInbreeding(pairs: readonly Pair[]): number {
+  return pairs.reduce((sum, { inbreeding }) => sum + inbreeding.allGenerations, 0) / (pairs.length || 1);
+}
+
+export function isTooLarge({ dams, sires }: Omit<PlanRequest, 'fixed'>): boolean {
+  return sires.length > MAX_SIRES || dams.length * sires.length > MAX_PAIRS;
+}
+
+function* planBreed(
+  pedigree: Pedigree,
+  { dams, sires, fixed }: PlanRequest,
+): Steps<Omit<MatingPlan, 'byChance'> & { total: number }> {
+  const damIds = dams.map(({ id }) => id);
+  const costs = dams.map(() => new Float64Array(sires.length));
+  const figures: Figures[] = [];
+  let total = 0;
+  for (const [sire, { animal }] of sires.entries()) {
+    const { sixGenerations, allGenerations } = (figures[sire] = pedigree.figuresWith(animal.id, damIds));
+    for (let dam = 0; dam < dams.length; dam++) {
+      total += allGenerations[dam];
+      costs[dam][sire] = isAtWarningLevel(sixGenerations[dam]) ? Infinity : allGenerations[dam];
+    }
+    yield sire / sires.length / 2;
+  }
+
+  const sireOf = damIds.map((id) =>
+    fixed.has(id) ? sires.findIndex(({ animal }) => animal.id === fixed.get(id)) : UNPLACED,
+  );
+  const limits = sires.map(({ limit }, sire) =>
+    Math.max(0, limit - sireOf.filter((chosen) => chosen === sire).length),
+  );
+  const free = [...dams.keys()].filter((dam) => sireOf[dam] === UNPLACED);
+  const assigned = yield* asPart(
+    assignDams(
+      free.map((dam) => costs[dam]),
+      limits,
+    ),
+    0.5,
+    0.5,
+  );
+  free.forEach((dam, index) => (sireOf[dam] = assigned[index]));
+
+  const pairs: Pair[] = [];
+  const unplaced: UnplacedDam[] = [];
+  dams.forEach((dam, index) => {
+    const sire = sireOf[index];
+    if (sire !== UNPLACED)
+      return pairs.push({ dam, sire: sires[sire].animal, inbreeding: inbreedingAt(figures[sire], index) });
+    const lowest = Math.min(...costs[index]);
+    if (lowest === Infinity) return unplaced.push({ dam, reason: sires.length > 0 ? 'tooClose' : 'noSire' });
+    unplaced.push({ dam, reason: 'full', sire: sires[costs[index].indexOf(lowest)].animal });
+  });
+  return { pairs, unplaced, total };
+}
+
+/** Within each breed and under the warning level, it places as many dams as can be, with the lowest total inbreeding. */
+export function* makePlan(pedigree: Pedigree, { dams, sires, fixed }: PlanRequest): Steps<MatingPlan> {
+  let plan: Omit<MatingPlan, 'byChance'> = { pairs: [], unplaced: [] };
+  let total = 0;
+  let possiblePairs = 0;
+  for (const breed of BREEDS) {
+    const request = {
+      dams: dams.filter((dam) => dam.breed === breed),
+      sires: sires.filter(({ animal }) => animal.breed === breed),
+      fixed,
+    };
+    const planned = plan.pairs.length + plan.unplaced.length;
+    const part = yield* asPart(
+      planBreed(pedigree, request),
+      planned / (dams.length || 1),
+      request.dams.length / (dams.length || 1),
+    );
+    plan = { pairs: plan.pairs.concat(part.pairs), unplaced: plan.unplaced.concat(part.unplaced) };
+    total += part.total;
+    possiblePairs += request.dams.length * request.sires.length;
+  }
+  return { ...plan, byChance: total / (possiblePairs || 1) };
+}
+
+/** The plan with one dam given this sire, and the rest as it is. */
+export function withPair(plan: MatingPlan, pair: Pair): MatingPlan {
+  const isOther = ({ dam }: { dam: Animal }) => dam.id !== pair.dam.id;
+  return { ...plan, pairs: [...plan.pairs.filter(isOther), pair], unplaced: plan.unplaced.filter(isOther) };
+}
+
+/** Sires and their dams, both in tag order. */
+export function pairsBySire(pairs: readonly Pair[]): [Animal, Pair[]][] {
+  const orderOf = memoize(({ earTag }: Animal) => tagOrder(earTag));
+  const sorted = [...pairs].sort(
+    (a, b) => compareText(orderOf(a.sire), orderOf(b.sire)) || compareText(orderOf(a.dam), orderOf(b.dam)),
+  );
+  return [...groupBy(sorted, ({ sire }) => sire)];
+}

@@ -1,0 +1,88 @@
+import { type ReactElement, useState } from 'react';
+import { ChoiceField } from '@/components/form/ChoiceField';
+import { TextField } from '@/components/form/TextField';
+import { AppText } from '@/components/ui/AppText';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { PageScrollView } from '@/components/ui/Page';
+import { ShortList } from '@/components/ui/ShortList';
+import { useLocale } from '@/hooks/useLocale';
+import type { PlanSetup } from '@/hooks/usePlanChoices';
+import { animalLabel } from '@/models/earTag';
+import { BREEDS, type ParentRole } from '@/models/enums';
+import { Checklist } from './Checklist';
+
+export function PlanSetupForm({ setup }: { setup: PlanSetup }): ReactElement {
+  const { t, color } = useLocale();
+  const { choices, chosenDams, chosenSires, narrow } = setup;
+  const [choosing, setChoosing] = useState<ParentRole | null>(null);
+  const close = () => setChoosing(null);
+
+  return (
+    <PageScrollView>
+      <AppText>{t.plan.intro}</AppText>
+      <Card title={t.plan.dams(chosenDams.length)}>
+        <ChoiceField
+          label={t.plan.onlyBreed}
+          choices={BREEDS}
+          labelOf={String}
+          value={choices.breed}
+          onChange={(breed) => narrow({ breed, color: null })}
+          onClear={() => narrow({ breed: null })}
+        />
+        {setup.colors.length > 1 && (
+          <ChoiceField
+            label={t.plan.onlyColor}
+            choices={setup.colors}
+            labelOf={color}
+            value={choices.color}
+            onChange={(chosen) => narrow({ color: chosen })}
+            onClear={() => narrow({ color: null })}
+          />
+        )}
+        {setup.dams.length === 0 ? (
+          <AppText>{t.plan.noDams}</AppText>
+        ) : (
+          <Button label={t.plan.choose.dam} onPress={() => setChoosing('dam')} />
+        )}
+      </Card>
+      <Card title={t.plan.sires(chosenSires.length)}>
+        {setup.males.length === 0 ? (
+          <AppText>{t.plan.noSires}</AppText>
+        ) : (
+          <Button label={t.plan.choose.sire} onPress={() => setChoosing('sire')} />
+        )}
+        <ShortList
+          items={chosenSires.map((sire) => ({ ...sire, id: sire.animal.id }))}
+          renderItem={({ id, animal, limit }) => (
+            <TextField
+              label={t.plan.limitOf(`${animalLabel(animal)} (${animal.breed})`)}
+              keyboard="digits"
+              value={choices.limits.get(id) ?? String(limit)}
+              issue={Number.isNaN(limit) ? { code: 'badLimit' } : undefined}
+              onChange={(typed) => setup.setLimit(id, typed)}
+            />
+          )}
+        />
+      </Card>
+      {choosing === 'dam' && (
+        <Checklist
+          title={t.plan.choose.dam}
+          entries={setup.dams}
+          chosen={chosenDams}
+          onTick={setup.tick}
+          onClose={close}
+        />
+      )}
+      {choosing === 'sire' && (
+        <Checklist
+          title={t.plan.choose.sire}
+          entries={setup.males}
+          chosen={chosenSires.map(({ animal }) => animal)}
+          onTick={setup.tick}
+          onClose={close}
+        />
+      )}
+    </PageScrollView>
+  );
+}

@@ -1,0 +1,192 @@
+import { afterEach, beforeEach, expect, test, vi } from 'vitest';
+import { sireCandidates } from '@/models/breeding/births';
+import { dueDateOf, matingsOfDam } from '@/models/breeding/matings';
+import { currentDay, daysAfter } from '@/models/dates';
+import { finish } from '@/models/steps';
+import { breedingWork, WORK_PARTS } from '@/selectors/breedingWork';
+import { reviewPlan } from '@/selectors/savedPlan';
+import { add, edit, importText, recordsFor } from '@test/bookActions';
+import { launch } from '@test/folderDevice';
+import { markAsLeft } from './animals';
+import { deleteMating, saveMating, savePlan, setResult } from './breeding';
+import { loadDemo, removeDemo } from './demo';
+import { deleteAnimal } from './removal';
+
+let book;
+const on = (day) => vi.setSystemTime(new Date(`${day}T12:00`));
+const mate = (id, sireId, date = currentDay()) =>
+  book.run(saveMating({ id, damId: 'D', sireId, date, result: 'unchecked', resultDate: null }));
+const find = (id, result) => book.run(setResult({ damId: 'D', id }, result));
+const state = () => `${book.state.herd.get('D').reproStatus} ${book.state.herd.get('D').bredDate}`;
+const matings = async () =>
+  matingsOfDam(book.state.herd.get('D'), await recordsFor(book, 'matings', 'D'), currentDay());
+const results = async () => (await matings()).map(({ result }) => result);
+const bear = (birthDate, sireId = 'S') => add(book, 'C', { damId: 'D', sireId, birthDate, category: null });
+
+async function work() {
+  await Promise.all([book.loadAll('matings'), book.loadAll('plannedSires')]);
+  const { herd, histories } = book.state;
+  const parts = breedingWork(herd, histories.matings.byAnimal, histories.plannedSires.byAnimal, currentDay());
+  return WORK_PARTS.flatMap((part) => parts[part].map(({ animal }) => `${part} ${animal.earTag}`));
+}
+
+beforeEach(async () => {
+  on('2026-02-01');
+  ({ book } = await launch());
+  await add(book, 'D', { reproStatus: 'Lactating' });
+  for (const tag of ['S', 'T']) await add(book, tag, { sex: 'M', category: 'Herdsire' });
+});
+afterEach(() => vi.useRealTimers());
+
+test('a mating, its check and its birth each set her state, and each taken back puts it back', async () => {
+  await mate('m', 'S');
+  expect([state(), await work()]).toEqual(['Bred 2026-02-01', []]);
+  on('2026-02-15');
+  expect(await work()).toEqual(['toCheck D']);
+  const { undo } = await find('m', 'empty');
+  expect(state()).toBe('Open null');
+  await book.run(undo);
+  await find('m', 'pregnant');
+  expect([state(), await work()]).toEqual(['Pregnant 2026-02-01', ['due D']]);
+  on('2027-01-09');
+  await bear('2027-01-09');
+  expect([state(), await work(), await matings()]).toMatchObject([
+    'Lactating null',
+    [],
+    [{ result: 'born', criaId: 'C' }],
+  ]);
+  await book.run(deleteAnimal('C'));
+  expect([state(), await matings()]).toMatchObject([
+    'Pregnant 2026-02-01',
+    [{ resultDate: '2026-02-15', criaId: null }],
+  ]);
+  await book.run(deleteMating({ damId: 'D', id: 'm' }));
+  expect(state()).toBe('Lactating null');
+});
+
+test('a new mating leaves an earlier pregnancy due, and its late birth leaves her bred', async () => {
+  await mate('m', 'S');
+  await find('m', 'pregnant');
+  on('2027-01-25');
+  await mate('n', 'T');
+  expect([state(), await work()]).toEqual(['Bred 2027-01-25', ['due D']]);
+  expect(sireCandidates(await matings(), '2027-01-09')).toEqual([{ sireId: 'S', days: [342] }]);
+  on('2027-01-28');
+  await bear('2027-01-28');
+  await edit(book, 'C', { birthDate: '2027-01-09' });
+  expect([state(), await results()]).toEqual(['Bred 2027-01-25', ['born', 'unchecked']]);
+});
+
+test('only matings 310 to 385 days before a birth, and not found empty, name a sire', async () => {
+  on('2026-06-01');
+  await mate('m', 'S', '2026-02-01');
+  await mate('n', 'T', '2026-02-20');
+  const siresOn = async (day) =>
+    sireCandidates(await matings(), day)
+      .map(({ sireId }) => sireId)
+      .join('');
+  const found = [];
+  for (const days of [309, 310, 350, 385, 386]) found.push(await siresOn(daysAfter('2026-02-01', days)));
+  expect(found).toEqual(['', 'S', 'ST', 'ST', 'T']);
+  await find('n', 'empty');
+  expect([await siresOn('2027-01-17'), state()]).toEqual(['S', 'Open null']);
+});
+
+test('a dam with only a bred date is due, and her birth closes that', async () => {
+  await edit(book, 'D', { reproStatus: 'Pregnant', bredDate: '2025-03-01' });
+  expect([await work(), dueDateOf((await matings())[0])]).toEqual([['due D'], '2026-02-06']);
+  await bear('2026-02-01');
+  expect([state(), await work()]).toEqual(['Lactating null', []]);
+  await book.run(deleteAnimal('C'));
+  expect(state()).toBe('Pregnant 2025-03-01');
+});
+
+test('an old animal entered with its dam does not touch her present pregnancy', async () => {
+  await edit(book, 'D', { reproStatus: 'Pregnant' });
+  await bear('2022-02-01');
+  expect([state(), await recordsFor(book, 'matings', 'D')]).toEqual(['Pregnant null', []]);
+});
+
+test('correcting an old cria’s sire does not end the pregnancy that she carries now', async () => {
+  await mate('m', 'S');
+  on('2027-01-09');
+  await bear('2027-01-09');
+  on('2030-01-09');
+  await edit(book, 'D', { reproStatus: 'Pregnant' });
+  await edit(book, 'C', { sireId: 'T' });
+  expect([state(), await work()]).toEqual(['Pregnant null', ['due D']]);
+});
+
+test('the form’s fields and the matings follow each other', async () => {
+  await mate('m', 'S');
+  await edit(book, 'D', { reproStatus: 'Pregnant', bredDate: '2026-01-30' });
+  expect(await matings()).toMatchObject([{ sireId: 'S', date: '2026-01-30', result: 'pregnant' }]);
+  await book.run(markAsLeft('D', 'Sold'));
+  expect(await work()).toEqual([]);
+  await edit(book, 'D', { status: 'Active' });
+  expect(state()).toBe('Pregnant 2026-01-30');
+  await edit(book, 'D', { reproStatus: 'Open' });
+  expect([state(), await results()]).toEqual(['Open null', ['empty']]);
+});
+
+test('an imported cria closes its mating, and correcting that mating’s sire corrects the cria', async () => {
+  await mate('m', 'S');
+  on('2027-03-01');
+  await importText(book, 'arete,raza,sexo,nacimiento,padre,madre\nC,Suri,H,2027-01-09,S,D');
+  expect(state()).toBe('Lactating null');
+  await book.run(saveMating({ ...(await matings())[0], sireId: 'T' }));
+  expect(book.state.herd.withTag('C').sireId).toBe('T');
+});
+
+test('a mating can’t be recorded twice, in the future or with a female, and it protects its sire', async () => {
+  expect((await Promise.all([mate('m', 'S'), mate('m', 'S')])).map(({ kind }) => kind)).toEqual([
+    'done',
+    'done',
+  ]);
+  expect((await mate('n', 'S')).issues.date.code).toBe('matingRepeated');
+  expect((await mate('n', 'S', '2026-02-02')).issues.date.code).toBe('futureDate');
+  expect((await mate('n', 'D')).issues.sireId.code).toBe('parentSex');
+  expect(await book.run(deleteAnimal('S'))).toMatchObject({ block: 'matings' });
+  await book.run(deleteAnimal('D'));
+  expect(await book.run(deleteAnimal('S'))).toMatchObject({ kind: 'done' });
+});
+
+test('a plan replaces only its own dams’, ends with a mating, and goes stale with a sale or a new parent', async () => {
+  for (const tag of ['E', 'F']) await add(book, tag);
+  const plan = (...pairs) => {
+    const { herd } = book.state;
+    const pairOf = ([dam, sire]) => ({
+      dam: herd.get(dam),
+      sire: herd.get(sire),
+      inbreeding: herd.pedigree.matings(dam, [sire])[0],
+    });
+    return book.run(savePlan({ pairs: pairs.map(pairOf), unplaced: [] }, new Map()));
+  };
+  await edit(book, 'D', { reproStatus: 'Pregnant' });
+  await plan('DS', 'ES');
+  await plan('FT');
+  expect(await work()).toEqual(['toMate E', 'toMate F', 'toMate D', 'due D']);
+  await mate('m', 'S');
+  await book.run(markAsLeft('T', 'Sold'));
+  await edit(book, 'E', { sireId: 'S' });
+  const { herd, histories } = book.state;
+  const { toMate } = breedingWork(
+    herd,
+    histories.matings.byAnimal,
+    histories.plannedSires.byAnimal,
+    currentDay(),
+  );
+  expect([...finish(reviewPlan(herd, toMate, currentDay())).stale]).toEqual([
+    ['E', 'relinked'],
+    ['F', 'sireGone'],
+  ]);
+});
+
+test('the demo herd fills every part, and its removal leaves a real dam’s mating without the demo sire', async () => {
+  await book.run(loadDemo);
+  expect(new Set((await work()).map((line) => line.split(' ')[0]))).toEqual(new Set(WORK_PARTS));
+  await mate('m', book.state.herd.withTag('DEMO-02').id);
+  await book.run(removeDemo);
+  expect((await book.countRecords()).counts).toMatchObject({ matings: 1, plannedSires: 0 });
+  expect([state(), await matings()]).toMatchObject(['Bred 2026-02-01', [{ sireId: null }]]);
+});
