@@ -1,8 +1,8 @@
 import { animalSheet } from '@/documents/sheet/animalSheet';
 import type { Animal } from '@/models/types';
 import { printPage, sharePdf } from '@/platform/print';
-import { readFor, type ActionContext } from '@/storage/actions/action';
-
+import { offspringFiber } from '@/selectors/history';
+import { type ActionContext, readFor } from '@/storage/actions/action';
 import { useBook } from './useBook';
 import { useLocale } from './useLocale';
 import { useSharing } from './useSharing';
@@ -18,7 +18,24 @@ export function useAnimalSheet(animal: Animal): { isBusy: boolean; exportPdf(): 
     const { herd, settings, today } = context;
     const conditionEntries = await readFor(context, 'conditionEntries', animal.id);
     const fiberRecords = await readFor(context, 'fiberRecords', animal.id);
-    const sheet = animalSheet({ animal, herd, conditionEntries, fiberRecords, settings, today, locale });
+    const born = herd.offspringOf(animal.id);
+    const offspring = offspringFiber(
+      born,
+      await context.read(
+        'fiberRecords',
+        born.map(({ id }) => id),
+      ),
+    );
+    const sheet = animalSheet({
+      animal,
+      offspring,
+      herd,
+      conditionEntries,
+      fiberRecords,
+      settings,
+      today,
+      locale,
+    });
     return { kind: 'made', sheet } as const;
   }
 

@@ -1,12 +1,12 @@
 import { currentDay } from '@/models/dates';
 import { FIBER_MEASURES, type FiberMeasure } from '@/models/enums';
-import { parseDecimal } from '@/models/numbers';
 import { recordOf } from '@/models/recordOf';
-import { FIBER_RANGES, recordOfShearing } from '@/models/recordRules';
+import { parseMeasure, recordOfShearing } from '@/models/recordRules';
 import type { CalendarDay, FiberRecord } from '@/models/types';
+import { shownMeasure } from '@/models/units';
 import { deleteRecord, saveFiberRecord } from '@/storage/actions/records';
-
-import { useDraft, type Form } from './useDraft';
+import { useSettings } from './useBook';
+import { type Form, useDraft } from './useDraft';
 import type { EditedRecord } from './useEditedRecord';
 import { useLocale } from './useLocale';
 import { useRecordId } from './useRecordId';
@@ -24,19 +24,25 @@ export function useFiberForm(
   onDone: () => void,
 ): FiberForm {
   const { format } = useLocale();
+  const { fleeceUnit } = useSettings();
   const id = useRecordId(record);
+  const asTyped = (measure: FiberMeasure) =>
+    format.number(record ? shownMeasure(record, measure, fleeceUnit) : null);
   const form = useDraft<FiberDraft, keyof FiberDraft>(
     () => ({
       shearDate: record?.shearDate ?? currentDay(),
-      ...recordOf(FIBER_MEASURES, (measure) => format.number(record?.[measure] ?? null)),
+      ...recordOf(FIBER_MEASURES, asTyped),
     }),
     (draft) =>
       saveFiberRecord({
         id,
         animalId: animal.id,
         shearDate: draft.shearDate ?? '',
+        // A weight that is left alone keeps its grams, which pounds show only roughly.
         ...recordOf(FIBER_MEASURES, (measure) =>
-          parseDecimal(draft[measure], FIBER_RANGES[measure].decimals),
+          record && draft[measure] === asTyped(measure)
+            ? record[measure]
+            : parseMeasure(draft[measure], measure, fleeceUnit),
         ),
       }),
     onDone,

@@ -1,8 +1,12 @@
 import { useMemo, useState } from 'react';
+import { currentDay } from '@/models/dates';
+import type { Failure } from '@/models/failure';
 import { type HerdEntry, isMember } from '@/models/herd';
-import { filterHerd, type Filters, NO_FILTERS, search } from '@/selectors/search';
+import { filterHerd, type Filters, needsFiber, NO_FILTERS, type Sort, sortHerd } from '@/selectors/filters';
+import { search } from '@/selectors/search';
 import type { Arrival } from '@/storage/session';
 import { useBookState, useHerd } from './useBook';
+import { useAllRecords } from './useRecords';
 import { useSession } from './useSession';
 
 export interface HerdList {
@@ -16,6 +20,10 @@ export interface HerdList {
   filters: Filters;
   setFilters(filters: Filters): void;
   clearFilters(): void;
+  sort: Sort;
+  setSort(sort: Sort): void;
+  /** The fiber records that the order needs are being read, or can't be. */
+  sorting: 'loading' | Failure | null;
   damagedRecords: number;
   hasDamagedSettings: boolean;
   /** What replaced the whole book, until the herd changes again. */
@@ -30,9 +38,18 @@ export function useHerdList(): HerdList {
   const [filters, setFilters] = useState(NO_FILTERS);
   // Only a search finds the ancestors that are known on paper.
   const isSearching = query.trim() !== '';
+  const [sort, setSort] = useState<Sort>('tag');
+  const fiber = useAllRecords('fiberRecords', needsFiber(sort));
+  const today = currentDay();
   const filtered = useMemo(
-    () => filterHerd(isSearching ? herd.entries : herd.members, filters),
-    [herd, isSearching, filters],
+    () =>
+      sortHerd(
+        filterHerd(isSearching ? herd.entries : herd.members, filters, today),
+        sort,
+        fiber.records,
+        today,
+      ),
+    [herd, isSearching, filters, sort, fiber.records, today],
   );
   const shown = useMemo(() => search(filtered, query), [filtered, query]);
 
@@ -59,6 +76,9 @@ export function useHerdList(): HerdList {
     filters,
     setFilters,
     clearFilters,
+    sort,
+    setSort,
+    sorting: needsFiber(sort) && !fiber.records ? (fiber.failure ?? 'loading') : null,
     damagedRecords: useBookState((state) => state.damaged.length),
     hasDamagedSettings: useBookState((state) => state.settingsEntry === 'damaged'),
     arrival: phase.kind === 'open' && herd === herdAtStart ? phase.arrival : null,

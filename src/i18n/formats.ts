@@ -1,7 +1,8 @@
 import { earliestDayOf, isExactBirth } from '@/models/birthDates';
 import { noonOf } from '@/models/dates';
-import type { Currency } from '@/models/enums';
+import type { Currency, FleeceUnit } from '@/models/enums';
 import { memoize } from '@/models/memoize';
+import { decimalsToShow } from '@/models/numbers';
 import { asDisplayed } from '@/models/pedigree/risk';
 import type { BirthDate, CalendarDay } from '@/models/types';
 
@@ -16,6 +17,9 @@ export interface Formats {
   /** Without thousands marks, so that a form can read it back. Empty for null. */
   number(value: number | null): string;
   fixed(value: number, decimals: number): string;
+  micron(micron: number): string;
+  /** A weight that is already in that unit. */
+  weight(weight: number, unit: FleeceUnit): string;
   percent(coefficient: number): string;
   money(amount: number, currency: Currency): string;
   decimalMark(): string;
@@ -25,7 +29,7 @@ const DAY = { day: 'numeric', month: 'short', year: 'numeric' } as const;
 
 /** A phone can be set to another decimal mark than its region's. */
 export function createFormats(tag: string, chosenMark?: string | null): Formats {
-  // Each formatter is slow to build, and the herd list needs none of them.
+  // Each formatter is slow to build, so none is until it is needed.
   const dateFormat = (options: Intl.DateTimeFormatOptions) => {
     const formatter = memoize<void, Intl.DateTimeFormat>(() => new Intl.DateTimeFormat(tag, options));
     return (day: CalendarDay) => formatter().format(noonOf(day));
@@ -56,6 +60,8 @@ export function createFormats(tag: string, chosenMark?: string | null): Formats 
     month: (number) => month(`2000-${String(number).padStart(2, '0')}-15`),
     number: (value) => (value === null ? '' : String(value).replace('.', decimalMark())),
     fixed,
+    micron: (micron) => `${fixed(micron, Math.max(1, decimalsToShow([micron])))}\u00a0µm`,
+    weight: (weight, unit) => `${String(weight).replace('.', decimalMark())}\u00a0${unit}`,
     percent: (coefficient) => `${fixed(asDisplayed(coefficient) / 100, 2)}%`,
     money(amount, currency) {
       const text = amounts(currency).format(amount);

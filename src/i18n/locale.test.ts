@@ -53,13 +53,13 @@ test('age is in months until two years', () => {
 });
 
 test.each([
-  [3, 0, 0, '3 complete generations.'],
-  [0, 'self', 'self', '0 complete generations. Both parents are unknown. The true figure may be higher.'],
+  [3, 0, 0, 'All ancestors are known for 3 generations.'],
+  [0, 'self', 'self', 'Both parents are unknown. The true figure may be higher.'],
   [
     1,
     2,
     1,
-    "1 complete generation. The sire's parents are unknown. One of the dam's parents is unknown. The true figure may be higher.",
+    "All ancestors are known for 1 generation. The sire's parents are unknown. One of the dam's parents is unknown. The true figure may be higher.",
   ],
 ])('completeness %s, %s, %s', (generations, sire, dam, text) => {
   expect(describeCompleteness({ generations, unknownAbove: { sire, dam } }, createLocale('en').t)).toBe(text);

@@ -1,7 +1,8 @@
 import { PARENT_ROLES, type ParentRole } from '@/models/enums';
 import type { Completeness } from '@/models/pedigree/completeness';
-
+import type { OffspringFiber } from '@/selectors/history';
 import type { Messages } from './en';
+import type { Locale } from './locale';
 
 /** Says how much of the pedigree stands behind a coefficient, so that 0.00% is not read as "unrelated". */
 export function describeCompleteness(
@@ -17,9 +18,11 @@ export function describeCompleteness(
           if (unknown === 'self') return breeding.unknownParent[role];
           return unknown > 0 ? breeding.unknownGrandparents[role](unknown) : [];
         });
-  return [breeding.complete(generations), ...gaps, ...(gaps.length > 0 ? [breeding.mayBeHigher] : [])].join(
-    ' ',
-  );
+  return [
+    ...(generations > 0 ? [breeding.complete(generations)] : []),
+    ...gaps,
+    ...(gaps.length > 0 ? [breeding.mayBeHigher] : []),
+  ].join(' ');
 }
 
 export function describeAncestor(
@@ -27,4 +30,12 @@ export function describeAncestor(
   t: Messages,
 ): string {
   return isRepeated ? `${t.field[role]} · ${t.pedigree.repeated}` : t.field[role];
+}
+
+export function describeOffspring(
+  { count, measured, meanMicron }: OffspringFiber,
+  { t, format }: Locale,
+): string {
+  const fiber = measured > 0 ? ` ${t.detail.offspringMicron(format.fixed(meanMicron, 1), measured)}` : '';
+  return `${t.detail.offspringCount(count)}.${fiber}`;
 }

@@ -24,7 +24,7 @@ export interface CellIssueDetails {
   tagIsMark: NoDetails;
   tagLikeDate: NoDetails;
   tagInHerd: NoDetails;
-  tagNotInHerd: NoDetails;
+
   tagRepeated: { otherRow: number };
   tagAlsoSkipped: { skippedRow: number };
   extraCells: { cells: number; columns: number };

@@ -16,6 +16,8 @@ export interface IssueDetails {
   tagCharacters: NoDetails;
   tagOnlyHyphens: NoDetails;
   tagUsed: NoDetails;
+  tagUnknown: NoDetails;
+  tagAmbiguous: NoDetails;
   notADate: NoDetails;
   futureDate: NoDetails;
   beforeBirth: { birthDate: BirthDate };

@@ -1,8 +1,10 @@
 import { checkPastDay } from './dates';
-import { CONDITION_SCORES, FIBER_MEASURES, type FiberMeasure } from './enums';
+import { CONDITION_SCORES, FIBER_MEASURES, type FiberMeasure, type FleeceUnit } from './enums';
 import { checkRange, type FieldIssues, type Issue, type Range } from './issues';
+import { parseDecimal } from './numbers';
 import { recordOf } from './recordOf';
 import type { Animal, CalendarDay, ConditionEntry, FiberMeasures, FiberRecord } from './types';
+import { KG_IN, toKg, WEIGHT_DECIMALS } from './units';
 
 export const FIBER_RANGES: Record<FiberMeasure, Range> = {
   fleeceWeightKg: { min: 0, max: 10, decimals: 3 },
@@ -33,9 +35,31 @@ export function checkConditionEntry(
   return { date: checkRecordDate(entry.date, animal, today), score: checkScore(entry.score) };
 }
 
-export function checkFiberRecord(record: FiberInput, animal: Animal, today: CalendarDay): FiberIssues {
+/** A measure's range in the unit that it is typed in. */
+function rangeIn(measure: FiberMeasure, unit: FleeceUnit): Range {
+  const range = FIBER_RANGES[measure];
+  if (measure !== 'fleeceWeightKg') return range;
+  return { ...range, max: Math.floor(range.max / KG_IN[unit]), decimals: WEIGHT_DECIMALS[unit] };
+}
+
+/** A typed measure as it is stored: null when blank, NaN when unreadable. */
+export function parseMeasure(text: string, measure: FiberMeasure, unit: FleeceUnit): number | null {
+  const value = parseDecimal(text, rangeIn(measure, unit).decimals);
+  return value !== null && measure === 'fleeceWeightKg' ? toKg(value, unit) : value;
+}
+
+/** `unit` is the one that the message about a weight uses. */
+export function checkFiberRecord(
+  record: FiberInput,
+  animal: Animal,
+  today: CalendarDay,
+  unit: FleeceUnit = 'kg',
+): FiberIssues {
   const issues: FiberIssues = { shearDate: checkRecordDate(record.shearDate, animal, today) };
-  for (const measure of FIBER_MEASURES) issues[measure] = checkRange(record[measure], FIBER_RANGES[measure]);
+  for (const measure of FIBER_MEASURES) {
+    if (checkRange(record[measure], FIBER_RANGES[measure]))
+      issues[measure] = { code: 'outOfRange', ...rangeIn(measure, unit) };
+  }
   if (FIBER_MEASURES.every((measure) => record[measure] === null))
     issues.fleeceWeightKg = { code: 'noMeasure' };
   return issues;

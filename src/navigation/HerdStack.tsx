@@ -16,6 +16,7 @@ import { MatingPlanScreen } from '@/screens/MatingPlanScreen';
 import { MatingResultScreen } from '@/screens/MatingResultScreen';
 import { PedigreeScreen } from '@/screens/PedigreeScreen';
 import { SettingsScreen } from '@/screens/SettingsScreen';
+import { ShearingScreen } from '@/screens/ShearingScreen';
 import { palette } from '@/theme';
 import type { Routes } from './routes';
 
@@ -38,6 +39,7 @@ export function HerdStack(): ReactElement {
         <Stack.Screen name="MatingForm" component={MatingFormScreen} />
         <Stack.Screen name="Breeding" component={BreedingScreen} />
         <Stack.Screen name="MatingPlan" component={MatingPlanScreen} />
+        <Stack.Screen name="Shearing" component={ShearingScreen} />
         <Stack.Screen name="Import" component={ImportScreen} />
         <Stack.Screen name="Backup" component={BackupScreen} />
         <Stack.Screen name="Settings" component={SettingsScreen} />

@@ -12,6 +12,7 @@ export type Routes = {
   MatingForm: { damId: string; matingId?: string; sireId?: string };
   Breeding: { part: 'toMate' } | undefined;
   MatingPlan: undefined;
+  Shearing: undefined;
   Import: undefined;
   Backup: undefined;
   Settings: undefined;

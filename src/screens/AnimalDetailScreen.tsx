@@ -2,7 +2,7 @@ import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AnimalGone } from '@/components/animal/AnimalGone';
 import { InbreedingCard } from '@/components/animal/InbreedingCard';
-import { Button, ButtonRow, IconButton } from '@/components/ui/Button';
+import { Button, IconButton, TextButton } from '@/components/ui/Button';
 import { Page, PageScrollView } from '@/components/ui/Page';
 import { useAnimalDetail } from '@/hooks/useAnimalDetail';
 import { useLocale } from '@/hooks/useLocale';
@@ -14,8 +14,8 @@ import { DetailHeader } from './animal-detail/DetailHeader';
 import { FactCards } from './animal-detail/FactCards';
 import { FamilyCards } from './animal-detail/FamilyCards';
 import { FiberCard } from './animal-detail/FiberCard';
-import { SheetButtons } from './animal-detail/SheetButtons';
 import { SireCard } from './animal-detail/SireCard';
+import { Toolbar } from './animal-detail/Toolbar';
 import type { ScreenProps } from './screenProps';
 
 export function AnimalDetailScreen({ navigation, route }: ScreenProps<'AnimalDetail'>): ReactElement {
@@ -29,12 +29,33 @@ export function AnimalDetailScreen({ navigation, route }: ScreenProps<'AnimalDet
 
   return (
     <Page
-      title={t.detail.title}
+      title={animal.earTag}
       onBack={navigation.goBack}
       headerRight={<IconButton icon="home-outline" label={t.detail.toList} onPress={toList} />}
+      footer={
+        <View style={styles.additions}>
+          <TextButton
+            icon="plus"
+            label={t.history.fiberShort}
+            spokenLabel={t.history.addFiber}
+            onPress={() => navigation.navigate('FiberForm', { animalId })}
+          />
+          <TextButton
+            icon="plus"
+            label={t.history.conditionShort}
+            spokenLabel={t.history.addCondition}
+            onPress={() => navigation.navigate('ConditionForm', { animalId })}
+          />
+        </View>
+      }
     >
       <PageScrollView>
         <DetailHeader animal={animal} />
+        <Toolbar
+          animal={animal}
+          onEdit={() => navigation.navigate('AnimalForm', { animalId })}
+          onPedigree={() => navigation.navigate('Pedigree', { animalId })}
+        />
         {animal.sex === 'F' && !animal.isAncestorOnly && (
           <DamCard
             dam={animal}
@@ -49,21 +70,14 @@ export function AnimalDetailScreen({ navigation, route }: ScreenProps<'AnimalDet
             onOpenMating={({ damId, id }) => navigation.navigate('MatingForm', { damId, matingId: id })}
           />
         )}
-        <View style={styles.actions}>
-          <ButtonRow>
-            <Button
-              icon="pencil-outline"
-              label={t.action.edit}
-              onPress={() => navigation.navigate('AnimalForm', { animalId })}
-            />
-            <Button
-              icon="family-tree"
-              label={t.pedigree.title}
-              onPress={() => navigation.navigate('Pedigree', { animalId })}
-            />
-          </ButtonRow>
-          <SheetButtons animal={animal} />
-        </View>
+        <FiberCard
+          animalId={animalId}
+          onOpen={(recordId) => navigation.navigate('FiberForm', { animalId, recordId })}
+        />
+        <ConditionCard
+          animalId={animalId}
+          onOpen={(recordId) => navigation.navigate('ConditionForm', { animalId, recordId })}
+        />
         <InbreedingCard
           title={t.breeding.inbreeding}
           inbreeding={detail.inbreeding}
@@ -74,14 +88,6 @@ export function AnimalDetailScreen({ navigation, route }: ScreenProps<'AnimalDet
           onOpen={(relativeId) => navigation.push('AnimalDetail', { animalId: relativeId })}
         />
         <FactCards animal={animal} />
-        <ConditionCard
-          animalId={animalId}
-          onOpen={(recordId) => navigation.navigate('ConditionForm', { animalId, recordId })}
-        />
-        <FiberCard
-          animalId={animalId}
-          onOpen={(recordId) => navigation.navigate('FiberForm', { animalId, recordId })}
-        />
         <Button
           variant="danger"
           icon="delete-outline"
@@ -96,4 +102,11 @@ export function AnimalDetailScreen({ navigation, route }: ScreenProps<'AnimalDet
   );
 }
 
-const styles = StyleSheet.create({ actions: { gap: space.sm } });
+const styles = StyleSheet.create({
+  additions: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-evenly',
+    marginVertical: -space.sm,
+  },
+});

@@ -4,17 +4,20 @@ import { PendingPage } from '@/components/form/PendingPage';
 import { RecordFormPage } from '@/components/form/RecordFormPage';
 import { TextField } from '@/components/form/TextField';
 import { Notice } from '@/components/ui/Notice';
+import { useSettings } from '@/hooks/useBook';
 import { useEditedRecord } from '@/hooks/useEditedRecord';
 import { useFiberForm } from '@/hooks/useFiberForm';
 import { useLocale } from '@/hooks/useLocale';
 import { measureLabel } from '@/i18n/labels';
 import { FIBER_MEASURES } from '@/models/enums';
 import type { FiberRecord } from '@/models/types';
+import { shownMeasure } from '@/models/units';
 import type { RecordFormProps, ScreenProps } from './screenProps';
 
 function FiberFields({ title, edited, onDone }: RecordFormProps<FiberRecord>): ReactElement {
   const { t, format } = useLocale();
   const form = useFiberForm(edited, onDone);
+  const { fleeceUnit } = useSettings();
   const { sameDay } = form;
   return (
     <RecordFormPage title={title} animal={edited.animal} form={form}>
@@ -23,8 +26,12 @@ function FiberFields({ title, edited, onDone }: RecordFormProps<FiberRecord>): R
       {FIBER_MEASURES.map((measure) => (
         <TextField
           key={measure}
-          label={measureLabel(measure, 'kg', t)}
-          hint={sameDay?.[measure] ? t.history.recorded(format.number(sameDay[measure])) : undefined}
+          label={measureLabel(measure, fleeceUnit, t)}
+          hint={
+            sameDay?.[measure]
+              ? t.history.recorded(format.number(shownMeasure(sameDay, measure, fleeceUnit)))
+              : undefined
+          }
           keyboard="number"
           {...form.bind(measure)}
         />

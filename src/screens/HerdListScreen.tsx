@@ -1,7 +1,5 @@
 import { type ReactElement, useCallback } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
-import { AnimalRow } from '@/components/animal/AnimalRow';
-import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Fab } from '@/components/ui/Fab';
@@ -11,11 +9,12 @@ import { SearchBar } from '@/components/ui/SearchBar';
 import { VirtualList } from '@/components/ui/VirtualList';
 import { useHerdList } from '@/hooks/useHerdList';
 import { useLocale } from '@/hooks/useLocale';
-import { palette, space } from '@/theme';
+import { space } from '@/theme';
 import { BackupReminder } from './herd-list/BackupReminder';
 import { EmptyHerd } from './herd-list/EmptyHerd';
-import { FilterChips } from './herd-list/FilterChips';
 import { HerdMenu } from './herd-list/HerdMenu';
+import { HerdRow } from './herd-list/HerdRow';
+import { ListControls } from './herd-list/ListControls';
 import type { ScreenProps } from './screenProps';
 
 export function HerdListScreen({ navigation }: ScreenProps<'HerdList'>): ReactElement {
@@ -59,15 +58,12 @@ export function HerdListScreen({ navigation }: ScreenProps<'HerdList'>): ReactEl
       <VirtualList
         data={list.shown}
         resetKey={list.query}
-        renderItem={({ item }) => <AnimalRow animal={item.animal} onPress={open} />}
+        renderItem={({ item }) => <HerdRow animal={item.animal} onPress={open} />}
         ListHeaderComponent={
           <View style={styles.header}>
             {notices}
             {list.query === '' && <BackupReminder />}
-            <FilterChips filters={list.filters} onChange={list.setFilters} />
-            <AppText variant="label" color={palette.secondaryText} aria-live="polite">
-              {t.list.count(list.matching, list.total)}
-            </AppText>
+            <ListControls list={list} />
           </View>
         }
         ListEmptyComponent={
@@ -82,5 +78,5 @@ export function HerdListScreen({ navigation }: ScreenProps<'HerdList'>): ReactEl
 }
 
 const styles = StyleSheet.create({
-  header: { gap: space.xs, paddingBottom: space.sm },
+  header: { gap: space.xs },
 });

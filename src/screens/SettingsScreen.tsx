@@ -1,13 +1,11 @@
 import type { ReactElement } from 'react';
-
 import { ChoiceField } from '@/components/form/ChoiceField';
 import { FormPage } from '@/components/form/FormPage';
 import { TextField } from '@/components/form/TextField';
 import { useLocale } from '@/hooks/useLocale';
 import { useSettingsForm } from '@/hooks/useSettingsForm';
 import { useToast } from '@/hooks/useToast';
-import { CURRENCIES } from '@/models/enums';
-
+import { CURRENCIES, FLEECE_UNITS } from '@/models/enums';
 import type { ScreenProps } from './screenProps';
 import { ColorList } from './settings/ColorList';
 import { DataCard } from './settings/DataCard';
@@ -19,24 +17,34 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactEl
     toast(settings.saved);
     navigation.goBack();
   });
-  const { draft, issues, change } = form;
+  const { bind } = form;
   return (
     <FormPage title={settings.title} form={form}>
       <TextField
         label={settings.farmName}
         hint={settings.farmNameHint}
         keyboard="name"
-        value={draft.farmName}
-        issue={issues.farmName}
-        onChange={(farmName) => change({ farmName })}
+        {...bind('farmName')}
+      />
+      <TextField
+        label={settings.contactLine}
+        hint={settings.contactLineHint}
+        keyboard="name"
+        {...bind('contactLine')}
+      />
+      <ChoiceField
+        label={settings.fleeceUnit}
+        hint={settings.fleeceUnitHint}
+        choices={FLEECE_UNITS}
+        labelOf={String}
+        {...bind('fleeceUnit')}
       />
       <ChoiceField
         label={settings.currency}
         hint={settings.currencyHint}
         choices={CURRENCIES}
         labelOf={String}
-        value={draft.currency}
-        onChange={(currency) => change({ currency })}
+        {...bind('currency')}
       />
       <ColorList form={form} />
       <DataCard />

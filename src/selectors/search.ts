@@ -1,16 +1,8 @@
+import { isOnFarm } from '@/models/animalRules';
 import { tagKey } from '@/models/earTag';
-import type { Breed, Sex, Status } from '@/models/enums';
 import type { Herd, HerdEntry } from '@/models/herd';
 import { searchKey, tidy } from '@/models/text';
 import type { Animal } from '@/models/types';
-
-export interface Filters {
-  status: Status | null;
-  sex: Sex | null;
-  breed: Breed | null;
-}
-
-export const NO_FILTERS: Filters = { status: null, sex: null, breed: null };
 
 /** The entries whose tag or name holds every word typed. A tag typed in full comes first. */
 export function search<Entry extends HerdEntry>(entries: readonly Entry[], query: string): readonly Entry[] {
@@ -34,17 +26,12 @@ export function withWholeTag<Entry extends HerdEntry>(entries: readonly Entry[],
     .sort((a, b) => isExact(b) - isExact(a));
 }
 
-export function filterHerd(
-  entries: readonly HerdEntry[],
-  { status, sex, breed }: Filters,
-): readonly HerdEntry[] {
-  if (!status && !sex && !breed) return entries;
-  return entries.filter(
-    ({ animal }) =>
-      (!status || animal.status === status) &&
-      (!sex || animal.sex === sex) &&
-      (!breed || animal.breed === breed),
-  );
+/** The one animal that a typed tag means or, if it could be several, all of them. A tag typed in full wins. */
+export function matchTag(entries: readonly HerdEntry[], typed: string): readonly HerdEntry[] {
+  const found = searchKey(typed).trim() === '' ? [] : search(entries, typed);
+  const whole = withWholeTag(found, typed);
+  if (whole.length > 0) return tagKey(whole[0].animal.earTag) === tagKey(tidy(typed)) ? [whole[0]] : whole;
+  return found.filter(({ animal }) => isOnFarm(animal));
 }
 
 export function entriesOf(herd: Herd, animals: readonly Animal[]): HerdEntry[] {

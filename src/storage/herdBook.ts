@@ -2,7 +2,7 @@ import pLimit from 'p-limit';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { currentDay } from '@/models/dates';
 import { type Failure, failureOf } from '@/models/failure';
-import type { ByAnimal, HistoryName, RecordCounts, Records } from '@/models/types';
+import type { ByAnimal, CalendarDay, FiberRecord, HistoryName, RecordCounts, Records } from '@/models/types';
 import { type ActionContext, type BookAction, done, type Done, isDone } from './actions/action';
 import { writeSafetyCopy } from './backup/safetyCopy';
 import { type BookState, readBookState, stateAfter, withDamaged } from './bookState';
@@ -84,6 +84,17 @@ export class HerdBook {
 
   loadAll(name: HistoryName): Promise<Done | Failure> {
     return this.enqueue(() => this.read(name).then(() => done()));
+  }
+
+  /** The fiber records of these days, in the order first saved. They are not kept in the state. */
+  readShearings(
+    first: CalendarDay,
+    last: CalendarDay,
+  ): Promise<{ kind: 'read'; records: FiberRecord[] } | Failure> {
+    return this.enqueue(async () => {
+      const rows = await this.repository.fiberRecords.listBetween('shearDate', first, last);
+      return { kind: 'read', records: readRows('fiberRecords', rows).records };
+    });
   }
 
   countRecords(): Promise<{ kind: 'counted'; counts: RecordCounts } | Failure> {

@@ -20,6 +20,8 @@ export function createMemoryRepository(): Repository {
           ? rows().filter((row) => fields.some((field) => wanted.has(link(row, field))))
           : rows();
       },
+      listBetween: async (field, first, last) =>
+        rows().filter((row) => (link(row, field) ?? '') >= first && link(row, field)! <= last),
       listOwnerless: async () => rows().filter((row) => link(row, fields[0]) === null),
       get: async (id) => tables[name].get(id),
       count: async () => tables[name].size,

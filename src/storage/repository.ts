@@ -1,6 +1,5 @@
 import { recordOf } from '@/models/recordOf';
-import type { CollectionName, HistoryName, RecordCounts } from '@/models/types';
-
+import type { CalendarDay, CollectionName, HistoryName, RecordCounts } from '@/models/types';
 import { COLLECTION_NAMES, HISTORIES, linksOf } from './format/collections';
 import type { Row } from './format/rows';
 
@@ -10,6 +9,8 @@ export const TABLE_NAMES: readonly TableName[] = [...COLLECTION_NAMES, 'bookStat
 export interface Table {
   /** Every row, or those that name one of these animals, in the order first saved. */
   list(animalIds?: readonly string[]): Promise<Row[]>;
+  /** The rows with a day in that field from the first to the last, in the order first saved. */
+  listBetween(field: string, first: CalendarDay, last: CalendarDay): Promise<Row[]>;
   /** The rows that name no owner, which only damage causes. */
   listOwnerless(): Promise<Row[]>;
   get(id: string): Promise<Row | undefined>;

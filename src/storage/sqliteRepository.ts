@@ -39,6 +39,7 @@ function createTable(db: SqlDatabase, name: TableName): Table {
       animalIds
         ? selectWhere(namesAnimal, Array(links.length).fill(JSON.stringify(animalIds)))
         : db.getAllAsync<Row>(`SELECT id, json FROM ${table} ORDER BY rowid`, []),
+    listBetween: (field, first, last) => selectWhere(`${linkSql(field)} BETWEEN ? AND ?`, [first, last]),
     listOwnerless: () => selectWhere(`${links[0]} IS NULL`, []),
     get: async (id) => (await selectWhere('id = ?', [id]))[0],
     count: () => selectNumber(db, `SELECT count(*) FROM ${table}`),

@@ -7,18 +7,14 @@ import { palette, radius, size } from '@/theme';
 
 import { Icon } from '../ui/Icon';
 
-export function SexAvatar({ sex, diameter = size.avatar }: { sex: Sex; diameter?: number }): ReactElement {
+export function SexAvatar({ sex }: { sex: Sex }): ReactElement {
   const { t } = useLocale();
   const backgroundColor = sex === 'F' ? palette.action : palette.onCaution;
   return (
-    <View
-      role="img"
-      aria-label={t.sex[sex]}
-      style={[styles.avatar, { width: diameter, height: diameter, backgroundColor }]}
-    >
+    <View role="img" aria-label={t.sex[sex]} style={[styles.avatar, { backgroundColor }]}>
       <Icon
         name={sex === 'F' ? 'gender-female' : 'gender-male'}
-        size={diameter * 0.6}
+
         color={palette.onAction}
       />
     </View>
@@ -26,5 +22,11 @@ export function SexAvatar({ sex, diameter = size.avatar }: { sex: Sex; diameter?
 }
 
 const styles = StyleSheet.create({
-  avatar: { alignItems: 'center', justifyContent: 'center', borderRadius: radius.pill },
+  avatar: {
+    width: size.avatar,
+    height: size.avatar,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.pill,
+  },
 });

@@ -1,8 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-
-import { palette, space } from '@/theme';
-
+import { palette, size, space } from '@/theme';
 import { AppText } from '../ui/AppText';
 import { Icon } from '../ui/Icon';
 import { Tappable } from '../ui/Tappable';
@@ -27,11 +25,16 @@ export function CheckboxField({ label, hint, value, onChange }: Props): ReactEle
         <Icon name={value ? 'checkbox-marked' : 'checkbox-blank-outline'} color={palette.action} />
         <AppText variant="strong">{label}</AppText>
       </Tappable>
-      {hint && <AppText variant="small">{hint}</AppText>}
+      {hint && (
+        <AppText variant="small" style={styles.hint}>
+          {hint}
+        </AppText>
+      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
+  hint: { marginTop: -space.xs, marginBottom: space.xs, paddingLeft: size.icon + space.sm },
   row: { flexDirection: 'row', alignItems: 'center', justifyContent: 'flex-start', gap: space.sm },
 });

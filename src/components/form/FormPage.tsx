@@ -1,17 +1,15 @@
-import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
-import { useCallback, useMemo, useRef, useState, type ReactElement, type ReactNode } from 'react';
-import { Keyboard, StyleSheet, View, type ScrollView } from 'react-native';
-
+import { useNavigation } from '@react-navigation/native';
+import { type ReactElement, type ReactNode, useCallback, useMemo, useRef } from 'react';
+import { Keyboard, type ScrollView, StyleSheet, View } from 'react-native';
 import type { FormControl } from '@/hooks/useDraft';
 import { useLocale } from '@/hooks/useLocale';
 import { palette, space } from '@/theme';
-
-import { RevealContext } from './Field';
 import { AppText } from '../ui/AppText';
 import { Button, ButtonRow } from '../ui/Button';
-import { Dialog } from '../ui/Dialog';
 import { Notice } from '../ui/Notice';
 import { Page, PageScrollView } from '../ui/Page';
+import { DiscardGuard } from './DiscardGuard';
+import { RevealContext } from './Field';
 
 /** Scrolls to the first of the fields that report an issue together. */
 function useReveal() {
@@ -42,11 +40,6 @@ export function FormPage({
   const { scroller, content, reveal } = useReveal();
   const { refusals } = form;
   const revealer = useMemo(() => ({ reveal, refusals }), [reveal, refusals]);
-  const [heldExit, setHeldExit] = useState<NavigationAction | null>(null);
-  usePreventRemove(form.hasUnsavedChanges, ({ data }) => {
-    Keyboard.dismiss();
-    setHeldExit(data.action);
-  });
 
   function save(): void {
     Keyboard.dismiss();
@@ -74,22 +67,7 @@ export function FormPage({
           <RevealContext value={revealer}>{children}</RevealContext>
         </View>
       </PageScrollView>
-      {heldExit && (
-        <Dialog
-          title={t.form.discardTitle}
-          dismissLabel={t.form.keepEditing}
-          onDismiss={() => setHeldExit(null)}
-          actions={
-            <Button
-              variant="destructive"
-              label={t.form.discard}
-              onPress={() => navigation.dispatch(heldExit)}
-            />
-          }
-        >
-          <AppText>{t.form.discardText}</AppText>
-        </Dialog>
-      )}
+      <DiscardGuard hasChanges={form.hasUnsavedChanges} />
     </Page>
   );
 }

@@ -1,9 +1,7 @@
-import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import type { ReactElement, Ref } from 'react';
+import { StyleSheet, type TextInput as NativeTextInput } from 'react-native';
 import { TextInput } from 'react-native-paper';
-
 import { palette, radius, size, space } from '@/theme';
-
 import { Field, type FieldProps } from './Field';
 
 const KEYBOARDS = {
@@ -17,11 +15,13 @@ const KEYBOARDS = {
 interface Props extends FieldProps {
   value: string;
   onChange(text: string): void;
+  /** The keyboard stays up afterwards. */
   onSubmit?(): void;
+  inputRef?: Ref<NativeTextInput>;
   keyboard: keyof typeof KEYBOARDS;
 }
 
-export function TextField({ value, onChange, onSubmit, keyboard, ...field }: Props): ReactElement {
+export function TextField({ value, onChange, onSubmit, inputRef, keyboard, ...field }: Props): ReactElement {
   return (
     <Field {...field}>
       <TextInput
@@ -29,7 +29,10 @@ export function TextField({ value, onChange, onSubmit, keyboard, ...field }: Pro
         aria-label={field.label}
         value={value}
         onChangeText={onChange}
+        ref={inputRef}
         onSubmitEditing={onSubmit}
+        // Not submitBehavior, which the web build ignores.
+        blurOnSubmit={onSubmit && false}
         error={Boolean(field.issue)}
         autoComplete="off"
         importantForAutofill="no"

@@ -43,6 +43,23 @@ export function IconButton({ label, icon, onPress }: ButtonProps & { icon: IconN
   );
 }
 
+/** For a lesser action beside other text. `spokenLabel` must contain the label. */
+export function TextButton({
+  label,
+  spokenLabel = label,
+  icon,
+  onPress,
+}: ButtonProps & { spokenLabel?: string }): ReactElement {
+  return (
+    <Tappable aria-label={spokenLabel} onPress={onPress} style={styles.textButton}>
+      {icon && <Icon name={icon} size={size.smallIcon} color={palette.action} />}
+      <AppText variant="label" color={palette.action}>
+        {label}
+      </AppText>
+    </Tappable>
+  );
+}
+
 /** Buttons side by side, or one under another where they do not fit. */
 export function ButtonRow({ children }: { children: ReactNode }): ReactElement {
   return <View style={styles.row}>{children}</View>;
@@ -56,12 +73,13 @@ const styles = StyleSheet.create({
     gap: space.sm,
     maxWidth: '100%',
     minWidth: size.halfButton,
-    paddingHorizontal: space.lg,
+    paddingHorizontal: space.md,
     paddingVertical: space.sm,
     borderRadius: radius.card,
     borderWidth: 1,
   },
   label: { textAlign: 'center' },
+  textButton: { flexDirection: 'row', alignItems: 'center', gap: space.xs, maxWidth: '100%' },
   iconButton: { alignItems: 'center', borderRadius: radius.pill },
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
 });

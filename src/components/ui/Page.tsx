@@ -79,7 +79,7 @@ const styles = StyleSheet.create({
     minHeight: size.touch + space.sm,
     padding: space.xs,
   },
-  title: { flex: 1 },
+  title: { flex: 1, minWidth: 0 },
   firstTitle: { paddingLeft: space.md },
   content: { flex: 1 },
   footer: {

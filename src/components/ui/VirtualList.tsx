@@ -1,6 +1,12 @@
-import { useDeferredValue, useEffect, useMemo, useRef, type ReactElement } from 'react';
-import { FlatList, StyleSheet, type FlatListProps } from 'react-native';
-
+import { type ReactElement, useDeferredValue, useEffect, useMemo, useRef } from 'react';
+import {
+  type CellRendererProps,
+  FlatList,
+  type FlatListProps,
+  Platform,
+  StyleSheet,
+  View,
+} from 'react-native';
 import { size, space } from '@/theme';
 
 type Props<Item> = Pick<FlatListProps<Item>, 'renderItem' | 'ListHeaderComponent' | 'ListEmptyComponent'> & {
@@ -13,6 +19,19 @@ type Props<Item> = Pick<FlatListProps<Item>, 'renderItem' | 'ListHeaderComponent
 
 // Keyed by position, a row that now shows another item is updated and not rebuilt.
 const byPosition = (_: unknown, index: number) => String(index);
+
+/** A browser hides a screen that another covers, and its rows then measure zero. Believing that would lose the place. */
+function Cell({
+  onLayout,
+  style,
+  children,
+}: Pick<CellRendererProps<unknown>, 'onLayout' | 'style' | 'children'>): ReactElement {
+  return (
+    <View style={style} onLayout={(event) => event.nativeEvent.layout.height > 0 && onLayout?.(event)}>
+      {children}
+    </View>
+  );
+}
 
 /** A list that draws only the rows near the screen, however many there are. */
 export function VirtualList<Item>({ data, resetKey, firstScreen = 8, ...list }: Props<Item>): ReactElement {
@@ -29,6 +48,7 @@ export function VirtualList<Item>({ data, resetKey, firstScreen = 8, ...list }: 
       ref={ref}
       data={shown}
       keyExtractor={byPosition}
+      CellRendererComponent={Platform.OS === 'web' ? Cell : undefined}
       initialNumToRender={firstScreen}
       maxToRenderPerBatch={firstScreen}
       windowSize={3}

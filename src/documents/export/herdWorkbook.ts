@@ -14,7 +14,7 @@ import type {
   Mating,
   Records,
 } from '@/models/types';
-import { shownMeasure } from '@/models/units';
+import { exactlyFromKg } from '@/models/units';
 
 export interface ExportSource {
   herd: Herd;
@@ -101,7 +101,8 @@ export function herdWorkbook(source: ExportSource): Promise<Uint8Array> {
       ...FIBER_MEASURES.map((measure): OutColumn<FiberRecord> => ({
         heading: measureLabel(measure, fleeceUnit, t),
         type: 'number',
-        valueOf: (record) => shownMeasure(record, measure, fleeceUnit),
+        valueOf: ({ [measure]: value }) =>
+          value !== null && measure === 'fleeceWeightKg' ? exactlyFromKg(value, fleeceUnit) : value,
       })),
     ]),
     outSheet<ConditionEntry>(t.workbook.condition, condition, [

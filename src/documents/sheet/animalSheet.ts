@@ -1,16 +1,18 @@
 import { animalFacts, type FactName } from '@/i18n/animalFacts';
 import { measureLabel } from '@/i18n/labels';
 import type { Locale } from '@/i18n/locale';
-import { describeAncestor, describeCompleteness } from '@/i18n/pedigreeNotes';
+import { describeAncestor, describeCompleteness, describeOffspring } from '@/i18n/pedigreeNotes';
 import { animalLabel } from '@/models/earTag';
 import { FIBER_MEASURES } from '@/models/enums';
+import { finenessOf } from '@/models/fineness';
 import type { Herd } from '@/models/herd';
 import { decimalsToShow } from '@/models/numbers';
 import { figuresDiffer } from '@/models/pedigree/risk';
 import { recordOf } from '@/models/recordOf';
 import type { Animal, CalendarDay, ConditionEntry, FiberRecord, Preferences } from '@/models/types';
+import { shownMeasure } from '@/models/units';
 import { ancestorTree, type TreeNode } from '@/selectors/ancestorTree';
-import { conditionNewestFirst, fiberNewestFirst } from '@/selectors/history';
+import { conditionNewestFirst, fiberNewestFirst, type OffspringFiber } from '@/selectors/history';
 import { type Html, markup } from './html';
 import { printedPage } from './printedPage';
 
@@ -22,6 +24,7 @@ export interface SheetSource {
   herd: Herd;
   conditionEntries: readonly ConditionEntry[];
   fiberRecords: readonly FiberRecord[];
+  offspring: OffspringFiber;
   settings: Preferences;
   today: CalendarDay;
   locale: Locale;
@@ -63,7 +66,10 @@ function branch(node: TreeNode, locale: Locale): Html {
   const { t } = locale;
   const note = describeAncestor(node, t);
   const kind = animal ? (isRepeated ? 'repeated' : '') : 'unknown';
-  const above = parents.map((parent) => branch(parent, locale));
+  // A line ends where neither parent is known.
+  const above = (parents.some((parent) => parent.animal) ? parents : []).map((parent) =>
+    branch(parent, locale),
+  );
   return markup`<div class="branch">
     <div class="box ${kind}"><span class="note">${note}</span><b>${animal ? animalLabel(animal) : t.unknown}</b></div>
     ${above.length > 0 && markup`<div class="stub"></div><div class="parents">${above}</div>`}
@@ -73,6 +79,8 @@ function branch(node: TreeNode, locale: Locale): Html {
 function pedigree({ animal, herd, locale }: SheetSource): Html {
   const { title, generation, repeated, repeatedKey } = locale.t.pedigree;
   const { parents, hasRepeats } = ancestorTree(herd, animal, GENERATIONS);
+  if (!parents.some((parent) => parent.animal))
+    return markup`<h2>${title}</h2><p>${locale.t.breeding.unknownParent.both}</p>`;
   const headings = generation.slice(0, GENERATIONS).map((name) => markup`<span>${name}</span>`);
   return markup`<section class="whole">
     <h2>${title}</h2>
@@ -98,18 +106,29 @@ function inbreeding({ animal, herd, locale: { t, format } }: SheetSource): Html 
   </section>`;
 }
 
-function fiber({ fiberRecords, today, locale: { t, format } }: SheetSource): Html {
+function offspringSection({ offspring, locale }: SheetSource): Html | false {
+  return (
+    offspring.count > 0 &&
+    markup`<section class="whole"><h2>${locale.t.detail.offspring}</h2><p>${describeOffspring(offspring, locale)}</p></section>`
+  );
+}
+
+function fiber({ fiberRecords, today, settings: { fleeceUnit }, locale: { t, format } }: SheetSource): Html {
   const decimals = recordOf(FIBER_MEASURES, (measure) =>
-    decimalsToShow(fiberRecords.map((record) => record[measure])),
+    decimalsToShow(fiberRecords.map((record) => shownMeasure(record, measure, fleeceUnit))),
   );
   const rows = fiberNewestFirst(fiberRecords, today).map((record) => {
     const cells = FIBER_MEASURES.map((measure) => {
-      const value = record[measure];
+      const value = shownMeasure(record, measure, fleeceUnit);
       return markup`<td>${value === null ? BLANK : format.fixed(value, decimals[measure])}</td>`;
     });
-    return markup`<tr><td>${format.day(record.shearDate)}</td>${cells}</tr>`;
+    return markup`<tr><td>${format.day(record.shearDate)}</td>${cells}<td>${record.micron === null ? BLANK : finenessOf(record.micron)}</td></tr>`;
   });
-  const headings = [t.field.shearDate, ...FIBER_MEASURES.map((measure) => measureLabel(measure, 'kg', t))];
+  const headings = [
+    t.field.shearDate,
+    ...FIBER_MEASURES.map((measure) => measureLabel(measure, fleeceUnit, t)),
+    t.history.fineness,
+  ];
   const table = markup`<table class="data">
     <thead><tr>${headings.map((heading) => markup`<th>${heading}</th>`)}</tr></thead>
     <tbody>${rows}</tbody>
@@ -124,7 +143,7 @@ export function animalSheet(source: SheetSource): { name: string; html: string }
     title: locale.t.sheet.title,
     subject: animalLabel(animal),
     fileName: animal.earTag,
-    body: markup`<h1>${animalLabel(animal)}</h1>${[facts(source), pedigree(source), inbreeding(source), fiber(source)]}`,
+    body: markup`<h1>${animalLabel(animal)}</h1>${[facts(source), pedigree(source), inbreeding(source), offspringSection(source), fiber(source)]}`,
   });
   return { name: `${animal.earTag}.pdf`, html };
 }

@@ -25,7 +25,7 @@ export function printedPage(
   { title, subject, fileName, body }: Content,
 ): string {
   const { t, format } = locale;
-  const { farmName } = settings;
+  const { farmName, contactLine } = settings;
   return markup`<!DOCTYPE html>
 <html lang="${locale.language}">
 <head>
@@ -36,7 +36,7 @@ export function printedPage(
 </head>
 <body><table class="page">
   <thead><tr><td><header>
-    <div><p class="farm">${farmName ?? title}</p></div>
+    <div><p class="farm">${farmName ?? title}</p><p class="contact">${contactLine}</p></div>
     <p class="issued">${farmName !== null && `${title} · `}${subject}<br>${t.sheet.issued(format.day(today))}</p>
   </header></td></tr></thead>
   <tbody><tr><td>${body}</td></tr></tbody>

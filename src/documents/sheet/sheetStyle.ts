@@ -15,10 +15,11 @@ p, h1, h2, dl, dd { margin: 0; }
 header { display: flex; justify-content: space-between; align-items: flex-end; margin-bottom: 12px; padding-bottom: 8px;
   border-bottom: 3px solid ${palette.action}; }
 .farm { min-width: 0; color: ${palette.action}; font: 600 20px ${SERIF}; }
-.issued { flex: none; max-width: 50%; margin-left: 16px; text-align: right; }
+header > div { min-width: 0; }
+  .issued { flex: none; max-width: 50%; margin-left: 16px; text-align: right; }
 h1 { margin: 0 0 12px; font: 600 30px/1.15 ${SERIF}; }
 h2 { margin: 18px 0 8px; color: ${palette.action}; font: 600 17px ${SERIF}; break-after: avoid; }
-dt, th, .note, .issued { color: ${palette.secondaryText}; font-size: 11px; font-weight: 400; }
+dt, th, .note, .issued, .contact { color: ${palette.secondaryText}; font-size: 11px; font-weight: 400; }
 
 .facts { display: flex; flex-wrap: wrap; padding: 6px 4px; border-radius: 12px; background: ${palette.card}; }
 .facts div { width: 25%; padding: 5px 12px; }
@@ -58,7 +59,7 @@ td { padding: 0; font-size: 13px; }
 .data th:first-child, .data td:first-child { padding-left: 0; text-align: left; white-space: nowrap; }
 .data tr { break-inside: avoid; }
 .key { margin-top: 4px; }
-  .pen { table-layout: auto; }
+  .pen { break-inside: avoid; }
   .pen th, .pen td { text-align: left; }
   .pen tbody td { height: 30px; border-bottom: ${LINE}; }
   .pen thead td { border: 0; }

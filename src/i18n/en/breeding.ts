@@ -1,12 +1,12 @@
 import { counted } from '../phrases';
 
-const generations = counted('complete generation', 'complete generations');
+const generations = counted('generation', 'generations');
 
 export const breeding = {
   inbreeding: 'Inbreeding coefficient',
-  sixGenerations: 'Over 6 generations',
+  sixGenerations: 'Counting up to 6 generations',
   allGenerations: (percent: string) => `${percent} over all recorded generations`,
-  complete: (count: number) => `${generations(count)}.`,
+  complete: (count: number) => `All ancestors are known for ${generations(count)}.`,
   unknownParent: {
     sire: 'The sire is unknown.',
     dam: 'The dam is unknown.',

@@ -41,7 +41,7 @@ const cell: Wording<CellIssueDetails> = {
   tagLikeDate: () => 'Excel may have turned this ear tag into a date. Check it.',
   tagInHerd: () =>
     'Ear tag already used in the herd, with other details. If it is the same animal, tick Update.',
-  tagNotInHerd: () => 'No animal in the herd has this ear tag.',
+
   tagRepeated: ({ otherRow }) =>
     `Ear tag already used in row ${otherRow}. Each animal needs its own, and one row.`,
   tagAlsoSkipped: ({ skippedRow }) =>

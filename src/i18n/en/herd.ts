@@ -11,6 +11,17 @@ export const list = {
   addAnimal: 'Add animal',
   noMatch: 'No animals match',
   clearFilters: 'Clear filters',
+  filterAndSort: 'Filter and sort',
+  sortBy: 'Order',
+  sort: {
+    tag: 'By ear tag',
+    youngest: 'Youngest first',
+    oldest: 'Oldest first',
+    finest: 'Finest first',
+    coarsest: 'Coarsest first',
+  },
+  sorting: 'Sorting…',
+  show: (count: number) => `Show ${count}`,
 };
 
 export const form = {
@@ -45,6 +56,9 @@ export const detail = {
   print: 'Print',
   parents: 'Parents',
   offspring: 'Offspring',
+  offspringCount: (count: number) => `${count} offspring`,
+  offspringMicron: (mean: string, measured: number) =>
+    `Mean of ${mean} µm at their first recorded shearing (${measured} measured).`,
   noOffspring: 'No offspring recorded.',
   showAll: (count: number) => `Show all ${count}`,
   reproduction: 'Reproduction',
@@ -73,6 +87,15 @@ export const history = {
   editCondition: 'Edit condition entry',
   scoreHint: '1 is very thin, 3 is ideal, 5 is obese.',
   fiber: 'Fiber records',
+  fiberShort: 'Fiber',
+  conditionShort: 'Condition',
+  fineness: 'Class',
+  short: {
+    sdMicron: (figure: string) => `SD ${figure}`,
+    comfortFactorPct: (figure: string) => `CF ${figure}%`,
+    stapleLengthMm: (figure: string) => `${figure} mm`,
+  },
+  micronTrend: (from: string, to: string) => `Micron over the years, from ${from} to ${to}`,
   noFiber: 'No fiber records yet.',
   addFiber: 'Add fiber record',
   editFiber: 'Edit fiber record',

@@ -9,6 +9,7 @@ import { issues } from './issues';
 import { mating, plan } from './mating';
 import { pedigree } from './pedigree';
 import { demo, settings } from './settings';
+import { shearing } from './shearing';
 import { terms } from './terms';
 
 export const english = {
@@ -20,6 +21,7 @@ export const english = {
   workbook,
   mating,
   plan,
+  shearing,
   list,
   form,
   detail,

@@ -1,13 +1,13 @@
 import type * as english from '../en/breeding';
 import { counted } from '../phrases';
 
-const generations = counted('generación completa', 'generaciones completas');
+const generations = counted('generación', 'generaciones');
 
 export const breeding: typeof english.breeding = {
   inbreeding: 'Consanguinidad',
-  sixGenerations: 'En 6 generaciones',
+  sixGenerations: 'Contando hasta 6 generaciones',
   allGenerations: (percent) => `${percent} en todas las generaciones registradas`,
-  complete: (count) => `${generations(count)}.`,
+  complete: (count) => `Se conoce a todos los ancestros de ${generations(count)}.`,
   unknownParent: {
     sire: 'No se conoce al padre.',
     dam: 'No se conoce a la madre.',

@@ -46,7 +46,7 @@ export const csvIssues: Messages['csvIssues'] = {
     tagLikeDate: () => 'Quizá Excel convirtió este arete en una fecha. Revíselo.',
     tagInHerd: () =>
       'Ese arete ya está en uso en el rebaño, con otros datos. Si es el mismo animal, marque Actualizar.',
-    tagNotInHerd: () => 'Ningún animal del rebaño tiene este arete.',
+
     tagRepeated: ({ otherRow }) =>
       `Ese arete también está en la fila ${otherRow}. Cada animal necesita el suyo, y una sola fila.`,
     tagAlsoSkipped: ({ skippedRow }) =>

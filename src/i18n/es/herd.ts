@@ -1,3 +1,4 @@
+import { counted } from '@/i18n/phrases';
 import type * as english from '../en/herd';
 import { firstNames } from '../phrases';
 
@@ -12,6 +13,17 @@ export const list: typeof english.list = {
   addAnimal: 'Agregar animal',
   noMatch: 'Ningún animal coincide',
   clearFilters: 'Quitar filtros',
+  filterAndSort: 'Filtrar y ordenar',
+  sortBy: 'Orden',
+  sort: {
+    tag: 'Por arete',
+    youngest: 'Más jóvenes primero',
+    oldest: 'Más viejos primero',
+    finest: 'Más finos primero',
+    coarsest: 'Más gruesos primero',
+  },
+  sorting: 'Ordenando…',
+  show: (count) => `Ver ${count}`,
 };
 
 export const form: typeof english.form = {
@@ -46,6 +58,9 @@ export const detail: typeof english.detail = {
   print: 'Imprimir',
   parents: 'Padres',
   offspring: 'Crías',
+  offspringCount: counted('cría', 'crías'),
+  offspringMicron: (mean, measured) =>
+    `Promedio de ${mean} µm en su primera esquila registrada (${counted('medida', 'medidas')(measured)}).`,
   noOffspring: 'No tiene crías registradas.',
   showAll: (count) => `Ver las ${count}`,
   reproduction: 'Reproducción',
@@ -73,6 +88,15 @@ export const history: typeof english.history = {
   editCondition: 'Editar condición',
   scoreHint: '1 es muy flaca, 3 es ideal, 5 es obesa.',
   fiber: 'Registros de fibra',
+  fiberShort: 'Fibra',
+  conditionShort: 'Condición',
+  fineness: 'Calidad',
+  short: {
+    sdMicron: (figure) => `DE ${figure}`,
+    comfortFactorPct: (figure) => `FC ${figure}%`,
+    stapleLengthMm: (figure) => `${figure} mm`,
+  },
+  micronTrend: (from, to) => `Finura con los años, de ${from} a ${to}`,
   noFiber: 'Aún no hay registros de fibra.',
   addFiber: 'Agregar registro de fibra',
   editFiber: 'Editar registro de fibra',

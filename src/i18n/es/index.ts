@@ -10,6 +10,7 @@ import { issues } from './issues';
 import { mating, plan } from './mating';
 import { pedigree } from './pedigree';
 import { demo, settings } from './settings';
+import { shearing } from './shearing';
 import { terms } from './terms';
 
 export const spanish: Messages = {
@@ -21,6 +22,7 @@ export const spanish: Messages = {
   workbook,
   mating,
   plan,
+  shearing,
   list,
   form,
   detail,

@@ -1,7 +1,5 @@
 import type { ReactElement } from 'react';
-
 import { AppText } from '@/components/ui/AppText';
-import { Button } from '@/components/ui/Button';
 import { Card, Fact } from '@/components/ui/Card';
 import { LinkRow } from '@/components/ui/LinkRow';
 import { Notice } from '@/components/ui/Notice';
@@ -14,8 +12,7 @@ import { palette } from '@/theme';
 
 interface Props {
   animalId: string;
-  /** Without an id, opens the form for a new entry. */
-  onOpen(recordId?: string): void;
+  onOpen(recordId: string): void;
 }
 
 export function ConditionCard({ animalId, onOpen }: Props): ReactElement {
@@ -37,6 +34,7 @@ export function ConditionCard({ animalId, onOpen }: Props): ReactElement {
       )}
       <ShortList
         items={entries}
+        atFirst={2}
         renderItem={({ id, date, score }) => (
           <LinkRow icon="pencil-outline" onPress={() => onOpen(id)}>
             <Fact label={format.day(date)} value={format.number(score)} />
@@ -48,7 +46,6 @@ export function ConditionCard({ animalId, onOpen }: Props): ReactElement {
           </LinkRow>
         )}
       />
-      <Button icon="plus" label={t.history.addCondition} onPress={() => onOpen()} />
     </Card>
   );
 }

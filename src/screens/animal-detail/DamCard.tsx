@@ -37,7 +37,14 @@ export function DamCard({ dam, onOpenMating, onRegisterCria, onCheck }: Props): 
   const planned = herd.get(useRecords('plannedSires', dam.id).records?.[0]?.sireId ?? null);
   const open = isOnFarm(dam) ? openMatings(matings).reverse() : [];
   const isBreeding = isOnFarm(dam) && categoryOn(dam, today) !== 'Cria';
-  const isCarrying = open.some(({ result }) => result === 'pregnant');
+  const pregnancy = open.find(({ result }) => result === 'pregnant');
+  const registerCria = (
+    <Button
+      variant={pregnancy ? 'primary' : 'secondary'}
+      label={t.mating.registerCria}
+      onPress={onRegisterCria}
+    />
+  );
 
   return (
     <Card title={t.detail.reproduction}>
@@ -51,6 +58,7 @@ export function DamCard({ dam, onOpenMating, onRegisterCria, onCheck }: Props): 
             <AppText variant="strong">{describeDue(mating, today, locale)}</AppText>
           </View>
           {isLongOverdue(mating, today) && <Notice tone="caution" text={t.mating.whatHappened} />}
+          {mating === pregnancy && registerCria}
           <ResultButtons
             dam={dam}
             mating={mating}
@@ -58,21 +66,17 @@ export function DamCard({ dam, onOpenMating, onRegisterCria, onCheck }: Props): 
           />
         </Fragment>
       ))}
-      {isBreeding && (
-        <ButtonRow>
+      <ButtonRow>
+        {isBreeding && (
           <Button
             variant={open.length === 0 ? 'primary' : 'secondary'}
             label={t.mating.record}
             onPress={() => onOpenMating()}
           />
-          <Button
-            variant={isCarrying ? 'primary' : 'secondary'}
-            label={t.mating.registerCria}
-            onPress={onRegisterCria}
-          />
-        </ButtonRow>
-      )}
-      <Button icon="gender-male-female" label={t.breeding.matingCheck} onPress={onCheck} />
+        )}
+        <Button label={t.breeding.matingCheck} onPress={onCheck} />
+        {isBreeding && !pregnancy && registerCria}
+      </ButtonRow>
       <MatingHistory matings={matings} mate="sire" onOpen={({ id }) => onOpenMating(id)} />
     </Card>
   );

@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-
 import { AnimalStatusBadge } from '@/components/animal/AnimalStatusBadge';
 import { SexAvatar } from '@/components/animal/SexAvatar';
 import { AppText } from '@/components/ui/AppText';
@@ -11,13 +10,13 @@ import { animalFacts } from '@/i18n/animalFacts';
 import { currentDay } from '@/models/dates';
 import { animalLabel } from '@/models/earTag';
 import type { Animal } from '@/models/types';
-import { faintShadow, palette, radius, size, space } from '@/theme';
+import { faintShadow, palette, radius, space } from '@/theme';
 
 export function DetailHeader({ animal }: { animal: Animal }): ReactElement {
   const { breed, sex, age, category } = animalFacts(animal, useLocale(), currentDay());
   return (
     <View style={styles.card}>
-      <SexAvatar sex={animal.sex} diameter={size.largeAvatar} />
+      <SexAvatar sex={animal.sex} />
       <View style={styles.text}>
         <AppText variant="heading" role="heading" aria-level={2}>
           {animalLabel(animal)}
@@ -36,7 +35,7 @@ const styles = StyleSheet.create({
   card: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: space.lg,
+    gap: space.md,
     padding: space.lg,
     borderRadius: radius.card,
     backgroundColor: palette.hero,

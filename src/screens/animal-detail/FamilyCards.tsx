@@ -1,5 +1,4 @@
-import { useState, type ReactElement } from 'react';
-
+import { type ReactElement, useState } from 'react';
 import { AnimalLink } from '@/components/animal/AnimalLink';
 import { AnimalPicker } from '@/components/animal/AnimalPicker';
 import { AppText } from '@/components/ui/AppText';
@@ -7,6 +6,8 @@ import { Button } from '@/components/ui/Button';
 import { Card, Fact } from '@/components/ui/Card';
 import type { AnimalDetail } from '@/hooks/useAnimalDetail';
 import { useLocale } from '@/hooks/useLocale';
+import { useOffspringFiber } from '@/hooks/useOffspringFiber';
+import { describeOffspring } from '@/i18n/pedigreeNotes';
 import { PARENT_ROLES } from '@/models/enums';
 
 /** A herdsire can have hundreds, so the rest open in a list of their own. */
@@ -19,7 +20,9 @@ export function FamilyCards({
   detail: AnimalDetail;
   onOpen(animalId: string): void;
 }): ReactElement {
-  const { t } = useLocale();
+  const locale = useLocale();
+  const { t } = locale;
+  const fiber = useOffspringFiber(offspring);
   const [showsAll, setShowsAll] = useState(false);
   return (
     <>
@@ -33,7 +36,7 @@ export function FamilyCards({
         )}
       </Card>
       <Card title={t.detail.offspring}>
-        {offspring.length === 0 && <AppText>{t.detail.noOffspring}</AppText>}
+        <AppText>{offspring.length === 0 ? t.detail.noOffspring : describeOffspring(fiber, locale)}</AppText>
         {offspring.slice(0, OFFSPRING_ON_CARD).map(({ animal }) => (
           <AnimalLink key={animal.id} animal={animal} onOpen={onOpen} />
         ))}

@@ -1,47 +1,88 @@
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
-import { Button } from '@/components/ui/Button';
-import { Card, Fact } from '@/components/ui/Card';
-import { LinkRow } from '@/components/ui/LinkRow';
+import { Card } from '@/components/ui/Card';
 import { Notice } from '@/components/ui/Notice';
 import { ShortList } from '@/components/ui/ShortList';
+import { Tappable } from '@/components/ui/Tappable';
+import { useSettings } from '@/hooks/useBook';
 import { useLocale } from '@/hooks/useLocale';
 import { useRecords } from '@/hooks/useRecords';
-import { measureLabel } from '@/i18n/labels';
 import { currentDay } from '@/models/dates';
-import { FIBER_MEASURES } from '@/models/enums';
+import { finenessOf } from '@/models/fineness';
+import type { FiberRecord } from '@/models/types';
+import { fromKg } from '@/models/units';
 import { fiberNewestFirst } from '@/selectors/history';
+import { palette, radius, size, space } from '@/theme';
+import { MicronPlot } from './MicronPlot';
+
+const PLOTTED = { from: 3, upTo: 20 };
+const LESSER_MEASURES = ['sdMicron', 'comfortFactorPct', 'stapleLengthMm'] as const;
+
+function FiberRow({ record, onPress }: { record: FiberRecord; onPress(): void }): ReactElement {
+  const { t, format } = useLocale();
+  const { fleeceUnit } = useSettings();
+  const { micron, fleeceWeightKg } = record;
+  const lesser = LESSER_MEASURES.flatMap((measure) =>
+    record[measure] === null ? [] : t.history.short[measure](format.number(record[measure])),
+  );
+  return (
+    <Tappable testID="fiber-row" onPress={onPress} style={styles.row}>
+      <View style={styles.cells}>
+        <AppText variant="label" style={styles.date}>
+          {format.day(record.shearDate)}
+        </AppText>
+        <AppText variant="label" style={styles.figure}>
+          {fleeceWeightKg === null ? '–' : format.weight(fromKg(fleeceWeightKg, fleeceUnit), fleeceUnit)}
+        </AppText>
+        <AppText variant="label" style={styles.figure}>
+          {micron === null ? '–' : format.micron(micron)}
+        </AppText>
+      </View>
+      <AppText variant="small">
+        {[...(micron === null ? [] : [finenessOf(micron)]), ...lesser].join(' · ')}
+      </AppText>
+    </Tappable>
+  );
+}
 
 interface Props {
   animalId: string;
-  /** Without an id, opens the form for a new record. */
-  onOpen(recordId?: string): void;
+  onOpen(recordId: string): void;
 }
 
 export function FiberCard({ animalId, onOpen }: Props): ReactElement {
   const locale = useLocale();
-  const { t, format } = locale;
+  const { t } = locale;
+  const today = currentDay();
   const { records, failure } = useRecords('fiberRecords', animalId);
+  const sorted = fiberNewestFirst(records ?? [], today);
+  const measured = sorted
+    .filter(({ micron, shearDate }) => micron !== null && shearDate <= today)
+    .slice(0, PLOTTED.upTo)
+    .reverse();
   return (
     <Card title={t.history.fiber}>
       {failure && <Notice tone="error" text={locale.failure(failure, 'read')} />}
       {records?.length === 0 && <AppText>{t.history.noFiber}</AppText>}
       <ShortList
-        items={fiberNewestFirst(records ?? [], currentDay())}
-        renderItem={(record) => (
-          <LinkRow icon="pencil-outline" onPress={() => onOpen(record.id)}>
-            <AppText variant="strong">{format.day(record.shearDate)}</AppText>
-            {FIBER_MEASURES.filter((measure) => record[measure] !== null).map((measure) => (
-              <Fact
-                key={measure}
-                label={measureLabel(measure, 'kg', t)}
-                value={format.number(record[measure])}
-              />
-            ))}
-          </LinkRow>
-        )}
+        items={sorted}
+        atFirst={3}
+        renderItem={(record) => <FiberRow record={record} onPress={() => onOpen(record.id)} />}
       />
-      <Button icon="plus" label={t.history.addFiber} onPress={() => onOpen()} />
+      {measured.length >= PLOTTED.from && <MicronPlot records={measured} />}
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  row: {
+    paddingHorizontal: space.sm,
+    paddingVertical: space.xs,
+    borderRadius: radius.field,
+    backgroundColor: palette.page,
+  },
+  cells: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.sm },
+  date: { flexGrow: 1 },
+  figure: { minWidth: size.figureColumn, textAlign: 'right' },
+});

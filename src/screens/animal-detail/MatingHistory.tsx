@@ -27,6 +27,7 @@ export function MatingHistory({ matings, mate, onOpen }: Props): ReactElement {
   return (
     <ShortList
       items={oldestFirst(matings).reverse()}
+      atFirst={2}
       renderItem={(mating) => {
         const { date, result, resultDate, criaId } = mating;
         const outcome = [

@@ -26,7 +26,7 @@ export function SireRow({
       {!sire.unfitness && isHerdsire(animal) && <Badge label={t.category.Herdsire} tone="plain" />}
     </>
   );
-  const details = [color(animal.fiberColor), micron !== null && `${format.fixed(micron, 1)} µm`];
+  const details = [color(animal.fiberColor), micron !== null && format.micron(micron)];
   return (
     <AnimalRow
       animal={animal}

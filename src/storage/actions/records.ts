@@ -59,7 +59,7 @@ export function saveFiberRecord(input: FiberInput, { canReplace = false } = {}):
     const stored = records.find(({ id }) => id === input.id);
     const sameDay = recordOfShearing(records, input.shearDate);
     const issues = newIssues(
-      (record: FiberInput) => checkFiberRecord(record, animal, context.today),
+      (record: FiberInput) => checkFiberRecord(record, animal, context.today, context.settings.fleeceUnit),
       input,
       stored,
     );

@@ -43,7 +43,7 @@ test('a row completes the record of its date, and replaces a figure only with Up
   const replacing = rows('A,2025-11-15,,3', 'A,2025-11-15,,4', 'Z,2025-11-15,20,');
   expect((await read(replacing, { fiber })).problems[0]).toBe('2 error fleece_weight measureInHerd');
   const updated = await read(replacing, { fiber, answers: { update: 'yes' } });
-  expect(updated.problems).toEqual(['3 error fleece_weight measureRepeated', '4 error ear_tag tagNotInHerd']);
+  expect(updated.problems).toEqual(['3 error fleece_weight measureRepeated', '4 error ear_tag tagUnknown']);
   expect(updated.fiberRecords).toMatchObject([{ id: 'f', fleeceWeightKg: 3 }]);
   expect(
     (await read(replacing, { fiber: updated.fiberRecords, answers: { update: 'yes' } })).fiberRecords,

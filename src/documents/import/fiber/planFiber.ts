@@ -49,7 +49,7 @@ export async function planFiber(reading: Reading): Promise<void> {
   rows.forEach((row, index) => {
     const { stored: animal, rowNumber } = row;
     if (!animal)
-      return addError(reading, index, 'ear_tag', { code: row.earTag === '' ? 'required' : 'tagNotInHerd' });
+      return addError(reading, index, 'ear_tag', { code: row.earTag === '' ? 'required' : 'tagUnknown' });
     if (hasError(row)) return;
     const shearDate = dates[index] ?? '';
     const measures = recordOf(FIBER_MEASURES, (measure) => columns[measure][index] ?? null);

@@ -1,0 +1,16 @@
+import { counted } from '@/i18n/phrases';
+
+export const shearing = {
+  title: 'Shearing',
+  saveAndNext: 'Save and next',
+  more: 'Micron and staple length',
+  alreadyShorn: (weight: string) => `Already shorn: ${weight}`,
+  replace: 'Replace',
+  replaceWeight: (weight: string) =>
+    `It has a fleece of ${weight} on this date. Replace that with what you typed?`,
+  replaceOther: 'Its record of this date has other figures. Replace them with what you typed?',
+  fleeces: counted('fleece', 'fleeces'),
+  totals: (total: string, mean: string) => `Total ${total} · mean ${mean}`,
+  toShear: (count: number) => `Still to shear: ${count}`,
+  noneLeft: 'No animal is left to shear.',
+};

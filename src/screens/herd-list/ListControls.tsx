@@ -1,0 +1,45 @@
+import { type ReactElement, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '@/components/ui/AppText';
+import { IconButton, TextButton } from '@/components/ui/Button';
+import { Notice } from '@/components/ui/Notice';
+import type { HerdList } from '@/hooks/useHerdList';
+import { useLocale } from '@/hooks/useLocale';
+import { activeFilters } from '@/selectors/filters';
+import { palette, space } from '@/theme';
+import { FilterChips } from './FilterChips';
+import { FilterDialog } from './FilterDialog';
+
+/** The filters, the count and the order, above the rows. */
+export function ListControls({ list }: { list: HerdList }): ReactElement {
+  const { t, failure } = useLocale();
+  const [isChoosing, setChoosing] = useState(false);
+  const { filters, sort, sorting } = list;
+  // With no rows left, the empty list has that button itself.
+  const canClear = activeFilters(filters).length > 0 && list.shown.length > 0;
+  const Opener = canClear ? IconButton : TextButton;
+  return (
+    <View>
+      <FilterChips filters={filters} onChange={list.setFilters} />
+      <View style={styles.line}>
+        <View style={styles.count}>
+          <AppText variant="label" color={palette.secondaryText} aria-live="polite">
+            {t.list.count(list.matching, list.total)}
+          </AppText>
+          {sort !== 'tag' && (
+            <AppText variant="small">{sorting === 'loading' ? t.list.sorting : t.list.sort[sort]}</AppText>
+          )}
+        </View>
+        {canClear && <TextButton label={t.list.clearFilters} onPress={list.clearFilters} />}
+        <Opener icon="tune" label={t.list.filterAndSort} onPress={() => setChoosing(true)} />
+      </View>
+      {sorting && sorting !== 'loading' && <Notice tone="error" text={failure(sorting, 'read')} />}
+      {isChoosing && <FilterDialog list={list} onClose={() => setChoosing(false)} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.md },
+  count: { flexGrow: 1 },
+});

@@ -1,0 +1,21 @@
+import type { Locale } from '@/i18n/locale';
+import { BREEDS } from '@/models/enums';
+import type { Filters } from '@/selectors/filters';
+
+export interface FilterChoices {
+  key: keyof Filters;
+  /** Each value with its name. */
+  choices: [value: string, label: string][];
+}
+
+/** The first three have chips of their own on the list. */
+export function filterChoices({ t, color }: Locale, colors: readonly string[] = []): FilterChoices[] {
+  return [
+    { key: 'sex', choices: Object.entries(t.sex) },
+    { key: 'breed', choices: BREEDS.map((breed) => [breed, breed]) },
+    { key: 'status', choices: Object.entries(t.status) },
+    { key: 'category', choices: Object.entries(t.category) },
+    { key: 'reproStatus', choices: Object.entries(t.reproStatus) },
+    { key: 'fiberColor', choices: colors.map((stored) => [stored, color(stored)]) },
+  ];
+}

@@ -1,0 +1,82 @@
+import { type ReactElement, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { AnimalPicker } from '@/components/animal/AnimalPicker';
+import { AppText } from '@/components/ui/AppText';
+import { Button, TextButton } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { ShortList } from '@/components/ui/ShortList';
+import { useHerd, useSettings } from '@/hooks/useBook';
+import { useLocale } from '@/hooks/useLocale';
+import type { Shearing } from '@/hooks/useShearingDay';
+import { animalLabel } from '@/models/earTag';
+import { fromKg } from '@/models/units';
+import { palette, radius, space } from '@/theme';
+
+export function DaySummary({
+  shearing,
+  onChoose,
+}: {
+  shearing: Shearing;
+  onChoose(earTag: string): void;
+}): ReactElement {
+  const { t, format } = useLocale();
+  const herd = useHerd();
+  const { fleeceUnit } = useSettings();
+  const [isListing, setListing] = useState(false);
+  const { fleeces, total, mean, toShear } = shearing;
+  const weight = (figure: number) => format.weight(figure, fleeceUnit);
+
+  return (
+    <Card title={t.shearing.fleeces(fleeces.length)}>
+      {fleeces.length > 0 && (
+        <AppText variant="strong">{t.shearing.totals(weight(total), weight(mean))}</AppText>
+      )}
+      <ShortList
+        items={fleeces}
+        atFirst={3}
+        renderItem={(record) => {
+          const animal = herd.get(record.animalId);
+          const label = animal ? animalLabel(animal) : t.unknown;
+          return (
+            <View testID="fleece" style={styles.fleece}>
+              <AppText
+                style={styles.animal}
+              >{`${label}: ${weight(fromKg(record.fleeceWeightKg!, fleeceUnit))}`}</AppText>
+              <TextButton
+                label={t.action.undo}
+                spokenLabel={`${t.action.undo}: ${label}`}
+                onPress={() => shearing.undo(record)}
+              />
+            </View>
+          );
+        }}
+      />
+      {toShear.length > 0 ? (
+        <Button label={t.shearing.toShear(toShear.length)} onPress={() => setListing(true)} />
+      ) : (
+        <AppText>{t.shearing.noneLeft}</AppText>
+      )}
+      {isListing && (
+        <AnimalPicker
+          title={t.shearing.toShear(toShear.length)}
+          entries={toShear}
+          emptyText={t.shearing.noneLeft}
+          onPick={(id) => onChoose(herd.get(id)!.earTag)}
+          onClose={() => setListing(false)}
+        />
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  fleece: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    paddingHorizontal: space.md,
+    borderRadius: radius.field,
+    backgroundColor: palette.page,
+  },
+  animal: { flex: 1 },
+});

@@ -1,0 +1,82 @@
+import type { ReactElement } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { AnimalStatusBadge } from '@/components/animal/AnimalStatusBadge';
+import { AppText } from '@/components/ui/AppText';
+import { Badge } from '@/components/ui/Badge';
+import { Chip } from '@/components/ui/Chip';
+import { WrapRow } from '@/components/ui/WrapRow';
+import { useSettings } from '@/hooks/useBook';
+import type { FleeceEntry } from '@/hooks/useFleeceEntry';
+import { useLocale } from '@/hooks/useLocale';
+import { isOnFarm } from '@/models/animalRules';
+import { animalLabel } from '@/models/earTag';
+import { fromKg } from '@/models/units';
+import { size, space } from '@/theme';
+
+const MAX_OFFERED = 4;
+
+/** Shows whom the typed tag means, before anything is saved. */
+export function TagMatch({
+  entry: { matches, shorn, bind },
+  onChoose,
+}: {
+  entry: FleeceEntry;
+  onChoose(earTag: string): void;
+}): ReactElement {
+  const { t, format, color } = useLocale();
+  const { fleeceUnit } = useSettings();
+  const tag = bind('tag');
+  if (matches.length > 1) {
+    return (
+      <ScrollView
+        horizontal
+        testID="sideways"
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.offers}
+      >
+        {matches.slice(0, MAX_OFFERED).map(({ animal }) => (
+          <Chip
+            key={animal.id}
+            role="button"
+            label={animalLabel(animal)}
+            onPress={() => onChoose(animal.earTag)}
+          />
+        ))}
+        {matches.length > MAX_OFFERED && (
+          <AppText variant="small">{`+${matches.length - MAX_OFFERED}`}</AppText>
+        )}
+      </ScrollView>
+    );
+  }
+  const animal = matches[0]?.animal;
+  return (
+    <View aria-live="polite" style={styles.match}>
+      {!animal && tag.value.trim() !== '' && !tag.issue && (
+        <AppText variant="small">{t.list.noMatch}</AppText>
+      )}
+      {animal && <AppText variant="title">{animalLabel(animal)}</AppText>}
+      {animal && (
+        <WrapRow>
+          <AppText variant="small">
+            {[t.sex[animal.sex], animal.breed, color(animal.fiberColor)].filter(Boolean).join(' · ')}
+          </AppText>
+          {!isOnFarm(animal) && <AnimalStatusBadge animal={animal} />}
+          {shorn && (
+            <Badge
+              tone="caution"
+              label={t.shearing.alreadyShorn(
+                format.weight(fromKg(shorn.fleeceWeightKg!, fleeceUnit), fleeceUnit),
+              )}
+            />
+          )}
+        </WrapRow>
+      )}
+    </View>
+  );
+}
+
+// As high with a match as without, so that the weight's field stays under the thumb.
+const styles = StyleSheet.create({
+  match: { minHeight: size.touch, justifyContent: 'center' },
+  offers: { alignItems: 'center', gap: space.sm },
+});

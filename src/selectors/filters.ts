@@ -1,0 +1,68 @@
+import { likelyDayOf } from '@/models/birthDates';
+import { categoryOn } from '@/models/category';
+import type { Breed, Category, ReproStatus, Sex, Status } from '@/models/enums';
+import { groupBy } from '@/models/groups';
+import type { HerdEntry } from '@/models/herd';
+import type { Animal, ByAnimal, CalendarDay, FiberRecord } from '@/models/types';
+import { latestMicron } from './history';
+
+export interface Filters {
+  sex: Sex | null;
+  breed: Breed | null;
+  status: Status | null;
+  category: Category | null;
+  reproStatus: ReproStatus | null;
+  fiberColor: string | null;
+}
+
+export const NO_FILTERS: Filters = {
+  sex: null,
+  breed: null,
+  status: null,
+  category: null,
+  reproStatus: null,
+  fiberColor: null,
+};
+
+export function activeFilters(filters: Filters): (keyof Filters)[] {
+  return (Object.keys(filters) as (keyof Filters)[]).filter((key) => filters[key] !== null);
+}
+
+export function filterHerd(
+  entries: readonly HerdEntry[],
+  filters: Filters,
+  today: CalendarDay,
+): readonly HerdEntry[] {
+  return activeFilters(filters).reduce(
+    (left, key) =>
+      left.filter(
+        ({ animal }) => (key === 'category' ? categoryOn(animal, today) : animal[key]) === filters[key],
+      ),
+    entries,
+  );
+}
+
+export const SORTS = ['tag', 'youngest', 'oldest', 'finest', 'coarsest'] as const;
+export type Sort = (typeof SORTS)[number];
+
+export function needsFiber(sort: Sort): boolean {
+  return sort === 'finest' || sort === 'coarsest';
+}
+
+/** Equals keep their tag order, and those with nothing to sort by come last. */
+export function sortHerd(
+  entries: readonly HerdEntry[],
+  sort: Sort,
+  fiber: ByAnimal<FiberRecord> | undefined,
+  today: CalendarDay,
+): readonly HerdEntry[] {
+  if (sort === 'tag') return entries;
+  const keyOf = needsFiber(sort)
+    ? ({ id }: Animal) => latestMicron(fiber?.get(id) ?? [], today)
+    : ({ birthDate }: Animal) => birthDate && Number(likelyDayOf(birthDate, today).replaceAll('-', ''));
+  // Sorting the distinct keys calls the comparison far less often than sorting the animals would.
+  const groups = groupBy(entries, ({ animal }) => keyOf(animal));
+  const keys = [...Float64Array.from([...groups.keys()].filter((key) => typeof key === 'number')).sort()];
+  if (sort === 'youngest' || sort === 'coarsest') keys.reverse();
+  return [...keys, null].flatMap((key) => groups.get(key) ?? []);
+}
