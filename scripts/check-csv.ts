@@ -3,12 +3,13 @@ import { randomUUID } from 'node:crypto';
 import { readFileSync, statSync } from 'node:fs';
 import { resolve } from 'node:path';
 import { parseArgs } from 'node:util';
-import { type ImportPlan, planImport } from '@/documents/import/plan';
+
+import { planImport, type ImportPlan } from '@/documents/import/plan';
 import { recordsOf } from '@/documents/import/planRecords';
-import { type Answers, KEEP_PARENTS, UPDATE } from '@/documents/import/questions';
+import { KEEP_PARENTS, UPDATE, type Answers } from '@/documents/import/questions';
 import { readImportFile } from '@/documents/import/readFile';
 import { describeProblem, totalsOf } from '@/documents/import/report';
-import { type Encoding, MAX_FILE_BYTES, TOO_LARGE } from '@/documents/table/readSheets';
+import { MAX_FILE_BYTES, TOO_LARGE, type Encoding } from '@/documents/table/readSheets';
 import { createLocale } from '@/i18n/locale';
 import { categoryOn } from '@/models/category';
 import { currentDay } from '@/models/dates';

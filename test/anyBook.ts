@@ -1,6 +1,8 @@
 import fc from 'fast-check';
+
 import { CATEGORIES, STATUSES } from '@/models/enums';
 import { DEFAULT_SETTINGS } from '@/models/settings';
+
 import { tangledHerds } from './animals';
 import { aFiberRecord, aMating } from './bookActions';
 

@@ -8,6 +8,7 @@ import { setTodaysScore } from '@/storage/actions/records';
 import { savePreferences } from '@/storage/actions/settings';
 import { readBackup } from '@/storage/backup/readBackup';
 import { cachedRecords } from '@/storage/historyCache';
+
 import { anAnimal, inputOf } from './animals';
 
 /** Saves an animal whose id is its tag, with today's score if one is given. */

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+
 import { planImport } from '@/documents/import/plan';
 import { recordsOf } from '@/documents/import/planRecords';
 import { readImportFile } from '@/documents/import/readFile';
@@ -8,6 +9,7 @@ import { groupBy } from '@/models/groups';
 import { Herd } from '@/models/herd';
 import { NO_COMMITMENTS } from '@/models/herdRules';
 import { DEFAULT_SETTINGS } from '@/models/settings';
+
 import { TODAY } from './animals';
 
 export const english = createLocale('en-US');

@@ -1,7 +1,9 @@
 // Does one action after another on the folder it is given, saying when each begins and ends, until it is killed.
 import { writeSync } from 'node:fs';
+
 import { makeBackup } from '@/storage/actions/backup';
 import { loadDemo, removeDemo } from '@/storage/actions/demo';
+
 import { add, csvOf, importText, restoreFile, setPreferences } from './bookActions';
 import { launch } from './folderDevice';
 

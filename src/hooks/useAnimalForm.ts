@@ -1,8 +1,9 @@
 import { useMemo, useState } from 'react';
-import { type AnimalInput, type AnimalIssues, blankAnimal, unchangedInput } from '@/models/animalRules';
+
+import { blankAnimal, unchangedInput, type AnimalInput, type AnimalIssues } from '@/models/animalRules';
 import { isBirthDate } from '@/models/birthDates';
 import type { SireCandidate } from '@/models/breeding/births';
-import { categoryOn, categoryToStore, type Growth, offeredCategories } from '@/models/category';
+import { categoryOn, categoryToStore, offeredCategories, type Growth } from '@/models/category';
 import { currentDay, isCalendarDay } from '@/models/dates';
 import { CATEGORIES, type Category, type Currency, type ParentRole } from '@/models/enums';
 import type { Failure } from '@/models/failure';
@@ -12,12 +13,13 @@ import type { FieldIssues } from '@/models/issues';
 import { PARENT_FIELD } from '@/models/parentRules';
 import type { Animal } from '@/models/types';
 import { parentCandidates } from '@/selectors/parentCandidates';
-import { type FormAction, inSequence, type Invalid } from '@/storage/actions/action';
+import { inSequence, type FormAction, type Invalid } from '@/storage/actions/action';
 import { saveAnimal } from '@/storage/actions/animals';
 import { setTodaysScore } from '@/storage/actions/records';
-import { type AnimalDraft, draftOf, inputOfDraft } from './animalDraft';
+
+import { draftOf, inputOfDraft, type AnimalDraft } from './animalDraft';
 import { useBook, useHerd, useSettings } from './useBook';
-import { type Form, useDraft } from './useDraft';
+import { useDraft, type Form } from './useDraft';
 import { useLocale } from './useLocale';
 import { useSuggestedSire } from './useSuggestedSire';
 
@@ -76,7 +78,7 @@ function startingInput(stored: Animal | undefined, dam: Animal | undefined, curr
 
 export function useAnimalForm(
   { animalId, damId: motherId }: AnimalTarget,
-  onSaved: (animalId: string) => void,
+  onSaved: (animal: Animal) => void,
 ): AnimalForm {
   const book = useBook();
   const herd = useHerd();
@@ -92,7 +94,7 @@ export function useAnimalForm(
         saveAnimal(id, input),
         ...(draft.score === undefined || draft.isAncestorOnly ? [] : [setTodaysScore(id, draft.score)]),
       ),
-    () => onSaved(id),
+    () => onSaved(book.state.herd.get(id)!),
   );
   const suggested = useSuggestedSire(form.draft, stored);
   const input = { ...inputOfDraft(form.draft, settings), sireId: suggested.sireId };

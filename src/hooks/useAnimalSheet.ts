@@ -2,7 +2,8 @@ import { animalSheet } from '@/documents/sheet/animalSheet';
 import type { Animal } from '@/models/types';
 import { printPage, sharePdf } from '@/platform/print';
 import { offspringFiber } from '@/selectors/history';
-import { type ActionContext, readFor } from '@/storage/actions/action';
+import { readFor, type ActionContext } from '@/storage/actions/action';
+
 import { useBook } from './useBook';
 import { useLocale } from './useLocale';
 import { useSharing } from './useSharing';

@@ -1,6 +1,8 @@
 import { useIsFocused } from '@react-navigation/native';
+
 import { putOffReminder } from '@/storage/actions/backup';
 import { isBackupOverdue } from '@/storage/backup/reminder';
+
 import { useBookState, useHerd } from './useBook';
 import { useBookAction } from './useBookAction';
 

@@ -1,5 +1,7 @@
 import { useEffect, useState } from 'react';
+
 import { askToKeepData } from '@/platform/installation';
+
 import { useBookState, useSettings } from './useBook';
 
 export interface BackupStatus {

@@ -1,4 +1,5 @@
 import { useMemo, useState } from 'react';
+
 import { dueDateOf } from '@/models/breeding/matings';
 import { currentDay, daysBetween } from '@/models/dates';
 import type { Failure } from '@/models/failure';
@@ -8,6 +9,7 @@ import { breedingWork, WORK_PARTS, type WorkItem, type WorkPart } from '@/select
 import { reviewPlan, type SavedPlan } from '@/selectors/savedPlan';
 import { search } from '@/selectors/search';
 import { unplan } from '@/storage/actions/breeding';
+
 import { useBook, useHerd } from './useBook';
 import { useLocale } from './useLocale';
 import { useAllRecords } from './useRecords';

@@ -2,6 +2,7 @@ import { datedFileName } from '@/documents/fileName';
 import { currentDay } from '@/models/dates';
 import { shareFile } from '@/platform/share';
 import { exportWorkbook } from '@/storage/actions/export';
+
 import { nextPaint } from './nextPaint';
 import { useBook } from './useBook';
 import { useLocale } from './useLocale';

@@ -5,8 +5,9 @@ import { parseMeasure, recordOfShearing } from '@/models/recordRules';
 import type { CalendarDay, FiberRecord } from '@/models/types';
 import { shownMeasure } from '@/models/units';
 import { deleteRecord, saveFiberRecord } from '@/storage/actions/records';
+
 import { useSettings } from './useBook';
-import { type Form, useDraft } from './useDraft';
+import { useDraft, type Form } from './useDraft';
 import type { EditedRecord } from './useEditedRecord';
 import { useLocale } from './useLocale';
 import { useRecordId } from './useRecordId';

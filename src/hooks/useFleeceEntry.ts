@@ -1,4 +1,5 @@
 import { useMemo, useState } from 'react';
+
 import { FIBER_MEASURES, type FiberMeasure } from '@/models/enums';
 import type { Failure } from '@/models/failure';
 import type { HerdEntry } from '@/models/herd';
@@ -8,6 +9,7 @@ import { parseMeasure } from '@/models/recordRules';
 import type { FiberRecord } from '@/models/types';
 import { matchTag } from '@/selectors/search';
 import { saveFiberRecord } from '@/storage/actions/records';
+
 import { useBook, useHerd, useSettings } from './useBook';
 import type { Shearing } from './useShearingDay';
 import { useTask } from './useTask';

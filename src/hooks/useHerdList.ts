@@ -1,10 +1,12 @@
 import { useMemo, useState } from 'react';
+
 import { currentDay } from '@/models/dates';
 import type { Failure } from '@/models/failure';
-import { type HerdEntry, isMember } from '@/models/herd';
-import { filterHerd, type Filters, needsFiber, NO_FILTERS, type Sort, sortHerd } from '@/selectors/filters';
+import { isMember, type HerdEntry } from '@/models/herd';
+import { filterHerd, needsFiber, NO_FILTERS, sortHerd, type Filters, type Sort } from '@/selectors/filters';
 import { search } from '@/selectors/search';
 import type { Arrival } from '@/storage/session';
+
 import { useBookState, useHerd } from './useBook';
 import { useAllRecords } from './useRecords';
 import { useSession } from './useSession';

@@ -1,12 +1,14 @@
 import { useState } from 'react';
+
 import type { ImportPlan } from '@/documents/import/plan';
-import { type Answers, SHEET } from '@/documents/import/questions';
+import { SHEET, type Answers } from '@/documents/import/questions';
 import { readImportFile } from '@/documents/import/readFile';
-import { type Encoding, MAX_FILE_BYTES, TOO_LARGE } from '@/documents/table/readSheets';
+import { MAX_FILE_BYTES, TOO_LARGE, type Encoding } from '@/documents/table/readSheets';
 import type { Sheet } from '@/documents/table/sheet';
 import { failureOf } from '@/models/failure';
 import { pickFile } from '@/platform/filePicker';
 import { importRows, planWith } from '@/storage/actions/import';
+
 import { nextPaint } from './nextPaint';
 import { useBook } from './useBook';
 import { useLocale } from './useLocale';

@@ -1,6 +1,7 @@
 import type { ImportPlan } from '@/documents/import/plan';
 import { errorListFile, templateFile, type TextFile } from '@/documents/import/writeFiles';
 import { shareFile } from '@/platform/share';
+
 import { useLocale } from './useLocale';
 import { useSharing } from './useSharing';
 

@@ -1,13 +1,15 @@
 import { useState } from 'react';
+
 import type { MatingInput } from '@/models/breeding/matingRules';
 import { currentDay } from '@/models/dates';
-import { type Failure, GONE } from '@/models/failure';
+import { GONE, type Failure } from '@/models/failure';
 import type { Animal, Mating } from '@/models/types';
 import { usableSire } from '@/selectors/savedPlan';
 import { deleteMating, saveMating } from '@/storage/actions/breeding';
+
 import { useHerd } from './useBook';
 import { useDamMatings } from './useDamMatings';
-import { type Form, useDraft } from './useDraft';
+import { useDraft, type Form } from './useDraft';
 import { useRecordId } from './useRecordId';
 import { useRecords } from './useRecords';
 

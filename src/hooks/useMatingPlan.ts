@@ -1,14 +1,16 @@
 import { useMemo, useState } from 'react';
+
 import {
   makePlan,
+  withPair,
   type MatingPlan,
   type Pair,
   type PlanRequest,
-  withPair,
 } from '@/models/breeding/matingPlan';
 import { savePlan } from '@/storage/actions/breeding';
+
 import { useHerd } from './useBook';
-import { type BookActionRunner, useBookAction } from './useBookAction';
+import { useBookAction, type BookActionRunner } from './useBookAction';
 import { useAllRecords } from './useRecords';
 import { useSteps } from './useSteps';
 

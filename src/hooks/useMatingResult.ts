@@ -1,8 +1,10 @@
 import { useCallback } from 'react';
+
 import { animalLabel } from '@/models/earTag';
 import type { MatingResult } from '@/models/enums';
 import type { Animal, Mating } from '@/models/types';
 import { setResult } from '@/storage/actions/breeding';
+
 import { useBook } from './useBook';
 import { useLocale } from './useLocale';
 import { useToast } from './useToast';

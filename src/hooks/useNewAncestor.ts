@@ -1,10 +1,11 @@
-import { type AnimalInput, blankAnimal } from '@/models/animalRules';
+import { blankAnimal, type AnimalInput } from '@/models/animalRules';
 import type { Breed, ParentRole } from '@/models/enums';
 import { PARENT_SEX } from '@/models/parentRules';
 import { lineOrNull, tidy } from '@/models/text';
 import { saveAnimal } from '@/storage/actions/animals';
+
 import { useSettings } from './useBook';
-import { type Form, useDraft } from './useDraft';
+import { useDraft, type Form } from './useDraft';
 import { useRecordId } from './useRecordId';
 
 interface AncestorDraft {

@@ -1,7 +1,9 @@
 import { useEffect, useMemo } from 'react';
+
 import type { HerdEntry } from '@/models/herd';
 import { offspringFiber, type OffspringFiber } from '@/selectors/history';
 import { cachedRecords } from '@/storage/historyCache';
+
 import { useBook, useBookState } from './useBook';
 
 /** None counts as measured until the records of all have been read. */

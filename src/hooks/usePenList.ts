@@ -2,6 +2,7 @@ import { penList } from '@/documents/sheet/penList';
 import type { Pair } from '@/models/breeding/matingPlan';
 import { currentDay } from '@/models/dates';
 import { sharePdf } from '@/platform/print';
+
 import { useSettings } from './useBook';
 import { useLocale } from './useLocale';
 import { useSharing } from './useSharing';

@@ -1,4 +1,5 @@
 import { useMemo, useState } from 'react';
+
 import { currentDay } from '@/models/dates';
 import {
   DEFAULT_PLAN_CHOICES,
@@ -7,6 +8,7 @@ import {
   type PlanCandidates,
   type PlanChoices,
 } from '@/selectors/planChoices';
+
 import { useHerd } from './useBook';
 
 export interface PlanSetup extends PlanCandidates {

@@ -1,12 +1,14 @@
 import { useState } from 'react';
+
 import { MAX_BACKUP_BYTES, MAX_BACKUP_MEGABYTES } from '@/documents/backup/backupFile';
 import type { BackupRefusal } from '@/models/backupRefusal';
 import { failureOf } from '@/models/failure';
 import type { RecordCounts } from '@/models/types';
 import { pickFile } from '@/platform/filePicker';
-import { type Backup, countsOf } from '@/storage/backup/backup';
+import { countsOf, type Backup } from '@/storage/backup/backup';
 import { readBackup } from '@/storage/backup/readBackup';
 import type { BookState } from '@/storage/bookState';
+
 import { nextPaint } from './nextPaint';
 import { useLocale } from './useLocale';
 import { useSession } from './useSession';

@@ -1,11 +1,12 @@
 import { datedFileName } from '@/documents/fileName';
 import { describeDamage } from '@/i18n/backupNotes';
 import { currentDay } from '@/models/dates';
-import { type Failure, failureOf } from '@/models/failure';
+import { failureOf, type Failure } from '@/models/failure';
 import type { OutgoingFile } from '@/platform/fileTypes';
 import { canSaveToFolder, saveToFolder } from '@/platform/saveToFolder';
 import { shareFile } from '@/platform/share';
 import { makeBackup } from '@/storage/actions/backup';
+
 import { nextPaint } from './nextPaint';
 import { useBook } from './useBook';
 import { useLocale } from './useLocale';

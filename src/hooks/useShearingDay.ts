@@ -1,4 +1,5 @@
 import { useEffect, useMemo, useState } from 'react';
+
 import { checkPastDay, currentDay, daysAfter } from '@/models/dates';
 import type { HerdEntry } from '@/models/herd';
 import type { Issue } from '@/models/issues';
@@ -7,10 +8,11 @@ import {
   oldEnoughToShear,
   SEASON_DAYS,
   shearingDay,
-  type ShearingDay,
   stillToShear,
+  type ShearingDay,
 } from '@/selectors/shearing';
 import { takeBackFleece } from '@/storage/actions/shearing';
+
 import { useBook, useHerd, useSettings } from './useBook';
 import { errorOf } from './useBookAction';
 import { useLocale } from './useLocale';

@@ -1,4 +1,5 @@
 import { useEffect, useState } from 'react';
+
 import type { Steps } from '@/models/steps';
 
 /** Short enough for a tap or a scroll to feel unhindered. */

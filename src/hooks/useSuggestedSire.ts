@@ -1,5 +1,6 @@
-import { type SireCandidate, sireCandidates } from '@/models/breeding/births';
+import { sireCandidates, type SireCandidate } from '@/models/breeding/births';
 import type { Animal } from '@/models/types';
+
 import type { AnimalDraft } from './animalDraft';
 import { useHerd } from './useBook';
 import { useDamMatings } from './useDamMatings';

@@ -1,5 +1,7 @@
 import { useState } from 'react';
+
 import type { SafetyCopy } from '@/storage/format/bookStatus';
+
 import { nextPaint } from './nextPaint';
 import { useBookState } from './useBook';
 import { useLocale } from './useLocale';

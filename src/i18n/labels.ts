@@ -2,6 +2,7 @@ import { BREEDS, CURRENCIES, type FiberMeasure, type FleeceUnit } from '@/models
 import type { Column } from '@/models/importColumns';
 import type { WordColumn } from '@/models/importIssues';
 import { recordOf } from '@/models/recordOf';
+
 import type { Messages } from './en';
 
 const UNITS = { micron: 'µm', sdMicron: 'µm', comfortFactorPct: '%', stapleLengthMm: 'mm' };

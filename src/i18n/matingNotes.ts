@@ -3,6 +3,7 @@ import { daysBetween } from '@/models/dates';
 import { animalLabel } from '@/models/earTag';
 import { Herd } from '@/models/herd';
 import type { CalendarDay, Mating } from '@/models/types';
+
 import type { Locale } from './locale';
 
 /** "Mated Feb 1, 2026 with S-1 – Inti", with whichever of the two is known. */

@@ -1,6 +1,5 @@
 import { PARENT_ROLES, type ParentRole } from '@/models/enums';
 import type { Completeness } from '@/models/pedigree/completeness';
-import type { OffspringFiber } from '@/selectors/history';
 import type { Messages } from './en';
 import type { Locale } from './locale';
 
@@ -33,7 +32,7 @@ export function describeAncestor(
 }
 
 export function describeOffspring(
-  { count, measured, meanMicron }: OffspringFiber,
+  { count, measured, meanMicron }: Record<'count' | 'measured' | 'meanMicron', number>,
   { t, format }: Locale,
 ): string {
   const fiber = measured > 0 ? ` ${t.detail.offspringMicron(format.fixed(meanMicron, 1), measured)}` : '';

@@ -1,6 +1,7 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
+
 import { useToastControl } from '@/components/ui/ToastProvider';
 import { AnimalDetailScreen } from '@/screens/AnimalDetailScreen';
 import { AnimalFormScreen } from '@/screens/AnimalFormScreen';
@@ -18,6 +19,7 @@ import { PedigreeScreen } from '@/screens/PedigreeScreen';
 import { SettingsScreen } from '@/screens/SettingsScreen';
 import { ShearingScreen } from '@/screens/ShearingScreen';
 import { palette } from '@/theme';
+
 import type { Routes } from './routes';
 
 const Stack = createNativeStackNavigator<Routes>();

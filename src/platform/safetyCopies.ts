@@ -1,4 +1,5 @@
 import { Directory, File } from 'expo-file-system';
+
 import { privateFolder } from './database';
 
 const folder = () => new Directory(privateFolder(), 'safety-copies');

@@ -1,5 +1,6 @@
 import { Directory } from 'expo-file-system';
 import { Platform } from 'react-native';
+
 import { FILE_TYPES, type OutgoingFile } from './fileTypes';
 
 /** On iOS the share sheet has "Save to Files", and a browser downloads. */

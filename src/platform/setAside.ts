@@ -1,4 +1,5 @@
 import { Directory, File } from 'expo-file-system';
+
 import { database, privateFolder } from './database';
 import { DATABASE_NAME } from './sqlDatabase';
 

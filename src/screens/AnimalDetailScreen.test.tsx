@@ -47,7 +47,8 @@ test('records can be corrected and deleted, and go with their animal', async () 
   await tap(/Extrafina/);
   type('Micron (µm)', '24.5');
   await tap('Save');
-  await tap(/24.5.*Fina/);
+  await sees(/^24.5/);
+  await tap(/^Fina/);
   await tap('Delete');
   await tap('Delete');
   await sees('No fiber records yet.');

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+
 import { CheckboxField } from '@/components/form/CheckboxField';
 import { ChoiceField } from '@/components/form/ChoiceField';
 import { FormPage } from '@/components/form/FormPage';
@@ -8,6 +9,7 @@ import { useLocale } from '@/hooks/useLocale';
 import { useToast } from '@/hooks/useToast';
 import { animalLabel } from '@/models/earTag';
 import { BREEDS, PARENT_ROLES, SEXES } from '@/models/enums';
+
 import { BirthDateField } from './animal-form/BirthDateField';
 import { ColorField } from './animal-form/ColorField';
 import { ParentField } from './animal-form/ParentField';
@@ -20,9 +22,9 @@ export function AnimalFormScreen({ navigation, route }: ScreenProps<'AnimalForm'
   const isNew = route.params.animalId === undefined;
   const isCria = route.params.damId !== undefined;
   const toast = useToast();
-  const form = useAnimalForm(route.params, (animalId) => {
-    if (isCria) toast(t.mating.criaRegistered(animalLabel(form.input)));
-    if (isNew && !isCria) navigation.replace('AnimalDetail', { animalId });
+  const form = useAnimalForm(route.params, (animal) => {
+    if (isCria) toast(t.mating.criaRegistered(animalLabel(animal)));
+    if (isNew && !isCria) navigation.replace('AnimalDetail', { animalId: animal.id });
     else navigation.goBack();
   });
   const { draft, issues, bind } = form;

@@ -1,9 +1,12 @@
 import { writeFileSync } from 'node:fs';
+
 import { Platform } from 'react-native';
-import { currentDay } from '@/models/dates';
-import { readBackup } from '@/storage/backup/readBackup';
+
 import { bytesIn } from '@test/folderDevice';
 import { addAnimal, importCsv, menu, phone, restart, screen, sees, start, tap } from '@test/phone/drive';
+
+import { currentDay } from '@/models/dates';
+import { readBackup } from '@/storage/backup/readBackup';
 
 async function saveBackup() {
   await menu('Backup');

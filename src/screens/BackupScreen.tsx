@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+
 import { RestoreButton } from '@/components/data/RestoreButton';
 import { SaveBackupButtons } from '@/components/data/SaveBackupButtons';
 import { UndoButton } from '@/components/data/UndoButton';
@@ -12,6 +13,7 @@ import { Working } from '@/components/ui/Working';
 import { useBackupStatus } from '@/hooks/useBackupStatus';
 import { useExcelExport } from '@/hooks/useExcelExport';
 import { useLocale } from '@/hooks/useLocale';
+
 import type { ScreenProps } from './screenProps';
 
 export function BackupScreen({ navigation }: ScreenProps<'Backup'>): ReactElement {

@@ -1,12 +1,13 @@
 import type { ReactElement } from 'react';
 import { ActivityIndicator } from 'react-native';
+
 import { DeleteAllButton } from '@/components/data/DeleteAllButton';
 import { RestoreButton } from '@/components/data/RestoreButton';
 import { Button } from '@/components/ui/Button';
 import { MessagePage } from '@/components/ui/MessagePage';
 import { Notice } from '@/components/ui/Notice';
 import { useLocale } from '@/hooks/useLocale';
-import { isBeyondRetry, type Phase, useSession } from '@/hooks/useSession';
+import { isBeyondRetry, useSession, type Phase } from '@/hooks/useSession';
 import { palette } from '@/theme';
 
 export function BookClosedScreen({ phase }: { phase: Exclude<Phase, { kind: 'open' }> }): ReactElement {

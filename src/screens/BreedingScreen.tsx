@@ -1,5 +1,6 @@
-import { type ReactElement, useCallback } from 'react';
+import { useCallback, type ReactElement } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
+
 import { PendingPage } from '@/components/form/PendingPage';
 import { Button } from '@/components/ui/Button';
 import { Chip, ChipRow } from '@/components/ui/Chip';
@@ -12,6 +13,7 @@ import { useBreedingList } from '@/hooks/useBreedingList';
 import { useLocale } from '@/hooks/useLocale';
 import { WORK_PARTS } from '@/selectors/breedingWork';
 import { space } from '@/theme';
+
 import { SavedPlanBar } from './breeding/SavedPlanBar';
 import { WorkRow } from './breeding/WorkRow';
 import type { ScreenProps } from './screenProps';

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+
 import { DateField } from '@/components/form/DateField';
 import { PendingPage } from '@/components/form/PendingPage';
 import { RecordFormPage } from '@/components/form/RecordFormPage';
@@ -12,6 +13,7 @@ import { measureLabel } from '@/i18n/labels';
 import { FIBER_MEASURES } from '@/models/enums';
 import type { FiberRecord } from '@/models/types';
 import { shownMeasure } from '@/models/units';
+
 import type { RecordFormProps, ScreenProps } from './screenProps';
 
 function FiberFields({ title, edited, onDone }: RecordFormProps<FiberRecord>): ReactElement {

@@ -1,5 +1,6 @@
-import { type ReactElement, useCallback } from 'react';
+import { useCallback, type ReactElement } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
+
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Fab } from '@/components/ui/Fab';
@@ -10,6 +11,7 @@ import { VirtualList } from '@/components/ui/VirtualList';
 import { useHerdList } from '@/hooks/useHerdList';
 import { useLocale } from '@/hooks/useLocale';
 import { space } from '@/theme';
+
 import { BackupReminder } from './herd-list/BackupReminder';
 import { EmptyHerd } from './herd-list/EmptyHerd';
 import { HerdMenu } from './herd-list/HerdMenu';

@@ -1,9 +1,10 @@
 // Here, so that Jest transforms the library before the clock of a test runs.
 import 'hucre';
 
-import { currentDay } from '@/models/dates';
 import { filesIn, storedRecords } from '@test/folderDevice';
 import { importCsv, menu, phone, sees, start, tap, waitFor } from '@test/phone/drive';
+
+import { currentDay } from '@/models/dates';
 
 const SHEET = 'Arete;Raza;Sexo\r\nÑ-1;Suri;H\r\nL-1;Llama;M\r\n';
 

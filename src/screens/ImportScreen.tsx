@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+
 import { UndoButton } from '@/components/data/UndoButton';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
@@ -10,6 +11,7 @@ import { SHEET } from '@/documents/import/questions';
 import { useImport } from '@/hooks/useImport';
 import { useImportDownloads } from '@/hooks/useImportDownloads';
 import { useLocale } from '@/hooks/useLocale';
+
 import { ImportHelp } from './import/ImportHelp';
 import { PlanList } from './import/PlanList';
 import type { ScreenProps } from './screenProps';

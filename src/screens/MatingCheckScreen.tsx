@@ -1,10 +1,12 @@
 import type { ReactElement } from 'react';
 import { Keyboard } from 'react-native';
+
 import { AnimalGone } from '@/components/animal/AnimalGone';
 import { Page } from '@/components/ui/Page';
 import { useLocale } from '@/hooks/useLocale';
 import { useSireRanking } from '@/hooks/useSireRanking';
 import { checkParent } from '@/models/parentRules';
+
 import { SireList } from './mating-check/SireList';
 import type { ScreenProps } from './screenProps';
 

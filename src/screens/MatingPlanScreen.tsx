@@ -1,7 +1,8 @@
 import { usePreventRemove } from '@react-navigation/native';
-import { type ReactElement, useEffect, useState } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { ProgressBar } from 'react-native-paper';
+
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
@@ -11,6 +12,7 @@ import { useMatingPlan } from '@/hooks/useMatingPlan';
 import { usePlanChoices } from '@/hooks/usePlanChoices';
 import { useToast } from '@/hooks/useToast';
 import { isTooLarge, MAX_PAIRS, MAX_SIRES } from '@/models/breeding/matingPlan';
+
 import { PlanResult } from './mating-plan/PlanResult';
 import { PlanSetupForm } from './mating-plan/PlanSetupForm';
 import type { ScreenProps } from './screenProps';

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+
 import { AnimalGone } from '@/components/animal/AnimalGone';
 import { AnimalLink } from '@/components/animal/AnimalLink';
 import { DamNotice } from '@/components/animal/DamNotice';
@@ -13,6 +14,7 @@ import { useLocale } from '@/hooks/useLocale';
 import { usePairing } from '@/hooks/usePairing';
 import { animalLabel } from '@/models/earTag';
 import { PARENT_ROLES } from '@/models/enums';
+
 import { UnfitSireNote } from './mating-check/UnfitSireNote';
 import type { ScreenProps } from './screenProps';
 

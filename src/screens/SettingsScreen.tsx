@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+
 import { ChoiceField } from '@/components/form/ChoiceField';
 import { FormPage } from '@/components/form/FormPage';
 import { TextField } from '@/components/form/TextField';
@@ -6,6 +7,7 @@ import { useLocale } from '@/hooks/useLocale';
 import { useSettingsForm } from '@/hooks/useSettingsForm';
 import { useToast } from '@/hooks/useToast';
 import { CURRENCIES, FLEECE_UNITS } from '@/models/enums';
+
 import type { ScreenProps } from './screenProps';
 import { ColorList } from './settings/ColorList';
 import { DataCard } from './settings/DataCard';

@@ -1,5 +1,6 @@
-import { type ReactElement, useRef, useState } from 'react';
-import { StyleSheet, type TextInput, View } from 'react-native';
+import { useRef, useState, type ReactElement } from 'react';
+import { StyleSheet, View, type TextInput } from 'react-native';
+
 import { DateField } from '@/components/form/DateField';
 import { DiscardGuard } from '@/components/form/DiscardGuard';
 import { TextField } from '@/components/form/TextField';
@@ -16,6 +17,7 @@ import { measureLabel } from '@/i18n/labels';
 import { animalLabel } from '@/models/earTag';
 import { fromKg } from '@/models/units';
 import { space } from '@/theme';
+
 import type { ScreenProps } from './screenProps';
 import { DaySummary } from './shearing/DaySummary';
 import { TagMatch } from './shearing/TagMatch';

@@ -1,10 +1,13 @@
 import { expect, test } from 'vitest';
+
+import { anAnimal, TODAY } from '@test/animals';
+import { aFiberRecord } from '@test/bookActions';
+
 import { finenessOf } from '@/models/fineness';
 import { groupBy } from '@/models/groups';
 import { Herd } from '@/models/herd';
 import { fromKg, toKg } from '@/models/units';
-import { anAnimal, TODAY } from '@test/animals';
-import { aFiberRecord } from '@test/bookActions';
+
 import { filterHerd, NO_FILTERS, sortHerd } from './filters';
 import { offspringFiber } from './history';
 import { matchTag } from './search';

@@ -1,5 +1,5 @@
 import type { PlanRequest } from '@/models/breeding/matingPlan';
-import { type Breed, BREEDS, type Sex } from '@/models/enums';
+import { BREEDS, type Breed, type Sex } from '@/models/enums';
 import { isHerdsire, unfitnessOf } from '@/models/fitness';
 import { Herd, type HerdEntry } from '@/models/herd';
 import { parseDecimal } from '@/models/numbers';

@@ -1,11 +1,12 @@
 import { Herd } from '@/models/herd';
 import { DEFAULT_SETTINGS } from '@/models/settings';
 import type { Settings } from '@/models/types';
-import { type Change, herdAfter } from './change';
-import { type BookStatus, firstStatus, readBookStatus } from './format/bookStatus';
+
+import { herdAfter, type Change } from './change';
+import { firstStatus, readBookStatus, type BookStatus } from './format/bookStatus';
 import { HISTORY_NAMES } from './format/collections';
-import { type DamagedRow, readRows } from './format/rows';
-import { cacheAfter, type HistoryCache, NOTHING_CACHED } from './historyCache';
+import { readRows, type DamagedRow } from './format/rows';
+import { cacheAfter, NOTHING_CACHED, type HistoryCache } from './historyCache';
 import type { Repository } from './repository';
 import type { SettingsEntry } from './settingsEntry';
 

@@ -1,9 +1,10 @@
 import { Herd } from '@/models/herd';
 import { recordOf } from '@/models/recordOf';
 import type { CollectionName, Records, Settings } from '@/models/types';
+
 import type { BookStatus, SafetyCopy, UndoReason } from './format/bookStatus';
 import { COLLECTION_NAMES } from './format/collections';
-import { type DamagedRow, rowOf } from './format/rows';
+import { rowOf, type DamagedRow } from './format/rows';
 import type { Tables } from './repository';
 
 export interface Edits<Item> {

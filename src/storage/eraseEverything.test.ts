@@ -1,9 +1,13 @@
 import { cpSync, rmSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
+
 import { beforeAll, expect, test } from 'vitest';
-import { DEFAULT_SETTINGS } from '@/models/settings';
+
 import { add, aFiberRecord, aMating, csvOf, importText, planOf, setPreferences } from '@test/bookActions';
 import { bytesIn, filesIn, freshFolder, launch } from '@test/folderDevice';
+
+import { DEFAULT_SETTINGS } from '@/models/settings';
+
 import { done } from './actions/action';
 import { loadDemo } from './actions/demo';
 import { importRows } from './actions/import';

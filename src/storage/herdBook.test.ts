@@ -1,4 +1,5 @@
 import { describe, expect, test, vi } from 'vitest';
+
 import { anAnimal, inputOf } from '@test/animals';
 import {
   add,
@@ -12,6 +13,7 @@ import {
 } from '@test/bookActions';
 import { bytesIn, launch, storedCounts, storedRecords } from '@test/folderDevice';
 import { english } from '@test/importing';
+
 import { done, inSequence } from './actions/action';
 import { saveAnimal } from './actions/animals';
 import { makeBackup } from './actions/backup';

@@ -1,12 +1,14 @@
 import pLimit from 'p-limit';
 import { createStore, type StoreApi } from 'zustand/vanilla';
+
 import { currentDay } from '@/models/dates';
-import { type Failure, failureOf } from '@/models/failure';
+import { failureOf, type Failure } from '@/models/failure';
 import type { ByAnimal, CalendarDay, FiberRecord, HistoryName, RecordCounts, Records } from '@/models/types';
-import { type ActionContext, type BookAction, done, type Done, isDone } from './actions/action';
+
+import { done, isDone, type ActionContext, type BookAction, type Done } from './actions/action';
 import { writeSafetyCopy } from './backup/safetyCopy';
-import { type BookState, readBookState, stateAfter, withDamaged } from './bookState';
-import { type Change, statusAfter, writeRecords } from './change';
+import { readBookState, stateAfter, withDamaged, type BookState } from './bookState';
+import { statusAfter, writeRecords, type Change } from './change';
 import type { Device } from './device';
 import { writeBookStatus } from './format/bookStatus';
 import { readRows } from './format/rows';

@@ -1,6 +1,7 @@
 import { addTo } from '@/models/groups';
 import { recordOf } from '@/models/recordOf';
 import type { ByAnimal, HistoryName, Records } from '@/models/types';
+
 import type { Change, Edits } from './change';
 import { HISTORY_NAMES, linkedId, linksOf } from './format/collections';
 

@@ -1,5 +1,6 @@
 import { recordOf } from '@/models/recordOf';
 import type { CalendarDay, CollectionName, HistoryName, RecordCounts } from '@/models/types';
+
 import { COLLECTION_NAMES, HISTORIES, linksOf } from './format/collections';
 import type { Row } from './format/rows';
 

@@ -1,6 +1,8 @@
 import { createStore } from 'zustand/vanilla';
+
 import type { DataPlace } from '@/models/enums';
-import { type Failure, failureOf, GONE } from '@/models/failure';
+import { failureOf, GONE, type Failure } from '@/models/failure';
+
 import { done, type Done } from './actions/action';
 import { restoreChange, undoReplacement } from './actions/backup';
 import type { Backup } from './backup/backup';
@@ -9,7 +11,7 @@ import type { Change } from './change';
 import type { Device } from './device';
 import { eraseEverything } from './eraseEverything';
 import { HerdBook } from './herdBook';
-import { type Blocked, blockedBy, isBeyondRetry, openBook } from './openBook';
+import { blockedBy, isBeyondRetry, openBook, type Blocked } from './openBook';
 
 /** What has just replaced the whole book. */
 export type Arrival = 'erased' | 'restored' | 'undone';

@@ -1,7 +1,9 @@
 import { once } from 'node:events';
 import { appendFileSync, cpSync, readFileSync, writeFileSync } from 'node:fs';
 import { createServer } from 'node:http';
+
 import sirv from 'sirv';
+
 import { drive, expect, test } from './app';
 import { leaveApp, readPool, writePool } from './pool';
 

@@ -1,4 +1,5 @@
 import { readFileSync } from 'node:fs';
+
 import { workbookOf } from '../workbooks';
 import { expect, test } from './app';
 

@@ -1,4 +1,5 @@
 import { readBackup } from '@/storage/backup/readBackup';
+
 import { csvOf } from '../bookActions';
 import { expect, test } from './app';
 

@@ -1,7 +1,9 @@
 // Visits every screen, dialog and empty state, checks each, and leaves its picture in .build/screens.
 import { readFileSync, rmSync, writeFileSync } from 'node:fs';
+
 import { measureLabel } from '@/i18n/labels';
 import { createLocale } from '@/i18n/locale';
+
 import { expect, test } from './app';
 
 const AXE = readFileSync('node_modules/axe-core/axe.min.js', 'utf8');

@@ -1,7 +1,9 @@
-import { type ReactElement, useRef } from 'react';
+import { useRef, type ReactElement } from 'react';
+
 import { Button } from '@/components/ui/Button';
 import { ModalPage } from '@/components/ui/ModalPage';
 import type { HerdEntry } from '@/models/herd';
+
 import { AnimalRow } from './AnimalRow';
 import { SearchableList } from './SearchableList';
 

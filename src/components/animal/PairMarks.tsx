@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
+
 import { AppText } from '@/components/ui/AppText';
 import { Badge } from '@/components/ui/Badge';
 import { useLocale } from '@/hooks/useLocale';
-import { figuresDiffer, type Inbreeding, matingRisk } from '@/models/pedigree/risk';
+import { figuresDiffer, matingRisk, type Inbreeding } from '@/models/pedigree/risk';
 
 /** A pair's figure with its warnings, for a row. */
 export function PairMarks({

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+
 import { Button, ButtonRow } from '@/components/ui/Button';
 import { useLocale } from '@/hooks/useLocale';
 import { useMatingResult } from '@/hooks/useMatingResult';

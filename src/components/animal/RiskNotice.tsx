@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
+
 import { Notice } from '@/components/ui/Notice';
 import { useLocale } from '@/hooks/useLocale';
-import { type Inbreeding, matingRisk, WARNING_LEVEL } from '@/models/pedigree/risk';
+import { matingRisk, WARNING_LEVEL, type Inbreeding } from '@/models/pedigree/risk';
 
 export function RiskNotice({ inbreeding }: { inbreeding: Inbreeding }): ReactElement | null {
   const { t, format } = useLocale();

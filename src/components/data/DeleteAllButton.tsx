@@ -1,15 +1,17 @@
-import { type ReactElement, useState } from 'react';
+import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
+
 import { DialogTextField } from '@/components/form/DialogTextField';
 import { useLocale } from '@/hooks/useLocale';
 import { useRecordCounts } from '@/hooks/useRecordCounts';
 import { useSession } from '@/hooks/useSession';
 import { describeCounts } from '@/i18n/recordCounts';
 import { palette } from '@/theme';
+
+import { SaveBackupButtons } from './SaveBackupButtons';
 import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
 import { Dialog } from '../ui/Dialog';
-import { SaveBackupButtons } from './SaveBackupButtons';
 
 const CONFIRMING_WORD = 'DELETE';
 

@@ -1,9 +1,11 @@
 import type { ReactElement } from 'react';
+
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { Working } from '@/components/ui/Working';
 import { useLocale } from '@/hooks/useLocale';
 import { useRestore } from '@/hooks/useRestore';
+
 import { RestoreDialog } from './RestoreDialog';
 
 export function RestoreButton(): ReactElement {

@@ -1,9 +1,10 @@
-import { type ReactElement, useState } from 'react';
+import { useState, type ReactElement } from 'react';
+
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { Working } from '@/components/ui/Working';
 import { useLocale } from '@/hooks/useLocale';
-import { type BackupReport, useSaveBackup } from '@/hooks/useSaveBackup';
+import { useSaveBackup, type BackupReport } from '@/hooks/useSaveBackup';
 
 /** `isOffer`: one quiet button, for a dialog about something else. */
 export function SaveBackupButtons({ isOffer }: { isOffer?: boolean }): ReactElement {

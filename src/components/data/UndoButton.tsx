@@ -1,4 +1,5 @@
-import { type ReactElement, useState } from 'react';
+import { useState, type ReactElement } from 'react';
+
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Dialog } from '@/components/ui/Dialog';

@@ -1,6 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+
 import { palette, size, space } from '@/theme';
+
 import { AppText } from '../ui/AppText';
 import { Icon } from '../ui/Icon';
 import { Tappable } from '../ui/Tappable';

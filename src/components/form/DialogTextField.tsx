@@ -1,4 +1,5 @@
-import { type ComponentProps, type ReactElement, useState } from 'react';
+import { useState, type ComponentProps, type ReactElement } from 'react';
+
 import { TextField } from './TextField';
 
 /** Holds its own text, from `value` on: a value passed through a dialog's portal arrives late and moves the cursor. */

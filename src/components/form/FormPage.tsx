@@ -1,15 +1,17 @@
 import { useNavigation } from '@react-navigation/native';
-import { type ReactElement, type ReactNode, useCallback, useMemo, useRef } from 'react';
-import { Keyboard, type ScrollView, StyleSheet, View } from 'react-native';
+import { useCallback, useMemo, useRef, type ReactElement, type ReactNode } from 'react';
+import { Keyboard, StyleSheet, View, type ScrollView } from 'react-native';
+
 import type { FormControl } from '@/hooks/useDraft';
 import { useLocale } from '@/hooks/useLocale';
 import { palette, space } from '@/theme';
+
+import { DiscardGuard } from './DiscardGuard';
+import { RevealContext } from './Field';
 import { AppText } from '../ui/AppText';
 import { Button, ButtonRow } from '../ui/Button';
 import { Notice } from '../ui/Notice';
 import { Page, PageScrollView } from '../ui/Page';
-import { DiscardGuard } from './DiscardGuard';
-import { RevealContext } from './Field';
 
 /** Scrolls to the first of the fields that report an issue together. */
 function useReveal() {

@@ -1,7 +1,9 @@
 import type { ReactElement, Ref } from 'react';
 import { StyleSheet, type TextInput as NativeTextInput } from 'react-native';
 import { TextInput } from 'react-native-paper';
+
 import { palette, radius, size, space } from '@/theme';
+
 import { Field, type FieldProps } from './Field';
 
 const KEYBOARDS = {

@@ -1,6 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
+
 import { palette, space } from '@/theme';
+
 import { AppText } from './AppText';
 
 export function ListHeading({ text, isWarning }: { text: string; isWarning?: boolean }): ReactElement {

@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { Modal } from 'react-native';
+
 import { Page } from './Page';
 import { TapShield } from './TapShield';
 

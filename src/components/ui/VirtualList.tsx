@@ -1,13 +1,7 @@
 import { type ReactElement, useDeferredValue, useEffect, useMemo, useRef } from 'react';
-import {
-  type CellRendererProps,
-  FlatList,
-  type FlatListProps,
-  Platform,
-  StyleSheet,
-  View,
-} from 'react-native';
+import { FlatList, type FlatListProps, StyleSheet } from 'react-native';
 import { size, space } from '@/theme';
+import { useKeepPlace } from './useKeepPlace';
 
 type Props<Item> = Pick<FlatListProps<Item>, 'renderItem' | 'ListHeaderComponent' | 'ListEmptyComponent'> & {
   data: readonly Item[];
@@ -20,22 +14,10 @@ type Props<Item> = Pick<FlatListProps<Item>, 'renderItem' | 'ListHeaderComponent
 // Keyed by position, a row that now shows another item is updated and not rebuilt.
 const byPosition = (_: unknown, index: number) => String(index);
 
-/** A browser hides a screen that another covers, and its rows then measure zero. Believing that would lose the place. */
-function Cell({
-  onLayout,
-  style,
-  children,
-}: Pick<CellRendererProps<unknown>, 'onLayout' | 'style' | 'children'>): ReactElement {
-  return (
-    <View style={style} onLayout={(event) => event.nativeEvent.layout.height > 0 && onLayout?.(event)}>
-      {children}
-    </View>
-  );
-}
-
 /** A list that draws only the rows near the screen, however many there are. */
 export function VirtualList<Item>({ data, resetKey, firstScreen = 8, ...list }: Props<Item>): ReactElement {
   const ref = useRef<FlatList<Item>>(null);
+  const keepPlace = useKeepPlace(ref);
   useEffect(() => ref.current?.scrollToOffset({ offset: 0, animated: false }), [resetKey]);
   // A key press waits only for the rows on screen. Those below catch up once the typing allows.
   const settled = useDeferredValue(useMemo(() => ({ data, resetKey }), [data, resetKey]));
@@ -48,7 +30,7 @@ export function VirtualList<Item>({ data, resetKey, firstScreen = 8, ...list }: 
       ref={ref}
       data={shown}
       keyExtractor={byPosition}
-      CellRendererComponent={Platform.OS === 'web' ? Cell : undefined}
+      {...keepPlace}
       initialNumToRender={firstScreen}
       maxToRenderPerBatch={firstScreen}
       windowSize={3}

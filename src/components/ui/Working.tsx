@@ -1,6 +1,8 @@
 import type { ReactElement } from 'react';
 import { ActivityIndicator } from 'react-native';
+
 import { palette } from '@/theme';
+
 import { AppText } from './AppText';
 import { WrapRow } from './WrapRow';
 

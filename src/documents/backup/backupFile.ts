@@ -1,7 +1,8 @@
 // A backup's bytes: a zip with the book as JSON, and that JSON's checksum.
 import { crc32 } from '@exodus/bytes/crc.js';
 import { utf8fromString, utf8toString } from '@exodus/bytes/utf8.js';
-import { type Unzipped, unzipSync, zipSync } from 'fflate';
+import { unzipSync, zipSync, type Unzipped } from 'fflate';
+
 import type { BackupRefusal } from '@/models/backupRefusal';
 
 export const MAX_BACKUP_MEGABYTES = 40;

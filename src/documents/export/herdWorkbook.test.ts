@@ -1,6 +1,11 @@
 import fc from 'fast-check';
 import { readXlsx } from 'hucre';
 import { expect, test } from 'vitest';
+
+import { anAnimal, tangledHerds, TODAY } from '@test/animals';
+import { aFiberRecord, aMating } from '@test/bookActions';
+import { english, importFile } from '@test/importing';
+
 import { createLocale } from '@/i18n/locale';
 import { completeAnimal } from '@/models/animalRules';
 import { categoryOn } from '@/models/category';
@@ -15,9 +20,7 @@ import {
 } from '@/models/enums';
 import { Herd } from '@/models/herd';
 import { suitsSex } from '@/models/sexRules';
-import { anAnimal, tangledHerds, TODAY } from '@test/animals';
-import { aFiberRecord, aMating } from '@test/bookActions';
-import { english, importFile } from '@test/importing';
+
 import { herdWorkbook } from './herdWorkbook';
 
 const NO_RECORDS = { fiberRecords: [], conditionEntries: [], matings: [], plannedSires: [] };

@@ -1,4 +1,4 @@
-import { type OutColumn, outSheet, type OutSheet, writeWorkbook } from '@/documents/table/writeWorkbook';
+import { outSheet, writeWorkbook, type OutColumn, type OutSheet } from '@/documents/table/writeWorkbook';
 import { measureLabel } from '@/i18n/labels';
 import type { Locale } from '@/i18n/locale';
 import { categoryOn } from '@/models/category';

@@ -1,5 +1,6 @@
 import { cellsAt, columnLetters, type Sheet } from '@/documents/table/sheet';
-import { type Column, COLUMNS_OF, type ImportKind } from '@/models/importColumns';
+import { COLUMNS_OF, type Column, type ImportKind } from '@/models/importColumns';
+
 import type { Header } from './header';
 import { LEAVE_OUT, Questions } from './questions';
 

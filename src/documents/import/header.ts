@@ -2,6 +2,7 @@ import { isFilled, MAX_COLUMNS } from '@/documents/table/sheet';
 import type { Currency } from '@/models/enums';
 import type { Column } from '@/models/importColumns';
 import { singleLine, wordKey } from '@/models/text';
+
 import { recognizeHeading } from './recognizeHeading';
 
 export interface Header {

@@ -4,6 +4,7 @@ import type { Commitments } from '@/models/herdRules';
 import type { Column } from '@/models/importColumns';
 import type { ImportIssue } from '@/models/importIssues';
 import type { Animal, ByAnimal, CalendarDay, FiberRecord, Preferences } from '@/models/types';
+
 import type { Header } from './header';
 import { Questions } from './questions';
 

@@ -1,13 +1,16 @@
 import fc from 'fast-check';
 import Papa from 'papaparse';
 import { expect, test } from 'vitest';
+
+import { tangledHerds, TODAY } from '@test/animals';
+import { expectSoundHerd } from '@test/herdChecks';
+import { english, importFile } from '@test/importing';
+
 import { createLocale } from '@/i18n/locale';
 import { BREEDS, NATURAL_COLORS, STATUSES } from '@/models/enums';
 import { Herd } from '@/models/herd';
 import { TEMPLATE_COLUMNS } from '@/models/importColumns';
-import { tangledHerds, TODAY } from '@test/animals';
-import { expectSoundHerd } from '@test/herdChecks';
-import { english, importFile } from '@test/importing';
+
 import { totalsOf } from './report';
 
 const spanish = createLocale('es-PE');

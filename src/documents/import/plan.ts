@@ -1,15 +1,16 @@
-import { type Sheet, shownAt } from '@/documents/table/sheet';
+import { shownAt, type Sheet } from '@/documents/table/sheet';
 import type { Currency } from '@/models/enums';
 import { Herd } from '@/models/herd';
 import { COLUMN_OF_MEASURE, IMPORT_KINDS, type ImportKind } from '@/models/importColumns';
 import type { Refusal } from '@/models/importIssues';
 import type { Animal } from '@/models/types';
+
 import { planAnimals } from './animals/planAnimals';
 import { assignColumns } from './assignColumns';
 import { planFiber } from './fiber/planFiber';
-import { type Header, readHeader } from './header';
+import { readHeader, type Header } from './header';
 import type { ImportContext, ImportRow, Offers, Reading } from './importRow';
-import { type Answers, type Question, Questions, SHEET } from './questions';
+import { Questions, SHEET, type Answers, type Question } from './questions';
 import { findFoldedRow, withoutTotalRow } from './rowShapes';
 
 /** What importing a file would do, given the answers so far. Making one writes nothing. */

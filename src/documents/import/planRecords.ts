@@ -1,4 +1,5 @@
 import type { Animal, FiberRecord } from '@/models/types';
+
 import type { ImportRow } from './importRow';
 import type { ImportPlan } from './plan';
 

@@ -1,4 +1,5 @@
 import { expect, test } from 'vitest';
+
 import { importColumn, importFile } from '@test/importing';
 
 const FILE = `ID;Sexo;Estado;Nacimiento;Corral;Lote

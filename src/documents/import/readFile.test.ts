@@ -1,4 +1,5 @@
 import { describe, expect, test } from 'vitest';
+
 import { importFile } from '@test/importing';
 
 const HEAD = 'ear_tag,breed,sex';

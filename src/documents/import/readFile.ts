@@ -1,8 +1,9 @@
 import { startsAsBackup } from '@/documents/backup/backupFile';
-import { type Encoding, readSheets } from '@/documents/table/readSheets';
+import { readSheets, type Encoding } from '@/documents/table/readSheets';
 import type { Sheet } from '@/documents/table/sheet';
 import type { Currency } from '@/models/enums';
 import type { Refusal } from '@/models/importIssues';
+
 import { headerScore } from './header';
 
 /** The sheets that have rows. Only a workbook can have more than one. */

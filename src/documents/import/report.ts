@@ -2,6 +2,7 @@ import { columnLabels } from '@/i18n/labels';
 import type { Locale } from '@/i18n/locale';
 import type { ParentRole, Sex } from '@/models/enums';
 import { singleLine } from '@/models/text';
+
 import type { ImportRow, Problem } from './importRow';
 import type { ImportPlan } from './plan';
 import { UPDATE } from './questions';

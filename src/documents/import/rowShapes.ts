@@ -1,6 +1,7 @@
 import { isFilled, type Sheet } from '@/documents/table/sheet';
 import { checkEarTag } from '@/models/earTag';
 import type { ImportIssue } from '@/models/importIssues';
+
 import { breedOf, sexOf } from './cells/words';
 import type { Header } from './header';
 import type { Reading } from './importRow';

@@ -1,7 +1,8 @@
 import { columnLabels, wordLabels } from '@/i18n/labels';
 import type { Locale } from '@/i18n/locale';
-import { type Column, COLUMNS_OF, type ImportKind } from '@/models/importColumns';
+import { COLUMNS_OF, type Column, type ImportKind } from '@/models/importColumns';
 import type { WordColumn } from '@/models/importIssues';
+
 import { OTHER_WORDS } from './cells/words';
 import { HEADING_NAMES, namesIn, type OtherNames } from './headingNames';
 

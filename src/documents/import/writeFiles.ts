@@ -1,5 +1,6 @@
 import type { Locale } from '@/i18n/locale';
 import { TEMPLATE_COLUMNS } from '@/models/importColumns';
+
 import type { ImportPlan } from './plan';
 import { describeProblem, excerpt, headingOf } from './report';
 

@@ -13,7 +13,8 @@ import type { Animal, CalendarDay, ConditionEntry, FiberRecord, Preferences } fr
 import { shownMeasure } from '@/models/units';
 import { ancestorTree, type TreeNode } from '@/selectors/ancestorTree';
 import { conditionNewestFirst, fiberNewestFirst, type OffspringFiber } from '@/selectors/history';
-import { type Html, markup } from './html';
+
+import { markup, type Html } from './html';
 import { printedPage } from './printedPage';
 
 const GENERATIONS = 3;

@@ -1,8 +1,9 @@
 import { datedFileName } from '@/documents/fileName';
-import { type Pair, pairsBySire } from '@/models/breeding/matingPlan';
+import { pairsBySire, type Pair } from '@/models/breeding/matingPlan';
 import { animalLabel } from '@/models/earTag';
+
 import { markup } from './html';
-import { type Letterhead, printedPage } from './printedPage';
+import { printedPage, type Letterhead } from './printedPage';
 
 /** The plan as an A4 list, sire by sire, with room to write each date. */
 export function penList(pairs: readonly Pair[], letterhead: Letterhead): { name: string; html: string } {

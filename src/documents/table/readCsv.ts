@@ -1,16 +1,18 @@
 import Papa from 'papaparse';
+
 import type { Refusal } from '@/models/importIssues';
+
 import {
   bestHeader,
   HEADER_WITHIN_ROWS,
-  type HeaderScore,
   isFilled,
   MAX_COLUMNS,
   MAX_ROWS,
   plainText,
-  type Sheet,
   TOO_MANY_COLUMNS,
   TOO_MANY_ROWS,
+  type HeaderScore,
+  type Sheet,
 } from './sheet';
 
 /** Excel's own limit, which bounds the time spent on empty rows. */

@@ -1,5 +1,7 @@
 import { TextDecoder } from '@exodus/bytes/encoding-lite.js';
+
 import type { Refusal } from '@/models/importIssues';
+
 import { readCsv } from './readCsv';
 import { readWorkbook } from './readWorkbook';
 import type { HeaderScore, Sheet } from './sheet';

@@ -1,9 +1,11 @@
 import { unzipSync, zipSync } from 'fflate';
 import { expect, test } from 'vitest';
-import { Herd } from '@/models/herd';
+
 import { female } from '@test/animals';
 import { importFile } from '@test/importing';
 import { workbookOf } from '@test/workbooks';
+
+import { Herd } from '@/models/herd';
 
 const HEAD = ['Arete', 'Raza', 'Sexo', 'Nacimiento', 'Madre', 'Valor'];
 const day = (text, numFmt = 'dd/mm/yyyy') => ({ value: new Date(`${text}T00:00Z`), numFmt });

@@ -1,19 +1,21 @@
 import { unzipSync } from 'fflate';
 import type { CellValue, Sheet as WorkbookSheet } from 'hucre';
+
 import type { Refusal } from '@/models/importIssues';
+
 import {
   bestHeader,
   columnLetters,
   HEADER_WITHIN_ROWS,
-  type HeaderScore,
   isFilled,
   MAX_COLUMNS,
   MAX_ROWS,
   plainText,
-  type Sheet,
-  type SheetRow,
   TOO_MANY_COLUMNS,
   TOO_MANY_ROWS,
+  type HeaderScore,
+  type Sheet,
+  type SheetRow,
 } from './sheet';
 
 const MAX_UNPACKED_MEGABYTES = 50;

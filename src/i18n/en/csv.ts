@@ -42,8 +42,8 @@ export const csv = {
   step: { reading: 'Reading the file…', checking: 'Checking the rows…', saving: 'Saving…' },
   kind: { animals: 'Animals', fiber: 'Fiber results' },
   question: {
-    sheet: (_: Subject) => 'Which sheet?',
-    importKind: (_: Subject) => 'What does it hold?',
+    sheet: () => 'Which sheet?',
+    importKind: () => 'What does it hold?',
     column: ({ heading, text }: Subject) => `What is in the column "${heading}"? For example: ${text}`,
     word: ({ heading, text, rows }: Subject) =>
       `What does "${text}" mean under ${heading}? (${inRows(rows)})`,

@@ -1,6 +1,7 @@
 import { alternatives, firstNames, type Wording } from '@/i18n/phrases';
 import { BREEDS, CURRENCIES } from '@/models/enums';
 import type { CellIssueDetails, RefusalDetails, WordColumn } from '@/models/importIssues';
+
 import { csv } from './csv';
 import { terms } from './terms';
 

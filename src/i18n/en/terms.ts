@@ -8,6 +8,7 @@ import type {
   Status,
 } from '@/models/enums';
 import type { CollectionName } from '@/models/types';
+
 import { counted } from '../phrases';
 
 export const terms = {

@@ -1,4 +1,5 @@
 import { counted, firstNames } from '@/i18n/phrases';
+
 import type { Messages } from '../en';
 
 const inRows = counted('fila', 'filas');

@@ -1,6 +1,7 @@
 import { alternatives, firstNames } from '@/i18n/phrases';
 import { BREEDS, CURRENCIES } from '@/models/enums';
 import type { WordColumn } from '@/models/importIssues';
+
 import type { Messages } from '../en';
 import { csv } from './csv';
 import { terms } from './terms';

@@ -1,6 +1,6 @@
-import { counted } from '@/i18n/phrases';
+import { counted, firstNames } from '@/i18n/phrases';
+
 import type * as english from '../en/herd';
-import { firstNames } from '../phrases';
 
 export const list: typeof english.list = {
   title: 'Rebaño',

@@ -1,4 +1,5 @@
 import { counted } from '@/i18n/phrases';
+
 import type { Messages } from '../en';
 
 const days = counted('día', 'días');

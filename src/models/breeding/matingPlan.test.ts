@@ -1,13 +1,16 @@
 import fc from 'fast-check';
 import loadHighs from 'highs';
 import { expect, test } from 'vitest';
+
+import { female, male, tangledHerds, TODAY } from '@test/animals';
+import { planProblem, solveWith } from '@test/highsPlan';
+import { enumeratePaths } from '@test/pathEnumeration';
+
 import { Herd } from '@/models/herd';
 import { Pedigree } from '@/models/pedigree/pedigree';
 import { finish } from '@/models/steps';
 import { DEFAULT_PLAN_CHOICES, fitToBreed, planCandidates } from '@/selectors/planChoices';
-import { female, male, tangledHerds, TODAY } from '@test/animals';
-import { planProblem, solveWith } from '@test/highsPlan';
-import { enumeratePaths } from '@test/pathEnumeration';
+
 import { assignDams, UNPLACED } from './assign';
 import { makePlan, meanInbreeding } from './matingPlan';
 

@@ -3,10 +3,11 @@ import { BREEDS } from '@/models/enums';
 import { groupBy } from '@/models/groups';
 import { memoize } from '@/models/memoize';
 import { Pedigree } from '@/models/pedigree/pedigree';
-import { type Figures, type Inbreeding, inbreedingAt, isAtWarningLevel } from '@/models/pedigree/risk';
+import { inbreedingAt, isAtWarningLevel, type Figures, type Inbreeding } from '@/models/pedigree/risk';
 import { asPart, type Steps } from '@/models/steps';
 import { compareText } from '@/models/text';
 import type { Animal } from '@/models/types';
+
 import { assignDams, UNPLACED } from './assign';
 
 /** Past this a cheap phone would run out of memory. */

@@ -1,6 +1,7 @@
 import { takesBredDate } from '@/models/animalRules';
 import { daysBetween } from '@/models/dates';
 import type { Animal, CalendarDay, Mating } from '@/models/types';
+
 import { blankMating, isLoss, openMatings, SHORTEST_GESTATION } from './matings';
 
 /** A bred date moved later by this much is another mating, which may have had another sire. */

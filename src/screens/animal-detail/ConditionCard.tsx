@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+
 import { AppText } from '@/components/ui/AppText';
 import { Card, Fact } from '@/components/ui/Card';
 import { LinkRow } from '@/components/ui/LinkRow';

@@ -1,5 +1,6 @@
 import { Fragment, type ReactElement } from 'react';
 import { View } from 'react-native';
+
 import { ResultButtons } from '@/components/animal/ResultButtons';
 import { AppText } from '@/components/ui/AppText';
 import { Button, ButtonRow } from '@/components/ui/Button';
@@ -17,6 +18,7 @@ import { currentDay } from '@/models/dates';
 import { animalLabel } from '@/models/earTag';
 import type { Animal } from '@/models/types';
 import { isLongOverdue } from '@/selectors/breedingWork';
+
 import { MatingHistory } from './MatingHistory';
 
 interface Props {

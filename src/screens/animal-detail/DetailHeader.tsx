@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+
 import { AnimalStatusBadge } from '@/components/animal/AnimalStatusBadge';
 import { SexAvatar } from '@/components/animal/SexAvatar';
 import { AppText } from '@/components/ui/AppText';

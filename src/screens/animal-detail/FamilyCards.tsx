@@ -1,4 +1,5 @@
-import { type ReactElement, useState } from 'react';
+import { useState, type ReactElement } from 'react';
+
 import { AnimalLink } from '@/components/animal/AnimalLink';
 import { AnimalPicker } from '@/components/animal/AnimalPicker';
 import { AppText } from '@/components/ui/AppText';

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import { Notice } from '@/components/ui/Notice';
@@ -14,6 +15,7 @@ import type { FiberRecord } from '@/models/types';
 import { fromKg } from '@/models/units';
 import { fiberNewestFirst } from '@/selectors/history';
 import { palette, radius, size, space } from '@/theme';
+
 import { MicronPlot } from './MicronPlot';
 
 const PLOTTED = { from: 3, upTo: 20 };

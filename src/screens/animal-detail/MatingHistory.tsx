@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+
 import { AppText } from '@/components/ui/AppText';
 import { LinkRow } from '@/components/ui/LinkRow';
 import { ShortList } from '@/components/ui/ShortList';

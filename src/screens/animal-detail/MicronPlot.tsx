@@ -1,5 +1,6 @@
-import { Fragment, type ReactElement, useState } from 'react';
+import { Fragment, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+
 import { AppText } from '@/components/ui/AppText';
 import { useLocale } from '@/hooks/useLocale';
 import { daysBetween } from '@/models/dates';

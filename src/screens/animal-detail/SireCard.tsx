@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+
 import { AppText } from '@/components/ui/AppText';
 import { Card, Fact } from '@/components/ui/Card';
 import { Notice } from '@/components/ui/Notice';
@@ -8,6 +9,7 @@ import { useRecords } from '@/hooks/useRecords';
 import { MATING_RESULTS } from '@/models/enums';
 import { groupBy } from '@/models/groups';
 import type { Animal, Mating } from '@/models/types';
+
 import { MatingHistory } from './MatingHistory';
 
 /** A male's matings and how they turned out. */

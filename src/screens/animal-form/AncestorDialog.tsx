@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+
 import { ChoiceField } from '@/components/form/ChoiceField';
 import { DialogTextField } from '@/components/form/DialogTextField';
 import { AppText } from '@/components/ui/AppText';
@@ -7,7 +8,7 @@ import { Dialog } from '@/components/ui/Dialog';
 import { Notice } from '@/components/ui/Notice';
 import { useLocale } from '@/hooks/useLocale';
 import { useNewAncestor } from '@/hooks/useNewAncestor';
-import { type Breed, BREEDS, type ParentRole } from '@/models/enums';
+import { BREEDS, type Breed, type ParentRole } from '@/models/enums';
 
 interface Props {
   role: ParentRole;

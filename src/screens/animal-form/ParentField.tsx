@@ -1,4 +1,5 @@
-import { type ReactElement, useState } from 'react';
+import { useState, type ReactElement } from 'react';
+
 import { AnimalPicker } from '@/components/animal/AnimalPicker';
 import { Field } from '@/components/form/Field';
 import { PickerBox } from '@/components/form/PickerBox';
@@ -7,6 +8,7 @@ import { useLocale } from '@/hooks/useLocale';
 import { animalLabel } from '@/models/earTag';
 import type { ParentRole } from '@/models/enums';
 import { PARENT_FIELD } from '@/models/parentRules';
+
 import { AncestorDialog } from './AncestorDialog';
 import { LikelySires } from './LikelySires';
 

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+
 import { ChoiceField } from '@/components/form/ChoiceField';
 import { DateField } from '@/components/form/DateField';
 import { Notice } from '@/components/ui/Notice';

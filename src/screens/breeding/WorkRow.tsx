@@ -1,5 +1,6 @@
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+
 import { ResultButtons } from '@/components/animal/ResultButtons';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+
 import { RestoreButton } from '@/components/data/RestoreButton';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';

@@ -1,9 +1,11 @@
 import { memo, type ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
+
 import { Chip } from '@/components/ui/Chip';
 import { useLocale } from '@/hooks/useLocale';
 import type { Filters } from '@/selectors/filters';
 import { space } from '@/theme';
+
 import { filterChoices } from './filterChoices';
 
 const ALWAYS_SHOWN = 3;

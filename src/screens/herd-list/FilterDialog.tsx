@@ -1,10 +1,12 @@
-import { type ReactElement, useMemo } from 'react';
+import { useMemo, type ReactElement } from 'react';
+
 import { ChoiceField } from '@/components/form/ChoiceField';
 import { Dialog } from '@/components/ui/Dialog';
 import { useHerd } from '@/hooks/useBook';
 import type { HerdList } from '@/hooks/useHerdList';
 import { useLocale } from '@/hooks/useLocale';
 import { SORTS } from '@/selectors/filters';
+
 import { filterChoices } from './filterChoices';
 
 export function FilterDialog({ list, onClose }: { list: HerdList; onClose(): void }): ReactElement {

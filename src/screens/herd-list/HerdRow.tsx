@@ -1,4 +1,5 @@
 import { memo, type ReactElement } from 'react';
+
 import { AnimalRow } from '@/components/animal/AnimalRow';
 import { useLatestMicron } from '@/hooks/useLatestMicron';
 import { useLocale } from '@/hooks/useLocale';

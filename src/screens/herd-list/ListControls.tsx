@@ -1,5 +1,6 @@
-import { type ReactElement, useState } from 'react';
+import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+
 import { AppText } from '@/components/ui/AppText';
 import { IconButton, TextButton } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
@@ -7,6 +8,7 @@ import type { HerdList } from '@/hooks/useHerdList';
 import { useLocale } from '@/hooks/useLocale';
 import { activeFilters } from '@/selectors/filters';
 import { palette, space } from '@/theme';
+
 import { FilterChips } from './FilterChips';
 import { FilterDialog } from './FilterDialog';
 

@@ -1,12 +1,14 @@
 import type { ReactElement } from 'react';
+
 import { CheckboxField } from '@/components/form/CheckboxField';
 import { AppText } from '@/components/ui/AppText';
 import { Notice } from '@/components/ui/Notice';
 import { ShortList } from '@/components/ui/ShortList';
 import type { ImportPlan } from '@/documents/import/plan';
-import { KEEP_PARENTS, type Question, UPDATE } from '@/documents/import/questions';
+import { KEEP_PARENTS, UPDATE, type Question } from '@/documents/import/questions';
 import { excerpt, type ImportTotals } from '@/documents/import/report';
 import { useLocale } from '@/hooks/useLocale';
+
 import { QuestionField } from './QuestionField';
 
 const BLOCKING_ROWS_NAMED = 3;

@@ -1,5 +1,6 @@
-import { type ReactElement, type ReactNode, useMemo, useState } from 'react';
+import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+
 import { AppText } from '@/components/ui/AppText';
 import { Button, ButtonRow } from '@/components/ui/Button';
 import { Chip, ChipRow } from '@/components/ui/Chip';
@@ -11,6 +12,7 @@ import { useSettings } from '@/hooks/useBook';
 import { useLocale } from '@/hooks/useLocale';
 import { currentDay } from '@/models/dates';
 import { space } from '@/theme';
+
 import { ImportChoices } from './ImportChoices';
 import { PreviewRow } from './PreviewRow';
 

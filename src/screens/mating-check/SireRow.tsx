@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+
 import { AnimalRow } from '@/components/animal/AnimalRow';
 import { PairMarks } from '@/components/animal/PairMarks';
 import { Badge } from '@/components/ui/Badge';
@@ -6,6 +7,7 @@ import { useLatestMicron } from '@/hooks/useLatestMicron';
 import { useLocale } from '@/hooks/useLocale';
 import { isHerdsire } from '@/models/fitness';
 import type { RankedSire } from '@/selectors/sireRanking';
+
 import { UnfitBadge } from './UnfitBadge';
 
 export function SireRow({

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+
 import { SearchableList } from '@/components/animal/SearchableList';
 import { CheckboxField } from '@/components/form/CheckboxField';
 import { Button, ButtonRow } from '@/components/ui/Button';

@@ -1,4 +1,5 @@
-import { type ReactElement, useMemo, useState } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
+
 import { AnimalRow } from '@/components/animal/AnimalRow';
 import { PairMarks } from '@/components/animal/PairMarks';
 import { SearchableList } from '@/components/animal/SearchableList';
@@ -13,10 +14,10 @@ import type { MatingPlanner } from '@/hooks/useMatingPlan';
 import { usePenList } from '@/hooks/usePenList';
 import type { Messages } from '@/i18n/en';
 import {
-  type MatingPlan,
   meanInbreeding,
-  type Pair,
   pairsBySire,
+  type MatingPlan,
+  type Pair,
   type PlanRequest,
   type UnplacedDam,
 } from '@/models/breeding/matingPlan';

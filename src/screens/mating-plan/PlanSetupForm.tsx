@@ -1,4 +1,5 @@
-import { type ReactElement, useState } from 'react';
+import { useState, type ReactElement } from 'react';
+
 import { ChoiceField } from '@/components/form/ChoiceField';
 import { TextField } from '@/components/form/TextField';
 import { AppText } from '@/components/ui/AppText';
@@ -10,6 +11,7 @@ import { useLocale } from '@/hooks/useLocale';
 import type { PlanSetup } from '@/hooks/usePlanChoices';
 import { animalLabel } from '@/models/earTag';
 import { BREEDS, type ParentRole } from '@/models/enums';
+
 import { Checklist } from './Checklist';
 
 export function PlanSetupForm({ setup }: { setup: PlanSetup }): ReactElement {

@@ -1,5 +1,6 @@
-import { type ReactElement, useState } from 'react';
+import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+
 import { AnimalPicker } from '@/components/animal/AnimalPicker';
 import { AppText } from '@/components/ui/AppText';
 import { Button, TextButton } from '@/components/ui/Button';

@@ -3,7 +3,8 @@ import { Herd } from '@/models/herd';
 import { memoize } from '@/models/memoize';
 import type { ByAnimal, CalendarDay, HistoryName, Records, Settings } from '@/models/types';
 import type { BookStatus } from '@/storage/format/bookStatus';
-import { type Change, type Edits, herdAfter, mergeChanges } from '../change';
+
+import { herdAfter, mergeChanges, type Change, type Edits } from '../change';
 import type { DamagedRow } from '../format/rows';
 import { afterEdits } from '../historyCache';
 

@@ -1,10 +1,11 @@
-import { type AnimalInput, type AnimalIssues, completeAnimal, unchangedInput } from '@/models/animalRules';
+import { completeAnimal, unchangedInput, type AnimalInput, type AnimalIssues } from '@/models/animalRules';
 import { DEMO_TAG_PREFIX } from '@/models/earTag';
 import type { Status } from '@/models/enums';
 import { GONE } from '@/models/failure';
 import { checkAnimal, NO_COMMITMENTS } from '@/models/herdRules';
 import { hasIssues } from '@/models/issues';
-import { done, type FormAction, inSequence } from './action';
+
+import { done, inSequence, type FormAction } from './action';
 import { readCommitments } from './commitments';
 import { followBirths, followStatusEdits } from './followEdits';
 

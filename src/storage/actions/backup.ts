@@ -1,4 +1,4 @@
-import { type Failure, GONE } from '@/models/failure';
+import { GONE, type Failure } from '@/models/failure';
 import { recordOf } from '@/models/recordOf';
 import type { Backup } from '@/storage/backup/backup';
 import { gatherBook } from '@/storage/backup/gather';
@@ -7,7 +7,8 @@ import { writeBackup } from '@/storage/backup/writeBackup';
 import type { Change } from '@/storage/change';
 import type { BookStatus } from '@/storage/format/bookStatus';
 import { COLLECTION_NAMES } from '@/storage/format/collections';
-import { type BookAction, done, type Done } from './action';
+
+import { done, type BookAction, type Done } from './action';
 
 export interface MadeBackup {
   kind: 'made';

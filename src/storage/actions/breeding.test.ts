@@ -1,12 +1,15 @@
 import { afterEach, beforeEach, expect, test, vi } from 'vitest';
+
+import { add, edit, importText, recordsFor } from '@test/bookActions';
+import { launch } from '@test/folderDevice';
+
 import { sireCandidates } from '@/models/breeding/births';
 import { dueDateOf, matingsOfDam } from '@/models/breeding/matings';
 import { currentDay, daysAfter } from '@/models/dates';
 import { finish } from '@/models/steps';
 import { breedingWork, WORK_PARTS } from '@/selectors/breedingWork';
 import { reviewPlan } from '@/selectors/savedPlan';
-import { add, edit, importText, recordsFor } from '@test/bookActions';
-import { launch } from '@test/folderDevice';
+
 import { markAsLeft } from './animals';
 import { deleteMating, saveMating, savePlan, setResult } from './breeding';
 import { loadDemo, removeDemo } from './demo';

@@ -1,6 +1,7 @@
 import { NOTED, stateAfterMatings } from '@/models/breeding/matings';
 import type { Animal, Mating } from '@/models/types';
 import type { Change } from '@/storage/change';
+
 import type { ActionContext } from './action';
 
 /** Writes a dam's matings as they are to be, and the status and bred date that follow. `before` may hold a noted one. */

@@ -1,10 +1,13 @@
 import { afterEach, expect, test, vi } from 'vitest';
-import { currentDay } from '@/models/dates';
-import { hasIssues } from '@/models/issues';
-import { checkConditionEntry, checkFiberRecord } from '@/models/recordRules';
+
 import { add, edit } from '@test/bookActions';
 import { folderDevice, launch, storedRecords } from '@test/folderDevice';
 import { expectSoundHerd } from '@test/herdChecks';
+
+import { currentDay } from '@/models/dates';
+import { hasIssues } from '@/models/issues';
+import { checkConditionEntry, checkFiberRecord } from '@/models/recordRules';
+
 import { readRows } from '../format/rows';
 import { HerdBook } from '../herdBook';
 import { createMemoryRepository } from '../memoryRepository';

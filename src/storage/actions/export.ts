@@ -1,6 +1,7 @@
 import { herdWorkbook } from '@/documents/export/herdWorkbook';
 import type { Locale } from '@/i18n/locale';
 import { gatherBook } from '@/storage/backup/gather';
+
 import type { BookAction } from './action';
 
 export function exportWorkbook(

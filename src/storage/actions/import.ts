@@ -1,11 +1,12 @@
-import { type ImportPlan, planImport } from '@/documents/import/plan';
+import { planImport, type ImportPlan } from '@/documents/import/plan';
 import { recordsOf } from '@/documents/import/planRecords';
 import type { Answers } from '@/documents/import/questions';
 import type { Sheet } from '@/documents/table/sheet';
 import type { Change } from '@/storage/change';
-import { type BookAction, done, type Done, inSequence } from './action';
+
+import { done, inSequence, type BookAction, type Done } from './action';
 import { readCommitments } from './commitments';
-import { type AnimalEdit, followBirths, followStatusEdits } from './followEdits';
+import { followBirths, followStatusEdits, type AnimalEdit } from './followEdits';
 
 export function planWith(
   sheets: readonly Sheet[],

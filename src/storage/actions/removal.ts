@@ -1,11 +1,12 @@
 import type { AnimalIssues } from '@/models/animalRules';
 import type { HistoryName, Records } from '@/models/types';
+
 import type { Change } from '../change';
-import { HISTORIES, HISTORY_NAMES, linkedId, linksOf } from '../format/collections';
-import type { DamagedRow } from '../format/rows';
-import { type ActionContext, type BookAction, done, type Done, inSequence, type Invalid } from './action';
+import { done, inSequence, type ActionContext, type BookAction, type Done, type Invalid } from './action';
 import { isNamedByDamaged } from './commitments';
 import { followBirths } from './followEdits';
+import { HISTORIES, HISTORY_NAMES, linkedId, linksOf } from '../format/collections';
+import type { DamagedRow } from '../format/rows';
 
 export type DeletionBlock = 'offspring' | 'damagedOffspring' | 'matings';
 

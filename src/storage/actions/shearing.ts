@@ -1,6 +1,7 @@
 import { FIBER_MEASURES } from '@/models/enums';
 import type { FiberRecord } from '@/models/types';
-import { type BookAction, done, type Done } from './action';
+
+import { done, type BookAction, type Done } from './action';
 
 /** Takes a fleece back: to the record as it was before, or to what a lab has added to it. Null where nothing is left. */
 export function takeBackFleece(

@@ -4,6 +4,7 @@ import { PARENT_FIELD } from '@/models/parentRules';
 import { lineageOf } from '@/models/pedigree/lineage';
 import { findLoops } from '@/models/pedigree/loops';
 import { COLLECTION_NAMES, HISTORY_NAMES, linkedId, linksOf } from '@/storage/format/collections';
+
 import type { AllRecords } from './backup';
 
 function repeats<Item>(items: readonly Item[], keyOf: (item: Item) => string): string[] {

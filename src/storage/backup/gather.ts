@@ -2,6 +2,7 @@ import { failureOf } from '@/models/failure';
 import type { ByAnimal, CollectionName, HistoryName, Records } from '@/models/types';
 import type { ActionContext } from '@/storage/actions/action';
 import { HISTORIES, HISTORY_NAMES, linkedId } from '@/storage/format/collections';
+
 import type { AllRecords, Backup } from './backup';
 
 function ownedBy<Name extends HistoryName>(

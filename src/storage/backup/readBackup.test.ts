@@ -1,15 +1,19 @@
 import { randomBytes } from 'node:crypto';
 import { readFileSync } from 'node:fs';
+
 import fc from 'fast-check';
 import { unzipSync, zipSync } from 'fflate';
 import { expect, test } from 'vitest';
+
+import { anAnimal, female, male } from '@test/animals';
+import { aMating } from '@test/bookActions';
+
 import { MAX_BACKUP_BYTES, packBackup } from '@/documents/backup/backupFile';
 import { toColumns } from '@/documents/backup/columns';
 import { datedFileName } from '@/documents/fileName';
 import { DEFAULT_SETTINGS } from '@/models/settings';
 import { FORMAT_VERSION } from '@/storage/format/migrations';
-import { anAnimal, female, male } from '@test/animals';
-import { aMating } from '@test/bookActions';
+
 import { readBackup } from './readBackup';
 
 const contentsOf = (animals, fields = {}) => ({

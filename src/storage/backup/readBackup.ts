@@ -1,4 +1,5 @@
 import * as v from 'valibot';
+
 import { unpackBackup } from '@/documents/backup/backupFile';
 import { fromColumns } from '@/documents/backup/columns';
 import type { BackupRefusal } from '@/models/backupRefusal';
@@ -9,6 +10,7 @@ import { FORMAT_VERSION, MIGRATIONS, upgradeSettings } from '@/storage/format/mi
 import { rowOf } from '@/storage/format/rows';
 import { conform, parseJson } from '@/storage/format/schemas';
 import { createMemoryRepository } from '@/storage/memoryRepository';
+
 import type { AllRecords, Backup } from './backup';
 import { flawsOf } from './flaws';
 

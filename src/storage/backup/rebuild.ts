@@ -1,9 +1,10 @@
-import { type Change, statusAfter, writeRecords } from '@/storage/change';
+import { statusAfter, writeRecords, type Change } from '@/storage/change';
 import type { Device } from '@/storage/device';
-import { firstStatus, type SafetyCopy, writeBookStatus } from '@/storage/format/bookStatus';
+import { firstStatus, writeBookStatus, type SafetyCopy } from '@/storage/format/bookStatus';
 import { HerdBook } from '@/storage/herdBook';
 import { formatOf, migrate } from '@/storage/prepareDatabase';
 import { createSqliteRepository } from '@/storage/sqliteRepository';
+
 import { writeSafetyCopy } from './safetyCopy';
 
 /** Closes a partly damaged book, after making a safety copy of what can be read if the change asks for one. */

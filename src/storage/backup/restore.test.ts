@@ -1,16 +1,20 @@
 import { randomUUID } from 'node:crypto';
 import { cpSync, readdirSync, readFileSync, writeFileSync } from 'node:fs';
+
 import fc from 'fast-check';
 import { afterEach, beforeAll, describe, expect, test, vi } from 'vitest';
+
+import { anAnimal } from '@test/animals';
+import { anyBook } from '@test/anyBook';
+import { add, aFiberRecord, backUp, edit, recordsFor, restoreFile, setPreferences } from '@test/bookActions';
+import { damagePage, freshFolder, launch, storedRecords } from '@test/folderDevice';
+
 import { FIBER_MEASURES } from '@/models/enums';
 import { recordOf } from '@/models/recordOf';
 import { done } from '@/storage/actions/action';
 import { putOffReminder } from '@/storage/actions/backup';
 import { loadDemo, removeDemo } from '@/storage/actions/demo';
-import { anAnimal } from '@test/animals';
-import { anyBook } from '@test/anyBook';
-import { add, aFiberRecord, backUp, edit, recordsFor, restoreFile, setPreferences } from '@test/bookActions';
-import { damagePage, freshFolder, launch, storedRecords } from '@test/folderDevice';
+
 import { readBackup } from './readBackup';
 import { isBackupOverdue } from './reminder';
 

@@ -1,6 +1,7 @@
 import type { ActionContext } from '@/storage/actions/action';
 import type { SafetyCopies } from '@/storage/device';
 import type { SafetyCopy, UndoReason } from '@/storage/format/bookStatus';
+
 import { gatherBook } from './gather';
 import { writeBackup } from './writeBackup';
 

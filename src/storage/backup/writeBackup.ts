@@ -3,6 +3,7 @@ import { toColumns } from '@/documents/backup/columns';
 import { recordOf } from '@/models/recordOf';
 import { COLLECTION_NAMES } from '@/storage/format/collections';
 import { FORMAT_VERSION } from '@/storage/format/migrations';
+
 import type { Backup } from './backup';
 import { flawsOf } from './flaws';
 

@@ -1,6 +1,8 @@
 import * as v from 'valibot';
+
 import type { Animal, Settings } from '@/models/types';
 import type { Tables } from '@/storage/repository';
+
 import { conform, parseJson, SETTINGS_SCHEMA } from './schemas';
 
 /** The breeder's changes that no backup holds. */

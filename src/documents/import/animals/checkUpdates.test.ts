@@ -1,14 +1,16 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { rowDescriber } from '@/documents/import/describeRow';
-import { totalsOf } from '@/documents/import/report';
-import { Herd } from '@/models/herd';
-import { saveFiberRecord } from '@/storage/actions/records';
+
 import { female, male, TODAY } from '@test/animals';
 import { add, aFiberRecord, importText } from '@test/bookActions';
 import { launch } from '@test/folderDevice';
 import { expectSoundHerd } from '@test/herdChecks';
 import { english, importFile } from '@test/importing';
+
+import { rowDescriber } from '@/documents/import/describeRow';
+import { totalsOf } from '@/documents/import/report';
+import { Herd } from '@/models/herd';
+import { saveFiberRecord } from '@/storage/actions/records';
 
 const answers = { update: 'yes' };
 const herd = Herd.of([

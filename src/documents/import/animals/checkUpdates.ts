@@ -1,7 +1,7 @@
 import { addError, type ImportRow, type Reading } from '@/documents/import/importRow';
 import { PARENT_ROLES } from '@/models/enums';
 import { addTo } from '@/models/groups';
-import { checkBirthChange, checkSexChange, type Commitments, NO_COMMITMENTS } from '@/models/herdRules';
+import { checkBirthChange, checkSexChange, NO_COMMITMENTS, type Commitments } from '@/models/herdRules';
 import { checkParent, PARENT_FIELD } from '@/models/parentRules';
 import type { Animal } from '@/models/types';
 

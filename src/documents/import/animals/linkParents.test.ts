@@ -1,7 +1,10 @@
 import { expect, test } from 'vitest';
-import { Herd } from '@/models/herd';
+
 import { female, male } from '@test/animals';
 import { importFile } from '@test/importing';
+
+import { Herd } from '@/models/herd';
+
 import { totalsOf } from '../report';
 
 const read = async (rows, context) =>

@@ -7,6 +7,7 @@ import { checkParent, PARENT_FIELD } from '@/models/parentRules';
 import { lineageOf } from '@/models/pedigree/lineage';
 import { findLoops } from '@/models/pedigree/loops';
 import type { Animal } from '@/models/types';
+
 import type { NamedParent, NamedParents } from './namedParents';
 
 const MAX_NAMED_IN_LOOP = 10;

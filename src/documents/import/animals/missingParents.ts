@@ -5,6 +5,7 @@ import { PARENT_ROLES, type ParentRole } from '@/models/enums';
 import type { ImportIssue } from '@/models/importIssues';
 import { PARENT_SEX } from '@/models/parentRules';
 import type { Animal } from '@/models/types';
+
 import { draftIdentity } from './applyRows';
 import type { NamedParent, NamedParents } from './namedParents';
 

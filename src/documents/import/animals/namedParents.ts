@@ -6,6 +6,7 @@ import type { ParentRole } from '@/models/enums';
 import type { Column } from '@/models/importColumns';
 import { memoize } from '@/models/memoize';
 import type { Animal } from '@/models/types';
+
 import type { TagClaim } from './claimTags';
 
 /** A parent as the file names it. Rows that spell its tag alike share one. */

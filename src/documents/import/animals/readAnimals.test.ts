@@ -1,9 +1,11 @@
 import { describe, expect, test } from 'vitest';
+
+import { importColumn, importFile } from '@test/importing';
+
 import { meaningOf } from '@/documents/import/cells/words';
 import { english } from '@/i18n/en';
 import { spanish } from '@/i18n/es';
 import { wordLabels } from '@/i18n/labels';
-import { importColumn, importFile } from '@test/importing';
 
 describe('words', () => {
   test.each([

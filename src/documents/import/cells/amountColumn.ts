@@ -1,8 +1,9 @@
-import { type CellReading, type Reading, valuesOf } from '@/documents/import/importRow';
+import { valuesOf, type CellReading, type Reading } from '@/documents/import/importRow';
 import { cellsAt } from '@/documents/table/sheet';
 import { AMOUNT_DECIMALS } from '@/models/animalRules';
 import type { Currency } from '@/models/enums';
 import { roundTo } from '@/models/units';
+
 import { hasCurrencySign, signPattern } from './currencySigns';
 import { isUnknownMark } from './words';
 

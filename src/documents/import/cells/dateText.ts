@@ -3,6 +3,7 @@ import { isCalendarDay } from '@/models/dates';
 import { DATE_ORDERS, type DateOrder, type ImportIssue } from '@/models/importIssues';
 import { fold } from '@/models/text';
 import type { BirthDate, CalendarDay } from '@/models/types';
+
 import { isUnknownMark } from './words';
 
 // One date as it is written. Whether that day exists is left to the rules.

@@ -1,9 +1,10 @@
-import { type CellReading, type Reading, valuesOf } from '@/documents/import/importRow';
+import { valuesOf, type CellReading, type Reading } from '@/documents/import/importRow';
 import { cellsAt } from '@/documents/table/sheet';
 import { FLEECE_UNITS } from '@/models/enums';
 import type { Column } from '@/models/importColumns';
 import type { Range } from '@/models/issues';
 import { roundTo } from '@/models/units';
+
 import { factorOf, GRAM } from './unitNames';
 import { isUnknownMark } from './words';
 

@@ -1,10 +1,12 @@
 import { expect, test } from 'vitest';
-import { Herd } from '@/models/herd';
-import { importRows } from '@/storage/actions/import';
+
 import { female } from '@test/animals';
 import { add, aFiberRecord, planOf } from '@test/bookActions';
 import { launch, storedRecords } from '@test/folderDevice';
 import { importFile } from '@test/importing';
+
+import { Herd } from '@/models/herd';
+import { importRows } from '@/storage/actions/import';
 
 const herd = Herd.of([female('A'), female('B')]);
 const fiber = [aFiberRecord('f', 'A', { fleeceWeightKg: 2.4, micron: null, isDemo: false })];
