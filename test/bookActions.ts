@@ -27,7 +27,7 @@ export const setPreferences = (book, fields) =>
   book.run(savePreferences({ ...book.state.settings, ...fields }));
 
 export async function recordsFor(book, name, animalId) {
-  await book.load(name, animalId);
+  await book.load(name, [animalId]);
   return cachedRecords(book.state.histories[name], animalId);
 }
 

@@ -1,18 +1,22 @@
 import { useMemo, useState } from 'react';
-
 import { dueDateOf } from '@/models/breeding/matings';
 import { currentDay, daysBetween } from '@/models/dates';
 import type { Failure } from '@/models/failure';
 import { recordOf } from '@/models/recordOf';
 import type { CalendarDay } from '@/models/types';
-import { breedingWork, WORK_PARTS, type WorkItem, type WorkPart } from '@/selectors/breedingWork';
+import {
+  breedingWork,
+  mayBeCarrying,
+  WORK_PARTS,
+  type WorkItem,
+  type WorkPart,
+} from '@/selectors/breedingWork';
 import { reviewPlan, type SavedPlan } from '@/selectors/savedPlan';
 import { search } from '@/selectors/search';
 import { unplan } from '@/storage/actions/breeding';
-
 import { useBook, useHerd } from './useBook';
 import { useLocale } from './useLocale';
-import { useAllRecords } from './useRecords';
+import { useAllRecords, useRecordsOf } from './useRecords';
 import { useSteps } from './useSteps';
 import { useToast } from './useToast';
 
@@ -44,7 +48,8 @@ export function useBreedingList(wanted?: { part: WorkPart }): BreedingList | Fai
   const herd = useHerd();
   const toast = useToast();
   const locale = useLocale();
-  const matings = useAllRecords('matings');
+  const carrying = useMemo(() => herd.animals.filter(mayBeCarrying).map(({ id }) => id), [herd]);
+  const matings = useRecordsOf('matings', carrying);
   const plans = useAllRecords('plannedSires');
   const today = currentDay();
   const [part, setPart] = useState<WorkPart>();

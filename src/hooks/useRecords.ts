@@ -1,10 +1,8 @@
-import { useCallback, useEffect, useState } from 'react';
-
+import { useCallback, useEffect, useMemo, useState } from 'react';
 import type { Failure } from '@/models/failure';
 import type { ByAnimal, HistoryName, Records } from '@/models/types';
 import type { Done } from '@/storage/actions/action';
-import { cachedRecords, type Cached } from '@/storage/historyCache';
-
+import { type Cached, cachedRecords } from '@/storage/historyCache';
 import { useBook, useBookState } from './useBook';
 
 export interface Loadable<Value> {
@@ -32,8 +30,22 @@ export function useRecords<Name extends HistoryName>(
   const records = useBookState((state) =>
     animalId === null ? NONE : cachedRecords<Records[Name]>(state.histories[name], animalId),
   );
-  const load = useCallback(() => book.load(name, animalId!), [book, name, animalId]);
+  const load = useCallback(() => book.load(name, [animalId!]), [book, name, animalId]);
   return { records, failure: useLoading(records === undefined, load) };
+}
+
+/** Holds at least the records of these animals. Once it has, it stays while those of further animals are read. */
+export function useRecordsOf<Name extends HistoryName>(
+  name: Name,
+  animalIds: readonly string[],
+): Loadable<ByAnimal<Records[Name]>> {
+  const book = useBook();
+  const cached: Cached<Records[Name]> = useBookState(({ histories }) => histories[name]);
+  const isRead = useMemo(() => animalIds.every((id) => cachedRecords(cached, id)), [cached, animalIds]);
+  const [wasRead, setWasRead] = useState(isRead);
+  if (isRead && !wasRead) setWasRead(true);
+  const load = useCallback(() => book.load(name, animalIds), [book, name, animalIds]);
+  return { records: isRead || wasRead ? cached.byAnimal : undefined, failure: useLoading(!isRead, load) };
 }
 
 /** A whole collection, read only once it is needed. */

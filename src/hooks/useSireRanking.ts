@@ -1,16 +1,16 @@
-import { useMemo } from 'react';
-
+import { useCallback } from 'react';
 import { currentDay } from '@/models/dates';
 import type { Animal } from '@/models/types';
-import { rankSires, type RankedSire } from '@/selectors/sireRanking';
-
+import { type RankedSire, rankSires } from '@/selectors/sireRanking';
 import { useHerd } from './useBook';
+import { useSteps } from './useSteps';
 
-export function useSireRanking(damId: string): { dam: Animal; sires: RankedSire[] } | undefined {
+/** Undefined while the figures are being worked out. */
+export function useSireRanking(dam: Animal): RankedSire[] | undefined {
   const herd = useHerd();
   const today = currentDay();
-  return useMemo(() => {
-    const dam = herd.get(damId);
-    return dam && { dam, sires: rankSires(herd, dam, today) };
-  }, [herd, damId, today]);
+  return useSteps(
+    useCallback(() => rankSires(herd, dam, today), [herd, dam, today]),
+    { isUrgent: true },
+  ).result;
 }

@@ -1,9 +1,12 @@
-import { useEffect, useState } from 'react';
-
+import { useEffect, useMemo, useState } from 'react';
 import type { Steps } from '@/models/steps';
+import { nextPaint } from './nextPaint';
+import { useBook } from './useBook';
 
 /** Short enough for a tap or a scroll to feel unhindered. */
-const SLICE_MS = 25;
+const SLICE_MS = 20;
+/** For work that is the point of its screen: what ends within this shows with the screen, and never as pending. */
+const URGENT_MS = 60;
 
 export interface Progress<Result> {
   /** Undefined until the work has ended. */
@@ -22,27 +25,38 @@ function advance<Result>(steps: Steps<Result>, milliseconds: number): Progress<R
   }
 }
 
-/** Does long work in slices, so that the screen stays alive. A new `work` starts afresh; memoize it. */
-export function useSteps<Result>(work: (() => Steps<Result>) | null): Progress<Result> {
-  const [latest, setLatest] = useState<{ work: unknown; progress: Progress<Result> }>();
+/**
+ * Does long work in slices, once the screen and its records are showing. A new `work` starts afresh; memoize it.
+ */
+export function useSteps<Result>(
+  work: (() => Steps<Result>) | null,
+  { isUrgent = false } = {},
+): Progress<Result> {
+  const book = useBook();
+  const begun = useMemo(() => {
+    const steps = work?.();
+    return steps && { steps, first: isUrgent ? advance(steps, URGENT_MS) : NOT_BEGUN };
+  }, [work, isUrgent]);
+  const [latest, setLatest] = useState<{ begun: unknown; progress: Progress<Result> }>();
+
   useEffect(() => {
-    if (!work) return;
-    const steps = work();
-    let timer: ReturnType<typeof setTimeout>;
+    if (!begun || begun.first.result !== undefined) return;
+    let isWanted = true;
     let shown = 0;
     function slice(): void {
-      const progress = advance(steps, SLICE_MS);
-      if (progress.result === undefined) timer = setTimeout(slice);
+      if (!isWanted) return;
+      const progress = advance(begun!.steps, SLICE_MS);
+      if (progress.result === undefined) setTimeout(slice);
       // A redraw for every slice would cost more than the work.
       if (progress.result === undefined && progress.fraction < shown + 0.1) return;
       shown = progress.fraction;
-      setLatest({ work, progress });
+      setLatest({ begun, progress });
     }
-    const frame = requestAnimationFrame(() => (timer = setTimeout(slice)));
-    return () => {
-      cancelAnimationFrame(frame);
-      clearTimeout(timer);
-    };
-  }, [work]);
-  return latest?.work === work ? latest.progress : NOT_BEGUN;
+    void nextPaint()
+      .then(() => book.whenIdle())
+      .then(nextPaint)
+      .then(slice);
+    return () => void (isWanted = false);
+  }, [book, begun]);
+  return latest && latest.begun === begun ? latest.progress : (begun?.first ?? NOT_BEGUN);
 }

@@ -10,3 +10,20 @@ export function groupBy<Key, Item>(items: Iterable<Item>, keyOf: (item: Item) =>
   for (const item of items) addTo(groups, keyOf(item), item);
   return groups;
 }
+
+/** Lowest first, and equals in the order given. A typed array sorts natively, with no call for each comparison. */
+export function sortByNumber<Item>(
+  items: readonly Item[],
+  numberOf: (item: Item, index: number) => number,
+): Item[] {
+  const groups = new Map<number, Item[]>();
+  for (let index = 0; index < items.length; index++)
+    addTo(groups, numberOf(items[index], index), items[index]);
+  const numbers = Float64Array.from(groups.keys()).sort();
+  const sorted: Item[] = [];
+  for (let i = 0; i < numbers.length; i++) {
+    const group = groups.get(numbers[i])!;
+    for (let j = 0; j < group.length; j++) sorted.push(group[j]);
+  }
+  return sorted;
+}

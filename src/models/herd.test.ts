@@ -23,17 +23,17 @@ test('a changed link updates every descendant, and other edits keep the cache', 
     female('D', null, 'M'),
     female('X', 'S', 'D'),
   ]);
-  expect(herd.pedigree.inbreedingOf('X').sixGenerations).toBe(0);
+  expect(herd.pedigree.ofPair('S', 'D').sixGenerations).toBe(0);
   const renamed = herd.changed([{ ...herd.get('M'), earTag: '0', name: 'Luna' }], []);
   expect(renamed.pedigree).toBe(herd.pedigree);
   const relinked = renamed.changed([female('M', 'A')], []);
-  expect(relinked.pedigree.inbreedingOf('X').sixGenerations).toBe(0.0625);
+  expect(relinked.pedigree.ofPair('S', 'D').sixGenerations).toBe(0.0625);
 });
 
 test('figures carried through additions and relinks equal those of a fresh start', () => {
   fc.assert(
     fc.property(tangledHerds(40), fc.array(fc.nat(), { maxLength: 6 }), (animals, cuts) => {
-      const figures = (herd) => herd.animals.map(({ id }) => herd.pedigree.inbreedingOf(id));
+      const figures = (herd) => herd.animals.map(({ sireId, damId }) => herd.pedigree.ofPair(sireId, damId));
       const unlinked = cuts.map((cut) => ({ ...animals[cut % animals.length], sireId: null }));
       let herd = Herd.of(animals.slice(0, animals.length >> 1));
       for (const saved of [

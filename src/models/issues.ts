@@ -54,7 +54,8 @@ export type Issue = Coded<IssueDetails>;
 export type FieldIssues<Field extends string> = { [Key in Field]?: Issue };
 
 export function hasIssues(issues: FieldIssues<string>): boolean {
-  return Object.values(issues).some(Boolean);
+  for (const field in issues) if (issues[field]) return true;
+  return false;
 }
 
 export function checkLength(text: string | null, max: number): Issue | undefined {

@@ -1,7 +1,6 @@
+import { Herd } from '@/models/herd';
 import { storedCounts } from '@test/folderDevice';
 import { addAnimal, choose, phone, screen, sees, start, tap, type, waitFor } from '@test/phone/drive';
-
-import { Pedigree } from '@/models/pedigree/pedigree';
 
 async function addFiberRecord(micron) {
   await tap('Add fiber record');
@@ -85,7 +84,7 @@ test('a rendering error shows a way back', async () => {
   await addAnimal('A-1');
   await tap('Herd list');
   const silenced = jest.spyOn(console, 'error').mockImplementation(() => {});
-  const broken = jest.spyOn(Pedigree.prototype, 'inbreedingOf').mockImplementation(() => {
+  const broken = jest.spyOn(Herd.prototype, 'get').mockImplementation(() => {
     throw new Error('fault');
   });
   await tap(/A-1/);

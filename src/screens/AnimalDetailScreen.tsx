@@ -1,14 +1,11 @@
-import { useState, type ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-
 import { AnimalGone } from '@/components/animal/AnimalGone';
-import { InbreedingCard } from '@/components/animal/InbreedingCard';
 import { Button, IconButton, TextButton } from '@/components/ui/Button';
 import { Page, PageScrollView } from '@/components/ui/Page';
 import { useAnimalDetail } from '@/hooks/useAnimalDetail';
 import { useLocale } from '@/hooks/useLocale';
 import { space } from '@/theme';
-
 import { ConditionCard } from './animal-detail/ConditionCard';
 import { DamCard } from './animal-detail/DamCard';
 import { DeleteAnimalDialog } from './animal-detail/DeleteAnimalDialog';
@@ -16,6 +13,7 @@ import { DetailHeader } from './animal-detail/DetailHeader';
 import { FactCards } from './animal-detail/FactCards';
 import { FamilyCards } from './animal-detail/FamilyCards';
 import { FiberCard } from './animal-detail/FiberCard';
+import { OwnInbreeding } from './animal-detail/OwnInbreeding';
 import { SireCard } from './animal-detail/SireCard';
 import { Toolbar } from './animal-detail/Toolbar';
 import type { ScreenProps } from './screenProps';
@@ -80,11 +78,7 @@ export function AnimalDetailScreen({ navigation, route }: ScreenProps<'AnimalDet
           animalId={animalId}
           onOpen={(recordId) => navigation.navigate('ConditionForm', { animalId, recordId })}
         />
-        <InbreedingCard
-          title={t.breeding.inbreeding}
-          inbreeding={detail.inbreeding}
-          completeness={detail.completeness}
-        />
+        <OwnInbreeding animal={animal} />
         <FamilyCards
           detail={detail}
           onOpen={(relativeId) => navigation.push('AnimalDetail', { animalId: relativeId })}

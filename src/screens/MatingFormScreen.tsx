@@ -1,5 +1,4 @@
-import { useState, type ReactElement } from 'react';
-
+import { type ReactElement, useState } from 'react';
 import { DamNotice } from '@/components/animal/DamNotice';
 import { InbreedingCard } from '@/components/animal/InbreedingCard';
 import { RiskNotice } from '@/components/animal/RiskNotice';
@@ -12,31 +11,26 @@ import { RecordFormPage } from '@/components/form/RecordFormPage';
 import { Notice } from '@/components/ui/Notice';
 import { useHerd } from '@/hooks/useBook';
 import { useLocale } from '@/hooks/useLocale';
-import { useMatingForm, useMatingStart, type MatingStart } from '@/hooks/useMatingForm';
-import { usePairing } from '@/hooks/usePairing';
+import { type MatingStart, useMatingForm, useMatingStart } from '@/hooks/useMatingForm';
+import { useOffspringFigures } from '@/hooks/useOffspringFigures';
 import { useToast } from '@/hooks/useToast';
 import { animalLabel } from '@/models/earTag';
-import { MATING_RESULTS, type MatingResult } from '@/models/enums';
-
+import { MATING_RESULTS, type MatingResult, type ParentRole } from '@/models/enums';
+import type { Animal } from '@/models/types';
 import { SirePicker } from './mating-check/SirePicker';
 import { UnfitSireNote } from './mating-check/UnfitSireNote';
 import type { ScreenProps } from './screenProps';
 
 const RESULTS = MATING_RESULTS.filter((result) => result !== 'born');
 
-function PairPreview({ damId, sireId }: { damId: string; sireId: string }): ReactElement | null {
+function PairPreview({ dam, sire }: Record<ParentRole, Animal>): ReactElement {
   const { t } = useLocale();
-  const pairing = usePairing(damId, sireId);
-  if ('code' in pairing) return null;
+  const figures = useOffspringFigures(sire.id, dam.id);
   return (
     <>
-      <RiskNotice inbreeding={pairing.inbreeding} />
-      {pairing.sire.breed !== pairing.dam.breed && <Notice tone="caution" text={t.mating.otherBreed} />}
-      <InbreedingCard
-        title={t.breeding.offspringInbreeding}
-        inbreeding={pairing.inbreeding}
-        completeness={pairing.completeness}
-      />
+      {figures && <RiskNotice inbreeding={figures.inbreeding} />}
+      {sire.breed !== dam.breed && <Notice tone="caution" text={t.mating.otherBreed} />}
+      <InbreedingCard title={t.breeding.offspringInbreeding} figures={figures} />
     </>
   );
 }
@@ -90,10 +84,10 @@ function MatingFields({
           {...form.bind('resultDate')}
         />
       )}
-      {sire && <PairPreview damId={dam.id} sireId={sire.id} />}
+      {sire && <PairPreview dam={dam} sire={sire} />}
       {isPicking && (
         <SirePicker
-          damId={dam.id}
+          dam={dam}
           onPick={({ animal }) => form.change({ sireId: animal.id })}
           onClose={() => setPicking(false)}
         />

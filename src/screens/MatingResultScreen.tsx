@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-
 import { AnimalGone } from '@/components/animal/AnimalGone';
 import { AnimalLink } from '@/components/animal/AnimalLink';
 import { DamNotice } from '@/components/animal/DamNotice';
@@ -10,19 +9,24 @@ import { Button, ButtonRow } from '@/components/ui/Button';
 import { Card, Fact } from '@/components/ui/Card';
 import { LinkRow } from '@/components/ui/LinkRow';
 import { Page, PageScrollView } from '@/components/ui/Page';
+import { useHerd } from '@/hooks/useBook';
 import { useLocale } from '@/hooks/useLocale';
-import { usePairing } from '@/hooks/usePairing';
+import { useOffspringFigures } from '@/hooks/useOffspringFigures';
 import { animalLabel } from '@/models/earTag';
 import { PARENT_ROLES } from '@/models/enums';
-
+import { pairingOf } from '@/selectors/pairing';
 import { UnfitSireNote } from './mating-check/UnfitSireNote';
 import type { ScreenProps } from './screenProps';
 
 export function MatingResultScreen({ navigation, route }: ScreenProps<'MatingResult'>): ReactElement {
   const { t, format } = useLocale();
-  const pairing = usePairing(route.params.damId, route.params.sireId);
+  const herd = useHerd();
+  const { damId, sireId } = route.params;
+  const pairing = pairingOf(herd, damId, sireId);
+  const figures = useOffspringFigures(sireId, damId);
   if ('code' in pairing) return <AnimalGone issue={pairing} onBack={navigation.goBack} />;
-  const { inbreeding, commonAncestors, dam, sire } = pairing;
+  const { dam, sire } = pairing;
+  const commonAncestors = figures && herd.pedigree.commonAncestors(damId, sireId);
 
   const open = (animalId: string) => navigation.push('AnimalDetail', { animalId });
 
@@ -42,29 +46,27 @@ export function MatingResultScreen({ navigation, route }: ScreenProps<'MatingRes
       }
     >
       <PageScrollView>
-        <RiskNotice inbreeding={inbreeding} />
+        {figures && <RiskNotice inbreeding={figures.inbreeding} />}
         <DamNotice dam={dam} />
-        <InbreedingCard
-          title={t.breeding.offspringInbreeding}
-          inbreeding={inbreeding}
-          completeness={pairing.completeness}
-        />
+        <InbreedingCard title={t.breeding.offspringInbreeding} figures={figures} />
         <Card title={t.detail.parents}>
           {PARENT_ROLES.map((role) => (
             <AnimalLink key={role} caption={t.field[role]} animal={pairing[role]} onOpen={open} />
           ))}
           <UnfitSireNote sire={sire} />
         </Card>
-        <Card title={t.breeding.commonAncestors}>
-          <AppText variant="small">
-            {commonAncestors.length > 0 ? t.breeding.sharesKey : t.breeding.noCommonAncestors}
-          </AppText>
-          {commonAncestors.map(({ animal, share }) => (
-            <LinkRow key={animal.id} onPress={() => open(animal.id)}>
-              <Fact label={animalLabel(animal)} value={format.percent(share)} />
-            </LinkRow>
-          ))}
-        </Card>
+        {commonAncestors && (
+          <Card title={t.breeding.commonAncestors}>
+            <AppText variant="small">
+              {commonAncestors.length > 0 ? t.breeding.sharesKey : t.breeding.noCommonAncestors}
+            </AppText>
+            {commonAncestors.map(({ id, share }) => (
+              <LinkRow key={id} onPress={() => open(id)}>
+                <Fact label={animalLabel(herd.get(id)!)} value={format.percent(share)} />
+              </LinkRow>
+            ))}
+          </Card>
+        )}
       </PageScrollView>
     </Page>
   );

@@ -46,6 +46,8 @@ export function breedingWork(
 
   for (const { animal, order, searchText } of herd.members) {
     if (animal.sex !== 'F' || animal.status !== 'Active') continue;
+    const isCarrying = mayBeCarrying(animal);
+    if (!isCarrying && !plans.has(animal.id)) continue;
     const item = (part: WorkPart, mating?: Mating, planned?: PlannedSire) => ({
       animal,
       order,
@@ -54,9 +56,7 @@ export function breedingWork(
       mating,
       planned,
     });
-    const open = mayBeCarrying(animal)
-      ? openMatings(matingsOfDam(animal, matings.get(animal.id) ?? [], today))
-      : [];
+    const open = isCarrying ? openMatings(matingsOfDam(animal, matings.get(animal.id) ?? [], today)) : [];
     for (const mating of open) {
       const { date, result } = mating;
       if (result === 'pregnant' || (date !== null && date <= dueBy)) work.due.push(item('due', mating));

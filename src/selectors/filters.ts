@@ -1,10 +1,9 @@
 import { likelyDayOf } from '@/models/birthDates';
 import { categoryOn } from '@/models/category';
 import type { Breed, Category, ReproStatus, Sex, Status } from '@/models/enums';
-import { groupBy } from '@/models/groups';
+import { sortByNumber } from '@/models/groups';
 import type { HerdEntry } from '@/models/herd';
 import type { Animal, ByAnimal, CalendarDay, FiberRecord } from '@/models/types';
-
 import { latestMicron } from './history';
 
 export interface Filters {
@@ -60,10 +59,8 @@ export function sortHerd(
   if (sort === 'tag') return entries;
   const keyOf = needsFiber(sort)
     ? ({ id }: Animal) => latestMicron(fiber?.get(id) ?? [], today)
-    : ({ birthDate }: Animal) => birthDate && Number(likelyDayOf(birthDate, today).replaceAll('-', ''));
-  // Sorting the distinct keys calls the comparison far less often than sorting the animals would.
-  const groups = groupBy(entries, ({ animal }) => keyOf(animal));
-  const keys = [...Float64Array.from([...groups.keys()].filter((key) => typeof key === 'number')).sort()];
-  if (sort === 'youngest' || sort === 'coarsest') keys.reverse();
-  return [...keys, null].flatMap((key) => groups.get(key) ?? []);
+    : ({ birthDate }: Animal) =>
+        birthDate ? Number(likelyDayOf(birthDate, today).replaceAll('-', '')) : null;
+  const sign = sort === 'youngest' || sort === 'coarsest' ? -1 : 1;
+  return sortByNumber(entries, ({ animal }) => sign * (keyOf(animal) || sign * Infinity));
 }

@@ -3,9 +3,8 @@ import { unfitnessOf } from '@/models/fitness';
 import { groupBy } from '@/models/groups';
 import { Herd } from '@/models/herd';
 import { asDisplayed } from '@/models/pedigree/risk';
-import type { Steps } from '@/models/steps';
+import { asPart, type Steps } from '@/models/steps';
 import type { Animal, CalendarDay } from '@/models/types';
-
 import type { WorkItem } from './breedingWork';
 
 export type Staleness = 'sireGone' | 'relinked';
@@ -26,8 +25,10 @@ export function usableSire(herd: Herd, sireId: string, today: CalendarDay): Anim
 /** Checks each planned pair against the herd as it is now. */
 export function* reviewPlan(herd: Herd, items: readonly WorkItem[], today: CalendarDay): Steps<SavedPlan> {
   const plan: SavedPlan = { pairs: [], stale: new Map() };
+  yield 0;
   for (const [sireId, own] of groupBy(items, ({ planned }) => planned!.sireId)) {
     const sire = usableSire(herd, sireId, today);
+    if (sire) yield* asPart(herd.pedigree.prepare(sireId), plan.pairs.length / items.length, 0);
     const figures =
       sire &&
       herd.pedigree.matings(

@@ -1,8 +1,7 @@
 import { isOnFarm } from '@/models/animalRules';
 import { tagKey } from '@/models/earTag';
-import type { Herd, HerdEntry } from '@/models/herd';
+import type { HerdEntry } from '@/models/herd';
 import { searchKey, tidy } from '@/models/text';
-import type { Animal } from '@/models/types';
 
 /** The entries whose tag or name holds every word typed. A tag typed in full comes first. */
 export function search<Entry extends HerdEntry>(entries: readonly Entry[], query: string): readonly Entry[] {
@@ -32,9 +31,4 @@ export function matchTag(entries: readonly HerdEntry[], typed: string): readonly
   const whole = withWholeTag(found, typed);
   if (whole.length > 0) return tagKey(whole[0].animal.earTag) === tagKey(tidy(typed)) ? [whole[0]] : whole;
   return found.filter(({ animal }) => isOnFarm(animal));
-}
-
-export function entriesOf(herd: Herd, animals: readonly Animal[]): HerdEntry[] {
-  const wanted = new Set(animals);
-  return herd.entries.filter((entry) => wanted.has(entry.animal));
 }

@@ -1,9 +1,7 @@
 import { expect, test } from 'vitest';
-
-import { anAnimal, female, male, TODAY } from '@test/animals';
-
 import { Herd } from '@/models/herd';
-
+import { finish } from '@/models/steps';
+import { anAnimal, female, male, TODAY } from '@test/animals';
 import { ancestorTree } from './ancestorTree';
 import { conditionNewestFirst } from './history';
 import { search } from './search';
@@ -46,7 +44,7 @@ test('sires rank: usable, then too close, then unfit; own breed, herdsires and k
     ...[male('SON', 'OLD', 'D', { category: 'Tui' }), male('WETHER', null, null, { category: 'Wether' })],
   ]);
   expect(
-    rankSires(herd, herd.get('D'), TODAY).map(
+    finish(rankSires(herd, herd.get('D'), TODAY)).map(
       (sire) => `${sire.animal.earTag} ${sire.unfitness ?? sire.group}`,
     ),
   ).toEqual([

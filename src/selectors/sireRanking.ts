@@ -1,7 +1,8 @@
-import { isHerdsire, lacksParent, unfitnessOf, type Unfitness } from '@/models/fitness';
+import { isHerdsire, lacksParent, type Unfitness, unfitnessOf } from '@/models/fitness';
+import { sortByNumber } from '@/models/groups';
 import { Herd, type HerdEntry } from '@/models/herd';
-import { asDisplayed, matingRisk, type Inbreeding } from '@/models/pedigree/risk';
-import { recordOf } from '@/models/recordOf';
+import { asDisplayed, type Inbreeding, inbreedingAt, isAtWarningLevel } from '@/models/pedigree/risk';
+import type { Steps } from '@/models/steps';
 import type { Animal, CalendarDay } from '@/models/types';
 
 const GROUPS = ['fit', 'otherBreed', 'tooClose', 'unfit'] as const;
@@ -12,42 +13,44 @@ export interface RankedSire extends HerdEntry {
   group: SireGroup;
   unfitness: Unfitness | null;
   isParentUnknown: boolean;
-  /** The place within the group, lowest first. */
-  rank: number;
 }
 
 /** Above any displayed figure, so that these decide before the figure does. */
+const LATER_GROUP = 400_000;
 const NOT_HERDSIRE = 200_000;
 const PARENT_UNKNOWN = 100_000;
 
-function groupOf(sire: Animal, dam: Animal, inbreeding: Inbreeding, unfitness: Unfitness | null): SireGroup {
+function groupOf(sire: Animal, dam: Animal, sixGenerations: number, unfitness: Unfitness | null): SireGroup {
   if (unfitness) return 'unfit';
-  if (matingRisk(inbreeding) === 'warning') return 'tooClose';
+  if (isAtWarningLevel(sixGenerations)) return 'tooClose';
   return sire.breed === dam.breed ? 'fit' : 'otherBreed';
 }
 
 /** The herd's males, best first. Among the usable: herdsires, then known parents, then the lowest figure. */
-export function rankSires(herd: Herd, dam: Animal, today: CalendarDay): RankedSire[] {
+export function* rankSires(herd: Herd, dam: Animal, today: CalendarDay): Steps<RankedSire[]> {
+  yield* herd.pedigree.prepare(dam.id);
   const males = herd.members.filter(({ animal }) => animal.sex === 'M');
-  const matings = herd.pedigree.matings(
+  const figures = herd.pedigree.figuresWith(
     dam.id,
     males.map(({ animal }) => animal.id),
   );
-  const groups = recordOf(GROUPS, (): RankedSire[] => []);
-  males.forEach(({ animal, order, searchText }, index) => {
-    const inbreeding = matings[index];
+  // One number for each, with the all-generations figure as its fraction.
+  const ranks = new Float64Array(males.length);
+  const sires = males.map(({ animal, order, searchText }, index): RankedSire => {
+    const inbreeding = inbreedingAt(figures, index);
     const unfitness = unfitnessOf(animal, today);
     const isParentUnknown = lacksParent(animal, herd);
-    const group = groupOf(animal, dam, inbreeding, unfitness);
-    let rank = asDisplayed(inbreeding.sixGenerations);
-    if (group === 'fit' || group === 'otherBreed') {
-      rank += (isHerdsire(animal) ? 0 : NOT_HERDSIRE) + (isParentUnknown ? PARENT_UNKNOWN : 0);
-    }
-    groups[group].push({ animal, order, searchText, inbreeding, group, unfitness, isParentUnknown, rank });
+    const group = groupOf(animal, dam, inbreeding.sixGenerations, unfitness);
+    const isUsable = group === 'fit' || group === 'otherBreed';
+    const standing = isUsable
+      ? (isHerdsire(animal) ? 0 : NOT_HERDSIRE) + (isParentUnknown ? PARENT_UNKNOWN : 0)
+      : 0;
+    ranks[index] =
+      GROUPS.indexOf(group) * LATER_GROUP +
+      standing +
+      asDisplayed(inbreeding.sixGenerations) +
+      inbreeding.allGenerations / 2;
+    return { animal, order, searchText, inbreeding, group, unfitness, isParentUnknown };
   });
-  return GROUPS.flatMap((group) =>
-    groups[group].sort(
-      (a, b) => a.rank - b.rank || a.inbreeding.allGenerations - b.inbreeding.allGenerations,
-    ),
-  );
+  return sortByNumber(sires, (_, index) => ranks[index]);
 }

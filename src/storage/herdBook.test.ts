@@ -138,7 +138,7 @@ describe('reading records', () => {
     const { book, device } = await launch(first.device.root);
     const getAll = vi.spyOn(device.sql, 'getAllAsync');
     const loadAll = () =>
-      Promise.all(HISTORY_NAMES.flatMap((name) => ['A', 'B', 'C'].map((id) => book.load(name, id))));
+      Promise.all(HISTORY_NAMES.flatMap((name) => ['A', 'B', 'C'].map((id) => book.load(name, [id]))));
     await loadAll();
     await add(book, 'A', {}, 4);
     await loadAll();

@@ -68,8 +68,8 @@ export class HerdBook {
     return this.enqueue(() => action(this.context()));
   }
 
-  /** Brings an animal's records into the state. The rows of a list ask together, and share one query. */
-  load(name: HistoryName, animalId: string): Promise<Done | Failure> {
+  /** Brings these animals' records into the state. The rows of a list ask together, and share one query. */
+  load(name: HistoryName, ids: readonly string[]): Promise<Done | Failure> {
     let batch = this.wanted.get(name);
     if (!batch) {
       const animalIds = new Set<string>();
@@ -80,7 +80,7 @@ export class HerdBook {
       });
       this.wanted.set(name, (batch = { animalIds, loading }));
     }
-    batch.animalIds.add(animalId);
+    for (const id of ids) batch.animalIds.add(id);
     return batch.loading;
   }
 
@@ -101,6 +101,11 @@ export class HerdBook {
 
   countRecords(): Promise<{ kind: 'counted'; counts: RecordCounts } | Failure> {
     return this.enqueue(async () => ({ kind: 'counted', counts: await countRecords(this.repository) }));
+  }
+
+  /** Resolves once all that has been asked for so far is done. */
+  whenIdle(): Promise<void> {
+    return this.queue(() => {});
   }
 
   /** Refuses every action that has not begun, and hands over the repository once the last one ends. */

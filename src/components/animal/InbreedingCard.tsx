@@ -1,23 +1,30 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-
+import { AppText } from '@/components/ui/AppText';
+import { Card } from '@/components/ui/Card';
+import { Working } from '@/components/ui/Working';
+import { WrapRow } from '@/components/ui/WrapRow';
 import { useLocale } from '@/hooks/useLocale';
+import type { OffspringFigures } from '@/hooks/useOffspringFigures';
 import { describeCompleteness } from '@/i18n/pedigreeNotes';
-import type { Completeness } from '@/models/pedigree/completeness';
-import { figuresDiffer, type Inbreeding } from '@/models/pedigree/risk';
+import { figuresDiffer } from '@/models/pedigree/risk';
 
-import { AppText } from '../ui/AppText';
-import { Card } from '../ui/Card';
-import { WrapRow } from '../ui/WrapRow';
-
-interface Props {
+/** `figures` are undefined while they are being worked out. */
+export function InbreedingCard({
+  title,
+  figures,
+}: {
   title: string;
-  inbreeding: Inbreeding;
-  completeness: Completeness;
-}
-
-export function InbreedingCard({ title, inbreeding, completeness }: Props): ReactElement {
+  figures: OffspringFigures | undefined;
+}): ReactElement {
   const { t, format } = useLocale();
+  if (!figures)
+    return (
+      <Card title={title}>
+        <Working label={t.breeding.workingOut} />
+      </Card>
+    );
+  const { inbreeding, completeness } = figures;
   return (
     <Card title={title}>
       <View>

@@ -1,4 +1,4 @@
-import { animalFacts, type AnimalFact } from '@/i18n/animalFacts';
+import { type AnimalFact, animalFacts } from '@/i18n/animalFacts';
 import { measureLabel } from '@/i18n/labels';
 import type { Locale } from '@/i18n/locale';
 import { animalLabel } from '@/models/earTag';
@@ -6,8 +6,7 @@ import { FIBER_MEASURES, type FleeceUnit, type ParentRole } from '@/models/enums
 import { PARENT_FIELD } from '@/models/parentRules';
 import type { Animal, AnimalFields, CalendarDay } from '@/models/types';
 import { shownMeasure } from '@/models/units';
-
-import { changedFields } from './animals/applyRows';
+import { ANIMAL_FIELDS, readsDifferently } from './animals/applyRows';
 import type { ImportRow } from './importRow';
 import type { ImportPlan } from './plan';
 import { excerpt } from './report';
@@ -80,7 +79,7 @@ export function rowDescriber(
     const after = factsOf(animal);
     if (stored) {
       const before = factsOf(stored);
-      return changedFields(stored, animal, today).map((field) =>
+      return ANIMAL_FIELDS.filter((field) => readsDifferently(field, stored, animal, today)).map((field) =>
         change(after[field].label, before[field].value, after[field].value),
       );
     }

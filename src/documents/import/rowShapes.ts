@@ -17,10 +17,10 @@ export function withoutTotalRow(sheet: Sheet, { positions }: Header): Sheet {
 
 /** Two stray quotes are valid CSV, yet fold the rows between them into one cell. */
 export function findFoldedRow(
-  { rows, delimiter }: Sheet,
+  { rows, delimiter, hasQuotes }: Sheet,
   { positions, headings }: Header,
 ): number | undefined {
-  if (delimiter === null) return undefined;
+  if (delimiter === null || !hasQuotes) return undefined;
   const looksLikeRow = (line: string) => {
     const cells = line.split(delimiter);
     if (positions.sex === undefined)

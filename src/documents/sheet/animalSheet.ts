@@ -92,7 +92,7 @@ function pedigree({ animal, herd, locale }: SheetSource): Html {
 }
 
 function inbreeding({ animal, herd, locale: { t, format } }: SheetSource): Html {
-  const figures = herd.pedigree.inbreedingOf(animal.id);
+  const figures = herd.pedigree.ofPair(animal.sireId, animal.damId);
   const allGenerations = t.breeding.allGenerations(format.percent(figures.allGenerations));
   return markup`<section class="whole">
     <h2>${t.breeding.inbreeding}</h2>

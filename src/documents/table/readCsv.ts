@@ -53,7 +53,7 @@ export function readCsv(fileText: string, scoreOf: HeaderScore): Sheet | Refusal
   if (isOutOfShape(text)) return { code: 'notATable' };
   const { delimiter, index } = findHeader(text, scoreOf);
 
-  const sheet: Sheet = { name: '', headings: [], rows: [], delimiter };
+  const sheet: Sheet = { name: '', headings: [], rows: [], delimiter, hasQuotes: text.includes('"') };
   const { rows } = sheet;
   let rowNumber = 0;
   Papa.parse<string[]>(text, {

@@ -21,6 +21,8 @@ export interface Sheet {
   rows: SheetRow[];
   /** Null for a workbook. */
   delimiter: string | null;
+  /** Only then can a CSV cell hold a line break. */
+  hasQuotes?: boolean;
   /** A workbook's cell that holds a number or a date: the text that it shows, and its number unless it is a date. */
   typedCell?(row: SheetRow, position: number): { shown: string; number: number | null } | undefined;
   /** Why its rows can't be used. */
@@ -62,7 +64,9 @@ export function columnLetters(position: number): string {
 
 /** A column's trimmed cells, one for each row. */
 export function cellsAt({ rows }: Sheet, position: number): string[] {
-  return rows.map(({ cells }) => cells[position]?.trim() ?? '');
+  const cells = Array<string>(rows.length);
+  for (let index = 0; index < rows.length; index++) cells[index] = rows[index].cells[position]?.trim() ?? '';
+  return cells;
 }
 
 /** The same as the sheet shows them: 457 formatted as `0000` is "0457". */
@@ -72,4 +76,19 @@ export function shownAt(sheet: Sheet, position: number): string[] {
   return typedCell
     ? cells.map((cell, index) => typedCell(rows[index], position)?.shown.trim() ?? cell)
     : cells;
+}
+
+/** Reads each distinct cell of a column once, as it is shown. Most columns repeat a few words. */
+export function readShown<Value>(sheet: Sheet, position: number, read: (cell: string) => Value): Value[] {
+  const { rows } = sheet;
+  const shown = sheet.typedCell && shownAt(sheet, position);
+  const known = new Map<string | undefined, Value>();
+  const values = Array<Value>(rows.length);
+  for (let index = 0; index < rows.length; index++) {
+    const cell: string | undefined = shown ? shown[index] : rows[index].cells[position];
+    let value = known.get(cell);
+    if (value === undefined) known.set(cell, (value = read(cell?.trim() ?? '')));
+    values[index] = value;
+  }
+  return values;
 }

@@ -4,6 +4,7 @@ const generations = counted('generation', 'generations');
 
 export const breeding = {
   inbreeding: 'Inbreeding coefficient',
+  workingOut: 'Working out the inbreeding…',
   sixGenerations: 'Counting up to 6 generations',
   allGenerations: (percent: string) => `${percent} over all recorded generations`,
   complete: (count: number) => `All ancestors are known for ${generations(count)}.`,

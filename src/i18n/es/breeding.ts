@@ -5,6 +5,7 @@ const generations = counted('generación', 'generaciones');
 
 export const breeding: typeof english.breeding = {
   inbreeding: 'Consanguinidad',
+  workingOut: 'Calculando la consanguinidad…',
   sixGenerations: 'Contando hasta 6 generaciones',
   allGenerations: (percent) => `${percent} en todas las generaciones registradas`,
   complete: (count) => `Se conoce a todos los ancestros de ${generations(count)}.`,

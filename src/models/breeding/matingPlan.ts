@@ -58,6 +58,7 @@ function* planBreed(
   const figures: Figures[] = [];
   let total = 0;
   for (const [sire, { animal }] of sires.entries()) {
+    yield* asPart(pedigree.prepare(animal.id), sire / sires.length / 2, 0);
     const { sixGenerations, allGenerations } = (figures[sire] = pedigree.figuresWith(animal.id, damIds));
     for (let dam = 0; dam < dams.length; dam++) {
       total += allGenerations[dam];

@@ -27,7 +27,7 @@ export function isLoss({ result }: MatingOutcome): boolean {
 }
 
 export function oldestFirst(matings: readonly Mating[]): Mating[] {
-  return [...matings].sort((a, b) => compareText(dayOfMating(a), dayOfMating(b)));
+  return matings.slice().sort((a, b) => compareText(dayOfMating(a), dayOfMating(b)));
 }
 
 /**

@@ -1,11 +1,17 @@
-import { UNKNOWN, type Lineage } from './lineage';
+import { addTo } from '@/models/groups';
+import { finish, type Steps } from '@/models/steps';
+import { type Lineage, UNKNOWN } from './lineage';
+import { sharedLines } from './sharedLines';
 
 /**
  * A way to get the inbreeding of the offspring of one parent with each of its mates.
  * It may rely on `inbreeding` being filled in for that parent and its ancestors.
  */
 export interface Method {
-  offspring(parent: number, mates: readonly number[]): number[];
+  /** `line`, if given, holds all of them and all their ancestors, parents before offspring. */
+  offspring(parent: number, mates: readonly number[], line?: Int32Array): number[];
+  /** Whether it goes faster with a `line`. */
+  takesLine: boolean;
 }
 
 export type CreateMethod<M extends Method> = (lineage: Lineage, inbreeding: Float64Array) => M;
@@ -33,36 +39,39 @@ export class Coefficients<M extends Method = Method> {
   }
 
   of(animals: readonly number[]): number[] {
-    this.settle(animals);
+    finish(this.settle(animals));
     return animals.map((animal) => this.inbreeding[animal]);
   }
 
   ofOffspring(parent: number, mates: readonly number[]): number[] {
-    this.settle([parent]);
+    finish(this.settle([parent]));
     return this.method.offspring(parent, mates);
   }
 
-  /** Works sire by sire, oldest first: both methods do most of their work once for all of a sire's mates. */
-  private settle(animals: readonly number[]): void {
-    const { inbreeding, isKnown, method } = this;
-    const { sires, dams, ancestry } = this.lineage;
-    const order = ancestry(animals.filter((animal) => !isKnown[animal]));
+  /**
+   * Works out the animals and all their ancestors. It goes sire by sire, oldest first: both methods do most of their
+   * work once for all of a sire's mates. Nothing counts as known until the end, so it can be abandoned at any step.
+   */
+  *settle(animals: readonly number[]): Steps<void> {
+    const { inbreeding, isKnown, method, lineage } = this;
+    const { sires, dams } = lineage;
+    const order = lineage.ancestry(animals.filter((animal) => !isKnown[animal]));
     const families = new Map<number, number[]>();
     for (let i = 0; i < order.length; i++) {
       const animal = order[i];
-      if (isKnown[animal]) continue;
-      isKnown[animal] = 1;
-      if (sires[animal] === UNKNOWN || dams[animal] === UNKNOWN) continue;
-      const family = families.get(sires[animal]);
-      if (family) family.push(animal);
-      else families.set(sires[animal], [animal]);
+      if (!isKnown[animal] && sires[animal] !== UNKNOWN && dams[animal] !== UNKNOWN)
+        addTo(families, sires[animal], animal);
     }
+
+    const lineFor = method.takesLine && families.size > 1 ? sharedLines(lineage, order) : undefined;
     for (let i = 0; i < order.length; i++) {
       const family = families.get(order[i]);
       if (!family) continue;
       const mates = family.map((child) => dams[child]);
-      const results = method.offspring(order[i], mates);
+      const results = method.offspring(order[i], mates, lineFor?.(order[i], mates));
       for (let child = 0; child < family.length; child++) inbreeding[family[child]] = results[child];
+      yield i / order.length;
     }
+    for (let i = 0; i < order.length; i++) isKnown[order[i]] = 1;
   }
 }

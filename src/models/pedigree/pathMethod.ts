@@ -87,6 +87,7 @@ export function createPathMethod({ size, sires, dams }: Lineage, inbreeding: Flo
   }
 
   return {
+    takesLine: false,
     offspring(parent, mates) {
       layOut(parent);
       return mates.map((mate) => climb(mate, MAX_STEPS, false));

@@ -41,13 +41,13 @@ describe('textbook matings', () => {
     ],
   ])('%s', (_, parents, expected) => {
     const pedigree = new Pedigree([...founders, ...parents, female('X', 'S', 'D')]);
-    expect(pedigree.inbreedingOf('X')).toEqual({ sixGenerations: expected, allGenerations: expected });
+    expect(pedigree.ofPair('S', 'D')).toEqual({ sixGenerations: expected, allGenerations: expected });
   });
 
   test('an ancestor counts in generation six and not in generation seven', () => {
-    expect(new Pedigree(linesFromOneMale(5, 5)).inbreedingOf('X').sixGenerations).toBe(0.5 ** 11);
+    expect(new Pedigree(linesFromOneMale(5, 5)).ofPair('s5', 'D').sixGenerations).toBe(0.5 ** 11);
     for (const animals of [linesFromOneMale(6, 2), linesFromOneMale(2, 6)]) {
-      expect(new Pedigree(animals).inbreedingOf('X')).toEqual({
+      expect(new Pedigree(animals).ofPair(animals.at(-1).sireId, 'D')).toEqual({
         sixGenerations: 0,
         allGenerations: 0.5 ** 9,
       });
@@ -70,9 +70,9 @@ describe('any herd', () => {
         const singly = new Pedigree(shuffled);
         const six = together.sixGenerations(ids);
         const all = together.allGenerations(ids);
-        for (const { id } of shuffled) {
+        for (const { id, sireId, damId } of shuffled) {
           const index = ids.indexOf(id);
-          const alone = singly.inbreedingOf(id);
+          const alone = singly.ofPair(sireId, damId);
           for (const value of [six[index], alone.sixGenerations]) {
             expect(value).toBeCloseTo(literal.inbreeding(id), 12);
           }
@@ -113,8 +113,8 @@ test('5,000 generations of brother and sister do not overflow the stack', () => 
     animals.push(male(`S${i}`, `S${i - 1}`, `D${i - 1}`), female(`D${i}`, `S${i - 1}`, `D${i - 1}`));
   }
   const pedigree = new Pedigree(animals.reverse());
-  expect(pedigree.inbreedingOf('D5000').allGenerations).toBeCloseTo(1, 9);
-  expect(pedigree.inbreedingOf('D5000').sixGenerations).toBeGreaterThan(0.9);
+  expect(pedigree.ofPair('S4999', 'D4999').allGenerations).toBeCloseTo(1, 9);
+  expect(pedigree.ofPair('S4999', 'D4999').sixGenerations).toBeGreaterThan(0.9);
   expect(pedigree.lineOf('S0').size).toBe(10_001);
   expect(pedigree.completeness('S5000', 'D5000').generations).toBe(5001);
 });

@@ -1,10 +1,11 @@
+import { asPart, type Steps } from '@/models/steps';
 import type { Animal } from '../types';
 import { Coefficients } from './coefficients';
 import { createColumnMethod } from './columnMethod';
 import type { Completeness } from './completeness';
-import { createLineage, UNKNOWN, withDescendants, type Lineage } from './lineage';
+import { createLineage, type Lineage, UNKNOWN, withDescendants } from './lineage';
 import { createPathMethod, type PathMethod } from './pathMethod';
-import { inbreedingAt, type Figures, type Inbreeding } from './risk';
+import { type Figures, type Inbreeding, inbreedingAt } from './risk';
 
 type Linked = Pick<Animal, 'id' | 'sireId' | 'damId'>;
 
@@ -51,12 +52,18 @@ export class Pedigree {
     return this.byColumns.of(ids.map(this.numberOf));
   }
 
-  /** Worked out as its parents' mating, which needs the figures of only the dam's ancestors. */
-  inbreedingOf(id: string): Inbreeding {
-    const sire = this.lineage.sires[this.numberOf(id)];
-    const dam = this.lineage.dams[this.numberOf(id)];
-    if (sire === UNKNOWN || dam === UNKNOWN) return { sixGenerations: 0, allGenerations: 0 };
-    return this.matings(this.ids[dam - 1], [this.ids[sire - 1]])[0];
+  /** The slow part of any figure for this parent's offspring, in steps. Afterwards such figures are quick. */
+  *prepare(parentId: string | null): Steps<void> {
+    const parent = [this.numberOf(parentId)];
+    yield 0;
+    yield* asPart(this.byPaths.settle(parent), 0, 0.2);
+    yield* asPart(this.byColumns.settle(parent), 0.2, 0.8);
+  }
+
+  /** The figures of an offspring of these parents, which need those of only the dam's ancestors. */
+  ofPair(sireId: string | null, damId: string | null): Inbreeding {
+    const isKnown = this.numbers.has(sireId) && this.numbers.has(damId);
+    return isKnown ? this.matings(damId!, [sireId!])[0] : { sixGenerations: 0, allGenerations: 0 };
   }
 
   /** The inbreeding that the dam's offspring would have with each sire. */

@@ -1,29 +1,37 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-
 import { DamNotice } from '@/components/animal/DamNotice';
 import { SearchableList } from '@/components/animal/SearchableList';
 import { AppText } from '@/components/ui/AppText';
 import { ListHeading } from '@/components/ui/ListHeading';
+import { PageScrollView } from '@/components/ui/Page';
+import { Working } from '@/components/ui/Working';
 import { useLocale } from '@/hooks/useLocale';
+import { useSireRanking } from '@/hooks/useSireRanking';
 import { animalLabel } from '@/models/earTag';
 import type { Animal } from '@/models/types';
 import type { RankedSire } from '@/selectors/sireRanking';
 import { space } from '@/theme';
-
 import { SireRow } from './SireRow';
 
-/** The herd's males for one dam, in their groups. */
-export function SireList({
-  dam,
-  sires,
-  onChoose,
-}: {
+interface Props {
   dam: Animal;
-  sires: readonly RankedSire[];
-  onChoose(sireId: string): void;
-}): ReactElement {
+  /** Without it, every male is listed. */
+  among?: ReadonlySet<string>;
+  onChoose(sire: RankedSire): void;
+}
+
+/** The herd's males for one dam, in their groups. */
+export function SireList({ dam, among, onChoose }: Props): ReactElement {
   const { t } = useLocale();
+  const ranked = useSireRanking(dam);
+  if (!ranked)
+    return (
+      <PageScrollView>
+        <Working label={t.breeding.workingOut} />
+      </PageScrollView>
+    );
+  const sires = among ? ranked.filter(({ animal }) => among.has(animal.id)) : ranked;
   return (
     <SearchableList
       entries={sires}
@@ -42,7 +50,7 @@ export function SireList({
               isWarning={sire.group === 'tooClose' || sire.group === 'unfit'}
             />
           )}
-          <SireRow sire={sire} onPress={onChoose} />
+          <SireRow sire={sire} onPress={() => onChoose(sire)} />
         </>
       )}
     />

@@ -1,15 +1,12 @@
 import type { ReactElement, ReactNode } from 'react';
-
 import { ModalPage } from '@/components/ui/ModalPage';
 import { useLocale } from '@/hooks/useLocale';
-import { useSireRanking } from '@/hooks/useSireRanking';
+import type { Animal } from '@/models/types';
 import type { RankedSire } from '@/selectors/sireRanking';
-
 import { SireList } from './SireList';
 
 interface Props {
-  damId: string;
-  /** Without it, every male is offered. */
+  dam: Animal;
   among?: ReadonlySet<string>;
   onPick(sire: RankedSire): void;
   onClose(): void;
@@ -17,19 +14,16 @@ interface Props {
 }
 
 /** The mating check's list, for choosing a sire on another screen. */
-export function SirePicker({ damId, among, onPick, onClose, footer }: Props): ReactElement | null {
+export function SirePicker({ dam, among, onPick, onClose, footer }: Props): ReactElement {
   const { t } = useLocale();
-  const ranking = useSireRanking(damId);
-  if (!ranking) return null;
-  const sires = among ? ranking.sires.filter(({ animal }) => among.has(animal.id)) : ranking.sires;
 
-  function pick(sireId: string): void {
+  function pick(sire: RankedSire): void {
     onClose();
-    onPick(sires.find(({ animal }) => animal.id === sireId)!);
+    onPick(sire);
   }
   return (
     <ModalPage title={t.form.chooseParent.sire} onClose={onClose} footer={footer}>
-      <SireList dam={ranking.dam} sires={sires} onChoose={pick} />
+      <SireList dam={dam} among={among} onChoose={pick} />
     </ModalPage>
   );
 }

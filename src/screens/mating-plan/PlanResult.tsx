@@ -125,7 +125,7 @@ export function PlanResult({
       />
       {moving && (
         <SirePicker
-          damId={moving.id}
+          dam={moving}
           among={
             new Set(request.sires.flatMap(({ animal }) => (animal.breed === moving.breed ? animal.id : [])))
           }

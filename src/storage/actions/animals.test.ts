@@ -1,16 +1,14 @@
 import { afterEach, describe, expect, test, vi } from 'vitest';
-
-import { add, aFiberRecord, aMating, edit, recordsFor } from '@test/bookActions';
-import { bytesIn, damagePage, launch, storedCounts, storedRecords } from '@test/folderDevice';
-import { english } from '@test/importing';
-
 import { animalSheet } from '@/documents/sheet/animalSheet';
 import { categoryOn } from '@/models/category';
 import { currentDay } from '@/models/dates';
 import { unfitnessOf } from '@/models/fitness';
+import { finish } from '@/models/steps';
 import { conditionNewestFirst } from '@/selectors/history';
 import { rankSires } from '@/selectors/sireRanking';
-
+import { add, aFiberRecord, aMating, edit, recordsFor } from '@test/bookActions';
+import { bytesIn, damagePage, launch, storedCounts, storedRecords } from '@test/folderDevice';
+import { english } from '@test/importing';
 import { done } from './action';
 import { markAsLeft } from './animals';
 import { saveFiberRecord, setTodaysScore } from './records';
@@ -32,7 +30,9 @@ describe('category', () => {
 
     setClock('2030-01-06');
     const { herd, settings } = (await launch(device.root)).book.state;
-    expect(rankSires(herd, herd.get('D'), currentDay())).toMatchObject([{ group: 'fit', unfitness: null }]);
+    expect(finish(rankSires(herd, herd.get('D'), currentDay()))).toMatchObject([
+      { group: 'fit', unfitness: null },
+    ]);
     const source = {
       herd,
       settings,
@@ -128,7 +128,7 @@ describe('damage', () => {
     const { book } = await launch(first.device.root);
     expect((await edit(book, 'A', { name: 'Killa' })).kind).toBe('done');
     expect((await book.run(setTodaysScore('A', 3))).kind).toBe('done');
-    expect(await book.load('fiberRecords', 'A')).toMatchObject({ kind: 'failed', cause: 'damaged' });
+    expect(await book.load('fiberRecords', ['A'])).toMatchObject({ kind: 'failed', cause: 'damaged' });
   });
 
   test('to an offspring’s record leaves its parent protected', async () => {

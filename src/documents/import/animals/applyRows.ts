@@ -7,20 +7,19 @@ import {
   type Reading,
 } from '@/documents/import/importRow';
 import {
+  type AnimalIdentity,
+  type AnimalInput,
+  type AnimalIssues,
   blankAnimal,
   checkOwnFields,
   completeAnimal,
   unchangedInput,
-  type AnimalIdentity,
-  type AnimalInput,
-  type AnimalIssues,
 } from '@/models/animalRules';
 import { categoryOn } from '@/models/category';
-import type { Breed } from '@/models/enums';
+import type { Breed, Category } from '@/models/enums';
 import { COLUMN_OF_FIELD } from '@/models/importColumns';
 import { hasIssues, newIssues } from '@/models/issues';
 import type { Animal, AnimalFields, CalendarDay } from '@/models/types';
-
 import type { FieldColumn, OwnField } from './readFields';
 
 /** Stands for an id until the animal is saved. */
@@ -31,16 +30,26 @@ export const draftIdentity = (id: string): AnimalIdentity => ({
   updatedAt: '',
 });
 
-const FIELDS = Object.keys(COLUMN_OF_FIELD) as (keyof AnimalFields)[];
+export const ANIMAL_FIELDS = Object.keys(COLUMN_OF_FIELD) as (keyof AnimalFields)[];
+const PLAIN_FIELDS = ANIMAL_FIELDS.filter((field) => field !== 'category');
 
-/** Those that read differently on screen, which for the category is not always the stored value. */
-export function changedFields(before: Animal, after: Animal, today: CalendarDay): (keyof AnimalFields)[] {
-  if (before === after) return [];
-  return FIELDS.filter((field) =>
-    field === 'category'
-      ? categoryOn(before, today) !== categoryOn(after, today)
-      : before[field] !== after[field],
-  );
+/** On screen, which for the category is not always the stored value. */
+export function readsDifferently(
+  field: keyof AnimalFields,
+  before: Animal,
+  after: Animal,
+  today: CalendarDay,
+): boolean {
+  return field === 'category'
+    ? categoryOn(before, today) !== categoryOn(after, today)
+    : before[field] !== after[field];
+}
+
+export function isChanged(before: Animal, after: Animal, today: CalendarDay): boolean {
+  if (before === after) return false;
+  for (let i = 0; i < PLAIN_FIELDS.length; i++)
+    if (before[PLAIN_FIELDS[i]] !== after[PLAIN_FIELDS[i]]) return true;
+  return readsDifferently('category', before, after, today);
 }
 
 function fill(input: AnimalInput, fields: readonly FieldColumn[], index: number): AnimalInput {
@@ -58,18 +67,24 @@ function editOf(
   index: number,
   context: ImportContext,
 ): AnimalInput | undefined {
-  let isSame = true;
-  for (let i = 0; i < fields.length && isSame; i++) {
+  let input: AnimalInput | undefined;
+  let hasCurrency = false;
+  let category: unknown = null;
+  for (let i = 0; i < fields.length; i++) {
+    const field = fields[i][0];
     const value = fields[i][1][index];
-    isSame = value === null || value === stored[fields[i][0]];
+    if (value === null) continue;
+    if (field === 'valueCurrency') hasCurrency = true;
+    if (field === 'category') category = value;
+    if (value !== stored[field])
+      ((input ??= unchangedInput(stored)) as Record<OwnField, unknown>)[field] = value;
   }
-  if (isSame) return undefined;
+  if (!input) return undefined;
 
-  const input = unchangedInput(stored);
-  input.valueCurrency = null!;
-  fill(input, fields, index);
-  input.valueCurrency ??=
-    input.valueAmount === stored.valueAmount ? stored.valueCurrency : context.preferences.currency;
+  // A new birth date would otherwise suggest the category again.
+  if (input.birthDate !== stored.birthDate) input.category = category as Category | null;
+  if (!hasCurrency && input.valueAmount !== stored.valueAmount)
+    input.valueCurrency = context.preferences.currency;
   // A year that agrees with a known day must not replace it.
   if (stored.birthDate?.startsWith(input.birthDate!)) input.birthDate = stored.birthDate;
   return input;

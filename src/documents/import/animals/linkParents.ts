@@ -41,14 +41,12 @@ function dropLink(row: ImportRow, role: ParentRole, { column, tag }: NamedParent
 
 /** Nothing shows which link of a loop is the wrong one, so all that the file brings go. The herd's own stay. */
 function unlinkLoops({ reading: { rows, context }, parents }: Linking): void {
-  const changed = rows.filter((row) => row.animal && row.animal !== row.stored);
+  const isRelinked = ({ animal, stored }: ImportRow) =>
+    animal !== null && (animal.sireId !== stored?.sireId || animal.damId !== stored.damId);
+  const changed = rows.filter(isRelinked);
   const animals = changed.map((row) => row.animal!);
   // A loop can pass through the herd only where one of its animals gets another parent.
-  if (
-    changed.some(
-      ({ animal, stored }) => stored && (animal!.sireId !== stored.sireId || animal!.damId !== stored.damId),
-    )
-  ) {
+  if (changed.some((row) => row.stored)) {
     const replaced = new Set(changed.map((row) => row.stored));
     for (const animal of context.herd.animals) if (!replaced.has(animal)) animals.push(animal);
   }

@@ -1,12 +1,10 @@
 import { isNoParentMark } from '@/documents/import/cells/words';
 import type { Reading } from '@/documents/import/importRow';
-import { shownAt } from '@/documents/table/sheet';
+import { readShown } from '@/documents/table/sheet';
 import { tagKey } from '@/models/earTag';
 import type { ParentRole } from '@/models/enums';
 import type { Column } from '@/models/importColumns';
-import { memoize } from '@/models/memoize';
 import type { Animal } from '@/models/types';
-
 import type { TagClaim } from './claimTags';
 
 /** A parent as the file names it. Rows that spell its tag alike share one. */
@@ -30,14 +28,13 @@ export function readNamedParents(
   function namedIn(column: Column): (NamedParent | null)[] {
     const position = header.positions[column];
     if (position === undefined) return rows.map(() => null);
-    const lookUp = memoize((tag: string): NamedParent | null => {
+    return readShown(sheet, position, (tag): NamedParent | null => {
       if (tag === '') return null;
       const claim = claims.get(tagKey(tag));
       const stored = claim ? claim.row.stored : context.herd.withTag(tag);
       const isMark = isNoParentMark(tag);
       return isMark && !stored && !claim?.row.animal ? null : { tag, column, claim, stored, isMark };
     });
-    return shownAt(sheet, position).map(lookUp);
   }
 
   const dam = namedIn('dam_tag');

@@ -1,16 +1,14 @@
 import { addError, type Reading } from '@/documents/import/importRow';
 import { UPDATE } from '@/documents/import/questions';
 import { skipShiftedRows } from '@/documents/import/rowShapes';
-import { BREEDS, PARENT_ROLES, type Breed } from '@/models/enums';
-import { PARENT_FIELD } from '@/models/parentRules';
+import { type Breed, BREEDS } from '@/models/enums';
 import type { Animal } from '@/models/types';
-
-import { applyRows, changedFields } from './applyRows';
+import { applyRows, isChanged } from './applyRows';
 import { skipAgainstKin, skipAgainstRecords } from './checkUpdates';
 import { claimTags, type TagClaim } from './claimTags';
 import { linkParents } from './linkParents';
 import { missingParents } from './missingParents';
-import { readNamedParents, type NamedParents } from './namedParents';
+import { type NamedParents, readNamedParents } from './namedParents';
 import { readFields } from './readFields';
 
 /** Counts what an update would do and, unless it is chosen, takes the herd's own animals out of the import. */
@@ -22,18 +20,22 @@ function offerUpdates(reading: Reading, parents: NamedParents): void {
     if (!stored || !animal) return;
     let isRelinked = false;
     let namesMissingParent = false;
-    for (const role of PARENT_ROLES) {
-      const named = parents[role][index];
-      const current = stored[PARENT_FIELD[role]];
+    for (let side = 0; side < 2; side++) {
+      const named = side === 0 ? parents.sire[index] : parents.dam[index];
+      const current = side === 0 ? stored.sireId : stored.damId;
       if (!named || named.isMark || named.stored?.id === current) continue;
       const isFound = Boolean(named.stored ?? named.claim?.row.animal);
       isRelinked ||= isFound;
       namesMissingParent ||= !isFound;
       if (current === null && (isFound || !named.claim)) offers.restoredLinks++;
     }
-    const isEdited = changedFields(stored, animal, context.today).length > 0;
+    const isEdited = isChanged(stored, animal, context.today);
     if (isEdited || isRelinked || namesMissingParent) offers.updates++;
-    if (isUpdating) return void (isEdited || (row.animal = stored));
+    if (isUpdating) {
+      if (isEdited) row.outcome = 'updated';
+      else row.animal = stored;
+      return;
+    }
 
     if (isEdited || isRelinked) addError(reading, index, 'ear_tag', { code: 'tagInHerd' });
     else row.outcome = 'unchanged';
@@ -82,7 +84,8 @@ export async function planAnimals(reading: Reading, intoNotes: readonly number[]
     const { animal, stored } = row;
     if (!animal) continue;
     if (!stored) row.outcome = 'added';
-    else row.outcome = changedFields(stored, animal, context.today).length > 0 ? 'updated' : 'unchanged';
+    else if (row.outcome !== 'updated')
+      row.outcome = isChanged(stored, animal, context.today) ? 'updated' : 'unchanged';
   }
 
   const ancestors = [...missing.values()].filter((standIn): standIn is Animal => !('code' in standIn));

@@ -4,12 +4,11 @@ import { readMeasures } from '@/documents/import/cells/measureColumn';
 import { readWords } from '@/documents/import/cells/wordColumn';
 import { isUnknownMark, meaningOf } from '@/documents/import/cells/words';
 import type { Reading } from '@/documents/import/importRow';
-import { cellsAt, shownAt } from '@/documents/table/sheet';
+import { readShown, shownAt } from '@/documents/table/sheet';
 import { colorSpeller } from '@/i18n/colors';
-import { BIRTH_WEIGHT_RANGE, type AnimalInput } from '@/models/animalRules';
+import { type AnimalInput, BIRTH_WEIGHT_RANGE } from '@/models/animalRules';
 import type { Currency } from '@/models/enums';
 import { COLUMN_OF_FIELD } from '@/models/importColumns';
-import { memoize } from '@/models/memoize';
 import { singleLine } from '@/models/text';
 
 export type OwnField = Exclude<keyof AnimalInput, 'earTag' | 'sireId' | 'damId'>;
@@ -35,10 +34,18 @@ function readNotes({ sheet, header }: Reading, intoNotes: readonly number[]): (s
 }
 
 /** A sex of "Gelding" is a category too. */
-function withWethers({ sheet, header }: Reading, categories: readonly unknown[] = []): readonly unknown[] {
-  const isWether = memoize((cell: string) => meaningOf('category', cell) === 'Wether');
-  const sexes = cellsAt(sheet, header.positions.sex!);
-  return sexes.map((sex, index) => (isWether(sex) ? 'Wether' : (categories[index] ?? null)));
+function withWethers(
+  { sheet, header }: Reading,
+  categories?: readonly unknown[],
+): readonly unknown[] | undefined {
+  const isWether = readShown(
+    sheet,
+    header.positions.sex!,
+    (cell) => meaningOf('category', cell) === 'Wether',
+  );
+  return isWether.includes(true)
+    ? isWether.map((is, index) => (is ? 'Wether' : (categories?.[index] ?? null)))
+    : categories;
 }
 
 /** The fields that the file has, read column by column. */
@@ -51,7 +58,7 @@ export function readFields(reading: Reading, intoNotes: readonly number[]): Fiel
     if (position !== undefined) fields[field] = valuesAt(position);
   }
   const texts = (readText: (cell: string) => string | null) => (position: number) =>
-    shownAt(sheet, position).map(memoize(readText));
+    readShown(sheet, position, readText);
   const spellColor = colorSpeller(context.preferences.fiberColors);
 
   read(
@@ -76,5 +83,5 @@ export function readFields(reading: Reading, intoNotes: readonly number[]): Fiel
   read('isAncestorOnly', () => readWords(reading, 'ancestor_only').map((word) => word && word === 'yes'));
   if (fields.sex) fields.category = withWethers(reading, fields.category);
   if (positions.notes !== undefined || intoNotes.length > 0) fields.notes = readNotes(reading, intoNotes);
-  return Object.entries(fields) as FieldColumn[];
+  return Object.entries(fields).filter(([, values]) => values) as FieldColumn[];
 }

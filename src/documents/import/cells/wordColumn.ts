@@ -1,13 +1,12 @@
-import { valuesOf, type CellReading, type Reading } from '@/documents/import/importRow';
+import { type CellReading, type Reading, valuesOf } from '@/documents/import/importRow';
 import { LEAVE_OUT } from '@/documents/import/questions';
-import { cellsAt } from '@/documents/table/sheet';
+import { readShown, shownAt } from '@/documents/table/sheet';
 import { english } from '@/i18n/en';
 import { wordLabels } from '@/i18n/labels';
 import { MAX_NAME_LENGTH } from '@/models/animalRules';
 import type { WordColumn } from '@/models/importIssues';
 import { memoize } from '@/models/memoize';
 import { wordKey } from '@/models/text';
-
 import { isAmbiguousStatus, isUnknownMark, meaningOf } from './words';
 
 /** Beyond this many, the column is not what its heading says. */
@@ -17,16 +16,17 @@ const MAX_QUESTIONS = 20;
 export function readWords<Value extends string>(reading: Reading, column: WordColumn): (Value | null)[] {
   const { sheet, header, questions } = reading;
   const position = header.positions[column]!;
-  const cells = cellsAt(sheet, position);
+
   // An unknown status must not pass for Active.
   const canBeLeftOut = column !== 'breed' && column !== 'sex' && column !== 'status';
 
   const known = memoize((cell: string) =>
     cell === '' || (canBeLeftOut && isUnknownMark(cell)) ? null : meaningOf(column, cell),
   );
-  const values = cells.map(known);
+  const values = readShown(sheet, position, known);
   if (!values.includes(undefined)) return values as (Value | null)[];
 
+  const cells = shownAt(sheet, position);
   const keyOf = memoize((cell: string) => wordKey(cell.slice(0, MAX_NAME_LENGTH)));
   const unknown = new Map<string, { text: string; rows: number }>();
   cells.forEach((text, index) => {
