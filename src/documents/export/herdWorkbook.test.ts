@@ -1,11 +1,6 @@
 import fc from 'fast-check';
 import { readXlsx } from 'hucre';
-import { expect, test } from 'vitest';
-
-import { anAnimal, tangledHerds, TODAY } from '@test/animals';
-import { aFiberRecord, aMating } from '@test/bookActions';
-import { english, importFile } from '@test/importing';
-
+import { expect, test, vi } from 'vitest';
 import { createLocale } from '@/i18n/locale';
 import { completeAnimal } from '@/models/animalRules';
 import { categoryOn } from '@/models/category';
@@ -20,7 +15,9 @@ import {
 } from '@/models/enums';
 import { Herd } from '@/models/herd';
 import { suitsSex } from '@/models/sexRules';
-
+import { anAnimal, tangledHerds, TODAY } from '@test/animals';
+import { aFiberRecord, aMating } from '@test/bookActions';
+import { english, importFile } from '@test/importing';
 import { herdWorkbook } from './herdWorkbook';
 
 const NO_RECORDS = { fiberRecords: [], conditionEntries: [], matings: [], plannedSires: [] };
@@ -132,4 +129,20 @@ test('text stays text, dates and numbers are real, and a herd over the import li
     expect.arrayContaining(['007', '=1+1', new Date('2018-03-01T00:00Z'), 12.5]),
   );
   expect([...(sheets[0].cells?.values() ?? [])].filter((cell) => cell.formula)).toEqual([]);
+});
+
+test('on a phone, which has no CompressionStream, the workbook is packed all the same', async () => {
+  vi.stubGlobal('CompressionStream', undefined);
+  const herd = Herd.of(Array.from({ length: 300 }, (_, i) => anAnimal(`A-${i}`)));
+  const bytes = await herdWorkbook({
+    herd,
+    records: NO_RECORDS,
+    fleeceUnit: 'kg',
+    today: TODAY,
+    locale: english,
+  });
+  expect(CompressionStream.name).toBe('DeflateStream');
+  vi.unstubAllGlobals();
+  expect(bytes.length).toBeLessThan(30_000);
+  expect((await importFile(bytes)).records).toHaveLength(300);
 });

@@ -1,4 +1,5 @@
 import { isExactBirth } from '@/models/birthDates';
+import { provideCompressionStream } from './compressionStream';
 
 /** A day is year-month-day. One that is only a year or a month stays text. */
 export type ColumnType = 'text' | 'day' | 'number' | 'money' | 'percent';
@@ -51,6 +52,7 @@ function cellOf(value: string | number | null, type: ColumnType): string | numbe
 
 export async function writeWorkbook(sheets: readonly OutSheet[]): Promise<Uint8Array> {
   const { writeXlsx } = await import('hucre');
+  provideCompressionStream();
   return writeXlsx({
     sheets: sheets.map(({ name, columns }) => ({
       name,

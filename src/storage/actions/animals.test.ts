@@ -4,7 +4,7 @@ import { categoryOn } from '@/models/category';
 import { currentDay } from '@/models/dates';
 import { unfitnessOf } from '@/models/fitness';
 import { finish } from '@/models/steps';
-import { conditionNewestFirst } from '@/selectors/history';
+import { conditionNewestFirst, offspringFiber } from '@/selectors/history';
 import { rankSires } from '@/selectors/sireRanking';
 import { add, aFiberRecord, aMating, edit, recordsFor } from '@test/bookActions';
 import { bytesIn, damagePage, launch, storedCounts, storedRecords } from '@test/folderDevice';
@@ -41,7 +41,9 @@ describe('category', () => {
       today: currentDay(),
       locale: english,
     };
-    expect(animalSheet({ ...source, animal: herd.get('M') }).html).toContain('<dd>Adult Male</dd>');
+    expect(
+      animalSheet({ offspring: offspringFiber([], new Map()), ...source, animal: herd.get('M') }).html,
+    ).toContain('<dd>Adult Male</dd>');
     expect(bytesIn(device.root)).toBe(stored);
   });
 
