@@ -1,7 +1,9 @@
 import { useMemo } from 'react';
+
 import type { ParentRole } from '@/models/enums';
 import type { HerdEntry } from '@/models/herd';
 import type { Animal } from '@/models/types';
+
 import { useHerd } from './useBook';
 
 export interface AnimalDetail {

@@ -1,9 +1,8 @@
 import { useMemo, useState } from 'react';
-
-import { blankAnimal, unchangedInput, type AnimalInput, type AnimalIssues } from '@/models/animalRules';
+import { type AnimalInput, type AnimalIssues, blankAnimal, unchangedInput } from '@/models/animalRules';
 import { isBirthDate } from '@/models/birthDates';
-import type { SireCandidate } from '@/models/breeding/births';
-import { categoryOn, categoryToStore, offeredCategories, type Growth } from '@/models/category';
+import { sireByMatings, type SireCandidate, sireCandidates } from '@/models/breeding/births';
+import { categoryOn, categoryToStore, type Growth, offeredCategories } from '@/models/category';
 import { currentDay, isCalendarDay } from '@/models/dates';
 import { CATEGORIES, type Category, type Currency, type ParentRole } from '@/models/enums';
 import type { Failure } from '@/models/failure';
@@ -13,15 +12,14 @@ import type { FieldIssues } from '@/models/issues';
 import { PARENT_FIELD } from '@/models/parentRules';
 import type { Animal } from '@/models/types';
 import { parentCandidates } from '@/selectors/parentCandidates';
-import { inSequence, type FormAction, type Invalid } from '@/storage/actions/action';
-import { saveAnimal } from '@/storage/actions/animals';
+import { inSequence, type Invalid } from '@/storage/actions/action';
+import { saveAnimal, saveWithSireByMatings } from '@/storage/actions/animals';
 import { setTodaysScore } from '@/storage/actions/records';
-
-import { draftOf, inputOfDraft, type AnimalDraft } from './animalDraft';
+import { type AnimalDraft, draftOf, inputOfDraft } from './animalDraft';
 import { useBook, useHerd, useSettings } from './useBook';
-import { useDraft, type Form } from './useDraft';
+import { useDamMatings } from './useDamMatings';
+import { type Form, useDraft } from './useDraft';
 import { useLocale } from './useLocale';
-import { useSuggestedSire } from './useSuggestedSire';
 
 type AnimalField = keyof AnimalInput | 'score';
 
@@ -89,21 +87,23 @@ export function useAnimalForm(
   const [stored] = useState(() => herd.get(id));
   const form = useDraft<AnimalDraft, AnimalField>(
     () => draftOf(startingInput(stored, herd.get(motherId ?? null), settings.currency), settings, format),
-    (draft): FormAction<FieldIssues<AnimalField>> =>
+    (draft) =>
       inSequence<Invalid<FieldIssues<AnimalField>> | Failure>(
-        saveAnimal(id, input),
+        (draft.isSireChosen ? saveAnimal : saveWithSireByMatings)(id, inputOfDraft(draft, settings)),
         ...(draft.score === undefined || draft.isAncestorOnly ? [] : [setTodaysScore(id, draft.score)]),
       ),
     () => onSaved(book.state.herd.get(id)!),
   );
-  const suggested = useSuggestedSire(form.draft, stored);
-  const input = { ...inputOfDraft(form.draft, settings), sireId: suggested.sireId };
+  const typed = inputOfDraft(form.draft, settings);
+  const matings = useDamMatings(herd.get(typed.damId)).records ?? [];
+  const input = form.draft.isSireChosen ? typed : { ...typed, sireId: sireByMatings(typed, stored, matings) };
+  const likelySires = sireCandidates(matings, typed.birthDate);
   const { sireId, damId, birthDate } = input;
   const warnings = useMemo(
     () => warningsAbout(id, { sireId, damId, birthDate }, herd, currentDay()),
     [id, sireId, damId, birthDate, herd],
   );
-  const likelyIds = suggested.candidates.map((candidate) => candidate.sireId);
+  const likelyIds = likelySires.map((candidate) => candidate.sireId);
   const isUnlikely =
     sireId !== null && likelyIds.length > 0 && !likelyIds.includes(sireId) && !likelyIds.includes(null);
 
@@ -113,9 +113,9 @@ export function useAnimalForm(
     id,
     stored,
     input,
-    isBusy: form.isBusy || suggested.isLoading,
+
     warnings: isUnlikely ? { ...warnings, sireId: { code: 'sireAgainstMatings' } } : warnings,
-    likelySires: suggested.candidates,
+    likelySires,
     colors: [...new Set([...settings.fiberColors, ...(stored?.fiberColor ? [stored.fiberColor] : [])])],
     parent(role) {
       const parentId = input[PARENT_FIELD[role]];

@@ -1,4 +1,5 @@
 import { useMemo, useState } from 'react';
+
 import { dueDateOf } from '@/models/breeding/matings';
 import { currentDay, daysBetween } from '@/models/dates';
 import type { Failure } from '@/models/failure';
@@ -14,6 +15,7 @@ import {
 import { reviewPlan, type SavedPlan } from '@/selectors/savedPlan';
 import { search } from '@/selectors/search';
 import { unplan } from '@/storage/actions/breeding';
+
 import { useBook, useHerd } from './useBook';
 import { useLocale } from './useLocale';
 import { useAllRecords, useRecordsOf } from './useRecords';

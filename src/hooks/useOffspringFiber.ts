@@ -1,6 +1,8 @@
 import { useMemo } from 'react';
+
 import type { HerdEntry } from '@/models/herd';
 import { offspringFiber, type OffspringFiber } from '@/selectors/history';
+
 import { useRecordsOf } from './useRecords';
 
 /** None counts as measured until their records have been read. */

@@ -1,9 +1,11 @@
 import { useCallback } from 'react';
+
 import { Herd } from '@/models/herd';
 import type { Completeness } from '@/models/pedigree/completeness';
 import type { Inbreeding } from '@/models/pedigree/risk';
 import type { Steps } from '@/models/steps';
 import type { Animal } from '@/models/types';
+
 import { useHerd } from './useBook';
 import { useSteps } from './useSteps';
 

@@ -1,8 +1,10 @@
 import { useCallback, useEffect, useMemo, useState } from 'react';
+
 import type { Failure } from '@/models/failure';
 import type { ByAnimal, HistoryName, Records } from '@/models/types';
 import type { Done } from '@/storage/actions/action';
-import { type Cached, cachedRecords } from '@/storage/historyCache';
+import { cachedRecords, type Cached } from '@/storage/historyCache';
+
 import { useBook, useBookState } from './useBook';
 
 export interface Loadable<Value> {

@@ -1,7 +1,9 @@
 import { useCallback } from 'react';
+
 import { currentDay } from '@/models/dates';
 import type { Animal } from '@/models/types';
-import { type RankedSire, rankSires } from '@/selectors/sireRanking';
+import { rankSires, type RankedSire } from '@/selectors/sireRanking';
+
 import { useHerd } from './useBook';
 import { useSteps } from './useSteps';
 

@@ -1,5 +1,7 @@
 import { useEffect, useMemo, useState } from 'react';
+
 import type { Steps } from '@/models/steps';
+
 import { nextPaint } from './nextPaint';
 import { useBook } from './useBook';
 

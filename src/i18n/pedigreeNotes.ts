@@ -1,5 +1,6 @@
 import { PARENT_ROLES, type ParentRole } from '@/models/enums';
 import type { Completeness } from '@/models/pedigree/completeness';
+
 import type { Messages } from './en';
 import type { Locale } from './locale';
 

@@ -16,7 +16,7 @@ export function earliestDayOf(birth: BirthDate): CalendarDay {
   return birth.length === YEAR_LENGTH ? `${birth}-01-01` : `${birth}-01`;
 }
 
-export function latestDayOf(birth: BirthDate): CalendarDay {
+function latestDayOf(birth: BirthDate): CalendarDay {
   if (birth.length === DAY_LENGTH) return birth as CalendarDay;
   if (birth.length === YEAR_LENGTH) return `${birth}-12-31`;
   return `${birth}-${getDaysInMonth(noonOf(earliestDayOf(birth)))}`;

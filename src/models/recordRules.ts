@@ -23,7 +23,7 @@ export function checkRecordDate(date: CalendarDay, animal: Animal, today: Calend
   return date === '' ? { code: 'required' } : checkPastDay(date, today, animal.birthDate);
 }
 
-export function checkScore(score: number | null): Issue | undefined {
+function checkScore(score: number | null): Issue | undefined {
   return score !== null && CONDITION_SCORES.includes(score) ? undefined : { code: 'badScore' };
 }
 

@@ -1,6 +1,7 @@
-import { Herd } from '@/models/herd';
 import { storedCounts } from '@test/folderDevice';
 import { addAnimal, choose, phone, screen, sees, start, tap, type, waitFor } from '@test/phone/drive';
+
+import { Herd } from '@/models/herd';
 
 async function addFiberRecord(micron) {
   await tap('Add fiber record');

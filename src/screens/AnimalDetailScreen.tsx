@@ -1,11 +1,13 @@
-import { type ReactElement, useState } from 'react';
+import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+
 import { AnimalGone } from '@/components/animal/AnimalGone';
 import { Button, IconButton, TextButton } from '@/components/ui/Button';
 import { Page, PageScrollView } from '@/components/ui/Page';
 import { useAnimalDetail } from '@/hooks/useAnimalDetail';
 import { useLocale } from '@/hooks/useLocale';
 import { space } from '@/theme';
+
 import { ConditionCard } from './animal-detail/ConditionCard';
 import { DamCard } from './animal-detail/DamCard';
 import { DeleteAnimalDialog } from './animal-detail/DeleteAnimalDialog';

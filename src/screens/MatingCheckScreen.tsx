@@ -1,11 +1,13 @@
 import type { ReactElement } from 'react';
 import { Keyboard } from 'react-native';
+
 import { AnimalGone } from '@/components/animal/AnimalGone';
 import { Page } from '@/components/ui/Page';
 import { useHerd } from '@/hooks/useBook';
 import { useLocale } from '@/hooks/useLocale';
 import { checkParent } from '@/models/parentRules';
 import type { RankedSire } from '@/selectors/sireRanking';
+
 import { SireList } from './mating-check/SireList';
 import type { ScreenProps } from './screenProps';
 

@@ -1,4 +1,5 @@
-import { type ReactElement, useState } from 'react';
+import { useState, type ReactElement } from 'react';
+
 import { DamNotice } from '@/components/animal/DamNotice';
 import { InbreedingCard } from '@/components/animal/InbreedingCard';
 import { RiskNotice } from '@/components/animal/RiskNotice';
@@ -11,12 +12,13 @@ import { RecordFormPage } from '@/components/form/RecordFormPage';
 import { Notice } from '@/components/ui/Notice';
 import { useHerd } from '@/hooks/useBook';
 import { useLocale } from '@/hooks/useLocale';
-import { type MatingStart, useMatingForm, useMatingStart } from '@/hooks/useMatingForm';
+import { useMatingForm, useMatingStart, type MatingStart } from '@/hooks/useMatingForm';
 import { useOffspringFigures } from '@/hooks/useOffspringFigures';
 import { useToast } from '@/hooks/useToast';
 import { animalLabel } from '@/models/earTag';
 import { MATING_RESULTS, type MatingResult, type ParentRole } from '@/models/enums';
 import type { Animal } from '@/models/types';
+
 import { SirePicker } from './mating-check/SirePicker';
 import { UnfitSireNote } from './mating-check/UnfitSireNote';
 import type { ScreenProps } from './screenProps';

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+
 import { AnimalGone } from '@/components/animal/AnimalGone';
 import { AnimalLink } from '@/components/animal/AnimalLink';
 import { DamNotice } from '@/components/animal/DamNotice';
@@ -15,6 +16,7 @@ import { useOffspringFigures } from '@/hooks/useOffspringFigures';
 import { animalLabel } from '@/models/earTag';
 import { PARENT_ROLES } from '@/models/enums';
 import { pairingOf } from '@/selectors/pairing';
+
 import { UnfitSireNote } from './mating-check/UnfitSireNote';
 import type { ScreenProps } from './screenProps';
 

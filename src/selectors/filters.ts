@@ -4,6 +4,7 @@ import type { Breed, Category, ReproStatus, Sex, Status } from '@/models/enums';
 import { sortByNumber } from '@/models/groups';
 import type { HerdEntry } from '@/models/herd';
 import type { Animal, ByAnimal, CalendarDay, FiberRecord } from '@/models/types';
+
 import { latestMicron } from './history';
 
 export interface Filters {

@@ -5,7 +5,7 @@ import type { Animal, ByAnimal, CalendarDay, ConditionEntry, FiberRecord } from 
  * Of two records from one day, the one saved later comes first. Those dated after today come last: a wrong
  * clock wrote them, and they must not pass for the latest.
  */
-export function newestFirst<Item>(
+function newestFirst<Item>(
   records: readonly Item[],
   dayOf: (record: Item) => CalendarDay,
   today: CalendarDay,

@@ -5,6 +5,7 @@ import { Herd } from '@/models/herd';
 import { asDisplayed } from '@/models/pedigree/risk';
 import { asPart, type Steps } from '@/models/steps';
 import type { Animal, CalendarDay } from '@/models/types';
+
 import type { WorkItem } from './breedingWork';
 
 export type Staleness = 'sireGone' | 'relinked';

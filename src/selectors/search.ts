@@ -16,7 +16,7 @@ export function search<Entry extends HerdEntry>(entries: readonly Entry[], query
 }
 
 /** Those whose tag is what was typed, hyphens and accents aside. The one spelled exactly so comes first. */
-export function withWholeTag<Entry extends HerdEntry>(entries: readonly Entry[], query: string): Entry[] {
+function withWholeTag<Entry extends HerdEntry>(entries: readonly Entry[], query: string): Entry[] {
   const [typed] = tidy(query).split(' – ');
   const start = `${searchKey(typed).replace(/\s/g, '')} `;
   const isExact = ({ animal }: Entry) => Number(tagKey(animal.earTag) === tagKey(typed));

@@ -1,7 +1,10 @@
 import { expect, test } from 'vitest';
+
+import { anAnimal, female, male, TODAY } from '@test/animals';
+
 import { Herd } from '@/models/herd';
 import { finish } from '@/models/steps';
-import { anAnimal, female, male, TODAY } from '@test/animals';
+
 import { ancestorTree } from './ancestorTree';
 import { conditionNewestFirst } from './history';
 import { search } from './search';

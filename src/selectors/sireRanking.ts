@@ -1,7 +1,7 @@
-import { isHerdsire, lacksParent, type Unfitness, unfitnessOf } from '@/models/fitness';
+import { isHerdsire, lacksParent, unfitnessOf, type Unfitness } from '@/models/fitness';
 import { sortByNumber } from '@/models/groups';
 import { Herd, type HerdEntry } from '@/models/herd';
-import { asDisplayed, type Inbreeding, inbreedingAt, isAtWarningLevel } from '@/models/pedigree/risk';
+import { asDisplayed, inbreedingAt, isAtWarningLevel, type Inbreeding } from '@/models/pedigree/risk';
 import type { Steps } from '@/models/steps';
 import type { Animal, CalendarDay } from '@/models/types';
 

@@ -1,6 +1,8 @@
-import { type ReactElement, useDeferredValue, useEffect, useMemo, useRef } from 'react';
-import { FlatList, type FlatListProps, StyleSheet } from 'react-native';
+import { useDeferredValue, useEffect, useMemo, useRef, type ReactElement } from 'react';
+import { FlatList, StyleSheet, type FlatListProps } from 'react-native';
+
 import { size, space } from '@/theme';
+
 import { useKeepPlace } from './useKeepPlace';
 
 type Props<Item> = Pick<FlatListProps<Item>, 'renderItem' | 'ListHeaderComponent' | 'ListEmptyComponent'> & {

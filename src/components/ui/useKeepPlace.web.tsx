@@ -1,6 +1,6 @@
 // A browser hides a screen that another covers. Its list then reads every size and its offset as zero.
 import type { ReactElement, RefObject } from 'react';
-import { type CellRendererProps, type FlatList, type FlatListProps, View } from 'react-native';
+import { View, type CellRendererProps, type FlatList, type FlatListProps } from 'react-native';
 
 function Cell({
   onLayout,

@@ -1,6 +1,12 @@
 import fc from 'fast-check';
+import { unzipSync } from 'fflate';
 import { readXlsx } from 'hucre';
 import { expect, test, vi } from 'vitest';
+
+import { anAnimal, tangledHerds, TODAY } from '@test/animals';
+import { aFiberRecord, aMating } from '@test/bookActions';
+import { english, importFile } from '@test/importing';
+
 import { createLocale } from '@/i18n/locale';
 import { completeAnimal } from '@/models/animalRules';
 import { categoryOn } from '@/models/category';
@@ -15,9 +21,7 @@ import {
 } from '@/models/enums';
 import { Herd } from '@/models/herd';
 import { suitsSex } from '@/models/sexRules';
-import { anAnimal, tangledHerds, TODAY } from '@test/animals';
-import { aFiberRecord, aMating } from '@test/bookActions';
-import { english, importFile } from '@test/importing';
+
 import { herdWorkbook } from './herdWorkbook';
 
 const NO_RECORDS = { fiberRecords: [], conditionEntries: [], matings: [], plannedSires: [] };
@@ -143,6 +147,6 @@ test('on a phone, which has no CompressionStream, the workbook is packed all the
   });
   expect(CompressionStream.name).toBe('DeflateStream');
   vi.unstubAllGlobals();
-  expect(bytes.length).toBeLessThan(30_000);
+  expect(bytes.length).toBeLessThan(unzipSync(bytes)['xl/worksheets/sheet1.xml'].length / 3);
   expect((await importFile(bytes)).records).toHaveLength(300);
 });

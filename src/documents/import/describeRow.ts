@@ -1,4 +1,4 @@
-import { type AnimalFact, animalFacts } from '@/i18n/animalFacts';
+import { animalFacts, type AnimalFact } from '@/i18n/animalFacts';
 import { measureLabel } from '@/i18n/labels';
 import type { Locale } from '@/i18n/locale';
 import { animalLabel } from '@/models/earTag';
@@ -6,6 +6,7 @@ import { FIBER_MEASURES, type FleeceUnit, type ParentRole } from '@/models/enums
 import { PARENT_FIELD } from '@/models/parentRules';
 import type { Animal, AnimalFields, CalendarDay } from '@/models/types';
 import { shownMeasure } from '@/models/units';
+
 import { ANIMAL_FIELDS, readsDifferently } from './animals/applyRows';
 import type { ImportRow } from './importRow';
 import type { ImportPlan } from './plan';

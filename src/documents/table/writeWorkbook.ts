@@ -1,4 +1,5 @@
 import { isExactBirth } from '@/models/birthDates';
+
 import { provideCompressionStream } from './compressionStream';
 
 /** A day is year-month-day. One that is only a year or a month stays text. */

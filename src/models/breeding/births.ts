@@ -2,8 +2,7 @@ import { isOnFarm } from '@/models/animalRules';
 import { isExactBirth } from '@/models/birthDates';
 import { daysBetween, isCalendarDay } from '@/models/dates';
 import { groupBy } from '@/models/groups';
-import type { Animal, BirthDate, CalendarDay, Mating } from '@/models/types';
-
+import type { Animal, AnimalFields, BirthDate, CalendarDay, Mating } from '@/models/types';
 import {
   blankMating,
   GESTATION_DAYS,
@@ -99,4 +98,25 @@ export function withBirth(
     ...matings,
     { ...blankMating(createId(), dam.id, statusToKeep(dam, matings)), sireId: cria.sireId, ...born },
   ];
+}
+
+type Parentage = Pick<AnimalFields, 'sireId' | 'birthDate'>;
+
+/** Whether a sire that the breeder has not chosen depends on the matings: for a saved animal, only with a new birth date. */
+export function followsMatings(edited: Parentage, stored: Parentage | undefined): boolean {
+  return !stored || stored.birthDate !== edited.birthDate;
+}
+
+/** The single sire that the matings allow, or else the one already there. A sire that did not come from them stays. */
+export function sireByMatings(
+  edited: Parentage,
+  stored: Parentage | undefined,
+  matings: readonly Mating[],
+): string | null {
+  function only(birth: BirthDate | null): string | null {
+    const found = sireCandidates(matings, birth);
+    return found.length === 1 ? found[0].sireId : null;
+  }
+  const follows = followsMatings(edited, stored) && (!stored || stored.sireId === only(stored.birthDate));
+  return (follows ? only(edited.birthDate) : null) ?? edited.sireId;
 }

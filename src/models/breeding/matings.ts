@@ -14,7 +14,7 @@ export const NOTED = 'noted';
 
 export type ReproState = Pick<Animal, 'reproStatus' | 'bredDate'>;
 
-export function dayOfMating({ date, resultDate }: Mating): CalendarDay {
+function dayOfMating({ date, resultDate }: Mating): CalendarDay {
   return date ?? resultDate ?? '';
 }
 

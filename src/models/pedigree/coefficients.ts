@@ -1,6 +1,7 @@
 import { addTo } from '@/models/groups';
 import { finish, type Steps } from '@/models/steps';
-import { type Lineage, UNKNOWN } from './lineage';
+
+import { UNKNOWN, type Lineage } from './lineage';
 import { sharedLines } from './sharedLines';
 
 /**

@@ -1,5 +1,5 @@
 import type { Method } from './coefficients';
-import { type Lineage, UNKNOWN } from './lineage';
+import { UNKNOWN, type Lineage } from './lineage';
 
 const OF_PARENT = 1;
 const OF_MATE = 2;

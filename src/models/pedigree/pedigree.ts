@@ -1,11 +1,12 @@
 import { asPart, type Steps } from '@/models/steps';
+
 import type { Animal } from '../types';
 import { Coefficients } from './coefficients';
 import { createColumnMethod } from './columnMethod';
 import type { Completeness } from './completeness';
-import { createLineage, type Lineage, UNKNOWN, withDescendants } from './lineage';
+import { createLineage, UNKNOWN, withDescendants, type Lineage } from './lineage';
 import { createPathMethod, type PathMethod } from './pathMethod';
-import { type Figures, type Inbreeding, inbreedingAt } from './risk';
+import { inbreedingAt, type Figures, type Inbreeding } from './risk';
 
 type Linked = Pick<Animal, 'id' | 'sireId' | 'damId'>;
 

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+
 import { InbreedingCard } from '@/components/animal/InbreedingCard';
 import { useLocale } from '@/hooks/useLocale';
 import { useOwnFigures } from '@/hooks/useOffspringFigures';

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+
 import { DamNotice } from '@/components/animal/DamNotice';
 import { SearchableList } from '@/components/animal/SearchableList';
 import { AppText } from '@/components/ui/AppText';
@@ -12,6 +13,7 @@ import { animalLabel } from '@/models/earTag';
 import type { Animal } from '@/models/types';
 import type { RankedSire } from '@/selectors/sireRanking';
 import { space } from '@/theme';
+
 import { SireRow } from './SireRow';
 
 interface Props {

@@ -1,8 +1,10 @@
 import type { ReactElement, ReactNode } from 'react';
+
 import { ModalPage } from '@/components/ui/ModalPage';
 import { useLocale } from '@/hooks/useLocale';
 import type { Animal } from '@/models/types';
 import type { RankedSire } from '@/selectors/sireRanking';
+
 import { SireList } from './SireList';
 
 interface Props {

@@ -56,7 +56,7 @@ export async function readFor<Name extends HistoryName>(
 }
 
 /** The book as it would be after a change that is not written yet. */
-export function contextAfter(context: ActionContext, change: Change): ActionContext {
+function contextAfter(context: ActionContext, change: Change): ActionContext {
   const herd = memoize<void, Herd>(() => herdAfter(context.herd, change));
   const { status, damaged, today, now, createId, readSafetyCopy } = context;
   return {

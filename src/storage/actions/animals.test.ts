@@ -1,4 +1,9 @@
 import { afterEach, describe, expect, test, vi } from 'vitest';
+
+import { add, aFiberRecord, aMating, edit, recordsFor } from '@test/bookActions';
+import { bytesIn, damagePage, launch, storedCounts, storedRecords } from '@test/folderDevice';
+import { english } from '@test/importing';
+
 import { animalSheet } from '@/documents/sheet/animalSheet';
 import { categoryOn } from '@/models/category';
 import { currentDay } from '@/models/dates';
@@ -6,9 +11,7 @@ import { unfitnessOf } from '@/models/fitness';
 import { finish } from '@/models/steps';
 import { conditionNewestFirst, offspringFiber } from '@/selectors/history';
 import { rankSires } from '@/selectors/sireRanking';
-import { add, aFiberRecord, aMating, edit, recordsFor } from '@test/bookActions';
-import { bytesIn, damagePage, launch, storedCounts, storedRecords } from '@test/folderDevice';
-import { english } from '@test/importing';
+
 import { done } from './action';
 import { markAsLeft } from './animals';
 import { saveFiberRecord, setTodaysScore } from './records';

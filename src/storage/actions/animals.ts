@@ -1,11 +1,12 @@
-import { completeAnimal, unchangedInput, type AnimalInput, type AnimalIssues } from '@/models/animalRules';
+import { type AnimalInput, type AnimalIssues, completeAnimal, unchangedInput } from '@/models/animalRules';
+import { followsMatings, sireByMatings } from '@/models/breeding/births';
+import { matingsOfDam } from '@/models/breeding/matings';
 import { DEMO_TAG_PREFIX } from '@/models/earTag';
 import type { Status } from '@/models/enums';
 import { GONE } from '@/models/failure';
 import { checkAnimal, NO_COMMITMENTS } from '@/models/herdRules';
 import { hasIssues } from '@/models/issues';
-
-import { done, inSequence, type FormAction } from './action';
+import { done, type FormAction, inSequence, readFor } from './action';
 import { readCommitments } from './commitments';
 import { followBirths, followStatusEdits } from './followEdits';
 
@@ -36,5 +37,15 @@ export function markAsLeft(id: string, status: Status): FormAction<AnimalIssues>
     if (!animal) return GONE;
     const leftDate = animal.status === 'Active' ? context.today : animal.leftDate;
     return saveAnimal(id, { ...unchangedInput(animal), status, leftDate })(context);
+  };
+}
+
+/** For a form in which the breeder has not chosen the sire herself. */
+export function saveWithSireByMatings(id: string, input: AnimalInput): FormAction<AnimalIssues> {
+  return async (context) => {
+    const [stored, dam] = [context.herd.get(id), context.herd.get(input.damId)];
+    if (!dam || !followsMatings(input, stored)) return saveAnimal(id, input)(context);
+    const matings = matingsOfDam(dam, await readFor(context, 'matings', dam.id), context.today);
+    return saveAnimal(id, { ...input, sireId: sireByMatings(input, stored, matings) })(context);
   };
 }

@@ -7,19 +7,20 @@ import {
   type Reading,
 } from '@/documents/import/importRow';
 import {
-  type AnimalIdentity,
-  type AnimalInput,
-  type AnimalIssues,
   blankAnimal,
   checkOwnFields,
   completeAnimal,
   unchangedInput,
+  type AnimalIdentity,
+  type AnimalInput,
+  type AnimalIssues,
 } from '@/models/animalRules';
 import { categoryOn } from '@/models/category';
 import type { Breed, Category } from '@/models/enums';
 import { COLUMN_OF_FIELD } from '@/models/importColumns';
 import { hasIssues, newIssues } from '@/models/issues';
 import type { Animal, AnimalFields, CalendarDay } from '@/models/types';
+
 import type { FieldColumn, OwnField } from './readFields';
 
 /** Stands for an id until the animal is saved. */

@@ -5,6 +5,7 @@ import { tagKey } from '@/models/earTag';
 import type { ParentRole } from '@/models/enums';
 import type { Column } from '@/models/importColumns';
 import type { Animal } from '@/models/types';
+
 import type { TagClaim } from './claimTags';
 
 /** A parent as the file names it. Rows that spell its tag alike share one. */

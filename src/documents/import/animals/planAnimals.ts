@@ -1,14 +1,15 @@
 import { addError, type Reading } from '@/documents/import/importRow';
 import { UPDATE } from '@/documents/import/questions';
 import { skipShiftedRows } from '@/documents/import/rowShapes';
-import { type Breed, BREEDS } from '@/models/enums';
+import { BREEDS, type Breed } from '@/models/enums';
 import type { Animal } from '@/models/types';
+
 import { applyRows, isChanged } from './applyRows';
 import { skipAgainstKin, skipAgainstRecords } from './checkUpdates';
 import { claimTags, type TagClaim } from './claimTags';
 import { linkParents } from './linkParents';
 import { missingParents } from './missingParents';
-import { type NamedParents, readNamedParents } from './namedParents';
+import { readNamedParents, type NamedParents } from './namedParents';
 import { readFields } from './readFields';
 
 /** Counts what an update would do and, unless it is chosen, takes the herd's own animals out of the import. */

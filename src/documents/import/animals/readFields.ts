@@ -6,7 +6,7 @@ import { isUnknownMark, meaningOf } from '@/documents/import/cells/words';
 import type { Reading } from '@/documents/import/importRow';
 import { readShown, shownAt } from '@/documents/table/sheet';
 import { colorSpeller } from '@/i18n/colors';
-import { type AnimalInput, BIRTH_WEIGHT_RANGE } from '@/models/animalRules';
+import { BIRTH_WEIGHT_RANGE, type AnimalInput } from '@/models/animalRules';
 import type { Currency } from '@/models/enums';
 import { COLUMN_OF_FIELD } from '@/models/importColumns';
 import { singleLine } from '@/models/text';

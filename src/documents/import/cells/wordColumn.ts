@@ -1,4 +1,4 @@
-import { type CellReading, type Reading, valuesOf } from '@/documents/import/importRow';
+import { valuesOf, type CellReading, type Reading } from '@/documents/import/importRow';
 import { LEAVE_OUT } from '@/documents/import/questions';
 import { readShown, shownAt } from '@/documents/table/sheet';
 import { english } from '@/i18n/en';
@@ -7,6 +7,7 @@ import { MAX_NAME_LENGTH } from '@/models/animalRules';
 import type { WordColumn } from '@/models/importIssues';
 import { memoize } from '@/models/memoize';
 import { wordKey } from '@/models/text';
+
 import { isAmbiguousStatus, isUnknownMark, meaningOf } from './words';
 
 /** Beyond this many, the column is not what its heading says. */

@@ -1,14 +1,14 @@
 import { cpSync, readFileSync } from 'node:fs';
-
 import { expect, test } from 'vitest';
-
+import { DEFAULT_SETTINGS } from '@/models/settings';
+import { compareText } from '@/models/text';
+import { makeBackup } from '@/storage/actions/backup';
+import { isBackupOverdue } from '@/storage/backup/reminder';
+import { COLLECTION_NAMES } from '@/storage/format/collections';
 import { anAnimal } from '@test/animals';
-import { recordsFor } from '@test/bookActions';
+import { recordsFor, restoreFile } from '@test/bookActions';
 import { bytesIn, damagePage, folderDevice, launch, storedRecords } from '@test/folderDevice';
 import { openNodeSqlite } from '@test/nodeSqlite';
-
-import { DEFAULT_SETTINGS } from '@/models/settings';
-
 import { Session } from '../../session';
 import { readRows, rowOf } from '../rows';
 
@@ -42,6 +42,30 @@ test('the sample of format 1 opens whole, and again once upgraded', async () => 
   const { root } = await phoneInFormat1();
   await expectWhole(root);
   await expectWhole(root);
+});
+
+test('the samples of format 2, a database and a backup, open whole', async () => {
+  const folder = 'test/fixtures/format-2';
+  const { records, settingsEntry: entry } = JSON.parse(readFileSync(`${folder}/contents.json`, 'utf8'));
+  const { format, ...settings } = entry;
+  const device = folderDevice();
+  cpSync(`${folder}/herd.db`, device.databaseFile);
+  await device.keyValues.setItem(SETTINGS_KEY, JSON.stringify(entry));
+  const restored = await launch();
+  await restoreFile(restored.session, readFileSync(`${folder}/backup.zip`));
+
+  for (const { book } of [await launch(device.root), restored]) {
+    const { backup } = await book.preview(makeBackup);
+    for (const name of COLLECTION_NAMES) {
+      expect([...backup.records[name]].sort((a, b) => compareText(a.id, b.id))).toMatchObject(records[name]);
+    }
+    expect(book.state).toMatchObject({ settings, damaged: [] });
+  }
+});
+
+test('a herd from format 1 counts as being in no backup', async () => {
+  const { book } = await launch((await phoneInFormat1()).root);
+  expect(isBackupOverdue(book.state.status.unsaved, new Date('2030-01-01'))).toBe(true);
 });
 
 test('an upgraded database has the tables and indexes of a new one', async () => {
