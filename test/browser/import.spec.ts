@@ -22,7 +22,7 @@ test.describe('in Spanish', () => {
     );
     await app.radio('Huacaya').click();
     await expect(app.text('2 por agregar, 1 por omitir')).toBeVisible();
-    await app.radio('Descarte').click();
+    await app.radio('Saca (descarte)').click();
     await expect(app.text(/^3 padres o madres quedarán sin enlazar/)).toBeVisible();
     await app.chip('Guardar como ancestros a los padres que faltan (2)').click();
     await expect(app.text(/sin enlazar/)).toHaveCount(0);

@@ -25,13 +25,13 @@ export const csvIssues: Messages['csvIssues'] = {
   cell: {
     unknownWord: ({ column }) => `Use ${alternatives(accepted[column], 'o')}.`,
     ambiguousStatus: () =>
-      'Esta palabra es ambigua: puede ser venta, muerte o descarte. Indíquelo arriba, o use Vendido, Muerto o Descarte.',
+      'Esta palabra es ambigua: puede ser venta, muerte o descarte. Indíquelo arriba, o escriba vendido, muerto o descarte.',
     dateOrderUnknown: () =>
       `La columna no muestra si va primero el día o el mes. Elija el orden arriba. ${ISO_DATE}`,
     againstDateOrder: ({ order }) =>
       `Las fechas de esta columna se leen como ${csv.dateOrder[order].toLowerCase()}, y esta no se puede. ${ISO_DATE}`,
     dateNotKept: ({ field }) =>
-      `Esta fecha no se guarda, porque el animal no figura como ${field === 'bredDate' ? 'Empadrada ni Preñada' : 'Vendido, Muerto ni Descarte'}.`,
+      `Esta fecha no se guarda, porque el animal no figura como ${field === 'bredDate' ? 'Empadrada ni Preñada' : 'Vendido, Muerto ni Saca'}.`,
     shortYear: () => 'Un año de dos cifras debe ser de los últimos 50 años. Escriba las cuatro cifras.',
     unreadableDate: () => `No es una fecha completa. ${ISO_DATE}`,
     unreadableAmount: ({ decimalMark }) =>

@@ -18,7 +18,7 @@ export const terms: typeof english = {
     plannedSires: counted('empadre planificado', 'empadres planificados'),
   },
   sex: { F: 'Hembra', M: 'Macho' },
-  status: { Active: 'Activo', Sold: 'Vendido', Dead: 'Muerto', Culled: 'Descarte' },
+  status: { Active: 'Activo', Sold: 'Vendido', Dead: 'Muerto', Culled: 'Saca (descarte)' },
   category: {
     Cria: 'Cría',
     Tui: 'Tui',
@@ -32,7 +32,7 @@ export const terms: typeof english = {
     Open: 'Vacía',
     Bred: 'Empadrada',
     Pregnant: 'Preñada',
-    Lactating: 'Lactante',
+    Lactating: 'Con cría',
     ActiveSire: 'En servicio',
   },
   matingResult: {

@@ -13,7 +13,7 @@ export const OTHER_WORDS: Record<WordColumn, Record<string, OtherNames>> = {
   status: {
     Active: ['vivo', 'alive'],
     Dead: ['fallecido', 'deceased'],
-    Culled: ['descartado, beneficiado', ''],
+    Culled: ['descarte, descartado, beneficiado', ''],
   },
   category: {
     Cria: ['crías, cría macho, cría hembra', ''],
@@ -22,7 +22,7 @@ export const OTHER_WORDS: Record<WordColumn, Record<string, OtherNames>> = {
     Herdsire: ['padre, reproductor', 'stud'],
     Wether: ['castrado', 'gelding'],
   },
-  repro_status: { Bred: ['servida', ''], Pregnant: ['gestante', ''], Lactating: ['con cría', ''] },
+  repro_status: { Bred: ['servida', ''], Pregnant: ['gestante', ''], Lactating: ['lactante', ''] },
   currency: {},
   ancestor_only: {},
 };
