@@ -96,7 +96,11 @@ export function useAnimalForm(
   );
   const typed = inputOfDraft(form.draft, settings);
   const matings = useDamMatings(herd.get(typed.damId)).records ?? [];
-  const input = form.draft.isSireChosen ? typed : { ...typed, sireId: sireByMatings(typed, stored, matings) };
+  const earlier =
+    useDamMatings(stored?.damId === typed.damId ? undefined : herd.get(stored?.damId ?? null)).records ?? [];
+  const input = form.draft.isSireChosen
+    ? typed
+    : { ...typed, sireId: sireByMatings(typed, stored, [...matings, ...earlier]) };
   const likelySires = sireCandidates(matings, typed.birthDate);
   const { sireId, damId, birthDate } = input;
   const warnings = useMemo(

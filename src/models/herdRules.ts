@@ -1,9 +1,11 @@
-import { checkOwnFields, type AnimalInput, type AnimalIssues } from './animalRules';
+import { type AnimalInput, type AnimalIssues, checkOwnFields, endsReproduction } from './animalRules';
 import { isBirthDate } from './birthDates';
+import type { ReproState } from './breeding/matings';
+import { checkStatusEdit, isStatusEdit } from './breeding/statusEdits';
 import { animalLabel } from './earTag';
 import { PARENT_ROLES, type ParentRole, type Sex } from './enums';
 import { Herd } from './herd';
-import { newIssues, type Issue } from './issues';
+import { type Issue, newIssues } from './issues';
 import {
   checkParent,
   isOldEnoughToParent,
@@ -12,16 +14,26 @@ import {
   warnOfCloseBirths,
   warnOfYoungParent,
 } from './parentRules';
-import type { Animal, AnimalFields, BirthDate, CalendarDay } from './types';
+import type { Animal, AnimalFields, BirthDate, CalendarDay, Mating } from './types';
 
 /** What an animal's other records demand of it. */
 export interface Commitments {
   earliestRecord: CalendarDay | null;
   /** Matings, or offspring whose records are damaged. */
   isSexFixed: boolean;
+  /** Those in which it is the dam. */
+  matings: readonly Mating[];
 }
 
-export const NO_COMMITMENTS: Commitments = { earliestRecord: null, isSexFixed: false };
+export const NO_COMMITMENTS: Commitments = { earliestRecord: null, isSexFixed: false, matings: [] };
+
+/** Only then does an edit need the animal's other records. */
+export function touchesRecords(
+  stored: AnimalFields,
+  edited: Pick<AnimalInput, 'sex' | 'birthDate' | keyof ReproState>,
+): boolean {
+  return stored.sex !== edited.sex || stored.birthDate !== edited.birthDate || isStatusEdit(stored, edited);
+}
 
 function checkLink(role: ParentRole, id: string, input: AnimalInput, herd: Herd): Issue | undefined {
   const parentId = input[PARENT_FIELD[role]];
@@ -84,6 +96,11 @@ export function checkAnimal(
     const offspring = herd.offspringOf(id);
     issues.sex ??= checkSexChange(stored, input.sex, offspring, commitments);
     issues.birthDate ??= checkBirthChange(stored, input.birthDate, offspring, commitments);
+  }
+  if (stored && isStatusEdit(stored, input) && !endsReproduction(input.status)) {
+    const againstMatings = checkStatusEdit(commitments.matings, input, today);
+    issues.reproStatus ??= againstMatings.reproStatus;
+    issues.bredDate ??= againstMatings.bredDate;
   }
   return issues;
 }

@@ -31,6 +31,8 @@ export interface IssueDetails {
   measureTaken: NoDetails;
   matingRepeated: NoDetails;
   afterResult: { resultDate: CalendarDay };
+  matingOpen: { date: CalendarDay };
+  beforeLaterRecord: { date: CalendarDay };
   badLimit: NoDetails;
   parentGone: NoDetails;
   parentSex: { role: ParentRole; parent: string };

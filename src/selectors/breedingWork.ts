@@ -1,5 +1,5 @@
 import { isOnFarm, takesBredDate } from '@/models/animalRules';
-import { LONGEST_GESTATION, matingsOfDam, openMatings } from '@/models/breeding/matings';
+import { CHECK_FROM_DAYS, LONGEST_GESTATION, matingsOfDam, openMatings } from '@/models/breeding/matings';
 import { daysAfter, daysBetween } from '@/models/dates';
 import { Herd, type HerdEntry } from '@/models/herd';
 import { recordOf } from '@/models/recordOf';
@@ -9,7 +9,6 @@ import type { Animal, ByAnimal, CalendarDay, Mating, PlannedSire } from '@/model
 export const WORK_PARTS = ['toMate', 'toCheck', 'due'] as const;
 export type WorkPart = (typeof WORK_PARTS)[number];
 
-const CHECK_FROM_DAYS = 14;
 /** Many breeders never check, so from then on an unchecked mating is due too. */
 const UNCHECKED_DUE_FROM_DAYS = 280;
 

@@ -13,13 +13,13 @@ export interface Header {
   units: Partial<Record<Column, string>>;
   /** Known columns that no import reads. */
   passedOver: Set<number>;
-  /** A known heading that stands twice. */
-  repeated?: string;
+  /** The known headings that stand twice. */
+  repeated: Map<Column, string>;
 }
 
 export function readHeader(cells: readonly string[], currency: Currency): Header {
   const headings = cells.map((cell) => singleLine(cell.trim()));
-  const header: Header = { headings, positions: {}, units: {}, passedOver: new Set() };
+  const header: Header = { headings, positions: {}, units: {}, passedOver: new Set(), repeated: new Map() };
   const { positions } = header;
   const known = headings.map((heading) => recognizeHeading(heading, currency));
   const seen = new Set<string>();
@@ -28,7 +28,8 @@ export function readHeader(cells: readonly string[], currency: Currency): Header
     if (!found) return;
     const { column, rank, unit } = found;
     if (column === null) return void header.passedOver.add(position);
-    if (seen.size === seen.add(wordKey(headings[position])).size) header.repeated ??= headings[position];
+    if (seen.size === seen.add(wordKey(headings[position])).size)
+      header.repeated.set(column, headings[position]);
     if (rank >= (known[positions[column]!]?.rank ?? Infinity)) return;
     positions[column] = position;
     header.units[column] = unit;
@@ -40,6 +41,11 @@ export function readHeader(cells: readonly string[], currency: Currency): Header
   if (hasCodes && !isCode(headings[positions.ear_tag!])) {
     for (const column of ['sire_tag', 'dam_tag'] as const)
       if (isCode(headings[positions[column]!])) delete positions[column];
+  }
+  // So does "N° madre" beside a column of row numbers.
+  if (headings.some((heading) => wordKey(heading) === 'n')) {
+    for (const column of ['sire_tag', 'dam_tag'] as const)
+      if (/^n(padre|madre)$/.test(wordKey(headings[positions[column]!] ?? ''))) delete positions[column];
   }
   return header;
 }

@@ -27,7 +27,7 @@ export const HEADING_NAMES: Record<Column, OtherNames> = {
   currency: ['', ''],
   ancestor_only: ['', ''],
   notes: ['notas, observación, obs.', 'comments'],
-  shear_date: ['fecha', 'date'],
+  shear_date: ['F. esquila, fecha', 'date'],
   fleece_weight: ['vellón', ''],
   micron: ['MDF, diámetro de fibra, micras', 'MFD, AFD, Mic Ave'],
   sd: ['DE', 'SD, SD Mic'],

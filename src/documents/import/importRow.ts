@@ -25,6 +25,7 @@ export interface Problem {
   value: string;
   issue: ImportIssue;
   dropsLink?: boolean;
+  dropsCell?: boolean;
 }
 
 export interface ImportRow {
@@ -37,6 +38,8 @@ export interface ImportRow {
   stored: Animal | undefined;
   /** The animal as the row leaves it; null if it is skipped. A new one has no real id until it is saved. */
   animal: Animal | null;
+  /** Set for an animal of the herd whose row fills that cell. */
+  hasReproStatus?: boolean;
   /** For a row of fiber results. */
   fiber?: { before: FiberRecord | undefined; after: FiberRecord };
 }
@@ -60,14 +63,26 @@ export interface Reading {
   context: ImportContext;
 }
 
-export function addError(
-  { sheet, header, rows }: Reading,
-  index: number,
-  column: Column,
-  issue: ImportIssue,
-): void {
-  const row = rows[index];
-  const cell = sheet.rows[index].cells[header.positions[column]!]?.trim() ?? '';
+/** An unreadable cell in one of these is not worth losing the animal over. */
+const SIDE_COLUMNS: readonly Column[] = ['birth_weight', 'left_date', 'bred_date'];
+
+function cellOf({ sheet, header }: Reading, index: number, column: Column): string {
+  return sheet.rows[index].cells[header.positions[column]!]?.trim() ?? '';
+}
+
+function leaveCellOut(reading: Reading, index: number, column: Column, issue: ImportIssue): void {
+  reading.rows[index].problems.push({
+    level: 'warning',
+    column,
+    value: cellOf(reading, index, column),
+    issue,
+    dropsCell: true,
+  });
+}
+
+export function addError(reading: Reading, index: number, column: Column, issue: ImportIssue): void {
+  const row = reading.rows[index];
+  const cell = cellOf(reading, index, column);
   row.problems.push({ level: 'error', column, value: column === 'ear_tag' ? row.earTag : cell, issue });
   row.outcome = 'skipped';
   row.animal = null;
@@ -89,7 +104,8 @@ export function valuesOf<Value extends string | number | boolean>(
   for (let index = 0; index < cells.length; index++) {
     const cell = cells[index];
     if (typeof cell !== 'object' || cell === null) continue;
-    addError(reading, index, column, cell);
+    if (SIDE_COLUMNS.includes(column)) leaveCellOut(reading, index, column, cell);
+    else addError(reading, index, column, cell);
     cells[index] = null;
   }
   return cells as (Value | null)[];

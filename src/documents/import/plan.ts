@@ -64,7 +64,8 @@ function chooseKind(sheet: Sheet, { positions }: Header, herd: Herd, questions: 
 }
 
 function findBlocker(sheet: Sheet, header: Header): Refusal | undefined {
-  if (header.repeated) return { code: 'repeatedColumn', heading: header.repeated };
+  for (const [column, heading] of header.repeated)
+    if (header.positions[column] !== undefined) return { code: 'repeatedColumn', heading };
   if (header.positions.ear_tag === undefined) return { code: 'missingColumns', columns: ['ear_tag'] };
   const row = findFoldedRow(sheet, header);
   return row === undefined ? undefined : { code: 'brokenQuote', row };

@@ -1,6 +1,8 @@
 import { expect, test } from 'vitest';
-
+import { Herd } from '@/models/herd';
+import { female } from '@test/animals';
 import { importColumn, importFile } from '@test/importing';
+import { workbookOf } from '@test/workbooks';
 
 const FILE = `ID;Sexo;Estado;Nacimiento;Corral;Lote
 A-1;H;Saca;03/04/2021;Norte;7
@@ -59,4 +61,46 @@ test('a date that its status can’t keep, and a tag that was a date, get a warn
     'arete,raza,sexo,fecha de empadre\n17-sep,Suri,H,\n17-abc,Suri,H,2026-01-01',
   );
   expect(problems).toEqual(['2 warning ear_tag tagLikeDate', '3 warning bred_date dateNotKept']);
+});
+
+test('a column sent to the notes adds to those in the herd, once', async () => {
+  const options = {
+    herd: Herd.of([female('D', null, null, { notes: 'Cojea' })]),
+    answers: { 'column 1': 'notes', update: 'yes' },
+  };
+  const { animals, herd } = await importFile('Arete;Lote\nD;Norte', options);
+  expect(animals.D.notes).toBe('Cojea\nLote: Norte');
+  expect((await importFile('Arete;Lote\nD;Norte', { ...options, herd })).outcomes).toEqual(['unchanged']);
+});
+
+test.each(['Valor ($)', 'Precio €', 'N° madre'])(
+  '%s is asked about, not taken for what it may not be',
+  async (heading) => {
+    const { plan } = await importFile(`N°;Arete;Raza;Sexo;${heading}\n1;A;Suri;H;500`);
+    expect(plan.questions).toMatchObject([{ kind: 'column', heading }]);
+  },
+);
+
+test('side columns cost no animal, even repeated or unreadable', async () => {
+  const { outcomes, problems } = await importFile(
+    'Arete;Raza;Sexo;Fecha;Fecha;Peso al nacer (kg);Fecha de baja\nA;Suri;H;x;y;0;2023',
+  );
+  expect([outcomes, problems]).toEqual([
+    ['added'],
+    ['2 warning birth_weight outOfRange', '2 warning left_date unreadableDate'],
+  ]);
+});
+
+test('dates that Excel has half converted are asked about', async () => {
+  const cell = (day) => ({ value: new Date(`${day}T00:00Z`), numFmt: 'm/d/yyyy' });
+  const rows = ['25/03/2021', cell('2021-05-03'), cell('2021-11-02')].map((date, index) => [
+    `A${index}`,
+    'Suri',
+    'H',
+    date,
+  ]);
+  const bytes = await workbookOf({ Hoja: [['Arete', 'Raza', 'Sexo', 'Nacimiento'], ...rows] });
+  expect((await importFile(bytes)).outcomes).toEqual(['added', 'skipped', 'skipped']);
+  const { records } = await importFile(bytes, { answers: { 'swappedDates birth_date': 'swapped' } });
+  expect(records.map(({ birthDate }) => birthDate)).toEqual(['2021-03-25', '2021-03-05', '2021-02-11']);
 });

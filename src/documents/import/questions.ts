@@ -11,7 +11,16 @@ export const LEAVE_OUT = 'leaveOut';
 
 interface Asked<Choice extends string> {
   id: string;
-  kind: 'sheet' | 'importKind' | 'column' | 'word' | 'breed' | 'dateOrder' | 'shearDate' | 'unit';
+  kind:
+    | 'sheet'
+    | 'importKind'
+    | 'column'
+    | 'word'
+    | 'breed'
+    | 'dateOrder'
+    | 'swappedDates'
+    | 'shearDate'
+    | 'unit';
   /** The column that a word, a date or a unit stands in. */
   column?: Column;
   /** The heading that it is about, and the word or a sample cell. */

@@ -5,10 +5,9 @@ import type { Currency } from '@/models/enums';
 import type { Column } from '@/models/importColumns';
 import { memoize } from '@/models/memoize';
 import { fold, wordKey } from '@/models/text';
-
-import { signPattern } from './cells/currencySigns';
+import { hasCurrencySign, signPattern } from './cells/currencySigns';
 import { factorOf, hasUnits } from './cells/unitNames';
-import { HARMLESS_REMARKS, HEADING_NAMES, namesIn, PASSED_OVER, type OtherNames } from './headingNames';
+import { HARMLESS_REMARKS, HEADING_NAMES, namesIn, type OtherNames, PASSED_OVER } from './headingNames';
 
 export interface KnownHeading {
   /** Null for a column that is passed over. */
@@ -68,7 +67,8 @@ function withRemark(name: string, remark: string, currency: Currency): KnownHead
 
 export function recognizeHeading(heading: string, currency: Currency): KnownHeading | undefined {
   if (heading === '' || heading.length > MAX_HEADING_LENGTH) return undefined;
-  const plain = lookUp(heading);
+  // Looking up drops symbols, and "Valor ($)" and "DE (%)" are not the value and the standard deviation.
+  const plain = /[$€£¥%]/.test(heading) ? undefined : lookUp(heading);
   if (plain) return plain;
 
   const folded = fold(heading);
@@ -83,7 +83,8 @@ export function recognizeHeading(heading: string, currency: Currency): KnownHead
   if (measured && factorOf(measured.column!, unit![1] ?? unit![2]))
     return below(measured, unit![1] ?? unit![2]);
 
-  const priced = lookUp(heading.replace(/[()]/g, '').trim().replace(signPattern(currency), ''));
+  const withoutSign = heading.replace(/[()]/g, '').trim().replace(signPattern(currency), '');
+  const priced = hasCurrencySign(withoutSign) ? undefined : lookUp(withoutSign);
   if (priced?.column === 'value') return below(priced);
 
   const [, name, remark] = WITH_REMARK.exec(heading) ?? [];

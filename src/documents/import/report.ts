@@ -76,5 +76,6 @@ export function describeProblem(plan: ImportPlan, row: ImportRow, problem: Probl
   const { csv } = locale.t;
   const place = [csv.row(row.rowNumber), headingOf(plan, problem, locale)].filter(Boolean).join(', ');
   const found = problem.value === '' ? `(${csv.emptyCell})` : `"${excerpt(problem.value)}"`;
-  return `${place} ${found}: ${locale.issue(problem.issue)}${problem.dropsLink ? ` ${csv.leftUnlinked}` : ''}`;
+  const effect = problem.dropsLink ? csv.leftUnlinked : problem.dropsCell && csv.leftEmpty;
+  return [`${place} ${found}:`, locale.issue(problem.issue), effect].filter(Boolean).join(' ');
 }

@@ -14,6 +14,7 @@ const inRows = counted('row', 'rows');
 export const csv = {
   row: (row: number) => `Row ${row}`,
   emptyCell: 'empty',
+  leftEmpty: 'This cell is left out.',
   leftUnlinked: 'The link is left out.',
   level: {
     ok: 'OK',
@@ -50,10 +51,13 @@ export const csv = {
     breed: ({ rows }: Subject) => `Which breed, where the file gives none? (${inRows(rows)})`,
     dateOrder: ({ heading, text, rows }: Subject) =>
       `How is ${text} read under ${heading}? (${inRows(rows)})`,
+    swappedDates: ({ heading, text, rows }: Subject) =>
+      `Excel may have swapped day and month in some dates under ${heading}. It holds ${text} (year-month-day). Is that right? (${inRows(rows)})`,
     shearDate: ({ rows }: Subject) => `When was the shearing? (${inRows(rows)})`,
     unit: ({ heading, rows }: Subject) => `Which unit is "${heading}" in? (${inRows(rows)})`,
   },
   dateOrder: { dmy: 'Day, month, year', mdy: 'Month, day, year', ymd: 'Year, month, day' },
+  swappedDates: { right: 'Yes, it is right', swapped: 'No, swap them back' },
   readInOrder: (heading: string, order: string) => `${heading} is read as: ${order}`,
   leaveOut: 'Leave out',
   addToNotes: 'Add to notes',

@@ -25,6 +25,10 @@ export const issues: Wording<IssueDetails> = {
   measureTaken: () => 'The record of that date has another figure here. Open that record to change it.',
   matingRepeated: () => 'A mating with this sire on this date is already recorded.',
   afterResult: ({ resultDate }, { day }) => `The mating must not be after its result (${day(resultDate)}).`,
+  matingOpen: ({ date }, { day }) =>
+    `She stays Bred or Pregnant while her mating of ${day(date)} is open, even if she is nursing. If it failed, set her to Open.`,
+  beforeLaterRecord: ({ date }, { day }) =>
+    `The bred date must be after her mating or birth of ${day(date)}. To change that one, tap it on her screen.`,
   badLimit: () => "Each sire's limit must be a whole number.",
   sireAgainstMatings: () => "The dam's matings point to another sire for this birth date.",
   parentGone: () => 'This animal is no longer in the herd.',

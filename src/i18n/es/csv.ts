@@ -7,6 +7,7 @@ const inRows = counted('fila', 'filas');
 export const csv: Messages['csv'] = {
   row: (row) => `Fila ${row}`,
   emptyCell: 'vacío',
+  leftEmpty: 'Esta celda no se usa.',
   leftUnlinked: 'Queda sin enlazar.',
   level: {
     ok: 'Correcta',
@@ -41,10 +42,13 @@ export const csv: Messages['csv'] = {
     word: ({ heading, text, rows }) => `¿Qué significa "${text}" en ${heading}? (${inRows(rows)})`,
     breed: ({ rows }) => `¿De qué raza son, donde el archivo no lo dice? (${inRows(rows)})`,
     dateOrder: ({ heading, text, rows }) => `¿Cómo se lee ${text} en ${heading}? (${inRows(rows)})`,
+    swappedDates: ({ heading, text, rows }) =>
+      `Quizá Excel invirtió el día y el mes en algunas fechas de ${heading}. Tiene ${text} (año-mes-día). ¿Es correcto? (${inRows(rows)})`,
     shearDate: ({ rows }) => `¿Cuándo fue la esquila? (${inRows(rows)})`,
     unit: ({ heading, rows }) => `¿En qué unidad está "${heading}"? (${inRows(rows)})`,
   },
   dateOrder: { dmy: 'Día, mes, año', mdy: 'Mes, día, año', ymd: 'Año, mes, día' },
+  swappedDates: { right: 'Sí, es correcto', swapped: 'No, inviértalos' },
   readInOrder: (heading, order) => `${heading} se lee como: ${order}`,
   leaveOut: 'No usar',
   addToNotes: 'Agregar a observaciones',

@@ -27,6 +27,10 @@ export const issues: typeof english = {
   matingRepeated: () => 'Ya hay un empadre registrado con este padrillo en esta fecha.',
   afterResult: ({ resultDate }, { day }) =>
     `El empadre no puede ser posterior a su resultado (${day(resultDate)}).`,
+  matingOpen: ({ date }, { day }) =>
+    `Sigue como Empadrada o Preñada mientras esté abierto su empadre del ${day(date)}, aunque tenga cría. Si no resultó, póngala como Vacía.`,
+  beforeLaterRecord: ({ date }, { day }) =>
+    `La fecha debe ser posterior a su empadre o parto del ${day(date)}. Para corregir ese, tóquelo en su pantalla.`,
   badLimit: () => 'El máximo de cada padrillo debe ser un número entero.',
   sireAgainstMatings: () => 'Según los empadres de la madre, con esta fecha el padre sería otro.',
   parentGone: () => 'Este animal ya no está en el rebaño.',

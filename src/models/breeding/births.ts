@@ -1,5 +1,5 @@
 import { isOnFarm } from '@/models/animalRules';
-import { isExactBirth } from '@/models/birthDates';
+import { earliestDayOf, isExactBirth } from '@/models/birthDates';
 import { daysBetween, isCalendarDay } from '@/models/dates';
 import { groupBy } from '@/models/groups';
 import type { Animal, AnimalFields, BirthDate, CalendarDay, Mating } from '@/models/types';
@@ -68,8 +68,9 @@ export function withBirth(
   today: CalendarDay,
   createId: () => string,
 ): readonly Mating[] {
-  const birth = cria.birthDate;
-  if (birth === null || !isExactBirth(birth)) return matings;
+  // A month tells one season's birth from another's, but a year does not.
+  if (!cria.birthDate?.includes('-')) return matings;
+  const birth = earliestDayOf(cria.birthDate);
   const age = daysBetween(birth, today);
   const born = { result: 'born', resultDate: birth, criaId: cria.id } as const;
 
@@ -100,23 +101,29 @@ export function withBirth(
   ];
 }
 
-type Parentage = Pick<AnimalFields, 'sireId' | 'birthDate'>;
+type Parentage = Pick<AnimalFields, 'sireId' | 'damId' | 'birthDate'>;
 
-/** Whether a sire that the breeder has not chosen depends on the matings: for a saved animal, only with a new birth date. */
+/** Whether a sire that the breeder has not chosen depends on the matings: for a saved animal, only with a new dam or birth. */
 export function followsMatings(edited: Parentage, stored: Parentage | undefined): boolean {
-  return !stored || stored.birthDate !== edited.birthDate;
+  return !stored || stored.birthDate !== edited.birthDate || stored.damId !== edited.damId;
 }
 
-/** The single sire that the matings allow, or else the one already there. A sire that did not come from them stays. */
+/**
+ * The single sire that the matings allow, among those of the dam as edited and as stored. A sire that did not come
+ * from them stays, and one that came from another dam's goes.
+ */
 export function sireByMatings(
   edited: Parentage,
   stored: Parentage | undefined,
   matings: readonly Mating[],
 ): string | null {
-  function only(birth: BirthDate | null): string | null {
-    const found = sireCandidates(matings, birth);
+  function only({ damId, birthDate }: Parentage): string | null {
+    const found = sireCandidates(
+      matings.filter((mating) => mating.damId === damId),
+      birthDate,
+    );
     return found.length === 1 ? found[0].sireId : null;
   }
-  const follows = followsMatings(edited, stored) && (!stored || stored.sireId === only(stored.birthDate));
-  return (follows ? only(edited.birthDate) : null) ?? edited.sireId;
+  if (!followsMatings(edited, stored) || (stored && stored.sireId !== only(stored))) return edited.sireId;
+  return only(edited) ?? (stored?.damId === edited.damId ? edited.sireId : null);
 }

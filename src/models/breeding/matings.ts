@@ -5,16 +5,20 @@ import { compareText } from '@/models/text';
 import type { Animal, CalendarDay, Mating, MatingOutcome } from '@/models/types';
 
 // What a dam's matings say about her now.
+export const CHECK_FROM_DAYS = 14;
 export const GESTATION_DAYS = 342;
 export const SHORTEST_GESTATION = 310;
 export const LONGEST_GESTATION = 385;
+
+/** An unchecked mating is of no more interest once she is mated again after a whole season without. */
+const FORGOTTEN_AFTER_DAYS = 550;
 
 /** The id of a mating that only the dam's own fields tell of. It gets a real one when it is first stored. */
 export const NOTED = 'noted';
 
 export type ReproState = Pick<Animal, 'reproStatus' | 'bredDate'>;
 
-function dayOfMating({ date, resultDate }: Mating): CalendarDay {
+export function dayOfMating({ date, resultDate }: Mating): CalendarDay {
   return date ?? resultDate ?? '';
 }
 
@@ -30,6 +34,12 @@ export function oldestFirst(matings: readonly Mating[]): Mating[] {
   return matings.slice().sort((a, b) => compareText(dayOfMating(a), dayOfMating(b)));
 }
 
+/** A birth without its cria has only a rough date, so it ends no mating that may have followed it. */
+function endsMatingOf(day: CalendarDay, { result, resultDate, criaId }: Mating): boolean {
+  if (result !== 'born' || resultDate === null) return false;
+  return criaId === null ? daysBetween(day, resultDate) >= SHORTEST_GESTATION : day < resultDate;
+}
+
 /**
  * Those that may still bring a cria, oldest first. A birth ends every mating before it. A repeat in the same season
  * takes the place of an unchecked one, but never of a pregnancy.
@@ -39,9 +49,12 @@ export function openMatings(matings: readonly Mating[]): Mating[] {
   return sorted.filter((mating, index) => {
     if (mating.result === 'born' || isLoss(mating)) return false;
     const day = dayOfMating(mating);
-    if (sorted.some(({ result, resultDate }) => result === 'born' && day < (resultDate ?? ''))) return false;
-    const repeat = sorted.slice(index + 1).find(({ date }) => date !== null);
-    return mating.result === 'pregnant' || !repeat || daysBetween(day, repeat.date!) >= SHORTEST_GESTATION;
+    if (sorted.some((other) => endsMatingOf(day, other))) return false;
+    const gaps = sorted.slice(index + 1).flatMap(({ date }) => (date === null ? [] : daysBetween(day, date)));
+    return (
+      mating.result === 'pregnant' ||
+      gaps.every((gap) => gap >= SHORTEST_GESTATION && gap <= FORGOTTEN_AFTER_DAYS)
+    );
   });
 }
 

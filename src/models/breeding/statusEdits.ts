@@ -1,11 +1,42 @@
 import { takesBredDate } from '@/models/animalRules';
 import { daysBetween } from '@/models/dates';
+import type { FieldIssues } from '@/models/issues';
 import type { Animal, CalendarDay, Mating } from '@/models/types';
+import {
+  blankMating,
+  dayOfMating,
+  isLoss,
+  openMatings,
+  type ReproState,
+  SHORTEST_GESTATION,
+} from './matings';
 
-import { blankMating, isLoss, openMatings, SHORTEST_GESTATION } from './matings';
-
-/** A bred date moved later by this much is another mating, which may have had another sire. */
+/** An unchecked bred date moved later by this much is another mating, which may have had another sire. */
 const REPEAT_AFTER_DAYS = 14;
+
+const canBeBorn = ({ date }: Mating, today: CalendarDay) =>
+  date === null || daysBetween(date, today) >= SHORTEST_GESTATION;
+
+export function isStatusEdit(before: ReproState, after: ReproState): boolean {
+  return before.reproStatus !== after.reproStatus || before.bredDate !== after.bredDate;
+}
+
+/** Refuses a status or a bred date that could be followed only by falsifying one of her matings. */
+export function checkStatusEdit(
+  matings: readonly Mating[],
+  { reproStatus, bredDate }: ReproState,
+  today: CalendarDay,
+): FieldIssues<keyof ReproState> {
+  const latest = openMatings(matings).pop();
+  if (reproStatus === 'Lactating' && latest && !canBeBorn(latest, today))
+    return { reproStatus: { code: 'matingOpen', date: latest.date! } };
+  if (!takesBredDate(reproStatus) || bredDate === null || bredDate === latest?.date) return {};
+  const later = matings
+    .filter((mating) => mating !== latest && (latest || mating.result === 'born'))
+    .map((mating) => (mating.criaId ? mating.resultDate! : dayOfMating(mating)))
+    .find((day) => day >= bredDate);
+  return later ? { bredDate: { code: 'beforeLaterRecord', date: later } } : {};
+}
 
 /** The matings that agree with a status or a bred date set by hand, in the form or by an import. */
 export function withStatusEdit(
@@ -16,28 +47,31 @@ export function withStatusEdit(
 ): readonly Mating[] {
   const { reproStatus, bredDate } = dam;
   const open = openMatings(matings);
+  const current = open[open.length - 1];
   const replace = (old: Mating, fields: Partial<Mating>) =>
     matings.map((mating) => (mating === old ? { ...old, ...fields } : mating));
 
-  if (!takesBredDate(reproStatus)) {
-    const canBeBorn = ({ date }: Mating) => date === null || daysBetween(date, today) >= SHORTEST_GESTATION;
-    const birth = reproStatus === 'Lactating' ? open.find(canBeBorn) : undefined;
+  if (reproStatus === 'Lactating')
+    return current ? replace(current, { result: 'born', resultDate: today }) : matings;
+  if (!takesBredDate(reproStatus))
     return matings.map((mating) =>
-      open.includes(mating)
-        ? { ...mating, result: mating === birth ? 'born' : 'empty', resultDate: today }
-        : mating,
+      open.includes(mating) ? { ...mating, result: 'empty', resultDate: today } : mating,
     );
-  }
 
   const result = reproStatus === 'Pregnant' ? 'pregnant' : 'unchecked';
   const latest =
-    open[open.length - 1] ??
-    matings.find((mating) => isLoss(mating) && bredDate !== null && mating.date === bredDate);
+    current ?? matings.find((mating) => isLoss(mating) && bredDate !== null && mating.date === bredDate);
   if (!latest) return matings;
   const date = bredDate ?? latest.date;
-  const isKnownOn = result === 'pregnant' || date === null;
-  const outcome = { date, result, resultDate: isKnownOn ? today : null } as const;
-  if (date && latest.date && daysBetween(latest.date, date) >= REPEAT_AFTER_DAYS) {
+  const outcome = {
+    date,
+    result,
+    resultDate: result === 'pregnant' || date === null ? today : null,
+  } as const;
+  // One pregnancy can't follow another within the season, so that is a correction.
+  const isNewFrom =
+    result === 'pregnant' && latest.result === 'pregnant' ? SHORTEST_GESTATION : REPEAT_AFTER_DAYS;
+  if (date && latest.date && daysBetween(latest.date, date) >= isNewFrom) {
     return [...matings, { ...blankMating(createId(), dam.id, latest.statusBefore), ...outcome }];
   }
   return date === latest.date && result === latest.result ? matings : replace(latest, outcome);

@@ -4,8 +4,9 @@ import { matingsOfDam } from '@/models/breeding/matings';
 import { DEMO_TAG_PREFIX } from '@/models/earTag';
 import type { Status } from '@/models/enums';
 import { GONE } from '@/models/failure';
-import { checkAnimal, NO_COMMITMENTS } from '@/models/herdRules';
+import { checkAnimal, NO_COMMITMENTS, touchesRecords } from '@/models/herdRules';
 import { hasIssues } from '@/models/issues';
+import type { Mating } from '@/models/types';
 import { done, type FormAction, inSequence, readFor } from './action';
 import { readCommitments } from './commitments';
 import { followBirths, followStatusEdits } from './followEdits';
@@ -16,7 +17,7 @@ export function saveAnimal(id: string, input: AnimalInput): FormAction<AnimalIss
     const { herd, today, now } = context;
     const stored = herd.get(id);
     // Other edits read no record, so a damaged page of those can't stop them.
-    const needsRecords = stored && (stored.sex !== input.sex || stored.birthDate !== input.birthDate);
+    const needsRecords = stored && touchesRecords(stored, input);
     const commitments = needsRecords ? (await readCommitments(context, [id]))(id) : NO_COMMITMENTS;
     const issues = checkAnimal(id, input, context, commitments);
     if (hasIssues(issues)) return { kind: 'invalid', issues };
@@ -43,9 +44,17 @@ export function markAsLeft(id: string, status: Status): FormAction<AnimalIssues>
 /** For a form in which the breeder has not chosen the sire herself. */
 export function saveWithSireByMatings(id: string, input: AnimalInput): FormAction<AnimalIssues> {
   return async (context) => {
-    const [stored, dam] = [context.herd.get(id), context.herd.get(input.damId)];
-    if (!dam || !followsMatings(input, stored)) return saveAnimal(id, input)(context);
-    const matings = matingsOfDam(dam, await readFor(context, 'matings', dam.id), context.today);
+    const { herd, today } = context;
+    const stored = herd.get(id);
+    if (!followsMatings(input, stored)) return saveAnimal(id, input)(context);
+    async function matingsOf(damId: string | null): Promise<Mating[]> {
+      const dam = herd.get(damId);
+      return dam ? matingsOfDam(dam, await readFor(context, 'matings', dam.id), today) : [];
+    }
+    const matings = [
+      ...(await matingsOf(input.damId)),
+      ...(stored && stored.damId !== input.damId ? await matingsOf(stored.damId) : []),
+    ];
     return saveAnimal(id, { ...input, sireId: sireByMatings(input, stored, matings) })(context);
   };
 }

@@ -1,16 +1,14 @@
-import { afterEach, beforeEach, expect, test, vi } from 'vitest';
-
-import { add, edit, importText, recordsFor } from '@test/bookActions';
-import { launch } from '@test/folderDevice';
-
+import { afterEach, beforeEach, describe, expect, test, vi } from 'vitest';
+import { unchangedInput } from '@/models/animalRules';
 import { sireCandidates } from '@/models/breeding/births';
 import { dueDateOf, matingsOfDam } from '@/models/breeding/matings';
 import { currentDay, daysAfter } from '@/models/dates';
 import { finish } from '@/models/steps';
 import { breedingWork, WORK_PARTS } from '@/selectors/breedingWork';
 import { reviewPlan } from '@/selectors/savedPlan';
-
-import { markAsLeft } from './animals';
+import { add, edit, importText, recordsFor } from '@test/bookActions';
+import { launch } from '@test/folderDevice';
+import { markAsLeft, saveWithSireByMatings } from './animals';
 import { deleteMating, saveMating, savePlan, setResult } from './breeding';
 import { loadDemo, removeDemo } from './demo';
 import { deleteAnimal } from './removal';
@@ -192,4 +190,80 @@ test('the demo herd fills every part, and its removal leaves a real dam’s mati
   await book.run(removeDemo);
   expect((await book.countRecords()).counts).toMatchObject({ matings: 1, plannedSires: 0 });
   expect([state(), await matings()]).toMatchObject(['Bred 2026-02-01', [{ sireId: null }]]);
+});
+
+describe('a status or a bred date set by hand falsifies no mating', () => {
+  beforeEach(async () => {
+    await mate('m', 'S');
+    await find('m', 'pregnant');
+  });
+
+  test('last year’s sheet can’t move this year’s mating', async () => {
+    on('2027-01-25');
+    await bear('2027-01-09');
+    await mate('n', 'T');
+    const { plan } = await importText(
+      book,
+      'Arete;Estado reproductivo;Fecha de servicio\nD;Preñada;2026-02-01',
+      { update: 'yes' },
+    );
+    expect([plan.rows[0].problems[0].issue.code, state()]).toEqual(['beforeLaterRecord', 'Bred 2027-01-25']);
+  });
+
+  test('Lactating does not end a pregnancy that can’t have been born', async () => {
+    on('2026-06-01');
+    expect((await edit(book, 'D', { reproStatus: 'Lactating' })).issues.reproStatus.code).toBe('matingOpen');
+  });
+
+  test('Lactating set late hides no mating that followed the birth', async () => {
+    on('2027-02-01');
+    await edit(book, 'D', { reproStatus: 'Lactating' });
+    await mate('n', 'T', '2027-01-25');
+    expect([state(), await results()]).toEqual(['Bred 2027-01-25', ['born', 'unchecked']]);
+  });
+
+  test('a corrected bred date is still one pregnancy', async () => {
+    on('2026-06-01');
+    await edit(book, 'D', { bredDate: '2026-03-01' });
+    expect(await matings()).toMatchObject([{ sireId: 'S', date: '2026-03-01' }]);
+  });
+
+  test('a cria in a file closes it, also by its month and beside its dam’s own row', async () => {
+    on('2027-03-01');
+    await importText(
+      book,
+      'Arete;Raza;Sexo;F. Nac.;Padre;Madre;Estado reproductivo\nD;Huacaya;H;;;;\nC;Huacaya;H;01/2027;S;D;',
+    );
+    expect([state(), await results()]).toEqual(['Lactating null', ['born']]);
+  });
+
+  test('a cria given to another dam takes that dam’s sire, and reopens the first one’s pregnancy', async () => {
+    await add(book, 'E');
+    await book.run(
+      saveMating({
+        id: 'e',
+        damId: 'E',
+        sireId: 'T',
+        date: '2026-02-01',
+        result: 'unchecked',
+        resultDate: null,
+      }),
+    );
+    on('2027-01-09');
+    await bear('2027-01-09');
+    await book.run(saveWithSireByMatings('C', { ...unchangedInput(book.state.herd.get('C')), damId: 'E' }));
+    expect([book.state.herd.get('C').sireId, state()]).toEqual(['T', 'Pregnant 2026-02-01']);
+  });
+});
+
+test('a mating never checked is forgotten three years on, and an undated pregnancy takes its late-entered mating', async () => {
+  await mate('m', 'S');
+  on('2029-02-01');
+  await mate('n', 'T');
+  await find('n', 'empty');
+  expect([state(), await work()]).toEqual(['Open null', []]);
+  on('2029-08-01');
+  await edit(book, 'D', { reproStatus: 'Pregnant' });
+  await mate('o', 'S', '2029-03-01');
+  expect([state(), await work()]).toEqual(['Pregnant 2029-03-01', ['due D']]);
 });

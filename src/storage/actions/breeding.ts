@@ -1,21 +1,28 @@
 import type { MatingPlan, PlanRequest } from '@/models/breeding/matingPlan';
 import { checkMating, type MatingInput, type MatingIssues } from '@/models/breeding/matingRules';
-import { blankMating, matingsOfDam, NOTED, oldestFirst, statusToKeep } from '@/models/breeding/matings';
+import {
+  blankMating,
+  CHECK_FROM_DAYS,
+  matingsOfDam,
+  NOTED,
+  oldestFirst,
+  statusToKeep,
+} from '@/models/breeding/matings';
+import { daysBetween } from '@/models/dates';
 import type { MatingResult } from '@/models/enums';
-import { GONE, type Failure } from '@/models/failure';
-import { hasIssues, newIssues, type Issue } from '@/models/issues';
+import { type Failure, GONE } from '@/models/failure';
+import { hasIssues, type Issue, newIssues } from '@/models/issues';
 import { checkParent } from '@/models/parentRules';
 import type { Animal, CalendarDay, Mating } from '@/models/types';
 import type { Change } from '@/storage/change';
-
 import {
-  done,
-  inSequence,
-  readFor,
   type ActionContext,
   type BookAction,
+  done,
   type Done,
   type FormAction,
+  inSequence,
+  readFor,
 } from './action';
 import { damChange } from './damChange';
 
@@ -35,10 +42,12 @@ function addMating(
   matings: readonly Mating[],
   input: MatingInput,
 ): Change {
-  // What was only noted on the dam, for this day or for none, is this mating.
+  // What was only noted on the dam is this mating, if its day is the same or unknown. But one of these last days
+  // can't be behind a known pregnancy.
+  const couldBeKnown = daysBetween(input.date!, context.today) >= CHECK_FROM_DAYS;
   const noted = matings.find(
     ({ id, date, result }) =>
-      id === NOTED && (date === input.date || (date === null && result === 'unchecked')),
+      id === NOTED && (date === input.date || (date === null && (result === 'unchecked' || couldBeKnown))),
   );
   const kept = matings.filter((mating) => mating !== noted);
   const statusBefore = noted?.date ? noted.statusBefore : statusToKeep(dam, kept);

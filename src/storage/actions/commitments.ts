@@ -31,6 +31,7 @@ export async function readCommitments(
   const matings = await read('matings', animalIds);
   return (id) => ({
     earliestRecord: finders.flatMap((datesOf) => datesOf(id)).sort()[0] ?? null,
+    matings: (matings.get(id) ?? []).filter(({ damId }) => damId === id),
     isSexFixed:
       Boolean(matings.get(id)?.some(({ criaId }) => criaId !== id)) ||
       isNamedByDamaged(damaged, 'animals', id),

@@ -1,11 +1,10 @@
 import { endsReproduction } from '@/models/animalRules';
 import { withBirth, withoutBirth } from '@/models/breeding/births';
 import { matingsOfDam, stateOfOpen } from '@/models/breeding/matings';
-import { withStatusEdit } from '@/models/breeding/statusEdits';
+import { isStatusEdit, withStatusEdit } from '@/models/breeding/statusEdits';
 import { addTo } from '@/models/groups';
 import type { Animal, Mating } from '@/models/types';
-
-import { done, type BookAction } from './action';
+import { type BookAction, done } from './action';
 import { damChange, joinDamChanges } from './damChange';
 
 // Keeps matings in step with animals that were added, edited or deleted. Each runs on the herd as it is afterwards.
@@ -21,7 +20,7 @@ export function followStatusEdits(edits: readonly AnimalEdit[]): BookAction {
   return async (context) => {
     const changed = edits.flatMap(({ before, after: dam }) => {
       if (!before || dam?.sex !== 'F' || endsReproduction(dam.status)) return [];
-      const isSet = before.reproStatus !== dam.reproStatus || before.bredDate !== dam.bredDate;
+      const isSet = isStatusEdit(before, dam);
       return isSet || endsReproduction(before.status) ? { dam, isSet } : [];
     });
     if (changed.length === 0) return done();

@@ -25,8 +25,8 @@ export function planWith(
 }
 
 /** Only a dam that was in the herd has matings to close, and what the file itself says of her stands. */
-function birthsToFollow(edits: readonly AnimalEdit[], { herd, header, rows }: ImportPlan): AnimalEdit[] {
-  const isStated = new Set(header.positions.repro_status === undefined ? [] : rows.map((row) => row.stored));
+function birthsToFollow(edits: readonly AnimalEdit[], { herd, rows }: ImportPlan): AnimalEdit[] {
+  const isStated = new Set(rows.filter((row) => row.animal && row.hasReproStatus).map((row) => row.stored));
   return edits.filter(({ before, after }) => {
     const dam = herd.get(after!.damId);
     return before !== undefined || (dam !== undefined && !isStated.has(dam));

@@ -117,6 +117,7 @@ export function applyRows(
 ): void {
   const { rows, context } = reading;
   const { today, preferences } = context;
+  const statuses = fields.find(([field]) => field === 'reproStatus')?.[1];
 
   function complete(row: ImportRow, input: AnimalInput): void {
     const { stored } = row;
@@ -152,6 +153,7 @@ export function applyRows(
 
   function update(row: ImportRow, index: number, stored: Animal): void {
     if (hasError(row)) return;
+    row.hasReproStatus = Boolean(statuses?.[index]);
     const input = editOf(stored, fields, index, context);
     if (!input) return void (row.animal = stored);
     const issues = newIssues((edit: AnimalInput) => checkOwnFields(edit, today), input, stored);

@@ -1,7 +1,15 @@
 import { addError, type ImportRow, type Reading } from '@/documents/import/importRow';
+import type { AnimalIssues } from '@/models/animalRules';
+import { checkStatusEdit, isStatusEdit } from '@/models/breeding/statusEdits';
 import { PARENT_ROLES } from '@/models/enums';
 import { addTo } from '@/models/groups';
-import { checkBirthChange, checkSexChange, NO_COMMITMENTS, type Commitments } from '@/models/herdRules';
+import {
+  checkBirthChange,
+  checkSexChange,
+  type Commitments,
+  NO_COMMITMENTS,
+  touchesRecords,
+} from '@/models/herdRules';
 import { checkParent, PARENT_FIELD } from '@/models/parentRules';
 import type { Animal } from '@/models/types';
 
@@ -11,11 +19,21 @@ const changesWhatOthersRelyOn = ({ animal, stored }: ImportRow) =>
 /** Skips the updates that go against the animal's own fiber, condition or mating records. */
 export async function skipAgainstRecords(reading: Reading): Promise<void> {
   const { rows, context } = reading;
-  const ids = rows.filter(changesWhatOthersRelyOn).map((row) => row.stored!.id);
+  const needsRecords = ({ animal, stored }: ImportRow) =>
+    Boolean(animal && stored && touchesRecords(stored, animal));
+  const ids = rows.filter(needsRecords).map((row) => row.stored!.id);
   if (ids.length === 0) return;
   const commitmentsOf = await context.readCommitments(ids);
   rows.forEach((row, index) => {
-    if (changesWhatOthersRelyOn(row)) skipIfAgainst(reading, index, [], commitmentsOf(row.stored!.id));
+    if (!needsRecords(row)) return;
+    const { animal, stored } = row;
+    const commitments = commitmentsOf(stored!.id);
+    skipIfAgainst(reading, index, [], commitments);
+    const { reproStatus, bredDate } = isStatusEdit(stored!, animal!)
+      ? checkStatusEdit(commitments.matings, animal!, context.today)
+      : ({} as AnimalIssues);
+    if (reproStatus) addError(reading, index, 'repro_status', reproStatus);
+    if (bredDate) addError(reading, index, 'bred_date', bredDate);
   });
 }
 

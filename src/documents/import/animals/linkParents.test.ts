@@ -21,7 +21,7 @@ test('parents come from later rows and from the herd, whatever the case, and tag
   expect(problems).toEqual([]);
 });
 
-test.each(['0', '-', '?', 'NA', 'n/a', 'N.N.', 'S/A', 'Unknown', 'desconocida'])(
+test.each(['0', '-', '?', 'NA', 'n/a', 'N.N.', 'S/A', 'Unknown', 'desconocida', 'ND', 'SN', '00', 'No'])(
   '%s means no parent',
   async (mark) => {
     const { animals, problems } = await read([`X,F,${mark},${mark},`]);
@@ -33,7 +33,7 @@ test.each(['0', '-', '?', 'NA', 'n/a', 'N.N.', 'S/A', 'Unknown', 'desconocida'])
 test('a bad parent is left unlinked with a warning', async () => {
   const { animals, problems } = await read([
     'D,F,,,2020-03-15',
-    'A,F,SA,D,',
+    'A,F,SA-1,D,',
     'B,F,D,,',
     'C,F,,D,2021-03-14',
     'E,F,,E,',

@@ -22,6 +22,9 @@ export interface NamedParent {
 /** For each role, the parent that each row names. */
 export type NamedParents = Record<ParentRole, (NamedParent | null)[]>;
 
+/** These can be real tags, but where no animal has one they only fill the cell. */
+const NONE_UNLESS_A_TAG = /^(n\.?d|s\.?[adn]|x+|0+|no|s[ií]|yes|ningun[oa])\.?$/i;
+
 export function readNamedParents(
   { sheet, header, rows, context }: Reading,
   claims: Map<string, TagClaim>,
@@ -33,6 +36,7 @@ export function readNamedParents(
       if (tag === '') return null;
       const claim = claims.get(tagKey(tag));
       const stored = claim ? claim.row.stored : context.herd.withTag(tag);
+      if (!claim && !stored && NONE_UNLESS_A_TAG.test(tag)) return null;
       const isMark = isNoParentMark(tag);
       return isMark && !stored && !claim?.row.animal ? null : { tag, column, claim, stored, isMark };
     });

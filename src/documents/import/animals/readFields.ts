@@ -3,12 +3,13 @@ import { readDates, readDays } from '@/documents/import/cells/dateColumn';
 import { readMeasures } from '@/documents/import/cells/measureColumn';
 import { readWords } from '@/documents/import/cells/wordColumn';
 import { isUnknownMark, meaningOf } from '@/documents/import/cells/words';
-import type { Reading } from '@/documents/import/importRow';
+import { type Reading, valuesOf } from '@/documents/import/importRow';
 import { readShown, shownAt } from '@/documents/table/sheet';
 import { colorSpeller } from '@/i18n/colors';
-import { BIRTH_WEIGHT_RANGE, type AnimalInput } from '@/models/animalRules';
+import { type AnimalInput, BIRTH_WEIGHT_RANGE } from '@/models/animalRules';
 import type { Currency } from '@/models/enums';
 import { COLUMN_OF_FIELD } from '@/models/importColumns';
+import { checkRange } from '@/models/issues';
 import { singleLine } from '@/models/text';
 
 export type OwnField = Exclude<keyof AnimalInput, 'earTag' | 'sireId' | 'damId'>;
@@ -18,19 +19,19 @@ export type FieldColumn = [field: OwnField, values: readonly unknown[]];
 
 const NO_NAME = /^[-–—?]*$/;
 
-function readNotes({ sheet, header }: Reading, intoNotes: readonly number[]): (string | null)[] {
-  const own = header.positions.notes === undefined ? [] : [shownAt(sheet, header.positions.notes)];
+/** Further columns add their lines to the notes, be those the file's or the herd's. */
+function readNotes({ sheet, header, rows }: Reading, intoNotes: readonly number[]): (string | null)[] {
+  const own = header.positions.notes === undefined ? [] : shownAt(sheet, header.positions.notes);
   const others = intoNotes.map((position) =>
     shownAt(sheet, position).map((cell) => cell && `${header.headings[position]}: ${cell}`),
   );
-  const columns = [...own, ...others];
-  return sheet.rows.map(
-    (_, index) =>
-      columns
-        .map((cells) => cells[index])
-        .filter(Boolean)
-        .join('\n') || null,
-  );
+  return rows.map(({ stored }, index) => {
+    const notes = own[index] || (stored?.notes ?? '');
+    const added = others
+      .map((cells) => cells[index])
+      .filter((line) => !`\n${notes}\n`.includes(`\n${line}\n`));
+    return [notes, ...added].filter(Boolean).join('\n') || null;
+  });
 }
 
 /** A sex of "Gelding" is a category too. */
@@ -72,7 +73,14 @@ export function readFields(reading: Reading, intoNotes: readonly number[]): Fiel
     texts((cell) => (cell === '' || isUnknownMark(cell) ? null : spellColor(cell))),
   );
   read('birthDate', () => readDates(reading, 'birth_date'));
-  read('birthWeightKg', () => readMeasures(reading, 'birth_weight', BIRTH_WEIGHT_RANGE));
+  read('birthWeightKg', () => {
+    const weights = readMeasures(reading, 'birth_weight', BIRTH_WEIGHT_RANGE);
+    return valuesOf<number>(
+      reading,
+      'birth_weight',
+      weights.map((weight) => checkRange(weight, BIRTH_WEIGHT_RANGE) ?? weight),
+    );
+  });
   read('status', () => readWords(reading, 'status'));
   read('leftDate', () => readDays(reading, 'left_date'));
   read('category', () => readWords(reading, 'category'));

@@ -1,12 +1,12 @@
-import { valuesOf, type CellReading, type Reading } from '@/documents/import/importRow';
+import { type CellReading, type Reading, valuesOf } from '@/documents/import/importRow';
 import { cellsAt } from '@/documents/table/sheet';
 import { isExactBirth } from '@/models/birthDates';
+import { isCalendarDay } from '@/models/dates';
 import type { Column } from '@/models/importColumns';
 import { DATE_ORDERS, type DateOrder } from '@/models/importIssues';
 import { memoize } from '@/models/memoize';
 import type { BirthDate, CalendarDay } from '@/models/types';
-
-import { readDateText, type DateByOrder, type WrittenDate } from './dateText';
+import { type DateByOrder, readDateText, type WrittenDate } from './dateText';
 
 /** One slip of the hand must not decide a column. */
 const PROOFS_FOR_EACH_AGAINST = 3;
@@ -28,6 +28,41 @@ function provenOrder(dates: readonly DateByOrder[], orders: readonly DateOrder[]
 const readsOneWay = ({ dmy, mdy, ymd = dmy }: DateByOrder) => dmy === mdy && dmy === ymd;
 const hasOrders = (date: WrittenDate): date is { byOrder: DateByOrder } =>
   typeof date === 'object' && date !== null && 'byOrder' in date;
+
+/**
+ * An Excel set to the other order turns the dates that it can into the wrong day, and leaves the rest as text. The sign
+ * is that no text date, and every date cell, could be read both ways.
+ */
+function mendHalfConverted(
+  reading: Reading,
+  column: Column,
+  written: WrittenDate[],
+  open: readonly DateByOrder[],
+): void {
+  const { sheet, header, questions } = reading;
+  const position = header.positions[column]!;
+  if (!sheet.typedCell || open.length === 0 || open.some(({ dmy, mdy }) => dmy && mdy)) return;
+  const typed = [...written.keys()].filter(
+    (index) => sheet.typedCell!(sheet.rows[index], position)?.number === null,
+  );
+  const swapped = (index: number) => String(written[index]).replace(/-(\d\d)-(\d\d)$/, '-$2-$1');
+  const doubtful = typed.filter((index) => swapped(index) !== written[index]);
+  if (doubtful.length === 0 || !doubtful.every((index) => isCalendarDay(swapped(index)))) return;
+  const subject = {
+    column,
+    heading: header.headings[position],
+    text: String(written[doubtful[0]]),
+    rows: doubtful.length,
+  };
+  const answer = questions.ask({
+    id: `swappedDates ${column}`,
+    kind: 'swappedDates',
+    choices: ['right', 'swapped'],
+    ...subject,
+  });
+  if (answer !== 'right')
+    for (const index of doubtful) written[index] = answer ? swapped(index) : { code: 'dateOrderUnknown' };
+}
 
 /** Dates as year-month-day, or as a year or a month where that is all they give. */
 export function readDates(reading: Reading, column: Column): (BirthDate | null)[] {
@@ -54,6 +89,8 @@ export function readDates(reading: Reading, column: Column): (BirthDate | null)[
       choices,
       assumed: provenOrder(open, choices),
     });
+
+  mendHalfConverted(reading, column, written, open);
 
   const dates = written.map((date): CellReading<BirthDate> => {
     if (!hasOrders(date)) return date;

@@ -9,7 +9,7 @@ import { factorOf, GRAM } from './unitNames';
 import { isUnknownMark } from './words';
 
 const FIGURE = /^(\d+[.,]?\d*|[.,]\d+) ?([a-zµμ%]*)\.?$/;
-/** No staple is shorter in millimetres, or longer in centimetres. */
+/** Few staples are shorter in millimetres, or longer in centimetres. */
 const SHORTEST_STAPLE_MM = 30;
 
 /** The factor for figures without a unit of their own. Where two units are in common use, it asks. */
@@ -18,11 +18,15 @@ function columnFactor(
   column: Column,
   bare: readonly number[],
 ): number | undefined {
+  // No fleece has a comfort factor of 1% or less, so such a column holds fractions.
+  if (column === 'comfort_factor' && bare.every((figure) => figure <= 1)) return 100;
   const named = header.units[column];
   if (named) return factorOf(column, named);
   const isWeight = column === 'fleece_weight' || column === 'birth_weight';
   const isOpen =
-    isWeight || (column === 'staple_length' && bare.every((figure) => figure < SHORTEST_STAPLE_MM));
+    isWeight ||
+    (column === 'staple_length' &&
+      bare.filter((figure) => figure < SHORTEST_STAPLE_MM).length * 2 >= bare.length);
   if (!isOpen || bare.length === 0) return 1;
   const unit = questions.ask<string>({
     id: `unit ${column}`,

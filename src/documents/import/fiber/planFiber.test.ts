@@ -65,3 +65,16 @@ test('new animals with a micron column are animals, unless the breeder switches'
   expect((await read(text)).plan).toMatchObject({ kind: 'animals', ignoredColumns: ['Finura'] });
   expect((await read(text, { answers: { importKind: 'fiber' } })).plan.kind).toBe('fiber');
 });
+
+test('a lab’s habits are not misread: a long staple, a fraction, a percent of spread, the date of analysis', async () => {
+  const rows = [12, 18, 32].map((staple, index) => `A;2026-01-20;202${3 + index}-11-15;0,95;14;${staple}`);
+  const text = ['Arete;Fecha;F. esquila;FC;DE (%);Mecha', ...rows].join('\n');
+  expect((await read(text)).problems).toHaveLength(3);
+  const { fiberRecords } = await read(text, { answers: { 'unit staple_length': 'cm' } });
+  expect(fiberRecords[2]).toMatchObject({
+    shearDate: '2025-11-15',
+    comfortFactorPct: 95,
+    sdMicron: null,
+    stapleLengthMm: 320,
+  });
+});
