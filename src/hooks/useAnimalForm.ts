@@ -1,8 +1,10 @@
 import { useMemo, useState } from 'react';
-import { type AnimalInput, type AnimalIssues, blankAnimal, unchangedInput } from '@/models/animalRules';
+
+import { blankAnimal, unchangedInput, type AnimalInput, type AnimalIssues } from '@/models/animalRules';
 import { isBirthDate } from '@/models/birthDates';
-import { sireByMatings, type SireCandidate, sireCandidates } from '@/models/breeding/births';
-import { categoryOn, categoryToStore, type Growth, offeredCategories } from '@/models/category';
+import { followsMatings, sireByMatings, sireCandidates, type SireCandidate } from '@/models/breeding/births';
+import { openMatings } from '@/models/breeding/matings';
+import { categoryOn, categoryToStore, offeredCategories, type Growth } from '@/models/category';
 import { currentDay, isCalendarDay } from '@/models/dates';
 import { CATEGORIES, type Category, type Currency, type ParentRole } from '@/models/enums';
 import type { Failure } from '@/models/failure';
@@ -10,15 +12,16 @@ import type { HerdEntry } from '@/models/herd';
 import { warningsAbout } from '@/models/herdRules';
 import type { FieldIssues } from '@/models/issues';
 import { PARENT_FIELD } from '@/models/parentRules';
-import type { Animal } from '@/models/types';
+import type { Animal, Mating } from '@/models/types';
 import { parentCandidates } from '@/selectors/parentCandidates';
 import { inSequence, type Invalid } from '@/storage/actions/action';
 import { saveAnimal, saveWithSireByMatings } from '@/storage/actions/animals';
 import { setTodaysScore } from '@/storage/actions/records';
-import { type AnimalDraft, draftOf, inputOfDraft } from './animalDraft';
+
+import { draftOf, inputOfDraft, type AnimalDraft } from './animalDraft';
 import { useBook, useHerd, useSettings } from './useBook';
 import { useDamMatings } from './useDamMatings';
-import { type Form, useDraft } from './useDraft';
+import { useDraft, type Form } from './useDraft';
 import { useLocale } from './useLocale';
 
 type AnimalField = keyof AnimalInput | 'score';
@@ -36,6 +39,8 @@ export interface AnimalForm extends Form<AnimalDraft, AnimalField> {
   candidates(role: ParentRole): HerdEntry[];
   /** From the dam's matings. */
   likelySires: SireCandidate[];
+  /** Her open mating, if this birth would end it without fitting it. */
+  unfitMating: Mating | undefined;
 }
 
 /** The category that saving would give, and those that can be chosen. A half-typed date counts as none. */
@@ -108,6 +113,7 @@ export function useAnimalForm(
     [id, sireId, damId, birthDate, herd],
   );
   const likelyIds = likelySires.map((candidate) => candidate.sireId);
+  const isNewBirth = birthDate !== null && isCalendarDay(birthDate) && followsMatings(input, stored);
   const isUnlikely =
     sireId !== null && likelyIds.length > 0 && !likelyIds.includes(sireId) && !likelyIds.includes(null);
 
@@ -120,6 +126,10 @@ export function useAnimalForm(
 
     warnings: isUnlikely ? { ...warnings, sireId: { code: 'sireAgainstMatings' } } : warnings,
     likelySires,
+    unfitMating:
+      likelySires.length === 0 && isNewBirth
+        ? openMatings(matings).find(({ date }) => date !== null && date < birthDate)
+        : undefined,
     colors: [...new Set([...settings.fiberColors, ...(stored?.fiberColor ? [stored.fiberColor] : [])])],
     parent(role) {
       const parentId = input[PARENT_FIELD[role]];

@@ -2,12 +2,11 @@ import { useMemo, useState } from 'react';
 
 import { FIBER_MEASURES, type FiberMeasure } from '@/models/enums';
 import type { Failure } from '@/models/failure';
-import type { HerdEntry } from '@/models/herd';
 import type { FieldIssues, Issue } from '@/models/issues';
 import { recordOf } from '@/models/recordOf';
 import { parseMeasure } from '@/models/recordRules';
 import type { FiberRecord } from '@/models/types';
-import { matchTag } from '@/selectors/search';
+import { matchTag, type TagMatch } from '@/selectors/search';
 import { saveFiberRecord } from '@/storage/actions/records';
 
 import { useBook, useHerd, useSettings } from './useBook';
@@ -17,16 +16,14 @@ import { useTask } from './useTask';
 const BLANK = { tag: '', fleeceWeightKg: '', micron: '', stapleLengthMm: '' };
 type EntryField = keyof typeof BLANK;
 
-export interface FleeceEntry {
+export interface FleeceEntry extends TagMatch {
   bind(field: EntryField): { value: string; issue?: Issue; onChange(text: string): void };
-  /** The animals that the typed tag can mean. Only a single one is saved to. */
-  matches: readonly HerdEntry[];
-  /** That animal's fleece of this day, if it has one. */
+  /** That animal's fleece of this season, if it has one. */
   shorn: FiberRecord | undefined;
   hasText: boolean;
   failure: Failure | null;
 
-  /** Saving would replace a figure, and waits for an answer. */
+  /** Saving would replace a figure or shear the animal twice, and waits for an answer. */
   isAsking: boolean;
   save(): void;
   replace(): void;
@@ -42,13 +39,12 @@ export function useFleeceEntry(shearing: Shearing, onSaved: () => void): FleeceE
   const [issues, setIssues] = useState<FieldIssues<EntryField>>({});
   const [failure, setFailure] = useState<Failure | null>(null);
   const [isAsking, setAsking] = useState(false);
-  const matches = useMemo(() => matchTag(herd.members, draft.tag), [herd, draft.tag]);
-  const animal = matches.length === 1 ? matches[0].animal : undefined;
-  const shorn = animal && shearing.fleeces.find(({ animalId, isDemo }) => animalId === animal.id && !isDemo);
+  const { animal, offers } = useMemo(() => matchTag(herd.members, draft.tag), [herd, draft.tag]);
+  const shorn = animal && shearing.fleeceOf(animal.id);
 
   function tagIssue(): Issue | undefined {
     if (draft.tag.trim() === '') return { code: 'required' };
-    return animal ? undefined : { code: matches.length > 1 ? 'tagAmbiguous' : 'tagUnknown' };
+    return animal ? undefined : { code: offers.length > 0 ? 'tagAmbiguous' : 'tagUnknown' };
   }
 
   async function save(canReplace: boolean): Promise<void> {
@@ -95,7 +91,8 @@ export function useFleeceEntry(shearing: Shearing, onSaved: () => void): FleeceE
         if (issues[field]) setIssues({ ...issues, [field]: undefined });
       },
     }),
-    matches,
+    animal,
+    offers,
     shorn,
     hasText: Object.values(draft).some(Boolean),
     failure,

@@ -1,7 +1,8 @@
 import { useState } from 'react';
 
 import type { MatingInput } from '@/models/breeding/matingRules';
-import { currentDay } from '@/models/dates';
+import { oldestFirst } from '@/models/breeding/matings';
+import { currentDay, daysBetween } from '@/models/dates';
 import { GONE, type Failure } from '@/models/failure';
 import type { Animal, Mating } from '@/models/types';
 import { usableSire } from '@/selectors/savedPlan';
@@ -12,6 +13,8 @@ import { useDamMatings } from './useDamMatings';
 import { useDraft, type Form } from './useDraft';
 import { useRecordId } from './useRecordId';
 import { useRecords } from './useRecords';
+
+const REPEAT_WITHIN_DAYS = 120;
 
 export interface MatingTarget {
   damId: string;
@@ -38,7 +41,13 @@ export function useMatingStart({ damId, matingId, sireId }: MatingTarget): Matin
   if (!matings.records || !(plans.records ?? plans.failure)) return matings.failure ?? 'loading';
   const stored = matings.records.find(({ id }) => id === matingId);
   if (dam?.sex !== 'F' || (matingId !== undefined && !stored)) return GONE;
-  const planned = plans.records?.[0] && usableSire(herd, plans.records[0].sireId, currentDay());
+  const today = currentDay();
+  // Without a plan, a repeat within the season is most likely with the same sire.
+  const recent = oldestFirst(matings.records)
+    .filter(({ date }) => date && daysBetween(date, today) <= REPEAT_WITHIN_DAYS)
+    .pop();
+  const likelyId = plans.records?.[0]?.sireId ?? recent?.sireId;
+  const planned = likelyId ? usableSire(herd, likelyId, today) : undefined;
   setStart({ dam, stored, sireId: stored ? stored.sireId : (sireId ?? planned?.id ?? null) });
   return 'loading';
 }

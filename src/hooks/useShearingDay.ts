@@ -25,6 +25,8 @@ export interface Shearing extends ShearingDay {
   isReady: boolean;
   error: string | null;
   toShear: readonly HerdEntry[];
+  /** The animal's weighed fleece of this day or, failing that, of the days before. */
+  fleeceOf(animalId: string): FiberRecord | undefined;
   /** Shows a record that has just been saved. */
   add(record: FiberRecord): void;
   undo(record: FiberRecord): void;
@@ -78,6 +80,12 @@ export function useShearingDay(): Shearing {
     ...useMemo(() => shearingDay(records, day ?? '', fleeceUnit), [records, day, fleeceUnit]),
     toShear: useMemo(() => stillToShear(candidates, records), [candidates, records]),
     day,
+    fleeceOf(animalId) {
+      const own = records.filter(
+        (record) => record.animalId === animalId && record.fleeceWeightKg !== null && !record.isDemo,
+      );
+      return own.find(({ shearDate }) => shearDate === day) ?? own[0];
+    },
     dayIssue,
     setDay,
     isReady,

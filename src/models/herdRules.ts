@@ -1,11 +1,11 @@
-import { type AnimalInput, type AnimalIssues, checkOwnFields, endsReproduction } from './animalRules';
+import { checkOwnFields, endsReproduction, type AnimalInput, type AnimalIssues } from './animalRules';
 import { isBirthDate } from './birthDates';
 import type { ReproState } from './breeding/matings';
 import { checkStatusEdit, isStatusEdit } from './breeding/statusEdits';
 import { animalLabel } from './earTag';
 import { PARENT_ROLES, type ParentRole, type Sex } from './enums';
 import { Herd } from './herd';
-import { type Issue, newIssues } from './issues';
+import { newIssues, type Issue } from './issues';
 import {
   checkParent,
   isOldEnoughToParent,

@@ -1,5 +1,6 @@
 import type { Currency } from './enums';
 import type { Coded, IssueDetails, NoDetails } from './issues';
+import type { CalendarDay } from './types';
 
 export type WordColumn =
   'breed' | 'sex' | 'status' | 'category' | 'repro_status' | 'currency' | 'ancestor_only';
@@ -36,6 +37,7 @@ export interface CellIssueDetails {
   parentTagTwice: { parentRow: number };
   parentLikeMark: NoDetails;
   parentDiffers: { parentRow: number };
+  otherShearDate: { date: CalendarDay };
   measureInHerd: NoDetails;
   measureRepeated: { otherRow: number };
 }

@@ -1,6 +1,7 @@
-import { currentDay } from '@/models/dates';
 import { storedRecords } from '@test/folderDevice';
 import { choose, importCsv, menu, phone, sees, start, tap, type, waitFor } from '@test/phone/drive';
+
+import { currentDay } from '@/models/dates';
 
 test('a plan is made, printed, saved and used, and a failed write loses nothing', async () => {
   await start();

@@ -56,9 +56,9 @@ function MatingFields({
   return (
     <RecordFormPage title={title} animal={dam} form={form}>
       {!stored && <DamNotice dam={dam} />}
-      <Field isRequired label={t.field.sire} issue={form.issues.sireId}>
+      <Field isRequired label={t.mating.sire} issue={form.issues.sireId}>
         <PickerBox
-          label={t.field.sire}
+          label={t.mating.sire}
           icon="gender-male"
           value={sire ? animalLabel(sire) : null}
           placeholder={t.form.chooseParent.sire}

@@ -20,7 +20,7 @@ import { space } from '@/theme';
 
 import type { ScreenProps } from './screenProps';
 import { DaySummary } from './shearing/DaySummary';
-import { TagMatch } from './shearing/TagMatch';
+import { MatchedAnimal } from './shearing/MatchedAnimal';
 
 const LESSER_MEASURES = ['micron', 'stapleLengthMm'] as const;
 
@@ -33,7 +33,9 @@ export function ShearingScreen({ navigation }: ScreenProps<'Shearing'>): ReactEl
   // After the next drawing, when a dialog that held the focus has gone.
   const entry = useFleeceEntry(shearing, () => requestAnimationFrame(() => tagInput.current?.focus()));
   const [showsMore, setShowsMore] = useState(false);
-  const { shorn, matches } = entry;
+  const { shorn, animal } = entry;
+  const isOtherDay = shorn !== undefined && shorn.shearDate !== shearing.day;
+  const shornWeight = shorn && format.weight(fromKg(shorn.fleeceWeightKg!, fleeceUnit), fleeceUnit);
 
   function choose(earTag: string): void {
     entry.bind('tag').onChange(earTag);
@@ -71,7 +73,7 @@ export function ShearingScreen({ navigation }: ScreenProps<'Shearing'>): ReactEl
             onSubmit={() => weightInput.current?.focus()}
             {...entry.bind('tag')}
           />
-          <TagMatch entry={entry} onChoose={choose} />
+          <MatchedAnimal entry={entry} onChoose={choose} />
           <TextField
             label={measureLabel('fleeceWeightKg', fleeceUnit, t)}
             keyboard="number"
@@ -95,17 +97,22 @@ export function ShearingScreen({ navigation }: ScreenProps<'Shearing'>): ReactEl
         </View>
         {shearing.isReady && <DaySummary shearing={shearing} onChoose={choose} />}
       </PageScrollView>
-      {entry.isAsking && (
+      {entry.isAsking && animal && (
         <Dialog
-          title={animalLabel(matches[0].animal)}
+          title={animalLabel(animal)}
           onDismiss={entry.keep}
-          actions={<Button variant="primary" label={t.shearing.replace} onPress={entry.replace} />}
+          actions={
+            <Button
+              variant="primary"
+              label={isOtherDay ? t.shearing.saveAnyway : t.shearing.replace}
+              onPress={entry.replace}
+            />
+          }
         >
-          <AppText>
-            {shorn
-              ? t.shearing.replaceWeight(format.weight(fromKg(shorn.fleeceWeightKg!, fleeceUnit), fleeceUnit))
-              : t.shearing.replaceOther}
-          </AppText>
+          {isOtherDay && <AppText>{t.shearing.shornOn(shornWeight!, format.day(shorn.shearDate))}</AppText>}
+          {!isOtherDay && (
+            <AppText>{shornWeight ? t.shearing.replaceWeight(shornWeight) : t.shearing.replaceOther}</AppText>
+          )}
         </Dialog>
       )}
       <DiscardGuard hasChanges={entry.hasText} />

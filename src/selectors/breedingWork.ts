@@ -14,7 +14,7 @@ const UNCHECKED_DUE_FROM_DAYS = 280;
 
 export interface WorkItem extends HerdEntry {
   part: WorkPart;
-  /** The mating to check or the one that is due. Under To mate, a pregnancy that she still carries. */
+  /** The mating to check or the one that is due. Under To mate, one from which she is or may be pregnant. */
   mating: Mating | undefined;
   planned?: PlannedSire;
 }
@@ -63,7 +63,7 @@ export function breedingWork(
         work.toCheck.push(item('toCheck', mating));
     }
     const planned = plans.get(animal.id)?.find(({ damId }) => damId === animal.id);
-    const pregnancy = open.find(({ result }) => result === 'pregnant');
+    const pregnancy = open.find(({ result }) => result === 'pregnant') ?? open[0];
     if (planned) (pregnancy ? stillPregnant : work.toMate).push(item('toMate', pregnancy, planned));
   }
   return {

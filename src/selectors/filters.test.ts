@@ -56,9 +56,23 @@ test('offspring are judged by their first record, and only the measured count', 
 
 test('a whole tag wins at the shearing, and a doubtful one gives all that it could be', () => {
   const { entries } = Herd.of(['A-1', 'A1', 'A-12', 'B-7', 'Ñ-5'].map((tag) => anAnimal(tag)));
-  expect(
-    ['a-1', 'a1', 'a 1', 'a', 'b', 'n5', 'z', '-', ''].map((typed) => matchTag(entries, typed).length),
-  ).toEqual([1, 1, 2, 3, 1, 1, 0, 0, 0]);
+  const matched = (typed) => {
+    const { animal, offers } = matchTag(entries, typed);
+    return animal?.earTag ?? offers.length;
+  };
+  expect(['a-1', 'a1', 'a 1', 'a', 'b', '7', '2', 'n5', 'z', '-', ''].map(matched)).toEqual([
+    'A-1',
+    'A1',
+    2,
+    3,
+    'B-7',
+    'B-7',
+    1,
+    'Ñ-5',
+    0,
+    0,
+    0,
+  ]);
 });
 
 test('every weight in pounds reads back as typed, and each class ends on its own limit', () => {

@@ -1,7 +1,8 @@
 import { isOnFarm } from '@/models/animalRules';
-import { tagKey } from '@/models/earTag';
+import { animalLabel, tagKey } from '@/models/earTag';
 import type { HerdEntry } from '@/models/herd';
 import { searchKey, tidy } from '@/models/text';
+import type { Animal } from '@/models/types';
 
 /** The entries whose tag or name holds every word typed. A tag typed in full comes first. */
 export function search<Entry extends HerdEntry>(entries: readonly Entry[], query: string): readonly Entry[] {
@@ -25,10 +26,24 @@ function withWholeTag<Entry extends HerdEntry>(entries: readonly Entry[], query:
     .sort((a, b) => isExact(b) - isExact(a));
 }
 
-/** The one animal that a typed tag means or, if it could be several, all of them. A tag typed in full wins. */
-export function matchTag(entries: readonly HerdEntry[], typed: string): readonly HerdEntry[] {
+export interface TagMatch {
+  /** The one animal that it can only mean. */
+  animal?: Animal;
+  /** Otherwise, those that it could. */
+  offers: readonly HerdEntry[];
+}
+
+const numbersIn = (text: string) => (text.match(/\d+/g) ?? []).map(Number);
+
+/** A tag typed in full wins. Part of a number is no match: 14 may be an unregistered animal, and not 1145. */
+export function matchTag(entries: readonly HerdEntry[], typed: string): TagMatch {
   const found = searchKey(typed).trim() === '' ? [] : search(entries, typed);
   const whole = withWholeTag(found, typed);
-  if (whole.length > 0) return tagKey(whole[0].animal.earTag) === tagKey(tidy(typed)) ? [whole[0]] : whole;
-  return found.filter(({ animal }) => isOnFarm(animal));
+  const isExact = whole.length > 0 && tagKey(whole[0].animal.earTag) === tagKey(tidy(typed));
+  if (isExact || whole.length === 1) return { animal: whole[0].animal, offers: [] };
+  const offers = whole.length > 0 ? whole : found.filter(({ animal }) => isOnFarm(animal));
+  const isSure =
+    offers.length === 1 &&
+    numbersIn(typed).every((number) => numbersIn(animalLabel(offers[0].animal)).includes(number));
+  return isSure ? { animal: offers[0].animal, offers: [] } : { offers };
 }

@@ -1,18 +1,22 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { join } from 'node:path';
+
 import { buildSync } from 'esbuild';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
+
+import { add, aFiberRecord, importText, recordsFor } from '@test/bookActions';
+import { bytesIn, freshFolder, launch, storedCounts, storedRecords } from '@test/folderDevice';
+import { expectSoundHerd } from '@test/herdChecks';
+import { enumeratePaths } from '@test/pathEnumeration';
+
 import { endsReproduction, unchangedInput } from '@/models/animalRules';
 import { earliestDayOf } from '@/models/birthDates';
 import { matingsOfDam, stateOfOpen } from '@/models/breeding/matings';
 import { currentDay, daysAfter } from '@/models/dates';
 import { MATING_RESULTS, REPRO_STATUSES, STATUSES } from '@/models/enums';
-import { add, aFiberRecord, importText, recordsFor } from '@test/bookActions';
-import { bytesIn, freshFolder, launch, storedCounts, storedRecords } from '@test/folderDevice';
-import { expectSoundHerd } from '@test/herdChecks';
-import { enumeratePaths } from '@test/pathEnumeration';
+
 import { inSequence } from './actions/action';
 import { saveAnimal } from './actions/animals';
 import { deleteMating, saveMating, setResult } from './actions/breeding';

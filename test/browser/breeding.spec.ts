@@ -156,3 +156,23 @@ test('the list keeps its place while a mating is recorded', async ({ app, page }
   await expect(rowOf(page, 'D-30')).toHaveCount(0);
   await expect(rowOf(page, 'D-31')).toBeInViewport();
 });
+
+test('a dam sold pregnant has her mating on the sheet, and an early birth says why no sire is filled in', async ({
+  app,
+  page,
+}) => {
+  await page.clock.setFixedTime(new Date('2027-01-06T12:00'));
+  await app.tap('Load demo data');
+  await app.open('Sami');
+  await app.tap('Register cria');
+  await app.field('Date of birth').fill('2026-12-01');
+  await expect(app.text(/with DEMO-09 – Tupaq. That is 299 days before/)).toBeVisible();
+  await app.tap('Cancel');
+  await app.tapInDialog('Discard');
+  await app.tap('Edit');
+  await app.radio('Sold').click();
+  await app.tap('Save');
+  expect((await app.printed()).pages[0]).toMatch(
+    /Sold[^]*Mated Feb 5, 2026 with DEMO-09 – Tupaq. Due Jan 13, 2027/,
+  );
+});

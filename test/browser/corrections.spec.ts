@@ -136,7 +136,7 @@ test('Set to Dead says that it ends a pregnancy, and confirms', async ({ app }) 
   await app.importCsv('ear_tag,breed,sex,repro_status,dam_tag\nD,Suri,F,Pregnant,\nC,Suri,F,,D');
   await app.open('D');
   await app.tap('Delete');
-  await expect(app.dialog()).toContainText('This ends her recorded pregnancy.');
+  await expect(app.dialog()).toContainText('This ends her pregnancy in your breeding list.');
   await app.tapInDialog('Set to Dead');
   await expect(app.text('D is now marked as Dead.')).toBeVisible();
   await expect(app.text('Date left')).toBeVisible();

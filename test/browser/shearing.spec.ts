@@ -65,7 +65,7 @@ test('nothing is guessed or replaced unasked, and Undo goes back', async ({ app,
   await app.importCsv(csvOf('A', 3));
   await app.menu('Shearing');
   await shear(app, 'A', 2);
-  await expect(app.text(/fits several animals/)).toBeVisible();
+  await expect(app.text(/only part of a tag/)).toBeVisible();
   await shear(app, 'Z', 2);
   await expect(app.text('No animal in the herd has this ear tag.')).toBeVisible();
   await shear(app, 'A-1', 25);
@@ -83,4 +83,12 @@ test('nothing is guessed or replaced unasked, and Undo goes back', async ({ app,
   await expect(page.getByTestId('fleece')).toHaveText([/A-1: 2.5\skg/]);
   await app.tap('Undo: A-1');
   await expect(app.button('Still to shear: 3')).toBeVisible();
+
+  await app.field('Shear date').fill('2026-11-15');
+  await shear(app, 'A-2', 2);
+  await expect(app.text('1 fleece')).toBeVisible();
+  await app.field('Shear date').fill('2026-11-16');
+  await expect(app.button('Still to shear: 2')).toBeVisible();
+  await shear(app, 'A-2', 3);
+  await expect(app.dialog()).toContainText('It already gave 2 kg on Nov 15, 2026');
 });

@@ -8,6 +8,8 @@ import { Working } from '@/components/ui/Working';
 import { useLocale } from '@/hooks/useLocale';
 import { useUndo } from '@/hooks/useUndo';
 
+import { SaveBackupButtons } from './SaveBackupButtons';
+
 /** Shown while there is a safety copy to go back to. */
 export function UndoButton(): ReactElement | null {
   const { t, format } = useLocale();
@@ -26,7 +28,10 @@ export function UndoButton(): ReactElement | null {
         >
           <AppText>{backup.undoText(format.moment(copy.madeAt))}</AppText>
           {copy.laterChanges > 0 ? (
-            <Notice tone="caution" text={backup.undoLoses(copy.laterChanges)} />
+            <>
+              <Notice tone="caution" text={backup.undoLoses(copy.laterChanges)} />
+              <SaveBackupButtons isOffer />
+            </>
           ) : (
             <AppText>{backup.undoLosesNothing}</AppText>
           )}

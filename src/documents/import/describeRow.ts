@@ -80,9 +80,10 @@ export function rowDescriber(
     const after = factsOf(animal);
     if (stored) {
       const before = factsOf(stored);
-      return ANIMAL_FIELDS.filter((field) => readsDifferently(field, stored, animal, today)).map((field) =>
-        change(after[field].label, before[field].value, after[field].value),
-      );
+      return ANIMAL_FIELDS.filter(
+        (field) =>
+          readsDifferently(field, stored, animal, today) && (before[field].value ?? after[field].value),
+      ).map((field) => change(after[field].label, before[field].value, after[field].value));
     }
     const shown = UNDERSTOOD.filter((field) => after[field].value && animal[field] !== 'NotApplicable');
     return [

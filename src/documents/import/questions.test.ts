@@ -1,8 +1,10 @@
 import { expect, test } from 'vitest';
-import { Herd } from '@/models/herd';
+
 import { female } from '@test/animals';
 import { importColumn, importFile } from '@test/importing';
 import { workbookOf } from '@test/workbooks';
+
+import { Herd } from '@/models/herd';
 
 const FILE = `ID;Sexo;Estado;Nacimiento;Corral;Lote
 A-1;H;Saca;03/04/2021;Norte;7

@@ -5,9 +5,10 @@ import type { Currency } from '@/models/enums';
 import type { Column } from '@/models/importColumns';
 import { memoize } from '@/models/memoize';
 import { fold, wordKey } from '@/models/text';
+
 import { hasCurrencySign, signPattern } from './cells/currencySigns';
 import { factorOf, hasUnits } from './cells/unitNames';
-import { HARMLESS_REMARKS, HEADING_NAMES, namesIn, type OtherNames, PASSED_OVER } from './headingNames';
+import { HARMLESS_REMARKS, HEADING_NAMES, namesIn, PASSED_OVER, type OtherNames } from './headingNames';
 
 export interface KnownHeading {
   /** Null for a column that is passed over. */

@@ -1,6 +1,7 @@
 import { animalFacts, type FactName } from '@/i18n/animalFacts';
 import { measureLabel } from '@/i18n/labels';
 import type { Locale } from '@/i18n/locale';
+import { describeDue, describeMating } from '@/i18n/matingNotes';
 import { describeAncestor, describeCompleteness, describeOffspring } from '@/i18n/pedigreeNotes';
 import { animalLabel } from '@/models/earTag';
 import { FIBER_MEASURES } from '@/models/enums';
@@ -9,9 +10,10 @@ import type { Herd } from '@/models/herd';
 import { decimalsToShow } from '@/models/numbers';
 import { figuresDiffer } from '@/models/pedigree/risk';
 import { recordOf } from '@/models/recordOf';
-import type { Animal, CalendarDay, ConditionEntry, FiberRecord, Preferences } from '@/models/types';
+import type { Animal, CalendarDay, ConditionEntry, FiberRecord, Mating, Preferences } from '@/models/types';
 import { shownMeasure } from '@/models/units';
 import { ancestorTree, type TreeNode } from '@/selectors/ancestorTree';
+import { isLongOverdue } from '@/selectors/breedingWork';
 import { conditionNewestFirst, fiberNewestFirst, type OffspringFiber } from '@/selectors/history';
 
 import { markup, type Html } from './html';
@@ -25,6 +27,8 @@ export interface SheetSource {
   herd: Herd;
   conditionEntries: readonly ConditionEntry[];
   fiberRecords: readonly FiberRecord[];
+  /** For a female: those that may still bring a cria. */
+  openMatings: readonly Mating[];
   offspring: OffspringFiber;
   settings: Preferences;
   today: CalendarDay;
@@ -60,6 +64,16 @@ function facts({ animal, conditionEntries, today, locale }: SheetSource): Html {
     value ? markup`<div><dt>${label}</dt><dd>${value}</dd></div>` : null,
   );
   return markup`<dl class="facts">${shown}</dl>`;
+}
+
+/** Also once she is sold, since the buyer gets the pregnancy with her. */
+function pregnancy({ animal, openMatings, herd, today, locale }: SheetSource): Html[] {
+  const current =
+    animal.status === 'Dead' ? [] : openMatings.filter((mating) => !isLongOverdue(mating, today));
+  return current.map(
+    (mating) =>
+      markup`<p class="key">${describeMating(mating, herd, locale)}. <b>${describeDue(mating, today, locale)}</b></p>`,
+  );
 }
 
 function branch(node: TreeNode, locale: Locale): Html {
@@ -144,7 +158,7 @@ export function animalSheet(source: SheetSource): { name: string; html: string }
     title: locale.t.sheet.title,
     subject: animalLabel(animal),
     fileName: animal.earTag,
-    body: markup`<h1>${animalLabel(animal)}</h1>${[facts(source), pedigree(source), inbreeding(source), offspringSection(source), fiber(source)]}`,
+    body: markup`<h1>${animalLabel(animal)}</h1>${[facts(source), pregnancy(source), pedigree(source), inbreeding(source), offspringSection(source), fiber(source)]}`,
   });
   return { name: `${animal.earTag}.pdf`, html };
 }

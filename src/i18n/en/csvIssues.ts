@@ -49,7 +49,7 @@ const cell: Wording<CellIssueDetails> = {
     `Row ${skippedRow}, which is skipped, has the same ear tag. Check that this row is the right one.`,
   extraCells: ({ cells, columns }) =>
     `The row has ${cells} cells for ${columns} columns. Put quotes around a cell that holds the separator.`,
-  parentMissing: () => 'No animal in the herd or the file has this ear tag.',
+  parentMissing: () => 'No animal in the herd or in this sheet has this ear tag.',
   parentIsName: ({ earTag }) => `This is the name of ${earTag}, not an ear tag. Write the tag.`,
   parentInBothRoles: () => 'No animal has this ear tag, and the file uses it for both a sire and a dam.',
   parentSkipped: ({ parentRow }) => `This parent is in row ${parentRow}, which is skipped. Fix that row.`,
@@ -61,6 +61,8 @@ const cell: Wording<CellIssueDetails> = {
     'This is read as "no parent", although an animal has this ear tag. If it is the parent, choose it in the form.',
   parentDiffers: ({ parentRow }) =>
     `Linked to the herd's animal with this tag, whose sex or birth differs from row ${parentRow}. Check it.`,
+  otherShearDate: ({ date }, { day }) =>
+    `This makes a second shearing beside that of ${day(date)}. If it is the same fleece, use that date.`,
   measureInHerd: () => 'The record of that date has another figure. To replace it, tick Update.',
   measureRepeated: ({ otherRow }) => `Row ${otherRow} gives another figure for the same animal and date.`,
 };

@@ -39,7 +39,7 @@ export const form = {
   birthMonth: 'Month, if known',
   ancestorHint: 'For an animal known only on paper. It counts in pedigrees, but not in your herd.',
   addAncestor: 'Add an ancestor',
-  endsPregnancy: 'This ends her recorded pregnancy.',
+  endsPregnancy: 'This ends her pregnancy in your breeding list.',
   todaysScore: 'Body condition score today',
   lastScore: (score: string) => `The latest is ${score}.`,
   discardTitle: 'Discard changes?',

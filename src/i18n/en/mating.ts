@@ -34,6 +34,9 @@ export const mating = {
   closedByStatus: 'This closes her current mating: she will no longer be under To check or Due.',
   daysBefore: (counts: string) => `${counts} days before`,
   fromMating: (when: string) => `From the dam's mating, ${when} the birth.`,
+  sire: 'Sire',
+  unfitBirth: (count: number) =>
+    `That is ${days(count)} before this birth, and a pregnancy lasts about 342. Check the date, or choose the sire yourself.`,
   severalSires: 'More than one sire fits this birth date. Choose one; a pregnancy lasts about 342 days.',
 };
 
@@ -58,7 +61,8 @@ export const plan = {
   placed: (placed: number, total: number) => `${placed} of ${dams(total)} placed`,
   mean: 'Mean inbreeding',
   byChance: 'By chance',
-  resultHint: 'Means are over all generations. Tap a dam to fix her sire or to choose another.',
+  resultHint:
+    'Means are over all generations; by chance is with no plan. Tap a dam to fix her sire or to choose another.',
   unproven: (count: number) =>
     `In ${counted('pair', 'pairs')(count)} a parent is unknown, so the true figure may be higher.`,
   notPlaced: 'Not placed',

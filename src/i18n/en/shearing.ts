@@ -6,6 +6,8 @@ export const shearing = {
   more: 'Micron and staple length',
   alreadyShorn: (weight: string) => `Already shorn: ${weight}`,
   replace: 'Replace',
+  saveAnyway: 'Save anyway',
+  shornOn: (weight: string, day: string) => `It already gave ${weight} on ${day}. Check the ear tag.`,
   replaceWeight: (weight: string) =>
     `It has a fleece of ${weight} on this date. Replace that with what you typed?`,
   replaceOther: 'Its record of this date has other figures. Replace them with what you typed?',

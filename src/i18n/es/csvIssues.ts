@@ -54,7 +54,7 @@ export const csvIssues: Messages['csvIssues'] = {
       `La fila ${skippedRow}, que se omite, tiene el mismo arete. Revise que esta sea la fila correcta.`,
     extraCells: ({ cells, columns }) =>
       `La fila tiene ${cells} celdas para ${columns} columnas. Ponga entre comillas la celda que lleva el separador.`,
-    parentMissing: () => 'Ningún animal del rebaño ni del archivo tiene este arete.',
+    parentMissing: () => 'Ningún animal del rebaño ni de esta hoja tiene este arete.',
     parentIsName: ({ earTag }) => `Es el nombre de ${earTag}, no un arete. Escriba el arete.`,
     parentInBothRoles: () => 'Ningún animal tiene este arete, y el archivo lo usa como padre y como madre.',
     parentSkipped: ({ parentRow }) =>
@@ -67,6 +67,8 @@ export const csvIssues: Messages['csvIssues'] = {
       'Se lee como "sin dato", aunque un animal tiene este arete. Si es su padre o madre, elíjalo en el formulario.',
     parentDiffers: ({ parentRow }) =>
       `Se enlaza con el animal del rebaño que tiene este arete, pero su sexo o nacimiento no coincide con la fila ${parentRow}. Revíselo.`,
+    otherShearDate: ({ date }, { day }) =>
+      `Esto crea otra esquila junto a la del ${day(date)}. Si es el mismo vellón, use esa fecha.`,
     measureInHerd: () => 'El registro de esa fecha tiene otra cifra. Para reemplazarla, marque Actualizar.',
     measureRepeated: ({ otherRow }) =>
       `La fila ${otherRow} da otra cifra para el mismo animal y la misma fecha.`,

@@ -41,7 +41,7 @@ export const form: typeof english.form = {
   birthMonth: 'Mes, si lo sabe',
   ancestorHint: 'Para un animal que solo figura en papeles. Cuenta en la genealogía, pero no en su rebaño.',
   addAncestor: 'Agregar un ancestro',
-  endsPregnancy: 'Con esto termina su preñez registrada.',
+  endsPregnancy: 'Con esto su preñez sale de la lista de empadre y partos.',
   todaysScore: 'Condición corporal de hoy',
   lastScore: (score) => `La última es ${score}.`,
   discardTitle: '¿Descartar los cambios?',

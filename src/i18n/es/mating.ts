@@ -38,6 +38,9 @@ export const mating: Messages['mating'] = {
   closedByStatus: 'Con esto se cierra su empadre actual: ya no estará en Por revisar ni en Por parir.',
   daysBefore: (counts) => `${counts} días antes`,
   fromMating: (when) => `Según el empadre de la madre, ${when} del parto.`,
+  sire: 'Padrillo',
+  unfitBirth: (count) =>
+    `Son ${days(count)} antes de este parto, y la preñez dura unos 342. Revise la fecha o elija usted al padre.`,
   severalSires:
     'Con esta fecha de nacimiento puede ser más de un padre. Elija uno; la preñez dura unos 342 días.',
 };
@@ -65,7 +68,7 @@ export const plan: Messages['plan'] = {
   mean: 'Consanguinidad media',
   byChance: 'Al azar',
   resultHint:
-    'Las medias abarcan todas las generaciones. Toque una hembra para fijar su padrillo o elegir otro.',
+    'Las medias abarcan todas las generaciones; al azar es sin plan. Toque una hembra para fijar su padrillo o elegir otro.',
   unproven: (count) =>
     `En ${counted('pareja', 'parejas')(count)} falta un padre o una madre, y la cifra real puede ser mayor.`,
   notPlaced: 'Sin padrillo',

@@ -8,6 +8,8 @@ export const shearing: Messages['shearing'] = {
   more: 'Finura y largo de mecha',
   alreadyShorn: (weight) => `Ya se esquiló: ${weight}`,
   replace: 'Reemplazar',
+  saveAnyway: 'Guardar igual',
+  shornOn: (weight, day) => `Ya dio ${weight} el ${day}. Revise el arete.`,
   replaceWeight: (weight) =>
     `Ya tiene un vellón de ${weight} en esta fecha. ¿Lo reemplaza por lo que escribió?`,
   replaceOther: 'Su registro de esta fecha tiene otras cifras. ¿Las reemplaza por lo que escribió?',

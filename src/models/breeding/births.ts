@@ -3,6 +3,7 @@ import { earliestDayOf, isExactBirth } from '@/models/birthDates';
 import { daysBetween, isCalendarDay } from '@/models/dates';
 import { groupBy } from '@/models/groups';
 import type { Animal, AnimalFields, BirthDate, CalendarDay, Mating } from '@/models/types';
+
 import {
   blankMating,
   GESTATION_DAYS,

@@ -2,13 +2,14 @@ import { takesBredDate } from '@/models/animalRules';
 import { daysBetween } from '@/models/dates';
 import type { FieldIssues } from '@/models/issues';
 import type { Animal, CalendarDay, Mating } from '@/models/types';
+
 import {
   blankMating,
   dayOfMating,
   isLoss,
   openMatings,
-  type ReproState,
   SHORTEST_GESTATION,
+  type ReproState,
 } from './matings';
 
 /** An unchecked bred date moved later by this much is another mating, which may have had another sire. */

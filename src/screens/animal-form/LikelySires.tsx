@@ -6,8 +6,11 @@ import { Notice } from '@/components/ui/Notice';
 import type { AnimalForm } from '@/hooks/useAnimalForm';
 import { useHerd } from '@/hooks/useBook';
 import { useLocale } from '@/hooks/useLocale';
+import { describeMating } from '@/i18n/matingNotes';
 import type { SireCandidate } from '@/models/breeding/births';
+import { daysBetween } from '@/models/dates';
 import { animalLabel } from '@/models/earTag';
+import type { CalendarDay } from '@/models/types';
 
 /** Says where a filled-in sire comes from or, if the dam's matings allow several, lets the breeder choose. */
 export function LikelySires({
@@ -17,10 +20,20 @@ export function LikelySires({
   form: AnimalForm;
   onChoose(sireId: string | null): void;
 }): ReactElement | null {
-  const { t } = useLocale();
+  const locale = useLocale();
+  const { t } = locale;
   const herd = useHerd();
-  const { likelySires, input, draft } = form;
+  const { likelySires, unfitMating, input, draft } = form;
   const daysOf = ({ days }: SireCandidate) => t.mating.daysBefore(days.join(', '));
+  if (unfitMating) {
+    const days = daysBetween(unfitMating.date!, input.birthDate as CalendarDay);
+    return (
+      <Notice
+        tone="caution"
+        text={`${describeMating(unfitMating, herd, locale)}. ${t.mating.unfitBirth(days)}`}
+      />
+    );
+  }
   if (likelySires.length === 0) return null;
   if (likelySires.length === 1) {
     const [only] = likelySires;

@@ -36,7 +36,7 @@ export const WorkRow = memo(function WorkRow({ item, staleness, onOpen }: Props)
       <Tappable onPress={() => onOpen('AnimalDetail', dam.id)}>
         <AppText variant="title">{animalLabel(dam)}</AppText>
         {sire && <AppText>{`${t.mating.plannedSire}: ${animalLabel(sire)}`}</AppText>}
-        {mating && !planned && <AppText variant="small">{describeMating(mating, herd, locale)}</AppText>}
+        {mating && <AppText variant="small">{describeMating(mating, herd, locale)}</AppText>}
         {mating && (
           <AppText variant={part === 'due' ? 'strong' : 'small'}>
             {describeDue(mating, today, locale)}

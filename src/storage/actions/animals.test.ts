@@ -45,7 +45,12 @@ describe('category', () => {
       locale: english,
     };
     expect(
-      animalSheet({ offspring: offspringFiber([], new Map()), ...source, animal: herd.get('M') }).html,
+      animalSheet({
+        openMatings: [],
+        offspring: offspringFiber([], new Map()),
+        ...source,
+        animal: herd.get('M'),
+      }).html,
     ).toContain('<dd>Adult Male</dd>');
     expect(bytesIn(device.root)).toBe(stored);
   });

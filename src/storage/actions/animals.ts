@@ -1,4 +1,4 @@
-import { type AnimalInput, type AnimalIssues, completeAnimal, unchangedInput } from '@/models/animalRules';
+import { completeAnimal, unchangedInput, type AnimalInput, type AnimalIssues } from '@/models/animalRules';
 import { followsMatings, sireByMatings } from '@/models/breeding/births';
 import { matingsOfDam } from '@/models/breeding/matings';
 import { DEMO_TAG_PREFIX } from '@/models/earTag';
@@ -7,7 +7,8 @@ import { GONE } from '@/models/failure';
 import { checkAnimal, NO_COMMITMENTS, touchesRecords } from '@/models/herdRules';
 import { hasIssues } from '@/models/issues';
 import type { Mating } from '@/models/types';
-import { done, type FormAction, inSequence, readFor } from './action';
+
+import { done, inSequence, readFor, type FormAction } from './action';
 import { readCommitments } from './commitments';
 import { followBirths, followStatusEdits } from './followEdits';
 

@@ -1,4 +1,8 @@
 import { afterEach, beforeEach, describe, expect, test, vi } from 'vitest';
+
+import { add, edit, importText, recordsFor } from '@test/bookActions';
+import { launch } from '@test/folderDevice';
+
 import { unchangedInput } from '@/models/animalRules';
 import { sireCandidates } from '@/models/breeding/births';
 import { dueDateOf, matingsOfDam } from '@/models/breeding/matings';
@@ -6,8 +10,7 @@ import { currentDay, daysAfter } from '@/models/dates';
 import { finish } from '@/models/steps';
 import { breedingWork, WORK_PARTS } from '@/selectors/breedingWork';
 import { reviewPlan } from '@/selectors/savedPlan';
-import { add, edit, importText, recordsFor } from '@test/bookActions';
-import { launch } from '@test/folderDevice';
+
 import { markAsLeft, saveWithSireByMatings } from './animals';
 import { deleteMating, saveMating, savePlan, setResult } from './breeding';
 import { loadDemo, removeDemo } from './demo';

@@ -10,19 +10,20 @@ import {
 } from '@/models/breeding/matings';
 import { daysBetween } from '@/models/dates';
 import type { MatingResult } from '@/models/enums';
-import { type Failure, GONE } from '@/models/failure';
-import { hasIssues, type Issue, newIssues } from '@/models/issues';
+import { GONE, type Failure } from '@/models/failure';
+import { hasIssues, newIssues, type Issue } from '@/models/issues';
 import { checkParent } from '@/models/parentRules';
 import type { Animal, CalendarDay, Mating } from '@/models/types';
 import type { Change } from '@/storage/change';
+
 import {
-  type ActionContext,
-  type BookAction,
   done,
-  type Done,
-  type FormAction,
   inSequence,
   readFor,
+  type ActionContext,
+  type BookAction,
+  type Done,
+  type FormAction,
 } from './action';
 import { damChange } from './damChange';
 

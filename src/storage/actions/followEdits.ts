@@ -4,7 +4,8 @@ import { matingsOfDam, stateOfOpen } from '@/models/breeding/matings';
 import { isStatusEdit, withStatusEdit } from '@/models/breeding/statusEdits';
 import { addTo } from '@/models/groups';
 import type { Animal, Mating } from '@/models/types';
-import { type BookAction, done } from './action';
+
+import { done, type BookAction } from './action';
 import { damChange, joinDamChanges } from './damChange';
 
 // Keeps matings in step with animals that were added, edited or deleted. Each runs on the herd as it is afterwards.

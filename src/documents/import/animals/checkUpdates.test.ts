@@ -110,3 +110,17 @@ test('an update never leaves a herd that breaks a rule, and the same file change
     { numRuns: Number(process.env.RUNS ?? 1000) },
   );
 });
+
+test('a paper ancestor’s own row brings it into the herd, but a row of parents alone does not', async () => {
+  const options = { herd: Herd.of([male('V', null, null, { isAncestorOnly: true }), male('G')]), answers };
+  expect((await importFile('arete,sexo\nV,M', options)).animals.V.isAncestorOnly).toBe(false);
+  expect((await importFile('arete,padre\nV,G', options)).animals.V).toMatchObject({
+    sire: 'G',
+    isAncestorOnly: true,
+  });
+});
+
+test('a reproductive word under Estado is an active animal in that state', async () => {
+  const { records } = await importFile('arete,raza,sexo,estado\nA,Suri,H,Preñada\nB,Suri,H,Vendida');
+  expect(records).toMatchObject([{ status: 'Active', reproStatus: 'Pregnant' }, { status: 'Sold' }]);
+});

@@ -6,9 +6,9 @@ import { addTo } from '@/models/groups';
 import {
   checkBirthChange,
   checkSexChange,
-  type Commitments,
   NO_COMMITMENTS,
   touchesRecords,
+  type Commitments,
 } from '@/models/herdRules';
 import { checkParent, PARENT_FIELD } from '@/models/parentRules';
 import type { Animal } from '@/models/types';

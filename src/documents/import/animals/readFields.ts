@@ -3,10 +3,10 @@ import { readDates, readDays } from '@/documents/import/cells/dateColumn';
 import { readMeasures } from '@/documents/import/cells/measureColumn';
 import { readWords } from '@/documents/import/cells/wordColumn';
 import { isUnknownMark, meaningOf } from '@/documents/import/cells/words';
-import { type Reading, valuesOf } from '@/documents/import/importRow';
+import { valuesOf, type Reading } from '@/documents/import/importRow';
 import { readShown, shownAt } from '@/documents/table/sheet';
 import { colorSpeller } from '@/i18n/colors';
-import { type AnimalInput, BIRTH_WEIGHT_RANGE } from '@/models/animalRules';
+import { BIRTH_WEIGHT_RANGE, type AnimalInput } from '@/models/animalRules';
 import type { Currency } from '@/models/enums';
 import { COLUMN_OF_FIELD } from '@/models/importColumns';
 import { checkRange } from '@/models/issues';
@@ -89,6 +89,15 @@ export function readFields(reading: Reading, intoNotes: readonly number[]): Fiel
   read('valueCurrency', () => readWords(reading, 'currency'));
   read('valueAmount', () => readAmounts(reading, fields.valueCurrency as Currency[]));
   read('isAncestorOnly', () => readWords(reading, 'ancestor_only').map((word) => word && word === 'yes'));
+  // A row with a sex is a herd animal's, also where an earlier sheet left a paper ancestor in its place.
+  if (reading.rows.some(({ stored }) => stored?.isAncestorOnly))
+    fields.isAncestorOnly ??= fields.sex?.map((sex) => (sex ? false : null));
+  if (fields.status)
+    fields.reproStatus ??= readShown(
+      sheet,
+      positions.status!,
+      (cell) => meaningOf('repro_status', cell) ?? null,
+    );
   if (fields.sex) fields.category = withWethers(reading, fields.category);
   if (positions.notes !== undefined || intoNotes.length > 0) fields.notes = readNotes(reading, intoNotes);
   return Object.entries(fields).filter(([, values]) => values) as FieldColumn[];

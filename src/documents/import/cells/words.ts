@@ -41,7 +41,14 @@ const vocabularyOf = memoize((column: WordColumn): Map<string, string> => {
 /** The stored value that a word stands for. A sex may have a remark, as in "Female (Maiden)". */
 export function meaningOf(column: WordColumn, text: string): string | undefined {
   const word = column === 'sex' ? text.replace(/(?<=\w{4}) \(\D*\)$/, '') : text;
-  return vocabularyOf(column).get(wordKey(word));
+  const meaning = vocabularyOf(column).get(wordKey(word));
+  // Many sheets have one "Estado" for both, and a pregnant dam is an active one.
+  return (
+    meaning ??
+    (column === 'status' && !['NotApplicable', undefined].includes(meaningOf('repro_status', text))
+      ? 'Active'
+      : undefined)
+  );
 }
 
 export const breedOf = (text: string): string | undefined => meaningOf('breed', text);

@@ -78,3 +78,9 @@ test('a lab’s habits are not misread: a long staple, a fraction, a percent of 
     stapleLengthMm: 320,
   });
 });
+
+test('a result dated some days after the fleece warns of a second shearing', async () => {
+  expect((await read('Arete,Fecha,Micras\nA,2025-11-28,19.5', { fiber })).problems).toEqual([
+    '2 warning shear_date otherShearDate',
+  ]);
+});

@@ -3,6 +3,7 @@ import { readMeasures } from '@/documents/import/cells/measureColumn';
 import { addError, hasError, type Reading } from '@/documents/import/importRow';
 import { UPDATE } from '@/documents/import/questions';
 import { skipShiftedRows } from '@/documents/import/rowShapes';
+import { daysBetween } from '@/models/dates';
 import { FIBER_MEASURES } from '@/models/enums';
 import { addTo } from '@/models/groups';
 import { COLUMN_OF_MEASURE } from '@/models/importColumns';
@@ -16,6 +17,7 @@ import {
   replacedMeasures,
 } from '@/models/recordRules';
 import type { CalendarDay, FiberMeasures, FiberRecord } from '@/models/types';
+import { SEASON_DAYS } from '@/selectors/shearing';
 
 function readShearDates(reading: Reading): (CalendarDay | null)[] {
   const { header, rows, questions } = reading;
@@ -92,6 +94,15 @@ export async function planFiber(reading: Reading): Promise<void> {
     if (replaced && !questions.isChosen(UPDATE))
       return addError(reading, index, COLUMN_OF_MEASURE[replaced], { code: 'measureInHerd' });
 
+    const near =
+      !before && records.find((record) => Math.abs(daysBetween(record.shearDate, shearDate)) <= SEASON_DAYS);
+    if (near)
+      row.problems.push({
+        level: 'warning',
+        column: 'shear_date',
+        value: shearDate,
+        issue: { code: 'otherShearDate', date: near.shearDate },
+      });
     const after = before ? completeFiberRecord(before, given) : given;
     records[before ? records.indexOf(before) : records.length] = after;
     row.fiber = { before, after };

@@ -1,14 +1,18 @@
 import { cpSync, readFileSync } from 'node:fs';
+
 import { expect, test } from 'vitest';
+
+import { anAnimal } from '@test/animals';
+import { recordsFor, restoreFile } from '@test/bookActions';
+import { bytesIn, damagePage, folderDevice, launch, storedRecords } from '@test/folderDevice';
+import { openNodeSqlite } from '@test/nodeSqlite';
+
 import { DEFAULT_SETTINGS } from '@/models/settings';
 import { compareText } from '@/models/text';
 import { makeBackup } from '@/storage/actions/backup';
 import { isBackupOverdue } from '@/storage/backup/reminder';
 import { COLLECTION_NAMES } from '@/storage/format/collections';
-import { anAnimal } from '@test/animals';
-import { recordsFor, restoreFile } from '@test/bookActions';
-import { bytesIn, damagePage, folderDevice, launch, storedRecords } from '@test/folderDevice';
-import { openNodeSqlite } from '@test/nodeSqlite';
+
 import { Session } from '../../session';
 import { readRows, rowOf } from '../rows';
 

@@ -17,8 +17,8 @@ import { size, space } from '@/theme';
 const MAX_OFFERED = 4;
 
 /** Shows whom the typed tag means, before anything is saved. */
-export function TagMatch({
-  entry: { matches, shorn, bind },
+export function MatchedAnimal({
+  entry: { animal, offers, shorn, bind },
   onChoose,
 }: {
   entry: FleeceEntry;
@@ -27,7 +27,7 @@ export function TagMatch({
   const { t, format, color } = useLocale();
   const { fleeceUnit } = useSettings();
   const tag = bind('tag');
-  if (matches.length > 1) {
+  if (offers.length > 0) {
     return (
       <ScrollView
         horizontal
@@ -35,7 +35,7 @@ export function TagMatch({
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.offers}
       >
-        {matches.slice(0, MAX_OFFERED).map(({ animal }) => (
+        {offers.slice(0, MAX_OFFERED).map(({ animal }) => (
           <Chip
             key={animal.id}
             role="button"
@@ -43,13 +43,13 @@ export function TagMatch({
             onPress={() => onChoose(animal.earTag)}
           />
         ))}
-        {matches.length > MAX_OFFERED && (
-          <AppText variant="small">{`+${matches.length - MAX_OFFERED}`}</AppText>
+        {offers.length > MAX_OFFERED && (
+          <AppText variant="small">{`+${offers.length - MAX_OFFERED}`}</AppText>
         )}
       </ScrollView>
     );
   }
-  const animal = matches[0]?.animal;
+
   return (
     <View aria-live="polite" style={styles.match}>
       {!animal && tag.value.trim() !== '' && !tag.issue && (
