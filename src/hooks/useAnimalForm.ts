@@ -1,18 +1,15 @@
-import { useMemo, useState } from 'react';
+import { useState } from 'react';
 
-import { blankAnimal, unchangedInput, type AnimalInput, type AnimalIssues } from '@/models/animalRules';
+import { blankAnimal, unchangedInput, type AnimalInput } from '@/models/animalRules';
 import { isBirthDate } from '@/models/birthDates';
-import { followsMatings, sireByMatings, sireCandidates, type SireCandidate } from '@/models/breeding/births';
-import { openMatings } from '@/models/breeding/matings';
 import { categoryOn, categoryToStore, offeredCategories, type Growth } from '@/models/category';
 import { currentDay, isCalendarDay } from '@/models/dates';
 import { CATEGORIES, type Category, type Currency, type ParentRole } from '@/models/enums';
 import type { Failure } from '@/models/failure';
 import type { HerdEntry } from '@/models/herd';
-import { warningsAbout } from '@/models/herdRules';
 import type { FieldIssues } from '@/models/issues';
 import { PARENT_FIELD } from '@/models/parentRules';
-import type { Animal, Mating } from '@/models/types';
+import type { Animal } from '@/models/types';
 import { parentCandidates } from '@/selectors/parentCandidates';
 import { inSequence, type Invalid } from '@/storage/actions/action';
 import { saveAnimal, saveWithSireByMatings } from '@/storage/actions/animals';
@@ -20,27 +17,23 @@ import { setTodaysScore } from '@/storage/actions/records';
 
 import { draftOf, inputOfDraft, type AnimalDraft } from './animalDraft';
 import { useBook, useHerd, useSettings } from './useBook';
-import { useDamMatings } from './useDamMatings';
 import { useDraft, type Form } from './useDraft';
 import { useLocale } from './useLocale';
+import { useParentage, type Parentage } from './useParentage';
 
 type AnimalField = keyof AnimalInput | 'score';
 
-export interface AnimalForm extends Form<AnimalDraft, AnimalField> {
+export interface AnimalForm extends Form<AnimalDraft, AnimalField>, Omit<Parentage, 'sireId'> {
   id: string;
   stored: Animal | undefined;
   /** The draft as it would be saved. */
   input: AnimalInput;
-  warnings: AnimalIssues;
+
   colors: readonly string[];
   category: Category | null;
   categories: readonly Category[];
   parent(role: ParentRole): Animal | 'damaged' | null;
   candidates(role: ParentRole): HerdEntry[];
-  /** From the dam's matings. */
-  likelySires: SireCandidate[];
-  /** Her open mating, if this birth would end it without fitting it. */
-  unfitMating: Mating | undefined;
 }
 
 /** The category that saving would give, and those that can be chosen. A half-typed date counts as none. */
@@ -99,23 +92,8 @@ export function useAnimalForm(
       ),
     () => onSaved(book.state.herd.get(id)!),
   );
-  const typed = inputOfDraft(form.draft, settings);
-  const matings = useDamMatings(herd.get(typed.damId)).records ?? [];
-  const earlier =
-    useDamMatings(stored?.damId === typed.damId ? undefined : herd.get(stored?.damId ?? null)).records ?? [];
-  const input = form.draft.isSireChosen
-    ? typed
-    : { ...typed, sireId: sireByMatings(typed, stored, [...matings, ...earlier]) };
-  const likelySires = sireCandidates(matings, typed.birthDate);
-  const { sireId, damId, birthDate } = input;
-  const warnings = useMemo(
-    () => warningsAbout(id, { sireId, damId, birthDate }, herd, currentDay()),
-    [id, sireId, damId, birthDate, herd],
-  );
-  const likelyIds = likelySires.map((candidate) => candidate.sireId);
-  const isNewBirth = birthDate !== null && isCalendarDay(birthDate) && followsMatings(input, stored);
-  const isUnlikely =
-    sireId !== null && likelyIds.length > 0 && !likelyIds.includes(sireId) && !likelyIds.includes(null);
+  const { sireId, ...parentage } = useParentage(id, form.draft, stored);
+  const input = { ...inputOfDraft(form.draft, settings), sireId };
 
   return {
     ...form,
@@ -124,17 +102,19 @@ export function useAnimalForm(
     stored,
     input,
 
-    warnings: isUnlikely ? { ...warnings, sireId: { code: 'sireAgainstMatings' } } : warnings,
-    likelySires,
-    unfitMating:
-      likelySires.length === 0 && isNewBirth
-        ? openMatings(matings).find(({ date }) => date !== null && date < birthDate)
-        : undefined,
+    ...parentage,
     colors: [...new Set([...settings.fiberColors, ...(stored?.fiberColor ? [stored.fiberColor] : [])])],
     parent(role) {
       const parentId = input[PARENT_FIELD[role]];
       return parentId === null ? null : (herd.get(parentId) ?? 'damaged');
     },
-    candidates: (role) => parentCandidates(herd, id, role, currentDay(), likelyIds),
+    candidates: (role) =>
+      parentCandidates(
+        herd,
+        id,
+        role,
+        currentDay(),
+        parentage.likelySires.map((likely) => likely.sireId),
+      ),
   };
 }

@@ -102,10 +102,10 @@ export function withBirth(
   ];
 }
 
-type Parentage = Pick<AnimalFields, 'sireId' | 'damId' | 'birthDate'>;
+type Origin = Pick<AnimalFields, 'sireId' | 'damId' | 'birthDate'>;
 
 /** Whether a sire that the breeder has not chosen depends on the matings: for a saved animal, only with a new dam or birth. */
-export function followsMatings(edited: Parentage, stored: Parentage | undefined): boolean {
+export function followsMatings(edited: Origin, stored: Origin | undefined): boolean {
   return !stored || stored.birthDate !== edited.birthDate || stored.damId !== edited.damId;
 }
 
@@ -114,11 +114,11 @@ export function followsMatings(edited: Parentage, stored: Parentage | undefined)
  * from them stays, and one that came from another dam's goes.
  */
 export function sireByMatings(
-  edited: Parentage,
-  stored: Parentage | undefined,
+  edited: Origin,
+  stored: Origin | undefined,
   matings: readonly Mating[],
 ): string | null {
-  function only({ damId, birthDate }: Parentage): string | null {
+  function only({ damId, birthDate }: Origin): string | null {
     const found = sireCandidates(
       matings.filter((mating) => mating.damId === damId),
       birthDate,
