@@ -3,11 +3,11 @@ import { matingsOfDam, openMatings } from '@/models/breeding/matings';
 import type { Animal } from '@/models/types';
 import { printPage, sharePdf } from '@/platform/print';
 import { offspringFiber } from '@/selectors/history';
-import { readFor, type ActionContext } from '@/storage/actions/action';
-
+import { type ActionContext, readFor } from '@/storage/actions/action';
 import { useBook } from './useBook';
 import { useLocale } from './useLocale';
 import { useSharing } from './useSharing';
+import { finishInSlices } from './useSteps';
 import { useToast } from './useToast';
 
 export function useAnimalSheet(animal: Animal): { isBusy: boolean; exportPdf(): void; print(): void } {
@@ -45,6 +45,7 @@ export function useAnimalSheet(animal: Animal): { isBusy: boolean; exportPdf(): 
 
   const sendWith = (send: typeof sharePdf) => () =>
     share(async () => {
+      await finishInSlices(book.state.herd.pedigree.prepare(animal.id));
       const outcome = await book.preview(makeSheet);
       return outcome.kind === 'made' ? send(outcome.sheet) : toast(locale.failure(outcome, 'read'));
     });

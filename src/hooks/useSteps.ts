@@ -62,3 +62,8 @@ export function useSteps<Result>(
   }, [book, begun]);
   return latest && latest.begun === begun ? latest.progress : (begun?.first ?? NOT_BEGUN);
 }
+
+/** The same for work that a tap starts. */
+export async function finishInSlices(steps: Steps<void>): Promise<void> {
+  while (advance(steps, SLICE_MS).fraction < 1) await new Promise((resolve) => setTimeout(resolve));
+}

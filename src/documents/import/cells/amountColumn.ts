@@ -34,6 +34,8 @@ export function readAmounts(
   const position = header.positions.value!;
   const currencyAt = (index: number) => currencies[index] ?? context.preferences.currency;
   const cells = cellsAt(sheet, position);
+  if (!sheet.typedCell && cells.every((cell) => cell === '' || PLAIN['.'].test(cell)))
+    return cells.map((cell) => (cell ? Number(cell) : null));
   const texts = cells.map((cell, index) => cell && cell.replace(signPattern(currencyAt(index)), '').trim());
   const typed = sheet.typedCell ? sheet.rows.map((row) => sheet.typedCell!(row, position)) : [];
 

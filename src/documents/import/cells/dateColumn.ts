@@ -1,4 +1,4 @@
-import { valuesOf, type CellReading, type Reading } from '@/documents/import/importRow';
+import { type CellReading, type Reading, valuesOf } from '@/documents/import/importRow';
 import { cellsAt } from '@/documents/table/sheet';
 import { isExactBirth } from '@/models/birthDates';
 import { isCalendarDay } from '@/models/dates';
@@ -6,8 +6,7 @@ import type { Column } from '@/models/importColumns';
 import { DATE_ORDERS, type DateOrder } from '@/models/importIssues';
 import { memoize } from '@/models/memoize';
 import type { BirthDate, CalendarDay } from '@/models/types';
-
-import { readDateText, type DateByOrder, type WrittenDate } from './dateText';
+import { type DateByOrder, ISO_DATE, readDateText, type WrittenDate } from './dateText';
 
 /** One slip of the hand must not decide a column. */
 const PROOFS_FOR_EACH_AGAINST = 3;
@@ -71,6 +70,7 @@ export function readDates(reading: Reading, column: Column): (BirthDate | null)[
   const position = header.positions[column]!;
   const thisYear = parseInt(context.today, 10);
   const cells = cellsAt(sheet, position);
+  if (cells.every((cell) => cell === '' || ISO_DATE.test(cell))) return cells.map((cell) => cell || null);
   const written = cells.map(memoize((cell) => readDateText(cell, thisYear)));
 
   const open = written

@@ -7,7 +7,7 @@ import type { BirthDate, CalendarDay } from '@/models/types';
 import { isUnknownMark } from './words';
 
 // One date as it is written. Whether that day exists is left to the rules.
-const ISO = /^\d{4}(-\d\d){0,2}$/;
+export const ISO_DATE = /^\d{4}(-\d\d){0,2}$/;
 const TIME_OF_DAY = /[ T]\d\d?:\d\d(:\d\d(\.\d+)?)?(\s?[ap]\.?\s?m\.?)?$|T00:00:00(\.0+)?Z$/i;
 const WEEKDAY = /^(lun|mar|mie|jue|vie|sab|dom|mon|tue|wed|thu|fri|sat|sun)[a-z]*\.?, (?=\d\d?\D|[a-z])/;
 const YEAR_FIRST = /^(\d{4})[-/.](\d\d?)[-/.](\d\d?)$|^(\d{4})(\d\d)(\d\d)$/;
@@ -54,7 +54,7 @@ export type DateByOrder = Partial<Record<DateOrder, CalendarDay>>;
 export type WrittenDate = CellReading<BirthDate> | { byOrder: DateByOrder };
 
 export function readDateText(cell: string, thisYear: number): WrittenDate {
-  if (ISO.test(cell)) return cell;
+  if (ISO_DATE.test(cell)) return cell;
   if (cell === '' || isUnknownMark(cell)) return null;
 
   function join(year: string, ...rest: (string | number)[]): BirthDate | ImportIssue {
