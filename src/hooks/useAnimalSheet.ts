@@ -3,7 +3,8 @@ import { matingsOfDam, openMatings } from '@/models/breeding/matings';
 import type { Animal } from '@/models/types';
 import { printPage, sharePdf } from '@/platform/print';
 import { offspringFiber } from '@/selectors/history';
-import { type ActionContext, readFor } from '@/storage/actions/action';
+import { readFor, type ActionContext } from '@/storage/actions/action';
+
 import { useBook } from './useBook';
 import { useLocale } from './useLocale';
 import { useSharing } from './useSharing';

@@ -1,4 +1,4 @@
-import { type CellReading, type Reading, valuesOf } from '@/documents/import/importRow';
+import { valuesOf, type CellReading, type Reading } from '@/documents/import/importRow';
 import { cellsAt } from '@/documents/table/sheet';
 import { isExactBirth } from '@/models/birthDates';
 import { isCalendarDay } from '@/models/dates';
@@ -6,7 +6,8 @@ import type { Column } from '@/models/importColumns';
 import { DATE_ORDERS, type DateOrder } from '@/models/importIssues';
 import { memoize } from '@/models/memoize';
 import type { BirthDate, CalendarDay } from '@/models/types';
-import { type DateByOrder, ISO_DATE, readDateText, type WrittenDate } from './dateText';
+
+import { ISO_DATE, readDateText, type DateByOrder, type WrittenDate } from './dateText';
 
 /** One slip of the hand must not decide a column. */
 const PROOFS_FOR_EACH_AGAINST = 3;
