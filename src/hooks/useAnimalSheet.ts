@@ -46,7 +46,7 @@ export function useAnimalSheet(animal: Animal): { isBusy: boolean; exportPdf(): 
 
   const sendWith = (send: typeof sharePdf) => () =>
     share(async () => {
-      await finishInSlices(book.state.herd.pedigree.prepare(animal.id));
+      await finishInSlices(book.state.herd.pedigree.prepare([animal.id]));
       const outcome = await book.preview(makeSheet);
       return outcome.kind === 'made' ? send(outcome.sheet) : toast(locale.failure(outcome, 'read'));
     });

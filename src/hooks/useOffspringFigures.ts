@@ -18,10 +18,10 @@ function* workOut(
   herd: Herd,
   sireId: string | null,
   damId: string | null,
-  prepared: string | null,
+  prepared: string,
 ): Steps<OffspringFigures> {
   const { pedigree } = herd;
-  yield* pedigree.prepare(prepared);
+  yield* pedigree.prepare([prepared]);
   return { inbreeding: pedigree.ofPair(sireId, damId), completeness: pedigree.completeness(sireId, damId) };
 }
 

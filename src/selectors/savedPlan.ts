@@ -26,10 +26,10 @@ export function usableSire(herd: Herd, sireId: string, today: CalendarDay): Anim
 /** Checks each planned pair against the herd as it is now. */
 export function* reviewPlan(herd: Herd, items: readonly WorkItem[], today: CalendarDay): Steps<SavedPlan> {
   const plan: SavedPlan = { pairs: [], stale: new Map() };
-  yield 0;
-  for (const [sireId, own] of groupBy(items, ({ planned }) => planned!.sireId)) {
+  const bySire = groupBy(items, ({ planned }) => planned!.sireId);
+  yield* asPart(herd.pedigree.prepare([...bySire.keys()]), 0, 0);
+  for (const [sireId, own] of bySire) {
     const sire = usableSire(herd, sireId, today);
-    if (sire) yield* asPart(herd.pedigree.prepare(sireId), plan.pairs.length / items.length, 0);
     const figures =
       sire &&
       herd.pedigree.matings(

@@ -28,7 +28,7 @@ function groupOf(sire: Animal, dam: Animal, sixGenerations: number, unfitness: U
 
 /** The herd's males, best first. Among the usable: herdsires, then known parents, then the lowest figure. */
 export function* rankSires(herd: Herd, dam: Animal, today: CalendarDay): Steps<RankedSire[]> {
-  yield* herd.pedigree.prepare(dam.id);
+  yield* herd.pedigree.prepare([dam.id]);
   const males = herd.members.filter(({ animal }) => animal.sex === 'M');
   const figures = herd.pedigree.figuresWith(
     dam.id,

@@ -57,14 +57,14 @@ function* planBreed(
   const costs = dams.map(() => new Float64Array(sires.length));
   const figures: Figures[] = [];
   let total = 0;
+  yield* asPart(pedigree.prepare(sires.map(({ animal }) => animal.id)), 0, 0.1);
   for (const [sire, { animal }] of sires.entries()) {
-    yield* asPart(pedigree.prepare(animal.id), sire / sires.length / 2, 0);
     const { sixGenerations, allGenerations } = (figures[sire] = pedigree.figuresWith(animal.id, damIds));
     for (let dam = 0; dam < dams.length; dam++) {
       total += allGenerations[dam];
       costs[dam][sire] = isAtWarningLevel(sixGenerations[dam]) ? Infinity : allGenerations[dam];
     }
-    yield sire / sires.length / 2;
+    yield 0.1 + (0.4 * sire) / sires.length;
   }
 
   const sireOf = damIds.map((id) =>

@@ -2,17 +2,15 @@ import { addTo } from '@/models/groups';
 import { finish, type Steps } from '@/models/steps';
 
 import { UNKNOWN, type Lineage } from './lineage';
-import { sharedLines } from './sharedLines';
 
 /**
  * A way to get the inbreeding of the offspring of one parent with each of its mates.
  * It may rely on `inbreeding` being filled in for that parent and its ancestors.
  */
 export interface Method {
-  /** `line`, if given, holds all of them and all their ancestors, parents before offspring. */
-  offspring(parent: number, mates: readonly number[], line?: Int32Array): number[];
-  /** Whether it goes faster with a `line`. */
-  takesLine: boolean;
+  offspring(parent: number, mates: readonly number[]): number[];
+  /** Works out a whole line at once, where that is quicker than a call of `offspring` for each of these sires. */
+  shortcut?(line: Int32Array, sires: readonly number[]): Steps<void> | undefined;
 }
 
 export type CreateMethod<M extends Method> = (lineage: Lineage, inbreeding: Float64Array) => M;
@@ -49,30 +47,36 @@ export class Coefficients<M extends Method = Method> {
     return this.method.offspring(parent, mates);
   }
 
-  /**
-   * Works out the animals and all their ancestors. It goes sire by sire, oldest first: both methods do most of their
-   * work once for all of a sire's mates. Nothing counts as known until the end, so it can be abandoned at any step.
-   */
+  /** Works out the animals and all their ancestors. Nothing counts as known until the end, so it can be abandoned. */
   *settle(animals: readonly number[]): Steps<void> {
-    const { inbreeding, isKnown, method, lineage } = this;
+    const { isKnown, method, lineage } = this;
     const { sires, dams } = lineage;
-    const order = lineage.ancestry(animals.filter((animal) => !isKnown[animal]));
+    const line = lineage.ancestry(animals.filter((animal) => !isKnown[animal]));
+
     const families = new Map<number, number[]>();
-    for (let i = 0; i < order.length; i++) {
-      const animal = order[i];
+    for (let i = 0; i < line.length; i++) {
+      const animal = line[i];
       if (!isKnown[animal] && sires[animal] !== UNKNOWN && dams[animal] !== UNKNOWN)
         addTo(families, sires[animal], animal);
     }
 
-    const lineFor = method.takesLine && families.size > 1 ? sharedLines(lineage, order) : undefined;
-    for (let i = 0; i < order.length; i++) {
-      const family = families.get(order[i]);
-      if (!family) continue;
-      const mates = family.map((child) => dams[child]);
-      const results = method.offspring(order[i], mates, lineFor?.(order[i], mates));
+    yield* method.shortcut?.(line, [...families.keys()]) ?? this.sireBySire(families);
+    for (let i = 0; i < line.length; i++) isKnown[line[i]] = 1;
+  }
+
+  /** The families are in the order of their first offspring, so a sire's ancestors are done before his turn. */
+  private *sireBySire(families: ReadonlyMap<number, number[]>): Steps<void> {
+    const { inbreeding, method } = this;
+    const { dams } = this.lineage;
+    let done = 0;
+    for (const sire of families.keys()) {
+      const family = families.get(sire)!;
+      const results = method.offspring(
+        sire,
+        family.map((child) => dams[child]),
+      );
       for (let child = 0; child < family.length; child++) inbreeding[family[child]] = results[child];
-      yield i / order.length;
+      yield done++ / families.size;
     }
-    for (let i = 0; i < order.length; i++) isKnown[order[i]] = 1;
   }
 }

@@ -69,15 +69,34 @@ export function withDescendants(lineage: Lineage, founders: readonly number[]): 
   return line;
 }
 
-/** Numbered in the order given. A parent that is not among them counts as unknown. */
-export function lineageOf(animals: readonly Pick<Animal, 'id' | 'sireId' | 'damId'>[]): Lineage {
-  const numbers = new Map<string | null, number>();
-  for (let i = 0; i < animals.length; i++) numbers.set(animals[i].id, i + 1);
-  const sires = new Int32Array(animals.length + 1);
-  const dams = new Int32Array(animals.length + 1);
+export type Linked = Pick<Animal, 'id' | 'sireId' | 'damId'>;
+
+export interface NumberedLineage extends Lineage {
+  numbers: ReadonlyMap<string | null, number>;
+}
+
+/**
+ * Numbered in the order given. A parent that is not among them counts as unknown. With `earlier`, that lineage with
+ * these animals added or relinked.
+ */
+export function lineageOf(animals: readonly Linked[], earlier?: NumberedLineage): NumberedLineage {
+  const numbers = new Map(earlier?.numbers);
+  const given = new Int32Array(animals.length);
+  let size = earlier?.size ?? 1;
   for (let i = 0; i < animals.length; i++) {
-    sires[i + 1] = numbers.get(animals[i].sireId) ?? UNKNOWN;
-    dams[i + 1] = numbers.get(animals[i].damId) ?? UNKNOWN;
+    const { id } = animals[i];
+    numbers.set(id, (given[i] = earlier?.numbers.get(id) ?? size++));
   }
-  return createLineage(sires, dams);
+
+  const sires = new Int32Array(size);
+  const dams = new Int32Array(size);
+  sires.set(earlier?.sires ?? []);
+  dams.set(earlier?.dams ?? []);
+  for (let i = 0; i < animals.length; i++) {
+    const { sireId, damId } = animals[i];
+    const animal = given[i];
+    sires[animal] = numbers.get(sireId) ?? UNKNOWN;
+    dams[animal] = numbers.get(damId) ?? UNKNOWN;
+  }
+  return { ...createLineage(sires, dams), numbers };
 }

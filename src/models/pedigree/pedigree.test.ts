@@ -5,7 +5,10 @@ import { female, male, tangledHerds } from '@test/animals';
 import { meuwissenLuo, numberParents } from '@test/meuwissenLuo';
 import { enumeratePaths } from '@test/pathEnumeration';
 
-import { createLineage } from './lineage';
+import { finish } from '@/models/steps';
+
+import { kinshipTable } from './kinshipTable';
+import { createLineage, everyAnimal, lineageOf } from './lineage';
 import { findLoops } from './loops';
 import { Pedigree } from './pedigree';
 import { figuresDiffer, matingRisk } from './risk';
@@ -84,6 +87,34 @@ describe('any herd', () => {
     );
   });
 
+  test('the kinship table agrees with Meuwissen and Luo', () => {
+    fc.assert(
+      fc.property(shuffledHerds, ([animals, shuffled]) => {
+        const lineage = lineageOf(shuffled);
+        const figures = new Float64Array(lineage.size);
+        finish(kinshipTable(lineage, lineage.ancestry(everyAnimal(lineage))).fill(figures));
+        meuwissenLuo(numberParents(animals)).forEach((expected, index) =>
+          expect(figures[lineage.numbers.get(animals[index].id)]).toBeCloseTo(expected, 12),
+        );
+      }),
+    );
+  });
+
+  test('work that is abandoned at any step leaves later figures right', () => {
+    fc.assert(
+      fc.property(tangledHerds(120), fc.nat(150), (animals, steps) => {
+        const ids = animals.map(({ id }) => id);
+        const pedigree = new Pedigree(animals);
+        const abandoned = pedigree.prepare(ids);
+        for (let step = 0; step < steps; step++) abandoned.next();
+        const { sireId, damId } = animals.at(-1);
+        const { sixGenerations, allGenerations } = pedigree.ofPair(sireId, damId);
+        expect(sixGenerations).toBeCloseTo(new Pedigree(animals).sixGenerations(ids).at(-1), 12);
+        expect(allGenerations).toBeCloseTo(meuwissenLuo(numberParents(animals)).at(-1), 12);
+      }),
+    );
+  });
+
   test('a mating predicts its offspring, and the shares match path enumeration', () => {
     fc.assert(
       fc.property(tangledHerds(45), fc.nat(), (animals, pick) => {
@@ -117,6 +148,12 @@ test('5,000 generations of brother and sister do not overflow the stack', () => 
   expect(pedigree.ofPair('S4999', 'D4999').sixGenerations).toBeGreaterThan(0.9);
   expect(pedigree.lineOf('S0').size).toBe(10_001);
   expect(pedigree.completeness('S5000', 'D5000').generations).toBe(5001);
+});
+
+test('no kinship table is made for a herd too wide for a phone’s memory', () => {
+  const dams = Array.from({ length: 3000 }, (_, i) => female(`D${i}`, 'GS', 'GD'));
+  const lineage = lineageOf([...founders, ...dams, ...dams.map(({ id }) => male(`X${id}`, 'GS', id))]);
+  expect(kinshipTable(lineage, lineage.ancestry(everyAnimal(lineage)))).toBeUndefined();
 });
 
 test('a generation is complete only with every ancestor in it', () => {

@@ -1,45 +1,29 @@
+import { memoize } from '@/models/memoize';
 import { asPart, type Steps } from '@/models/steps';
 
-import type { Animal } from '../types';
 import { Coefficients } from './coefficients';
 import { createColumnMethod } from './columnMethod';
 import type { Completeness } from './completeness';
-import { createLineage, UNKNOWN, withDescendants, type Lineage } from './lineage';
+import { lineageOf, UNKNOWN, withDescendants, type Linked, type NumberedLineage } from './lineage';
 import { createPathMethod, type PathMethod } from './pathMethod';
 import { inbreedingAt, type Figures, type Inbreeding } from './risk';
 
-type Linked = Pick<Animal, 'id' | 'sireId' | 'damId'>;
-
 /** What follows from a herd's parent links. A parent that is not in the herd counts as unknown. */
 export class Pedigree {
-  private readonly ids: string[];
-  private readonly numbers: Map<string | null, number>;
-  private readonly lineage: Lineage;
+  private readonly lineage: NumberedLineage;
   private readonly byPaths: Coefficients<PathMethod>;
   private readonly byColumns: Coefficients;
 
   /** With `earlier`, that pedigree with these animals added or relinked, keeping the figures that still hold. */
   constructor(animals: readonly Linked[], earlier?: Pedigree) {
-    const ids = (this.ids = earlier?.ids.slice() ?? []);
-    const numbers = (this.numbers = new Map(earlier?.numbers));
-    for (let i = 0; i < animals.length; i++) {
-      if (!earlier?.numbers.has(animals[i].id)) numbers.set(animals[i].id, ids.push(animals[i].id));
-    }
-    const sires = new Int32Array(ids.length + 1);
-    const dams = new Int32Array(ids.length + 1);
-    sires.set(earlier?.lineage.sires ?? []);
-    dams.set(earlier?.lineage.dams ?? []);
-    const given = animals.map(({ id, sireId, damId }, index) => {
-      const animal = earlier ? this.numberOf(id) : index + 1;
-      sires[animal] = numbers.get(sireId) ?? UNKNOWN;
-      dams[animal] = numbers.get(damId) ?? UNKNOWN;
-      return animal;
-    });
-    this.lineage = createLineage(sires, dams);
+    this.lineage = lineageOf(animals, earlier?.lineage);
     this.byPaths = new Coefficients(this.lineage, createPathMethod);
     this.byColumns = new Coefficients(this.lineage, createColumnMethod);
     if (earlier) {
-      const stale = withDescendants(this.lineage, given);
+      const stale = withDescendants(
+        this.lineage,
+        animals.map(({ id }) => this.numberOf(id)),
+      );
       this.byPaths.inherit(earlier.byPaths, stale);
       this.byColumns.inherit(earlier.byColumns, stale);
     }
@@ -53,17 +37,17 @@ export class Pedigree {
     return this.byColumns.of(ids.map(this.numberOf));
   }
 
-  /** The slow part of any figure for this parent's offspring, in steps. Afterwards such figures are quick. */
-  *prepare(parentId: string | null): Steps<void> {
-    const parent = [this.numberOf(parentId)];
+  /** The slow part of any figure for these animals or their offspring, in steps. Afterwards such figures are quick. */
+  *prepare(ids: readonly string[]): Steps<void> {
+    const animals = ids.map(this.numberOf);
     yield 0;
-    yield* asPart(this.byPaths.settle(parent), 0, 0.2);
-    yield* asPart(this.byColumns.settle(parent), 0.2, 0.8);
+    yield* asPart(this.byPaths.settle(animals), 0, 0.2);
+    yield* asPart(this.byColumns.settle(animals), 0.2, 0.8);
   }
 
   /** The figures of an offspring of these parents, which need those of only the dam's ancestors. */
   ofPair(sireId: string | null, damId: string | null): Inbreeding {
-    const isKnown = this.numbers.has(sireId) && this.numbers.has(damId);
+    const isKnown = this.lineage.numbers.has(sireId) && this.lineage.numbers.has(damId);
     return isKnown ? this.matings(damId!, [sireId!])[0] : { sixGenerations: 0, allGenerations: 0 };
   }
 
@@ -89,7 +73,7 @@ export class Pedigree {
     this.byPaths.of([dam]);
     return [...this.byPaths.method.shares(dam, this.numberOf(sireId))]
       .sort(([a, shareOfA], [b, shareOfB]) => shareOfB - shareOfA || a - b)
-      .map(([ancestor, share]) => ({ id: this.ids[ancestor - 1], share }));
+      .map(([ancestor, share]) => ({ id: this.ids()[ancestor - 1], share }));
   }
 
   /** How much is known of the pedigree of an offspring of these parents. */
@@ -111,8 +95,8 @@ export class Pedigree {
 
   /** The animal and all its descendants: those that can't be its parent. */
   lineOf(id: string): Set<string> {
-    const line = this.numbers.has(id) ? withDescendants(this.lineage, [this.numberOf(id)]) : [];
-    return new Set([id, ...line.map((animal) => this.ids[animal - 1])]);
+    const line = this.lineage.numbers.has(id) ? withDescendants(this.lineage, [this.numberOf(id)]) : [];
+    return new Set([id, ...line.map((animal) => this.ids()[animal - 1])]);
   }
 
   /** Whether the other animal is this one or one of its descendants. */
@@ -124,5 +108,7 @@ export class Pedigree {
     );
   }
 
-  private readonly numberOf = (id: string | null): number => this.numbers.get(id) ?? UNKNOWN;
+  private readonly ids = memoize<void, string[]>(() => [...this.lineage.numbers.keys()] as string[]);
+
+  private readonly numberOf = (id: string | null): number => this.lineage.numbers.get(id) ?? UNKNOWN;
 }
