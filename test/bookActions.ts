@@ -63,6 +63,7 @@ export const aMating = (id, damId, sireId, fields = {}) => ({
   resultDate: null,
   criaId: null,
   statusBefore: 'Open',
+  planBefore: null,
   beforeBirth: null,
   isDemo: false,
   ...fields,

@@ -2,6 +2,7 @@ import { useState } from 'react';
 
 import { blankAnimal, unchangedInput, type AnimalInput } from '@/models/animalRules';
 import { isBirthDate } from '@/models/birthDates';
+import { isDoubtful } from '@/models/breeding/criaSire';
 import { categoryOn, categoryToStore, offeredCategories, type Growth } from '@/models/category';
 import { currentDay, isCalendarDay } from '@/models/dates';
 import { CATEGORIES, type Category, type Currency, type ParentRole } from '@/models/enums';
@@ -34,6 +35,7 @@ export interface AnimalForm extends Form<AnimalDraft, AnimalField>, Omit<Parenta
   categories: readonly Category[];
   parent(role: ParentRole): Animal | 'damaged' | null;
   candidates(role: ParentRole): HerdEntry[];
+  setParent(role: ParentRole, parentId: string | null): void;
 }
 
 /** The category that saving would give, and those that can be chosen. A half-typed date counts as none. */
@@ -108,13 +110,23 @@ export function useAnimalForm(
       const parentId = input[PARENT_FIELD[role]];
       return parentId === null ? null : (herd.get(parentId) ?? 'damaged');
     },
+    setParent(role, parentId) {
+      if (role === 'sire') return form.change({ sireId: parentId, isSireChosen: true });
+      // An answer about one dam's matings says nothing about another's.
+      const isAnswer =
+        isDoubtful(parentage.sireEvidence) &&
+        (sireId === null ||
+          parentage.sireEvidence.candidates.some((candidate) => candidate.sireId === sireId));
+      const unanswered = { sireId: null, isSireChosen: false };
+      form.change({ damId: parentId, ...(isAnswer && parentId !== input.damId && unanswered) });
+    },
     candidates: (role) =>
       parentCandidates(
         herd,
         id,
         role,
         currentDay(),
-        parentage.likelySires.map((likely) => likely.sireId),
+        parentage.sireEvidence.candidates.map((candidate) => candidate.sireId),
       ),
   };
 }

@@ -35,6 +35,7 @@ export interface BreedingList {
   shown: readonly WorkItem[];
   /** Undefined until it has been checked against the herd. */
   savedPlan: SavedPlan | undefined;
+  plannedDamIds(): string[];
   clearPlan(): void;
 }
 
@@ -88,6 +89,7 @@ export function useBreedingList(wanted?: { part: WorkPart }): BreedingList | Fai
     setQuery,
     shown: isSearching ? WORK_PARTS.flatMap((each) => search(work[each], query)) : work[current],
     savedPlan,
+    plannedDamIds: () => work.toMate.map(({ animal }) => animal.id),
     clearPlan() {
       const damIds = [...plans.records!.keys()];
       void book

@@ -1,9 +1,9 @@
 import type { AnimalIssues } from '@/models/animalRules';
-import { followsMatings, sireByMatings, sireCandidates, type SireCandidate } from '@/models/breeding/births';
-import { openMatings } from '@/models/breeding/matings';
-import { currentDay, isCalendarDay } from '@/models/dates';
+import { warnOfLateBirth, withoutBirth } from '@/models/breeding/births';
+import { sireByMatings, warnOfOtherSire, type SireEvidence } from '@/models/breeding/criaSire';
+import { currentDay } from '@/models/dates';
 import { warningsAbout } from '@/models/herdRules';
-import type { Animal, Mating } from '@/models/types';
+import type { Animal } from '@/models/types';
 
 import type { AnimalDraft } from './animalDraft';
 import { useHerd } from './useBook';
@@ -12,10 +12,7 @@ import { useDamMatings } from './useDamMatings';
 export interface Parentage {
   /** The one that saving would give. */
   sireId: string | null;
-  /** From the dam's matings. */
-  likelySires: SireCandidate[];
-  /** Her open mating, if this birth would end it without fitting it. */
-  unfitMating: Mating | undefined;
+  sireEvidence: SireEvidence;
   warnings: AnimalIssues;
 }
 
@@ -26,21 +23,17 @@ export function useParentage(id: string, draft: AnimalDraft, stored: Animal | un
   const matings = useDamMatings(herd.get(damId)).records ?? [];
   const earlier =
     useDamMatings(stored?.damId === damId ? undefined : herd.get(stored?.damId ?? null)).records ?? [];
-  const sireId = draft.isSireChosen ? draft.sireId : sireByMatings(draft, stored, [...matings, ...earlier]);
-  const likelySires = sireCandidates(matings, birthDate);
-  const isUnlikely =
-    sireId !== null &&
-    likelySires.length > 0 &&
-    likelySires.every((likely) => likely.sireId !== null && likely.sireId !== sireId);
-  const isNewBirth = birthDate !== null && isCalendarDay(birthDate) && followsMatings(draft, stored);
+  const { evidence, sireId: byMatings } = sireByMatings(draft, stored, [...matings, ...earlier]);
+  const sireId = draft.isSireChosen ? draft.sireId : byMatings;
+
   const warnings = warningsAbout(id, { sireId, damId, birthDate }, herd, currentDay());
   return {
     sireId,
-    likelySires,
-    unfitMating:
-      likelySires.length === 0 && isNewBirth
-        ? openMatings(matings).find(({ date }) => date !== null && date < birthDate)
-        : undefined,
-    warnings: isUnlikely ? { ...warnings, sireId: { code: 'sireAgainstMatings' } } : warnings,
+    sireEvidence: evidence,
+    warnings: {
+      ...warnings,
+      sireId: warnOfOtherSire(evidence, sireId) ?? warnings.sireId,
+      birthDate: warnOfLateBirth(withoutBirth(matings, id), birthDate),
+    },
   };
 }

@@ -2,9 +2,9 @@ import { useMemo, useState } from 'react';
 
 import { currentDay } from '@/models/dates';
 import {
-  DEFAULT_PLAN_CHOICES,
   fitToBreed,
   planCandidates,
+  startingChoices,
   type PlanCandidates,
   type PlanChoices,
 } from '@/selectors/planChoices';
@@ -18,9 +18,9 @@ export interface PlanSetup extends PlanCandidates {
   setLimit(sireId: string, typed: string): void;
 }
 
-export function usePlanChoices(): PlanSetup {
+export function usePlanChoices(damIds?: readonly string[]): PlanSetup {
   const herd = useHerd();
-  const [choices, setChoices] = useState(DEFAULT_PLAN_CHOICES);
+  const [choices, setChoices] = useState(() => startingChoices(herd, damIds));
   const fit = useMemo(() => fitToBreed(herd, currentDay()), [herd]);
   return {
     ...useMemo(() => planCandidates(fit, choices), [fit, choices]),

@@ -1,9 +1,11 @@
 import { useEffect, useMemo, useState } from 'react';
 
 import { checkPastDay, currentDay, daysAfter } from '@/models/dates';
+import { FIBER_MEASURES } from '@/models/enums';
 import type { HerdEntry } from '@/models/herd';
 import type { Issue } from '@/models/issues';
 import type { CalendarDay, FiberRecord } from '@/models/types';
+import { fromKg } from '@/models/units';
 import {
   oldEnoughToShear,
   SEASON_DAYS,
@@ -16,6 +18,7 @@ import { takeBackFleece } from '@/storage/actions/shearing';
 import { useBook, useHerd, useSettings } from './useBook';
 import { errorOf } from './useBookAction';
 import { useLocale } from './useLocale';
+import { useToast } from './useToast';
 
 export interface Shearing extends ShearingDay {
   day: CalendarDay | null;
@@ -39,6 +42,7 @@ export function useShearingDay(): Shearing {
   const book = useBook();
   const herd = useHerd();
   const locale = useLocale();
+  const toast = useToast();
   const { fleeceUnit } = useSettings();
   const [day, setDay] = useState<CalendarDay | null>(currentDay);
   const [season, setSeason] = useState<{ day: CalendarDay; records: readonly FiberRecord[] }>();
@@ -68,12 +72,27 @@ export function useShearingDay(): Shearing {
         },
     );
 
-  async function undo(record: FiberRecord): Promise<void> {
-    const outcome = await book.run(takeBackFleece(record, earlier.get(record.id)));
+  async function putBack(record: FiberRecord, version: FiberRecord | null | undefined): Promise<boolean> {
+    const outcome = await book.run(takeBackFleece(record, version));
     setError(errorOf(outcome, locale));
-    if (outcome.kind !== 'done') return;
+    if (outcome.kind === 'done') replace(record.id, outcome.left);
+    return outcome.kind === 'done';
+  }
+
+  /** One tap loses a weight that can't be taken again, so it says what it did, and can itself be taken back. */
+  async function undo(record: FiberRecord): Promise<void> {
+    const before = earlier.get(record.id);
+    if (!(await putBack(record, before))) return;
     earlier.delete(record.id);
-    replace(record.id, outcome.left);
+    const { shearing } = locale.t;
+    const weight = locale.format.weight(fromKg(record.fleeceWeightKg!, fleeceUnit), fleeceUnit);
+    const hasMore =
+      before === undefined && FIBER_MEASURES.filter((measure) => record[measure] !== null).length > 1;
+    const removed = shearing.removed(weight, herd.get(record.animalId)?.earTag ?? locale.t.unknown);
+    toast(hasMore ? `${removed} ${shearing.restStays}` : removed, {
+      label: shearing.putBack,
+      onPress: () => void putBack(record, record),
+    });
   }
 
   return {

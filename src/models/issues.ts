@@ -31,6 +31,9 @@ export interface IssueDetails {
   measureTaken: NoDetails;
   matingRepeated: NoDetails;
   afterResult: { resultDate: CalendarDay };
+  againstBirth: { resultDate: CalendarDay };
+  laterLoss: { date: CalendarDay };
+  sireUndecided: NoDetails;
   matingOpen: { date: CalendarDay };
   beforeLaterRecord: { date: CalendarDay };
   badLimit: NoDetails;
@@ -44,6 +47,7 @@ export interface IssueDetails {
   colorListed: { color: string };
   /** The rest are warnings, which refuse nothing. */
   sireAgainstMatings: NoDetails;
+  bornAfterNextMating: { date: CalendarDay };
   parentUnderAge: { parent: string };
   birthsTooClose: { sibling: string };
 }

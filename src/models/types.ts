@@ -79,6 +79,8 @@ export interface Mating extends MatingOutcome {
   criaId: string | null;
   /** What deleting the mating puts back. */
   statusBefore: ReproStatus;
+  /** The plan that it carried out, which deleting it also puts back. */
+  planBefore: PlannedSire | null;
   /** What deleting the cria puts back; null if the birth is all that was ever entered. */
   beforeBirth: MatingOutcome | null;
   isDemo: boolean;

@@ -11,7 +11,8 @@ export type Routes = {
   MatingResult: { damId: string; sireId: string };
   MatingForm: { damId: string; matingId?: string; sireId?: string };
   Breeding: { part: 'toMate' } | undefined;
-  MatingPlan: undefined;
+  /** With dams, only those start ticked. */
+  MatingPlan: { damIds: string[] } | undefined;
   Shearing: undefined;
   Import: undefined;
   Backup: undefined;

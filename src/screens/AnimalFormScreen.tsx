@@ -4,11 +4,12 @@ import { CheckboxField } from '@/components/form/CheckboxField';
 import { ChoiceField } from '@/components/form/ChoiceField';
 import { FormPage } from '@/components/form/FormPage';
 import { TextField } from '@/components/form/TextField';
+import { AppText } from '@/components/ui/AppText';
 import { useAnimalForm } from '@/hooks/useAnimalForm';
 import { useLocale } from '@/hooks/useLocale';
 import { useToast } from '@/hooks/useToast';
 import { animalLabel } from '@/models/earTag';
-import { BREEDS, PARENT_ROLES, SEXES } from '@/models/enums';
+import { BREEDS, SEXES } from '@/models/enums';
 
 import { BirthDateField } from './animal-form/BirthDateField';
 import { ColorField } from './animal-form/ColorField';
@@ -31,15 +32,24 @@ export function AnimalFormScreen({ navigation, route }: ScreenProps<'AnimalForm'
   // A field that can stop the save is never hidden.
   const showsStanding = !draft.isAncestorOnly || Boolean(issues.leftDate ?? issues.bredDate);
 
+  const dam = form.parent('dam');
+  const name = <TextField label={t.field.name} keyboard="name" {...bind('name')} />;
+  const breed = (
+    <ChoiceField isRequired label={t.field.breed} choices={BREEDS} labelOf={String} {...bind('breed')} />
+  );
   const birthWeight = (
     <TextField label={`${t.field.birthWeightKg} (kg)`} keyboard="number" {...bind('birthWeightKg')} />
   );
   const newTitle = isCria ? t.mating.registerCria : t.list.addAnimal;
 
+  // For a newborn, the date and the sire that follows from it must be on the first screen.
   return (
     <FormPage title={isNew ? newTitle : t.form.editAnimal} form={form}>
+      {isCria && dam && dam !== 'damaged' && (
+        <AppText variant="title">{t.mating.criaOf(animalLabel(dam))}</AppText>
+      )}
       <TextField isRequired label={t.field.earTag} keyboard="code" {...bind('earTag')} />
-      <TextField label={t.field.name} keyboard="name" {...bind('name')} />
+      {!isCria && name}
       <ChoiceField
         isRequired
         label={t.field.sex}
@@ -47,15 +57,21 @@ export function AnimalFormScreen({ navigation, route }: ScreenProps<'AnimalForm'
         labelOf={(sex) => t.sex[sex]}
         {...bind('sex')}
       />
-      <ChoiceField isRequired label={t.field.breed} choices={BREEDS} labelOf={String} {...bind('breed')} />
+      {!isCria && breed}
       <BirthDateField
         {...bind('birthDate')}
+        warning={form.warnings.birthDate}
         onChange={(birthDate) => form.change({ birthDate, category: null })}
       />
-      {PARENT_ROLES.map((role) => (
-        <ParentField key={role} role={role} form={form} />
-      ))}
-      {isCria && birthWeight}
+      <ParentField role="sire" form={form} />
+      {isCria && (
+        <>
+          {birthWeight}
+          {name}
+          {breed}
+        </>
+      )}
+      <ParentField role="dam" form={form} />
       <ColorField form={form} />
       {showsStanding && <StandingFields form={form} />}
       {!draft.isAncestorOnly && <TodaysScoreField form={form} />}

@@ -62,7 +62,12 @@ export function BreedingScreen({ navigation, route }: ScreenProps<'Breeding'>): 
                 />
               ))}
             </ChipRow>
-            {part === 'toMate' && counts.toMate > 0 && <SavedPlanBar list={list} />}
+            {part === 'toMate' && counts.toMate > 0 && (
+              <SavedPlanBar
+                list={list}
+                onPlanAgain={() => navigation.navigate('MatingPlan', { damIds: list.plannedDamIds() })}
+              />
+            )}
           </View>
         }
         renderItem={({ item, index }) => (
@@ -73,6 +78,7 @@ export function BreedingScreen({ navigation, route }: ScreenProps<'Breeding'>): 
             <WorkRow
               item={item}
               staleness={item.planned && list.savedPlan?.stale.get(item.animal.id)}
+              isTooClose={item.planned && list.savedPlan?.tooClose.has(item.animal.id)}
               onOpen={open}
             />
           </>

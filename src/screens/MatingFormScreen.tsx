@@ -15,6 +15,7 @@ import { useLocale } from '@/hooks/useLocale';
 import { useMatingForm, useMatingStart, type MatingStart } from '@/hooks/useMatingForm';
 import { useOffspringFigures } from '@/hooks/useOffspringFigures';
 import { useToast } from '@/hooks/useToast';
+import { currentDay } from '@/models/dates';
 import { animalLabel } from '@/models/earTag';
 import { MATING_RESULTS, type MatingResult, type ParentRole } from '@/models/enums';
 import type { Animal } from '@/models/types';
@@ -61,7 +62,7 @@ function MatingFields({
           label={t.mating.sire}
           icon="gender-male"
           value={sire ? animalLabel(sire) : null}
-          placeholder={t.form.chooseParent.sire}
+          placeholder={t.mating.chooseSire}
           onOpen={() => setPicking(true)}
         />
         {sire && !stored && <UnfitSireNote sire={sire} />}
@@ -76,11 +77,14 @@ function MatingFields({
           choices={RESULTS}
           labelOf={(result) => t.matingResult[result]}
           value={draft.result}
-          onChange={(result) => form.change({ result })}
+          onChange={(result) =>
+            form.change({ result, resultDate: result === stored.result ? stored.resultDate : currentDay() })
+          }
         />
       )}
       {stored && !stored.criaId && draft.result !== 'unchecked' && (
         <DateField
+          key={draft.result}
           isRequired={draft.result === 'born'}
           label={t.field.resultDate}
           {...form.bind('resultDate')}

@@ -17,10 +17,10 @@ import { PlanResult } from './mating-plan/PlanResult';
 import { PlanSetupForm } from './mating-plan/PlanSetupForm';
 import type { ScreenProps } from './screenProps';
 
-export function MatingPlanScreen({ navigation }: ScreenProps<'MatingPlan'>): ReactElement {
+export function MatingPlanScreen({ navigation, route }: ScreenProps<'MatingPlan'>): ReactElement {
   const { t, issue } = useLocale();
   const toast = useToast();
-  const setup = usePlanChoices();
+  const setup = usePlanChoices(route.params?.damIds);
   const [isSaved, setSaved] = useState(false);
   const planner = useMatingPlan(() => setSaved(true));
   const { request, plan } = planner;

@@ -65,7 +65,7 @@ test('a whole tag wins at the shearing, and a doubtful one gives all that it cou
     'A1',
     2,
     3,
-    'B-7',
+    1,
     'B-7',
     1,
     'Ñ-5',
@@ -73,6 +73,12 @@ test('a whole tag wins at the shearing, and a doubtful one gives all that it cou
     0,
     0,
   ]);
+});
+
+test('an unregistered tag is not taken for the end of a longer one', () => {
+  const { entries } = Herd.of([anAnimal('AB-077', { name: 'Ch’aska' })]);
+  const isMatched = (typed) => Boolean(matchTag(entries, typed).animal);
+  expect(['B-077', 'chas', '77', 'chaska'].map(isMatched)).toEqual([false, false, true, true]);
 });
 
 test('every weight in pounds reads back as typed, and each class ends on its own limit', () => {

@@ -1,7 +1,7 @@
 import type { PlanRequest } from '@/models/breeding/matingPlan';
 import { BREEDS, type Breed, type Sex } from '@/models/enums';
 import { isHerdsire, unfitnessOf } from '@/models/fitness';
-import { Herd, type HerdEntry } from '@/models/herd';
+import type { Herd, HerdEntry } from '@/models/herd';
 import { parseDecimal } from '@/models/numbers';
 import type { Animal, CalendarDay } from '@/models/types';
 
@@ -15,12 +15,17 @@ export interface PlanChoices {
   limits: ReadonlyMap<string, string>;
 }
 
-export const DEFAULT_PLAN_CHOICES: PlanChoices = {
-  breed: null,
-  color: null,
-  ticked: new Map(),
-  limits: new Map(),
-};
+/** With `damIds`, every other female starts unticked. */
+export function startingChoices(herd: Herd, damIds?: readonly string[]): PlanChoices {
+  const wanted = new Set(damIds);
+  const females = damIds ? herd.animals.filter(({ sex }) => sex === 'F') : [];
+  return {
+    breed: null,
+    color: null,
+    ticked: new Map(females.map(({ id }) => [id, wanted.has(id)])),
+    limits: new Map(),
+  };
+}
 
 export interface PlanCandidates {
   /** Of all fit dams, for narrowing. */

@@ -33,17 +33,22 @@ export interface TagMatch {
   offers: readonly HerdEntry[];
 }
 
-const numbersIn = (text: string) => (text.match(/\d+/g) ?? []).map(Number);
+/** Each run of letters, and each number whatever its leading zeros. */
+const partsOf = (text: string) =>
+  (searchKey(text.replaceAll('-', ' ')).match(/\d+|\p{L}+/gu) ?? []).map((part) =>
+    part.replace(/^0+(?=\d)/, ''),
+  );
 
-/** A tag typed in full wins. Part of a number is no match: 14 may be an unregistered animal, and not 1145. */
+/** A tag typed in full wins. Part of a number or a word is no match: B-14 may be unregistered, and not AB-1145. */
 export function matchTag(entries: readonly HerdEntry[], typed: string): TagMatch {
   const found = searchKey(typed).trim() === '' ? [] : search(entries, typed);
   const whole = withWholeTag(found, typed);
   const isExact = whole.length > 0 && tagKey(whole[0].animal.earTag) === tagKey(tidy(typed));
   if (isExact || whole.length === 1) return { animal: whole[0].animal, offers: [] };
   const offers = whole.length > 0 ? whole : found.filter(({ animal }) => isOnFarm(animal));
-  const isSure =
-    offers.length === 1 &&
-    numbersIn(typed).every((number) => numbersIn(animalLabel(offers[0].animal)).includes(number));
+  // Without a number, only a name can tell one animal.
+  const known = ({ animal }: HerdEntry) =>
+    partsOf(/\d/.test(typed) ? animalLabel(animal) : (animal.name ?? ''));
+  const isSure = offers.length === 1 && partsOf(typed).every((part) => known(offers[0]).includes(part));
   return isSure ? { animal: offers[0].animal, offers: [] } : { offers };
 }

@@ -72,7 +72,7 @@ test('two seasons give every cria its sire and figure, also after a restart and 
   });
   expect(planning).toBe(5);
   const { pages } = await app.printed('Pen list');
-  expect(pages[0]).toMatch(/S · .*B 0.00%[^]*T · .*A 0.00%/s);
+  expect(pages[0]).toMatch(/S · .*B 0.00% Parent unknown[^]*T · .*A 0.00%/s);
   expect(await tapsFor(page, () => mate('A', 'T'))).toBe(2);
   await mate('B', 'S');
 
@@ -87,7 +87,9 @@ test('two seasons give every cria its sire and figure, also after a restart and 
   await expect(rowOf(page, 'A')).toContainText('11 days overdue');
   await bear('B', 'B1', async () => {
     await expect(app.button('Sire: Choose sire')).toBeVisible();
-    await expect(app.radio('S · 353 days before')).toBeVisible();
+    await app.tap('Save');
+    await expect(app.text('Choose the sire, or Unknown.')).toBeInViewport();
+    await expect(app.radio('S · 353 days before')).toBeInViewport();
     await app.radio('G · 338 days before').click();
   });
 
@@ -97,6 +99,7 @@ test('two seasons give every cria its sire and figure, also after a restart and 
   await breedingOn('2028-03-01');
   await expect(rowOf(page, 'A')).toContainText('What happened?');
   await bear('A', 'A1', async () => {
+    await expect(app.text(/mated again on Feb 25, 2028/)).toBeInViewport();
     await app.field('Date of birth').fill('2028-01-12');
     await expect(app.button('Sire: T')).toBeVisible();
   });
@@ -166,7 +169,7 @@ test('a dam sold pregnant has her mating on the sheet, and an early birth says w
   await app.open('Sami');
   await app.tap('Register cria');
   await app.field('Date of birth').fill('2026-12-01');
-  await expect(app.text(/with DEMO-09 – Tupaq. That is 299 days before/)).toBeVisible();
+  await expect(app.radio('DEMO-09 – Tupaq · 299 days before')).not.toBeChecked();
   await app.tap('Cancel');
   await app.tapInDialog('Discard');
   await app.tap('Edit');

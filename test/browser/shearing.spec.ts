@@ -82,6 +82,9 @@ test('nothing is guessed or replaced unasked, and Undo goes back', async ({ app,
   await app.tap('Undo: A-1');
   await expect(page.getByTestId('fleece')).toHaveText([/A-1: 2.5\skg/]);
   await app.tap('Undo: A-1');
+  await app.tap('Put back');
+  await expect(page.getByTestId('fleece')).toHaveText([/A-1: 2.5\skg/]);
+  await app.tap('Undo: A-1');
   await expect(app.button('Still to shear: 3')).toBeVisible();
 
   await app.field('Shear date').fill('2026-11-15');

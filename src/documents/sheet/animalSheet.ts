@@ -3,6 +3,7 @@ import { measureLabel } from '@/i18n/labels';
 import type { Locale } from '@/i18n/locale';
 import { describeDue, describeMating } from '@/i18n/matingNotes';
 import { describeAncestor, describeCompleteness, describeOffspring } from '@/i18n/pedigreeNotes';
+import { endsReproduction } from '@/models/animalRules';
 import { animalLabel } from '@/models/earTag';
 import { FIBER_MEASURES } from '@/models/enums';
 import { finenessOf } from '@/models/fineness';
@@ -55,6 +56,7 @@ function facts({ animal, conditionEntries, today, locale }: SheetSource): Html {
   const all = animalFacts(animal, locale, today);
   all.birthDate.value ??= BLANK;
   all.fiberColor.value ??= BLANK;
+  if (endsReproduction(animal.status)) all.reproStatus.value = null;
   const [latest] = conditionNewestFirst(conditionEntries, today);
   const condition = {
     label: t.history.condition,

@@ -1,21 +1,34 @@
 import { datedFileName } from '@/documents/fileName';
-import { pairsBySire, type Pair } from '@/models/breeding/matingPlan';
+import { isUnproven, pairsBySire, type Pair } from '@/models/breeding/matingPlan';
 import { animalLabel } from '@/models/earTag';
+import type { Herd } from '@/models/herd';
+import { matingRisk } from '@/models/pedigree/risk';
 
-import { markup } from './html';
+import { markup, type Html } from './html';
 import { printedPage, type Letterhead } from './printedPage';
 
 /** The plan as an A4 list, sire by sire, with room to write each date. */
-export function penList(pairs: readonly Pair[], letterhead: Letterhead): { name: string; html: string } {
+export function penList(
+  pairs: readonly Pair[],
+  herd: Herd,
+  letterhead: Letterhead,
+): { name: string; html: string } {
   const { locale, settings, today } = letterhead;
   const { t, format } = locale;
-  const headings = [t.field.dam, t.field.fiberColor, t.breeding.inbreeding, t.field.bredDate, t.field.result];
+  const headings = [t.sex.F, t.field.fiberColor, t.breeding.inbreeding, t.field.bredDate, t.field.result];
 
+  function marksOf(pair: Pair): Html[] {
+    const risk = matingRisk(pair.inbreeding);
+    return [
+      ...(risk === 'none' ? [] : [markup` <b>${t.breeding.riskMark[risk]}</b>`]),
+      ...(isUnproven(pair, herd) ? [markup` <span class="note">${t.breeding.parentUnknown}</span>`] : []),
+    ];
+  }
   const tables = pairsBySire(pairs).map(([sire, own]) => {
     const rows = own.map(
-      ({ dam, inbreeding }) => markup`<tr>
-        <td><b>${animalLabel(dam)}</b></td><td>${locale.color(dam.fiberColor)}</td>
-        <td>${format.percent(inbreeding.allGenerations)}</td><td class="blank"></td><td class="blank"></td>
+      (pair) => markup`<tr>
+        <td><b>${animalLabel(pair.dam)}</b></td><td>${locale.color(pair.dam.fiberColor)}</td>
+        <td>${format.percent(pair.inbreeding.allGenerations)}${marksOf(pair)}</td><td class="blank"></td><td class="blank"></td>
       </tr>`,
     );
     // In the table's head, so that a list that runs on names its sire again.

@@ -25,6 +25,13 @@ export const issues: Wording<IssueDetails> = {
   measureTaken: () => 'The record of that date has another figure here. Open that record to change it.',
   matingRepeated: () => 'A mating with this sire on this date is already recorded.',
   afterResult: ({ resultDate }, { day }) => `The mating must not be after its result (${day(resultDate)}).`,
+  againstBirth: ({ resultDate }, { day }) =>
+    `The mating must be about 342 days before its birth (${day(resultDate)}).`,
+  laterLoss: ({ date }, { day }) =>
+    `She was found not pregnant after her mating of ${day(date)}. Correct that one first.`,
+  sireUndecided: () => 'Choose the sire, or Unknown.',
+  bornAfterNextMating: ({ date }, { day }) =>
+    `The dam was mated again on ${day(date)}, so the birth came before that. Check the date.`,
   matingOpen: ({ date }, { day }) =>
     `She stays Bred or Pregnant while her mating of ${day(date)} is open, even if she is nursing. If it failed, set her to Open.`,
   beforeLaterRecord: ({ date }, { day }) =>

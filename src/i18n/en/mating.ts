@@ -35,8 +35,12 @@ export const mating = {
   daysBefore: (counts: string) => `${counts} days before`,
   fromMating: (when: string) => `From the dam's mating, ${when} the birth.`,
   sire: 'Sire',
-  unfitBirth: (count: number) =>
-    `That is ${days(count)} before this birth, and a pregnancy lasts about 342. Check the date, or choose the sire yourself.`,
+  unfitBirth: (when: string) =>
+    `She was mated ${when} this birth, and a pregnancy lasts about 342. Check the date.`,
+  unusualBirth:
+    'No mating fits this birth date; a pregnancy lasts about 342 days. Check the date, or choose the sire.',
+  chooseSire: 'Choose sire',
+  criaOf: (dam: string) => `Cria of ${dam}`,
   severalSires: 'More than one sire fits this birth date. Choose one; a pregnancy lasts about 342 days.',
 };
 
@@ -84,5 +88,6 @@ export const plan = {
     sireGone: 'This sire can no longer be used.',
     relinked: 'A parent link has changed since this was planned.',
   },
-  staleCount: (count: number) => `The plan is out of date for ${dams(count)}. Make it again.`,
+  staleCount: (count: number) => `The plan is out of date for ${dams(count)}.`,
+  theseAgain: (count: number) => `Plan again for ${dams(count)} not yet mated`,
 };

@@ -27,6 +27,13 @@ export const issues: typeof english = {
   matingRepeated: () => 'Ya hay un empadre registrado con este padrillo en esta fecha.',
   afterResult: ({ resultDate }, { day }) =>
     `El empadre no puede ser posterior a su resultado (${day(resultDate)}).`,
+  againstBirth: ({ resultDate }, { day }) =>
+    `El empadre debe ser unos 342 días antes de su parto (${day(resultDate)}).`,
+  laterLoss: ({ date }, { day }) =>
+    `Quedó vacía después de su empadre del ${day(date)}. Corrija ese primero.`,
+  sireUndecided: () => 'Elija al padre, o Sin registro.',
+  bornAfterNextMating: ({ date }, { day }) =>
+    `La madre se volvió a empadrar el ${day(date)}, así que el parto fue antes. Revise la fecha.`,
   matingOpen: ({ date }, { day }) =>
     `Sigue como Empadrada o Preñada mientras esté abierto su empadre del ${day(date)}, aunque tenga cría. Si no resultó, póngala como Vacía.`,
   beforeLaterRecord: ({ date }, { day }) =>

@@ -39,8 +39,11 @@ export const mating: Messages['mating'] = {
   daysBefore: (counts) => `${counts} días antes`,
   fromMating: (when) => `Según el empadre de la madre, ${when} del parto.`,
   sire: 'Padrillo',
-  unfitBirth: (count) =>
-    `Son ${days(count)} antes de este parto, y la preñez dura unos 342. Revise la fecha o elija usted al padre.`,
+  unfitBirth: (when) => `Se empadró ${when} de este parto, y la preñez dura unos 342. Revise la fecha.`,
+  unusualBirth:
+    'Ningún empadre coincide con esta fecha; la preñez dura unos 342 días. Revise la fecha o elija al padre.',
+  chooseSire: 'Elegir padrillo',
+  criaOf: (dam) => `Cría de ${dam}`,
   severalSires:
     'Con esta fecha de nacimiento puede ser más de un padre. Elija uno; la preñez dura unos 342 días.',
 };
@@ -55,8 +58,8 @@ export const plan: Messages['plan'] = {
   onlyBreed: 'Solo una raza',
   onlyColor: 'Solo un color',
   choose: { dam: 'Elegir hembras', sire: 'Elegir padrillos' },
-  all: 'Todos',
-  none: 'Ninguno',
+  all: 'Marcar todo',
+  none: 'Desmarcar todo',
   noDams: 'No hay hembras adultas activas.',
   noSires: 'No hay machos adultos activos.',
   limitOf: (sire) => `Máximo de hembras para ${sire}`,
@@ -90,5 +93,6 @@ export const plan: Messages['plan'] = {
     sireGone: 'Este padrillo ya no se puede usar.',
     relinked: 'Cambió un padre o una madre después de hacer el plan.',
   },
-  staleCount: (count) => `El plan quedó desactualizado para ${dams(count)}. Hágalo de nuevo.`,
+  staleCount: (count) => `El plan quedó desactualizado para ${dams(count)}.`,
+  theseAgain: (count) => `Rehacerlo para ${dams(count)} por empadrar`,
 };

@@ -13,6 +13,9 @@ export const shearing: Messages['shearing'] = {
   replaceWeight: (weight) =>
     `Ya tiene un vellón de ${weight} en esta fecha. ¿Lo reemplaza por lo que escribió?`,
   replaceOther: 'Su registro de esta fecha tiene otras cifras. ¿Las reemplaza por lo que escribió?',
+  removed: (weight, tag) => `Se quitó el vellón de ${tag}: ${weight}.`,
+  restStays: 'Quedan sus otras medidas de esta fecha.',
+  putBack: 'Reponer',
   fleeces: counted('vellón', 'vellones'),
   totals: (total, mean) => `Total ${total} · promedio ${mean}`,
   toShear: (count) => `Faltan esquilar: ${count}`,

@@ -1,13 +1,16 @@
 import { isOnFarm } from '@/models/animalRules';
 import { earliestDayOf, isExactBirth } from '@/models/birthDates';
-import { daysBetween, isCalendarDay } from '@/models/dates';
-import { groupBy } from '@/models/groups';
-import type { Animal, AnimalFields, BirthDate, CalendarDay, Mating } from '@/models/types';
+import { daysBetween } from '@/models/dates';
+import type { Issue } from '@/models/issues';
+import type { Animal, BirthDate, CalendarDay, Mating } from '@/models/types';
 
 import {
   blankMating,
+  dayOfMating,
+  followsBirth,
   GESTATION_DAYS,
   isLoss,
+  isPossibleGestation,
   LONGEST_GESTATION,
   oldestFirst,
   openMatings,
@@ -20,30 +23,18 @@ const RECENT_DAYS = 90;
 /** Until about weaning, a registered birth makes her Lactating. */
 const NURSING_DAYS = 240;
 
-export interface SireCandidate {
-  /** Null for a mating whose sire was not recorded. */
-  sireId: string | null;
-  /** From each of his matings to the birth. */
-  days: number[];
-}
-
-function canBeOf(mating: Mating, birth: CalendarDay): boolean {
+export function isUsualFor(mating: Mating, birth: CalendarDay): boolean {
   if (mating.date === null || isLoss(mating)) return false;
   const days = daysBetween(mating.date, birth);
   return days >= SHORTEST_GESTATION && days <= LONGEST_GESTATION;
 }
 
-/** The sires that the dam's matings allow for a birth. Only a single one may be filled in. */
-export function sireCandidates(matings: readonly Mating[], birth: BirthDate | null): SireCandidate[] {
-  if (birth === null || !isExactBirth(birth) || !isCalendarDay(birth)) return [];
-  const bySire = groupBy(
-    oldestFirst(matings).filter((mating) => canBeOf(mating, birth)),
-    ({ sireId }) => sireId,
+/** The dated matings that were open when this birth came. */
+export function openAtBirth(matings: readonly Mating[], birth: CalendarDay): Mating[] {
+  const earlier = matings.filter(
+    (mating) => dayOfMating(mating) < birth && !followsBirth(mating, birth, matings),
   );
-  return [...bySire].map(([sireId, own]) => ({
-    sireId,
-    days: own.map(({ date }) => daysBetween(date!, birth)),
-  }));
+  return openMatings(earlier).filter(({ date }) => date !== null);
 }
 
 export function withoutBirth(matings: readonly Mating[], criaId: string): Mating[] {
@@ -81,12 +72,14 @@ export function withBirth(
     isNews &&
     age <= RECENT_DAYS &&
     (open.includes(mating) || (mating.result === 'born' && mating.resultDate! >= birth));
+  const unusual = openAtBirth(matings, birth).filter(({ date }) => isPossibleGestation(date!, birth));
   const offBy = ({ date }: Mating) =>
     date ? Math.abs(daysBetween(date, birth) - GESTATION_DAYS) : GESTATION_DAYS;
+  const isConfirmed = ({ result }: Mating) => Number(result === 'pregnant');
   const [source] = matings
     .filter((mating) => mating.criaId === null && (mating.sireId ?? cria.sireId) === cria.sireId)
-    .filter((mating) => canBeOf(mating, birth) || isUndatedFit(mating))
-    .sort((a, b) => offBy(a) - offBy(b));
+    .filter((mating) => isUsualFor(mating, birth) || unusual.includes(mating) || isUndatedFit(mating))
+    .sort((a, b) => isConfirmed(b) - isConfirmed(a) || offBy(a) - offBy(b));
   if (source) {
     const { result, resultDate } = source;
     return matings.map((mating) =>
@@ -102,29 +95,11 @@ export function withBirth(
   ];
 }
 
-type Origin = Pick<AnimalFields, 'sireId' | 'damId' | 'birthDate'>;
-
-/** Whether a sire that the breeder has not chosen depends on the matings: for a saved animal, only with a new dam or birth. */
-export function followsMatings(edited: Origin, stored: Origin | undefined): boolean {
-  return !stored || stored.birthDate !== edited.birthDate || stored.damId !== edited.damId;
-}
-
-/**
- * The single sire that the matings allow, among those of the dam as edited and as stored. A sire that did not come
- * from them stays, and one that came from another dam's goes.
- */
-export function sireByMatings(
-  edited: Origin,
-  stored: Origin | undefined,
-  matings: readonly Mating[],
-): string | null {
-  function only({ damId, birthDate }: Origin): string | null {
-    const found = sireCandidates(
-      matings.filter((mating) => mating.damId === damId),
-      birthDate,
-    );
-    return found.length === 1 ? found[0].sireId : null;
-  }
-  if (!followsMatings(edited, stored) || (stored && stored.sireId !== only(stored))) return edited.sireId;
-  return only(edited) ?? (stored?.damId === edited.damId ? edited.sireId : null);
+/** A birth entered late often keeps the form's date of today. */
+export function warnOfLateBirth(matings: readonly Mating[], birth: BirthDate | null): Issue | undefined {
+  if (birth === null || !isExactBirth(birth)) return undefined;
+  const next = oldestFirst(matings).find(
+    (mating) => dayOfMating(mating) < birth && followsBirth(mating, birth, matings),
+  );
+  return next && { code: 'bornAfterNextMating', date: next.date! };
 }

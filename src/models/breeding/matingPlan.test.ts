@@ -9,7 +9,7 @@ import { enumeratePaths } from '@test/pathEnumeration';
 import { Herd } from '@/models/herd';
 import { Pedigree } from '@/models/pedigree/pedigree';
 import { finish } from '@/models/steps';
-import { DEFAULT_PLAN_CHOICES, fitToBreed, planCandidates } from '@/selectors/planChoices';
+import { fitToBreed, planCandidates, startingChoices } from '@/selectors/planChoices';
 
 import { assignDams, UNPLACED } from './assign';
 import { makePlan, meanInbreeding } from './matingPlan';
@@ -90,7 +90,7 @@ test('a fixed pair uses up its sire’s room, and each unplaced dam has her reas
     female('KIN', 'S'),
     female('SURI', null, null, { breed: 'Suri' }),
   ]);
-  const { chosenDams: dams, chosenSires } = planCandidates(fitToBreed(herd, TODAY), DEFAULT_PLAN_CHOICES);
+  const { chosenDams: dams, chosenSires } = planCandidates(fitToBreed(herd, TODAY), startingChoices(herd));
   expect(chosenSires).toMatchObject([{ limit: 3 }]);
   const plan = finish(
     makePlan(herd.pedigree, { dams, sires: [{ ...chosenSires[0], limit: 1 }], fixed: new Map([['B', 'S']]) }),

@@ -1,8 +1,10 @@
 import { tagOrder } from '@/models/earTag';
 import { BREEDS } from '@/models/enums';
+import { lacksParent } from '@/models/fitness';
 import { groupBy } from '@/models/groups';
+import type { Herd } from '@/models/herd';
 import { memoize } from '@/models/memoize';
-import { Pedigree } from '@/models/pedigree/pedigree';
+import type { Pedigree } from '@/models/pedigree/pedigree';
 import { inbreedingAt, isAtWarningLevel, type Figures, type Inbreeding } from '@/models/pedigree/risk';
 import { asPart, type Steps } from '@/models/steps';
 import { compareText } from '@/models/text';
@@ -43,6 +45,10 @@ export interface MatingPlan {
 
 export function meanInbreeding(pairs: readonly Pair[]): number {
   return pairs.reduce((sum, { inbreeding }) => sum + inbreeding.allGenerations, 0) / (pairs.length || 1);
+}
+
+export function isUnproven({ dam, sire }: Pair, herd: Herd): boolean {
+  return lacksParent(dam, herd) || lacksParent(sire, herd);
 }
 
 export function isTooLarge({ dams, sires }: Omit<PlanRequest, 'fixed'>): boolean {

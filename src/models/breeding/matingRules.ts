@@ -1,9 +1,11 @@
 import { checkPastDay } from '@/models/dates';
-import { Herd } from '@/models/herd';
+import type { Herd } from '@/models/herd';
 import type { FieldIssues } from '@/models/issues';
 import { checkParent } from '@/models/parentRules';
 import { checkRecordDate } from '@/models/recordRules';
 import type { Animal, CalendarDay, Mating } from '@/models/types';
+
+import { blankMating, dayOfMating, isLoss, isPossibleGestation, isReplacedBy } from './matings';
 
 export type MatingInput = Pick<Mating, 'id' | 'damId' | 'sireId' | 'date' | 'result' | 'resultDate'>;
 export type MatingIssues = FieldIssues<'sireId' | 'date' | 'result' | 'resultDate'>;
@@ -21,13 +23,26 @@ export function checkMating(
     (other) => other.id !== mating.id && other.sireId === sireId && other.date === date,
   );
   const isAfterResult = date !== null && resultDate !== null && result !== 'unchecked' && resultDate < date;
+  const isTooFarFromBirth = result === 'born' && date && resultDate && !isPossibleGestation(date, resultDate);
+  const edited = { ...blankMating(mating.id, dam.id, dam.reproStatus), ...mating };
+  const laterLoss =
+    result === 'pregnant' &&
+    others.find(
+      (other) =>
+        isLoss(other) &&
+        other.id !== mating.id &&
+        dayOfMating(other) > dayOfMating(edited) &&
+        isReplacedBy(edited, other),
+    );
   return {
+    result: laterLoss ? { code: 'laterLoss', date: laterLoss.date! } : undefined,
     sireId: sire ? checkParent('sire', sire, null) : { code: sireId === null ? 'required' : 'parentGone' },
     date:
       checkRecordDate(date ?? '', dam, today) ??
       checkPastDay(date, today, sire?.birthDate) ??
       (isRepeated ? { code: 'matingRepeated' } : undefined) ??
-      (isAfterResult ? { code: 'afterResult', resultDate } : undefined),
+      (isAfterResult ? { code: 'afterResult', resultDate } : undefined) ??
+      (isTooFarFromBirth ? { code: 'againstBirth', resultDate } : undefined),
     resultDate: result === 'unchecked' ? undefined : checkPastDay(resultDate, today, dam.birthDate),
   };
 }

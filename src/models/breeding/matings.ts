@@ -9,6 +9,8 @@ export const CHECK_FROM_DAYS = 14;
 export const GESTATION_DAYS = 342;
 export const SHORTEST_GESTATION = 310;
 export const LONGEST_GESTATION = 385;
+/** Beyond the usual range, a birth goes to a mating only on the breeder's word, and beyond this one never. */
+const POSSIBLE_GESTATION = { min: 270, max: 420 };
 
 /** An unchecked mating is of no more interest once she is mated again after a whole season without. */
 const FORGOTTEN_AFTER_DAYS = 550;
@@ -34,28 +36,61 @@ export function oldestFirst(matings: readonly Mating[]): Mating[] {
   return matings.slice().sort((a, b) => compareText(dayOfMating(a), dayOfMating(b)));
 }
 
-/** A birth without its cria has only a rough date, so it ends no mating that may have followed it. */
-function endsMatingOf(day: CalendarDay, { result, resultDate, criaId }: Mating): boolean {
-  if (result !== 'born' || resultDate === null) return false;
-  return criaId === null ? daysBetween(day, resultDate) >= SHORTEST_GESTATION : day < resultDate;
+export function isPossibleGestation(mated: CalendarDay, born: CalendarDay): boolean {
+  const days = daysBetween(mated, born);
+  return days >= POSSIBLE_GESTATION.min && days <= POSSIBLE_GESTATION.max;
 }
 
-/**
- * Those that may still bring a cria, oldest first. A birth ends every mating before it. A repeat in the same season
- * takes the place of an unchecked one, but never of a pregnancy.
- */
+function isNextSeason(earlier: CalendarDay, later: CalendarDay): boolean {
+  const days = daysBetween(earlier, later);
+  return days >= SHORTEST_GESTATION && days <= FORGOTTEN_AFTER_DAYS;
+}
+
+/** Whether she was mated again after this birth, whose date is then the day of entering it and not the true one. */
+export function followsBirth(mating: Mating, birth: CalendarDay, matings: readonly Mating[]): boolean {
+  const { date } = mating;
+  if (date === null || daysBetween(date, birth) >= POSSIBLE_GESTATION.min) return false;
+  return matings.some(
+    (other) =>
+      other.date !== null &&
+      isNextSeason(other.date, date) &&
+      (other.result === 'born' ? other.resultDate === birth : !isLoss(other)),
+  );
+}
+
+/** A birth without its cria has only a rough date, so it ends no mating that may have followed it. */
+function isEndedByBirth(mating: Mating, matings: readonly Mating[]): boolean {
+  const day = dayOfMating(mating);
+  return matings.some(({ result, resultDate: birth, criaId }) => {
+    if (result !== 'born' || birth === null || birth <= day) return false;
+    return criaId === null
+      ? daysBetween(day, birth) >= SHORTEST_GESTATION
+      : !followsBirth(mating, birth, matings);
+  });
+}
+
+/** A repeat in the same season takes the place of an unchecked mating at once, and of a pregnancy by its own result. */
+export function isReplacedBy(mating: Mating, later: Mating): boolean {
+  if (later.date === null) return false;
+  const day = dayOfMating(mating);
+  if (mating.result !== 'pregnant') return !isNextSeason(day, later.date);
+  return (
+    mating.id !== NOTED &&
+    (later.result === 'pregnant' || isLoss(later)) &&
+    (later.resultDate ?? later.date) >= (mating.resultDate ?? day) &&
+    daysBetween(day, later.date) < SHORTEST_GESTATION
+  );
+}
+
+/** Those that may still bring a cria, oldest first. */
 export function openMatings(matings: readonly Mating[]): Mating[] {
   const sorted = oldestFirst(matings);
-  return sorted.filter((mating, index) => {
-    if (mating.result === 'born' || isLoss(mating)) return false;
-    const day = dayOfMating(mating);
-    if (sorted.some((other) => endsMatingOf(day, other))) return false;
-    const gaps = sorted.slice(index + 1).flatMap(({ date }) => (date === null ? [] : daysBetween(day, date)));
-    return (
-      mating.result === 'pregnant' ||
-      gaps.every((gap) => gap >= SHORTEST_GESTATION && gap <= FORGOTTEN_AFTER_DAYS)
-    );
-  });
+  return sorted.filter(
+    (mating, index) =>
+      (mating.result === 'pregnant' || mating.result === 'unchecked') &&
+      !isEndedByBirth(mating, sorted) &&
+      !sorted.some((later, laterIndex) => laterIndex > index && isReplacedBy(mating, later)),
+  );
 }
 
 export function blankMating(id: string, damId: string, statusBefore: ReproStatus): Mating {
@@ -69,6 +104,7 @@ export function blankMating(id: string, damId: string, statusBefore: ReproStatus
     criaId: null,
     statusBefore,
     beforeBirth: null,
+    planBefore: null,
     isDemo: false,
   };
 }
@@ -85,7 +121,7 @@ export function matingsOfDam(dam: Animal, records: readonly Mating[], today: Cal
       ...blankMating(NOTED, dam.id, 'Open'),
       date: dam.bredDate,
       result,
-      resultDate: dam.bredDate ? null : today,
+      resultDate: dam.bredDate && result === 'unchecked' ? null : today,
     },
   ];
 }

@@ -3,14 +3,7 @@ import { daysBetween } from '@/models/dates';
 import type { FieldIssues } from '@/models/issues';
 import type { Animal, CalendarDay, Mating } from '@/models/types';
 
-import {
-  blankMating,
-  dayOfMating,
-  isLoss,
-  openMatings,
-  SHORTEST_GESTATION,
-  type ReproState,
-} from './matings';
+import { blankMating, dayOfMating, openMatings, SHORTEST_GESTATION, type ReproState } from './matings';
 
 /** An unchecked bred date moved later by this much is another mating, which may have had another sire. */
 const REPEAT_AFTER_DAYS = 14;
@@ -61,7 +54,8 @@ export function withStatusEdit(
 
   const result = reproStatus === 'Pregnant' ? 'pregnant' : 'unchecked';
   const latest =
-    current ?? matings.find((mating) => isLoss(mating) && bredDate !== null && mating.date === bredDate);
+    current ??
+    matings.find((mating) => mating.result !== 'born' && bredDate !== null && mating.date === bredDate);
   if (!latest) return matings;
   const date = bredDate ?? latest.date;
   const outcome = {
@@ -75,5 +69,5 @@ export function withStatusEdit(
   if (date && latest.date && daysBetween(latest.date, date) >= isNewFrom) {
     return [...matings, { ...blankMating(createId(), dam.id, latest.statusBefore), ...outcome }];
   }
-  return date === latest.date && result === latest.result ? matings : replace(latest, outcome);
+  return current && date === latest.date && result === latest.result ? matings : replace(latest, outcome);
 }

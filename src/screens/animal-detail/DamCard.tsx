@@ -18,6 +18,7 @@ import { currentDay } from '@/models/dates';
 import { animalLabel } from '@/models/earTag';
 import type { Animal } from '@/models/types';
 import { isLongOverdue } from '@/selectors/breedingWork';
+import { usableSire } from '@/selectors/savedPlan';
 
 import { MatingHistory } from './MatingHistory';
 
@@ -53,6 +54,9 @@ export function DamCard({ dam, onOpenMating, onRegisterCria, onCheck }: Props): 
       {failure && <Notice tone="error" text={locale.failure(failure, 'read')} />}
       <Fact label={t.field.reproStatus} value={t.reproStatus[dam.reproStatus]} />
       {planned && isOnFarm(dam) && <Fact label={t.mating.plannedSire} value={animalLabel(planned)} />}
+      {planned && isOnFarm(dam) && !usableSire(herd, planned.id, today) && (
+        <Notice tone="caution" text={t.plan.stale.sireGone} />
+      )}
       {open.map((mating) => (
         <Fragment key={mating.id}>
           <View>

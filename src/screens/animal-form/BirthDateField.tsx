@@ -18,6 +18,7 @@ const UNFINISHED = '?';
 interface Props {
   value: BirthDate | null;
   issue?: Issue;
+  warning?: Issue;
   onChange(birth: BirthDate | null): void;
 }
 
@@ -37,7 +38,7 @@ function birthOf({ year, month }: YearAndMonth): BirthDate | null {
 }
 
 /** A day or, for a breeder who does not know it, a year with or without its month. */
-export function BirthDateField({ value, issue, onChange }: Props): ReactElement {
+export function BirthDateField({ value, issue, warning, onChange }: Props): ReactElement {
   const { t, format } = useLocale();
   // Both forms are kept, so that ticking the box by mistake loses nothing.
   const [day, setDay] = useState(value !== null && isExactBirth(value) ? value : null);
@@ -81,7 +82,14 @@ export function BirthDateField({ value, issue, onChange }: Props): ReactElement 
           />
         </>
       ) : (
-        <DateField startsOnYear label={t.field.birthDate} value={day} issue={issue} onChange={changeDay} />
+        <DateField
+          startsOnYear
+          label={t.field.birthDate}
+          value={day}
+          issue={issue}
+          warning={warning}
+          onChange={changeDay}
+        />
       )}
       <CheckboxField label={t.form.dayUnknown} value={isApproximate} onChange={switchForm} />
     </View>

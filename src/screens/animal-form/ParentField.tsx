@@ -17,8 +17,7 @@ export function ParentField({ role, form }: { role: ParentRole; form: AnimalForm
   const [isPicking, setPicking] = useState(false);
   const [ancestorTag, setAncestorTag] = useState<string | null>(null);
   const parent = form.parent(role);
-  const setParent = (id: string | null) =>
-    form.change(role === 'sire' ? { sireId: id, isSireChosen: true } : { damId: id });
+  const setParent = (id: string | null) => form.setParent(role, id);
   return (
     <Field
       label={t.field[role]}
@@ -33,7 +32,7 @@ export function ParentField({ role, form }: { role: ParentRole; form: AnimalForm
         onOpen={() => setPicking(true)}
         onClear={() => setParent(null)}
       />
-      {role === 'sire' && <LikelySires form={form} onChoose={setParent} />}
+      {role === 'sire' && <LikelySires form={form} />}
       {isPicking && (
         <AnimalPicker
           title={t.form.chooseParent[role]}

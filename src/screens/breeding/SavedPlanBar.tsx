@@ -11,8 +11,10 @@ import { usePenList } from '@/hooks/usePenList';
 /** Heads To mate with what can be done to the saved plan as a whole. */
 export function SavedPlanBar({
   list: { savedPlan, counts, clearPlan },
+  onPlanAgain,
 }: {
   list: BreedingList;
+  onPlanAgain(): void;
 }): ReactElement {
   const { t } = useLocale();
   const printPenList = usePenList();
@@ -26,6 +28,9 @@ export function SavedPlanBar({
   return (
     <>
       {stale > 0 && <Notice tone="caution" text={t.plan.staleCount(stale)} />}
+      {stale > 0 && (
+        <Button variant="primary" label={t.plan.theseAgain(counts.toMate)} onPress={onPlanAgain} />
+      )}
       <ButtonRow>
         <Button
           label={t.plan.penList}

@@ -11,6 +11,7 @@ import { useLocale } from '@/hooks/useLocale';
 import { describeDue, describeMating } from '@/i18n/matingNotes';
 import { currentDay } from '@/models/dates';
 import { animalLabel } from '@/models/earTag';
+import { WARNING_LEVEL } from '@/models/pedigree/risk';
 import { isLongOverdue, type WorkItem } from '@/selectors/breedingWork';
 import type { Staleness } from '@/selectors/savedPlan';
 import { faintShadow, palette, radius, space } from '@/theme';
@@ -18,11 +19,12 @@ import { faintShadow, palette, radius, space } from '@/theme';
 interface Props {
   item: WorkItem;
   staleness: Staleness | undefined;
+  isTooClose: boolean | undefined;
   onOpen(screen: 'AnimalDetail' | 'MatingForm' | 'AnimalForm', damId: string): void;
 }
 
 /** One dam, and the next step for her. */
-export const WorkRow = memo(function WorkRow({ item, staleness, onOpen }: Props): ReactElement {
+export const WorkRow = memo(function WorkRow({ item, staleness, isTooClose, onOpen }: Props): ReactElement {
   const locale = useLocale();
   const { t } = locale;
   const herd = useHerd();
@@ -43,6 +45,9 @@ export const WorkRow = memo(function WorkRow({ item, staleness, onOpen }: Props)
           </AppText>
         )}
       </Tappable>
+      {isTooClose && (
+        <Notice tone="error" text={t.breeding.risk.warning(locale.format.percent(WARNING_LEVEL))} />
+      )}
       {staleness && <Notice tone="caution" text={t.plan.stale[staleness]} />}
       {isOverdue && <Notice tone="caution" text={t.mating.whatHappened} />}
       {part === 'toMate' && (

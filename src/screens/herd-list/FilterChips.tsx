@@ -15,7 +15,7 @@ interface Props {
   onChange(filters: Filters): void;
 }
 
-/** One row that slides sideways. A filter chosen in the dialog joins it at the front. */
+/** One row that slides sideways. A filter chosen on the filter page joins it at the front. */
 export const FilterChips = memo(function FilterChips({ filters, onChange }: Props): ReactElement {
   const all = filterChoices(useLocale(), filters.fiberColor === null ? [] : [filters.fiberColor]);
   const chosen = all

@@ -10,7 +10,7 @@ import { activeFilters } from '@/selectors/filters';
 import { palette, space } from '@/theme';
 
 import { FilterChips } from './FilterChips';
-import { FilterDialog } from './FilterDialog';
+import { FilterPage } from './FilterPage';
 
 /** The filters, the count and the order, above the rows. */
 export function ListControls({ list }: { list: HerdList }): ReactElement {
@@ -36,7 +36,7 @@ export function ListControls({ list }: { list: HerdList }): ReactElement {
         <Opener icon="tune" label={t.list.filterAndSort} onPress={() => setChoosing(true)} />
       </View>
       {sorting && sorting !== 'loading' && <Notice tone="error" text={failure(sorting, 'read')} />}
-      {isChoosing && <FilterDialog list={list} onClose={() => setChoosing(false)} />}
+      {isChoosing && <FilterPage list={list} onClose={() => setChoosing(false)} />}
     </View>
   );
 }

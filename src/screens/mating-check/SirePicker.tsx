@@ -24,7 +24,7 @@ export function SirePicker({ dam, among, onPick, onClose, footer }: Props): Reac
     onPick(sire);
   }
   return (
-    <ModalPage title={t.form.chooseParent.sire} onClose={onClose} footer={footer}>
+    <ModalPage title={t.mating.chooseSire} onClose={onClose} footer={footer}>
       <SireList dam={dam} among={among} onChoose={pick} />
     </ModalPage>
   );

@@ -14,6 +14,7 @@ import type { MatingPlanner } from '@/hooks/useMatingPlan';
 import { usePenList } from '@/hooks/usePenList';
 import type { Messages } from '@/i18n/en';
 import {
+  isUnproven,
   meanInbreeding,
   pairsBySire,
   type MatingPlan,
@@ -22,8 +23,7 @@ import {
   type UnplacedDam,
 } from '@/models/breeding/matingPlan';
 import { animalLabel } from '@/models/earTag';
-import { lacksParent } from '@/models/fitness';
-import { Herd, type HerdEntry } from '@/models/herd';
+import type { Herd, HerdEntry } from '@/models/herd';
 import { SirePicker } from '@/screens/mating-check/SirePicker';
 import { palette } from '@/theme';
 
@@ -61,8 +61,7 @@ export function PlanResult({
   const lines = useMemo(() => linesOf(plan, request, herd, t), [plan, request, herd, t]);
   const moving = herd.get(movingId);
   const isFixed = ({ dam, sire }: Pair) => planner.fixed.get(dam.id) === sire.id;
-  const isUnproven = ({ dam, sire }: Pair) => lacksParent(dam, herd) || lacksParent(sire, herd);
-  const unproven = plan.pairs.filter(isUnproven).length;
+  const unproven = plan.pairs.filter((pair) => isUnproven(pair, herd)).length;
 
   function marksOf(line: Line): ReactElement {
     if ('unplaced' in line) {
@@ -75,7 +74,7 @@ export function PlanResult({
     }
     return (
       <>
-        <PairMarks inbreeding={line.pair.inbreeding} isParentUnknown={isUnproven(line.pair)} />
+        <PairMarks inbreeding={line.pair.inbreeding} isParentUnknown={isUnproven(line.pair, herd)} />
         {isFixed(line.pair) && <Badge label={t.plan.fixed} tone="good" />}
       </>
     );

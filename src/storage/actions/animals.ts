@@ -1,5 +1,5 @@
 import { completeAnimal, unchangedInput, type AnimalInput, type AnimalIssues } from '@/models/animalRules';
-import { followsMatings, sireByMatings } from '@/models/breeding/births';
+import { followsMatings, sireByMatings } from '@/models/breeding/criaSire';
 import { matingsOfDam } from '@/models/breeding/matings';
 import { DEMO_TAG_PREFIX } from '@/models/earTag';
 import type { Status } from '@/models/enums';
@@ -56,6 +56,10 @@ export function saveWithSireByMatings(id: string, input: AnimalInput): FormActio
       ...(await matingsOf(input.damId)),
       ...(stored && stored.damId !== input.damId ? await matingsOf(stored.damId) : []),
     ];
-    return saveAnimal(id, { ...input, sireId: sireByMatings(input, stored, matings) })(context);
+    const { sireId, needsChoice } = sireByMatings(input, stored, matings);
+    const outcome = await saveAnimal(id, { ...input, sireId })(context);
+    if (!needsChoice || outcome.kind === 'failed') return outcome;
+    const others = outcome.kind === 'invalid' ? outcome.issues : {};
+    return { kind: 'invalid', issues: { ...others, sireId: { code: 'sireUndecided' } } };
   };
 }

@@ -1,10 +1,12 @@
 import { afterEach, beforeEach, describe, expect, test, vi } from 'vitest';
 
+import { anAnimal, inputOf } from '@test/animals';
 import { add, edit, importText, recordsFor } from '@test/bookActions';
 import { launch } from '@test/folderDevice';
 
 import { unchangedInput } from '@/models/animalRules';
-import { sireCandidates } from '@/models/breeding/births';
+import { warnOfLateBirth } from '@/models/breeding/births';
+import { sireEvidence } from '@/models/breeding/criaSire';
 import { dueDateOf, matingsOfDam } from '@/models/breeding/matings';
 import { currentDay, daysAfter } from '@/models/dates';
 import { finish } from '@/models/steps';
@@ -74,7 +76,7 @@ test('a new mating leaves an earlier pregnancy due, and its late birth leaves he
   on('2027-01-25');
   await mate('n', 'T');
   expect([state(), await work()]).toEqual(['Bred 2027-01-25', ['due D']]);
-  expect(sireCandidates(await matings(), '2027-01-09')).toEqual([{ sireId: 'S', days: [342] }]);
+  expect(sireEvidence(await matings(), '2027-01-09').candidates).toEqual([{ sireId: 'S', days: [342] }]);
   on('2027-01-28');
   await bear('2027-01-28');
   await edit(book, 'C', { birthDate: '2027-01-09' });
@@ -85,10 +87,10 @@ test('only matings 310 to 385 days before a birth, and not found empty, name a s
   on('2026-06-01');
   await mate('m', 'S', '2026-02-01');
   await mate('n', 'T', '2026-02-20');
-  const siresOn = async (day) =>
-    sireCandidates(await matings(), day)
-      .map(({ sireId }) => sireId)
-      .join('');
+  const siresOn = async (day) => {
+    const { candidates, isUnusual } = sireEvidence(await matings(), day);
+    return isUnusual ? '' : candidates.map(({ sireId }) => sireId).join('');
+  };
   const found = [];
   for (const days of [309, 310, 350, 385, 386]) found.push(await siresOn(daysAfter('2026-02-01', days)));
   expect(found).toEqual(['', 'S', 'ST', 'ST', 'T']);
@@ -269,4 +271,134 @@ test('a mating never checked is forgotten three years on, and an undated pregnan
   await edit(book, 'D', { reproStatus: 'Pregnant' });
   await mate('o', 'S', '2029-03-01');
   expect([state(), await work()]).toEqual(['Pregnant 2029-03-01', ['due D']]);
+});
+
+describe('repeat matings and late entries', () => {
+  const register = (birthDate) =>
+    book.run(saveWithSireByMatings('C', inputOf(anAnimal('C', { damId: 'D', birthDate, category: null }))));
+  const correctBirth = (birthDate) =>
+    book.run(saveWithSireByMatings('C', { ...unchangedInput(book.state.herd.get('C')), birthDate }));
+
+  beforeEach(async () => {
+    await mate('m', 'S');
+    on('2026-03-01');
+    await find('m', 'pregnant');
+  });
+
+  test('a birth left at today’s date does not end the next pregnancy, and is pointed out', async () => {
+    on('2027-02-10');
+    await mate('n', 'T', '2027-01-24');
+    await find('n', 'pregnant');
+    expect(warnOfLateBirth(await matings(), '2027-02-10')).toEqual({
+      code: 'bornAfterNextMating',
+      date: '2027-01-24',
+    });
+    expect(warnOfLateBirth(await matings(), '2027-01-09')).toBeUndefined();
+    await register('2027-02-10');
+    expect([state(), await work(), await results()]).toEqual([
+      'Pregnant 2027-01-24',
+      ['due D'],
+      ['born', 'pregnant'],
+    ]);
+    on('2028-01-01');
+    await add(book, 'C2', { damId: 'D', sireId: 'T', birthDate: '2028-01-01', category: null });
+    expect([state(), await work()]).toEqual(['Lactating null', []]);
+  });
+
+  test.each(['empty', 'aborted'])(
+    '%s after a repeat ends that season’s pregnancy, until it is undone',
+    async (loss) => {
+      on('2026-05-10');
+      await mate('n', 'T', '2026-04-20');
+      const { undo } = await find('n', loss);
+      expect([state(), await work()]).toEqual(['Open null', []]);
+      await book.run(undo);
+      expect([state(), await work()]).toEqual(['Bred 2026-04-20', ['toCheck D', 'due D']]);
+    },
+  );
+
+  test('empty after next season’s mating leaves the birth that was never entered due', async () => {
+    on('2027-02-10');
+    await mate('n', 'T', '2027-01-24');
+    await find('n', 'empty');
+    expect(await work()).toEqual(['due D']);
+  });
+
+  test('a pregnancy set against a later loss is refused on the mating, and holds when set on the dam', async () => {
+    await find('m', 'unchecked');
+    await mate('n', 'T', '2026-02-10');
+    await find('n', 'empty');
+    const [first] = await matings();
+    const { issues } = await book.run(saveMating({ ...first, result: 'pregnant', resultDate: currentDay() }));
+    expect(issues.result).toEqual({ code: 'laterLoss', date: '2026-02-10' });
+    on('2026-06-01');
+    await edit(book, 'D', { reproStatus: 'Pregnant', bredDate: '2026-02-01' });
+    expect([state(), await work(), await results()]).toEqual([
+      'Pregnant 2026-02-01',
+      ['due D'],
+      ['pregnant', 'empty'],
+    ]);
+  });
+
+  test('two matings of a season found pregnant are one pregnancy', async () => {
+    on('2026-04-01');
+    await mate('n', 'S', '2026-03-05');
+    await find('n', 'pregnant');
+    expect(await work()).toEqual(['due D']);
+    await find('n', 'aborted');
+    expect(state()).toBe('Open null');
+  });
+
+  test('a doubt about the sire stops the save, also when a corrected date brings it', async () => {
+    await mate('n', 'T');
+    on('2027-02-25');
+    expect((await register('2027-01-09')).issues.sireId.code).toBe('sireUndecided');
+    await register('2027-02-25');
+    expect(book.state.herd.get('C').sireId).toBe('T');
+    expect((await correctBirth('2027-01-09')).issues.sireId.code).toBe('sireUndecided');
+  });
+
+  test('a filled-in sire stays for an approximate birth, and goes for one before his mating', async () => {
+    on('2027-01-10');
+    await register('2027-01-10');
+    const asMonth = await book.preview(
+      saveWithSireByMatings('C', { ...unchangedInput(book.state.herd.get('C')), birthDate: '2027-01' }),
+    );
+    expect(asMonth.change.animals.save[0].sireId).toBe('S');
+    await correctBirth('2026-01-10');
+    expect([book.state.herd.get('C').sireId, state()]).toEqual([null, 'Pregnant 2026-02-01']);
+  });
+
+  test('an early birth asks for its sire, and then closes his mating', async () => {
+    on('2026-12-02');
+    expect((await register('2026-12-02')).issues.sireId.code).toBe('sireUndecided');
+    await bear('2026-12-02');
+    expect(await matings()).toMatchObject([{ date: '2026-02-01', result: 'born', criaId: 'C' }]);
+  });
+
+  test('a birth closes the confirmed mating before a nearer unchecked one', async () => {
+    await mate('n', 'S', '2026-01-25');
+    on('2027-01-02');
+    await register('2027-01-02');
+    expect(await results()).toEqual(['born', 'unchecked']);
+  });
+
+  test('a mating with a cria stays near its birth, which outlives it', async () => {
+    on('2027-01-09');
+    await register('2027-01-09');
+    const { issues } = await book.run(saveMating({ ...(await matings())[0], date: '2027-01-01' }));
+    expect(issues.date.code).toBe('againstBirth');
+    await book.run(deleteMating({ damId: 'D', id: 'm' }));
+    expect([state(), await matings()]).toMatchObject(['Lactating null', [{ date: null, criaId: 'C' }]]);
+  });
+});
+
+test('deleting a mating recorded by mistake brings her planned sire back', async () => {
+  const [dam, sire] = ['D', 'T'].map((id) => book.state.herd.get(id));
+  const pairs = [{ dam, sire, inbreeding: { sixGenerations: 0, allGenerations: 0 } }];
+  await book.run(savePlan({ pairs, unplaced: [] }, new Map([['D', 'T']])));
+  await mate('m', 'S');
+  expect(await work()).toEqual([]);
+  await book.run(deleteMating({ damId: 'D', id: 'm' }));
+  expect(await recordsFor(book, 'plannedSires', 'D')).toMatchObject([{ sireId: 'T', isFixed: true }]);
 });

@@ -37,12 +37,12 @@ async function readDam(
     : undefined;
 }
 
-function addMating(
+async function addMating(
   context: ActionContext,
   dam: Animal,
   matings: readonly Mating[],
   input: MatingInput,
-): Change {
+): Promise<Change> {
   // What was only noted on the dam is this mating, if its day is the same or unknown. But one of these last days
   // can't be behind a known pregnancy.
   const couldBeKnown = daysBetween(input.date!, context.today) >= CHECK_FROM_DAYS;
@@ -57,9 +57,10 @@ function addMating(
     ...input,
     result: noted?.result ?? input.result,
   };
-  const after = [...kept, added];
-  const isLatest = oldestFirst(after).pop() === added;
-  return { ...damChange(context, dam, matings, after), plannedSires: { remove: isLatest ? [dam.id] : [] } };
+  const isLatest = oldestFirst([...kept, added]).pop() === added;
+  const [planBefore = null] = isLatest ? await readFor(context, 'plannedSires', dam.id) : [];
+  const change = damChange(context, dam, matings, [...kept, { ...added, planBefore }]);
+  return planBefore ? { ...change, plannedSires: { remove: [dam.id] } } : change;
 }
 
 /** Another sire for a mating that has its cria is the cria's too. */
@@ -91,7 +92,7 @@ export function saveMating(given: MatingInput): FormAction<MatingIssues> {
       stored,
     );
     if (hasIssues(issues)) return { kind: 'invalid', issues };
-    if (!stored) return done(addMating(context, dam, matings, input));
+    if (!stored) return done(await addMating(context, dam, matings, input));
 
     const after = matings.map((mating) => (mating === stored ? { ...stored, ...input } : mating));
     const write = async () => done(damChange(context, dam, matings, after));
@@ -125,19 +126,25 @@ export function setResult(
   };
 }
 
+/** Her cria's birth stays on record, and the plan that the mating carried out comes back. */
 export function deleteMating({ damId, id }: Pick<Mating, 'damId' | 'id'>): BookAction<Done | Failure> {
   return async (context) => {
     const found = await readDam(context, damId);
-    return found
-      ? done(
-          damChange(
-            context,
-            found.dam,
-            found.matings,
-            found.matings.filter((mating) => mating.id !== id),
-          ),
-        )
-      : GONE;
+    if (!found) return GONE;
+    const { dam, matings } = found;
+    const after = matings.flatMap((mating) => {
+      if (mating.id !== id) return mating;
+      return mating.criaId && mating.date
+        ? { ...mating, date: null, beforeBirth: null, planBefore: null }
+        : [];
+    });
+    const change = damChange(context, dam, matings, after);
+
+    const latest = oldestFirst(matings).pop();
+    const plan = latest?.id === id && !latest.criaId ? latest.planBefore : null;
+    const comesBack =
+      plan && context.herd.get(plan.sireId) && (await readFor(context, 'plannedSires', damId)).length === 0;
+    return done(comesBack ? { ...change, plannedSires: { save: [plan] } } : change);
   };
 }
 

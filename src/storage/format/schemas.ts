@@ -65,6 +65,15 @@ export const FIBER_RECORD_SCHEMA = v.strictObject({
   isDemo: v.boolean(),
 });
 
+export const PLANNED_SIRE_SCHEMA = v.strictObject({
+  id: text,
+  damId: text,
+  sireId: text,
+  inbreeding: v.number(),
+  isFixed: v.boolean(),
+  isDemo: v.boolean(),
+});
+
 const outcome = { result: v.picklist(MATING_RESULTS), resultDate: orNull(day) };
 
 export const MATING_SCHEMA = v.strictObject({
@@ -75,16 +84,8 @@ export const MATING_SCHEMA = v.strictObject({
   ...outcome,
   criaId: orNull(text),
   statusBefore: v.picklist(REPRO_STATUSES),
+  planBefore: orNull(PLANNED_SIRE_SCHEMA),
   beforeBirth: orNull(v.strictObject(outcome)),
-  isDemo: v.boolean(),
-});
-
-export const PLANNED_SIRE_SCHEMA = v.strictObject({
-  id: text,
-  damId: text,
-  sireId: text,
-  inbreeding: v.number(),
-  isFixed: v.boolean(),
   isDemo: v.boolean(),
 });
 
