@@ -1,3 +1,5 @@
+import { useState } from 'react';
+
 import { datedFileName } from '@/documents/fileName';
 import { describeDamage } from '@/i18n/backupNotes';
 import { currentDay } from '@/models/dates';
@@ -19,6 +21,8 @@ export interface BackupReport {
 
 export interface SaveBackup {
   isBusy: boolean;
+  /** Of the last attempt. */
+  report: BackupReport | null;
   share(): void;
   /** Absent where the system has no such picker. */
   toFolder?: () => void;
@@ -26,11 +30,17 @@ export interface SaveBackup {
 
 type Send = (file: OutgoingFile & { content: Uint8Array }) => Promise<'saved' | 'cancelled' | void>;
 
-export function useSaveBackup(report: (report: BackupReport) => void): SaveBackup {
+export function useSaveBackup(onReport?: (report: BackupReport) => void): SaveBackup {
   const book = useBook();
   const locale = useLocale();
   const { backup: text } = locale.t;
   const { isBusy, run } = useTask();
+  const [lastReport, setLastReport] = useState<BackupReport | null>(null);
+
+  function report(outcome: BackupReport): void {
+    setLastReport(outcome);
+    onReport?.(outcome);
+  }
   const fail = (failure: Failure) => report({ tone: 'error', text: locale.failure(failure, 'share') });
 
   async function save(send: Send): Promise<void> {
@@ -51,6 +61,7 @@ export function useSaveBackup(report: (report: BackupReport) => void): SaveBacku
   const saveWith = (send: Send) => () => void run(() => save(send)).catch((error) => fail(failureOf(error)));
   return {
     isBusy,
+    report: lastReport,
     share: saveWith(shareFile),
     toFolder: canSaveToFolder() ? saveWith(saveToFolder) : undefined,
   };

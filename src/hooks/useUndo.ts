@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-import type { SafetyCopy } from '@/storage/format/bookStatus';
+import { changesOnlyInSafetyCopy, type SafetyCopy } from '@/storage/format/bookStatus';
 
 import { nextPaint } from './nextPaint';
 import { useBookState } from './useBook';
@@ -35,4 +35,8 @@ export function useUndo(): Undo {
     error,
     confirm: () => void run(confirm),
   };
+}
+
+export function useChangesOnlyInSafetyCopy(): number {
+  return useBookState((state) => changesOnlyInSafetyCopy(state.status));
 }

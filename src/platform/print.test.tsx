@@ -40,6 +40,13 @@ test('a stalled render holds up no other export, fails in time, and is dropped i
   expect(filesIn(phone.root)).toEqual(['Caches/Outbox/next.pdf']);
 });
 
+test('a stalled print frees its button in time', async () => {
+  phone.before = () => new Promise(() => {});
+  const outcome = printPage(sheet('stalled')).then(() => 'ended');
+  await jest.advanceTimersByTimeAsync(30_000);
+  expect(await outcome).toBe('ended');
+});
+
 test.each([0, 30_000])('a render that ends %i ms after Delete all leaves nothing', async (delay) => {
   const { outcome, finish } = stalledExport();
   await files.destroy();

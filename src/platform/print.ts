@@ -39,7 +39,8 @@ export async function sharePdf({ name, html }: { name: string; html: string }): 
 
 export async function printPage({ html }: { html: string }): Promise<void> {
   try {
-    await printAsync({ html, ...PAGE });
+    // Running out of time is no error here, since iOS answers only when its dialog closes.
+    await withTimeLimit(printAsync({ html, ...PAGE }), RENDER_LIMIT_MS);
   } catch (error) {
     // iOS reports a dismissed print dialog as an error.
     if ((error as { code?: string }).code !== 'ERR_PRINT_INCOMPLETE') throw error;

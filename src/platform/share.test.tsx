@@ -1,5 +1,7 @@
 import { phone } from '@test/phone/phone';
 
+import { failureOf } from '@/models/failure';
+
 import { shareFile } from './share';
 
 test('text is shared as UTF-8, in place of an earlier file of that name', async () => {
@@ -16,4 +18,12 @@ test.each([
   await shareFile({ name: 'herd', type, content });
   expect(phone.shared[0].mimeType).toBe(mimeType);
   expect(phone.shared[0].bytes).toEqual(content);
+});
+
+test('a file that did not fit is not shared', async () => {
+  phone.freeSpace = 3;
+  const error = await shareFile({ name: 'herd', type: 'backup', content: new Uint8Array(5) }).catch(
+    failureOf,
+  );
+  expect([error.cause, phone.shared]).toEqual(['full', []]);
 });

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { BackupProgress } from '@/components/data/BackupProgress';
 import { RestoreButton } from '@/components/data/RestoreButton';
-import { SaveBackupButtons } from '@/components/data/SaveBackupButtons';
 import { UndoButton } from '@/components/data/UndoButton';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
@@ -13,6 +13,7 @@ import { Working } from '@/components/ui/Working';
 import { useBackupStatus } from '@/hooks/useBackupStatus';
 import { useExcelExport } from '@/hooks/useExcelExport';
 import { useLocale } from '@/hooks/useLocale';
+import { useSaveBackup } from '@/hooks/useSaveBackup';
 
 import type { ScreenProps } from './screenProps';
 
@@ -20,6 +21,7 @@ export function BackupScreen({ navigation }: ScreenProps<'Backup'>): ReactElemen
   const { t, format } = useLocale();
   const { backup } = t;
   const { lastBackupAt, changesSince, mayBeCleared } = useBackupStatus();
+  const saving = useSaveBackup();
   const excel = useExcelExport();
   return (
     <Page title={backup.title} onBack={navigation.goBack}>
@@ -31,7 +33,22 @@ export function BackupScreen({ navigation }: ScreenProps<'Backup'>): ReactElemen
             </AppText>
             {lastBackupAt && <AppText>{backup.changesSince(changesSince)}</AppText>}
           </View>
-          <SaveBackupButtons />
+          <Button
+            variant="primary"
+            icon="content-save-outline"
+            label={backup.save}
+            onPress={saving.share}
+            disabled={saving.isBusy}
+          />
+          {saving.toFolder && (
+            <Button
+              icon="folder-outline"
+              label={backup.toFolder}
+              onPress={saving.toFolder}
+              disabled={saving.isBusy}
+            />
+          )}
+          <BackupProgress saving={saving} />
           <AppText variant="small">{backup.advice}</AppText>
           {mayBeCleared && <Notice tone="caution" text={backup.mayBeCleared} />}
         </Card>

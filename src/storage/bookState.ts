@@ -1,3 +1,4 @@
+import { failureOf } from '@/models/failure';
 import { Herd } from '@/models/herd';
 import { DEFAULT_SETTINGS } from '@/models/settings';
 import type { Settings } from '@/models/types';
@@ -33,7 +34,10 @@ export function withDamaged(
 export async function readBookState(repository: Repository, entry: SettingsEntry): Promise<BookState> {
   const [stored, storedStatus, animalRows, ...ownerless] = await Promise.all([
     entry.read(),
-    readBookStatus(repository),
+    // With only its own row damaged, the book must open, so that it can be backed up.
+    readBookStatus(repository).catch((error) => {
+      if (failureOf(error).cause !== 'damaged') throw error;
+    }),
     repository.animals.list(),
     // A damaged page here must not shut the whole book; it is reported when those records are opened.
     ...HISTORY_NAMES.map((name) =>

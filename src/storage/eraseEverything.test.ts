@@ -9,6 +9,7 @@ import { bytesIn, filesIn, freshFolder, launch } from '@test/folderDevice';
 import { DEFAULT_SETTINGS } from '@/models/settings';
 
 import { done } from './actions/action';
+import { makeBackup } from './actions/backup';
 import { loadDemo } from './actions/demo';
 import { importRows } from './actions/import';
 import { saveConditionEntry, saveFiberRecord } from './actions/records';
@@ -179,6 +180,15 @@ test('a save or import in flight cannot bring data back', async () => {
   await erasing;
   expect(results.map(({ kind }) => kind)).toEqual(['done', 'failed', 'failed']);
   expect(await add(app.book, 'ZQTAG-3')).toMatchObject({ kind: 'failed' });
+  expectAsInstalled(app);
+});
+
+test('a backup in flight is dropped, so no file is written after the deletion', async () => {
+  const app = await launch((await launchFilled()).device.root);
+  let erasing;
+  app.device.before = (name) => void (name.startsWith('SELECT') && (erasing ??= app.session.deleteAll()));
+  expect(await app.book.preview(makeBackup)).toMatchObject({ kind: 'failed' });
+  await erasing;
   expectAsInstalled(app);
 });
 

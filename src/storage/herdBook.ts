@@ -63,9 +63,9 @@ export class HerdBook {
     });
   }
 
-  /** What an action would come to, without writing its change. */
+  /** What an action would come to, without writing its change. Nothing comes out of a book that has been stopped. */
   preview<Outcome extends { kind: string }>(action: BookAction<Outcome>): Promise<Outcome | Failure> {
-    return this.enqueue(() => action(this.context()));
+    return this.enqueue(() => action(this.context()).finally(() => this.refuseIfStopped()));
   }
 
   /** Brings these animals' records into the state. The rows of a list ask together, and share one query. */
@@ -116,9 +116,13 @@ export class HerdBook {
 
   private enqueue<Outcome>(work: () => Promise<Outcome>): Promise<Outcome | Failure> {
     return this.queue(() => {
-      if (this.isStopped) throw new Error('The herd book is closed');
+      this.refuseIfStopped();
       return work();
     }).catch(failureOf);
+  }
+
+  private refuseIfStopped(): void {
+    if (this.isStopped) throw new Error('The herd book is closed');
   }
 
   private context(): ActionContext {

@@ -67,7 +67,10 @@ export class File extends Entry {
     }
   }
   write(content) {
-    fs.writeFileSync(this.path, content);
+    fs.writeFileSync(this.path, content.slice(0, phone.freeSpace));
+    // Android's module ignores how many bytes its one write took.
+    if (content.length > phone.freeSpace && (Platform.OS !== 'android' || typeof content === 'string'))
+      throw new Error('ENOSPC');
   }
   async bytes() {
     phone.before('read');

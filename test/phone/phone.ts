@@ -16,6 +16,8 @@ export const phone = {
       isPickedSizeKnown: true,
       /** The bytes that fit in the folder that Android's picker gives; null cancels the picker. */
       cardSpace: Infinity,
+      /** The bytes that fit in one of the app's own files. */
+      freeSpace: Infinity,
       /** The breeder's own files on Android, by content URI. They lie outside the app's folder. */
       ownFiles: new Map(),
       shared: [],

@@ -43,11 +43,12 @@ const mockNative = {
     return { uri: uri ?? phone.write(path, html) };
   },
   async printAsync({ html, ...page }) {
-    phone.before('print');
+    await phone.before('print');
     phone.page = page;
     phone.printed.push(html);
   },
   async shareAsync(uri, { mimeType }) {
+    await phone.before('share');
     const path = fileURLToPath(uri);
     const content = readFileSync(path);
     const file = { name: basename(path), mimeType, text: content.toString('utf8') };

@@ -4,11 +4,12 @@ import { View } from 'react-native';
 import { DialogTextField } from '@/components/form/DialogTextField';
 import { useLocale } from '@/hooks/useLocale';
 import { useRecordCounts } from '@/hooks/useRecordCounts';
+import { useSaveBackup } from '@/hooks/useSaveBackup';
 import { useSession } from '@/hooks/useSession';
 import { describeCounts } from '@/i18n/recordCounts';
 import { palette } from '@/theme';
 
-import { SaveBackupButtons } from './SaveBackupButtons';
+import { BackupOffer } from './BackupOffer';
 import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
 import { Dialog } from '../ui/Dialog';
@@ -18,7 +19,8 @@ const CONFIRMING_WORD = 'DELETE';
 function DeleteAllDialog({ onClose }: { onClose(): void }): ReactElement {
   const { t } = useLocale();
   const { erase } = t;
-  const { deleteAll } = useSession();
+  const { phase, deleteAll } = useSession();
+  const saving = useSaveBackup();
   const counts = useRecordCounts();
   const [typed, setTyped] = useState('');
   const isConfirmed = typed.trim() === CONFIRMING_WORD;
@@ -29,7 +31,12 @@ function DeleteAllDialog({ onClose }: { onClose(): void }): ReactElement {
       title={erase.title}
       onDismiss={onClose}
       actions={
-        <Button variant="destructive" label={erase.confirm} onPress={deleteAll} disabled={!isConfirmed} />
+        <Button
+          variant="destructive"
+          label={erase.confirm}
+          onPress={deleteAll}
+          disabled={!isConfirmed || saving.isBusy}
+        />
       }
     >
       <View>
@@ -42,7 +49,7 @@ function DeleteAllDialog({ onClose }: { onClose(): void }): ReactElement {
         {erase.final}
       </AppText>
       <AppText variant="small">{erase.outOfReach}</AppText>
-      {Boolean(counts?.animals) && <SaveBackupButtons isOffer />}
+      {phase.kind === 'open' && counts?.animals !== 0 && <BackupOffer saving={saving} />}
       <DialogTextField
         label={erase.typeWord(CONFIRMING_WORD)}
         hint={lacksCapitals ? erase.useCapitals(CONFIRMING_WORD) : undefined}

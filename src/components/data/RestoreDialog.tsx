@@ -13,6 +13,8 @@ import { describeDamage } from '@/i18n/backupNotes';
 import { describeCounts } from '@/i18n/recordCounts';
 import { palette, radius, size, space } from '@/theme';
 
+import { LastUndoNotice } from './LastUndoNotice';
+
 function Summary({
   title,
   when,
@@ -73,6 +75,7 @@ export function RestoreDialog({
         )}
       </View>
       {phone?.hasNewerChanges && <Notice tone="caution" text={backup.newerChanges} />}
+      {phone && <LastUndoNotice />}
       {describeDamage(preview, t).map((note) => (
         <Notice key={note} tone="caution" text={note} />
       ))}

@@ -47,6 +47,8 @@ export const backup = {
   restoreTitle: 'Restore this backup?',
   inFile: 'In the backup',
   onPhone: 'On this phone',
+  endsUndo: (count: number) =>
+    `The records from before your last restore have ${changes(count)} in no backup. If you go on, Undo restore can no longer bring them back.`,
   newerChanges: 'This phone has changes that the backup does not hold.',
   replaces: 'The backup replaces all records and settings on this phone. You can undo this under Backup.',
   replacesDamaged: 'The backup takes the place of the herd book that can not be opened.',

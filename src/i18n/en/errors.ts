@@ -24,7 +24,7 @@ export const errors = {
   cause: {
     full: () => "The phone's storage is full: free some space and try again.",
     storage: () => "The phone's storage did not respond, and may be full. Free some space and try again.",
-    damaged: () => 'Part of the database is damaged. Restoring a backup replaces it.',
+    damaged: () => 'Part of the database is damaged. Save a backup and restore it to start a sound one.',
     gone: () => 'The animal or the record no longer exists.',
     unexpected: (detail: string) => `The app met an error (${detail}).`,
   },

@@ -36,6 +36,8 @@ export const backup: Messages['backup'] = {
   restoreTitle: '¿Restaurar esta copia?',
   inFile: 'En la copia',
   onPhone: 'En este teléfono',
+  endsUndo: (count) =>
+    `Los registros de antes de su última restauración tienen ${changes(count)} sin copia. Si continúa, ya no podrá recuperarlos con Deshacer restauración.`,
   newerChanges: 'Este teléfono tiene cambios que no están en la copia.',
   replaces:
     'La copia reemplaza todos los registros y ajustes de este teléfono. Puede deshacerlo en Copia de seguridad.',

@@ -28,7 +28,8 @@ export const errors: typeof english.errors = {
     full: () => 'La memoria del teléfono está llena: libere espacio e intente otra vez.',
     storage: () =>
       'La memoria del teléfono no respondió, y quizá esté llena. Libere espacio e intente otra vez.',
-    damaged: () => 'Una parte de la base de datos está dañada. Al restaurar una copia se reemplaza.',
+    damaged: () =>
+      'Una parte de la base de datos está dañada. Guarde una copia y restáurela para tener una sana.',
     gone: () => 'El animal o el registro ya no existe.',
     unexpected: (detail) => `La aplicación tuvo un error (${detail}).`,
   },

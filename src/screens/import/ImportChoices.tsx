@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import { LastUndoNotice } from '@/components/data/LastUndoNotice';
 import { CheckboxField } from '@/components/form/CheckboxField';
 import { AppText } from '@/components/ui/AppText';
 import { Notice } from '@/components/ui/Notice';
@@ -62,6 +63,7 @@ export function ImportChoices({ plan, totals, onAnswer }: Props): ReactElement {
       )}
       {plan.questions.filter(({ kind }) => kind !== 'column').map(field)}
       <ShortList items={columns} renderItem={field} />
+      <LastUndoNotice />
       {plan.ignoredColumns.length > 0 && (
         <AppText variant="small">{csv.ignoredColumns(plan.ignoredColumns.map(excerpt))}</AppText>
       )}

@@ -120,6 +120,24 @@ test('damaged rows are carried, with the links to them', async () => {
   expect(await recordsFor(target.book, 'conditionEntries', 'S')).toHaveLength(1);
 });
 
+test('with any sector lost outside the animals, the book opens and its backup restores', async () => {
+  const { book, device } = await launch();
+  await book.run(loadDemo);
+  const pages = device.sql.raw
+    .prepare("SELECT pageno FROM dbstat WHERE name NOT IN ('animals', 'sqlite_schema')")
+    .pluck()
+    .all();
+  const target = await launch();
+  for (const page of pages) {
+    const root = copyOf(device);
+    const file = `${root}/database/herd.db`;
+    writeFileSync(file, readFileSync(file).fill(0, page * 4096 - 512, page * 4096));
+    const damaged = await launch(root);
+    expect(await restoreFile(target.session, await backUp(damaged.book))).toMatchObject({ kind: 'done' });
+    expect(target.book.state.herd.animals).toHaveLength(25);
+  }
+});
+
 test('around a damaged page, a backup saves what can be read and counts the rest', async () => {
   const { book, device } = await launch();
   const animals = Array.from({ length: 200 }, (_, i) => anAnimal(`A-${i}`));

@@ -66,6 +66,11 @@ export function firstStatus(animals: readonly Animal[]): BookStatus {
   return { pendingSettings: null, unsaved, safetyCopy: null };
 }
 
+/** The changes that a restore took away and no backup holds. The next restore or import replaces their only copy. */
+export function changesOnlyInSafetyCopy({ safetyCopy }: BookStatus): number {
+  return safetyCopy?.reason === 'restore' ? safetyCopy.unsaved.changes : 0;
+}
+
 export async function readBookStatus({ bookStatus }: Tables): Promise<BookStatus | undefined> {
   const row = await bookStatus.get(ROW_ID);
   return row && conform(SCHEMA, parseJson(row.json));

@@ -25,10 +25,12 @@ export function readRows<Name extends CollectionName>(
   const { schema } = COLLECTIONS[collection];
   const records: Records[Name][] = [];
   const damaged: DamagedRow[] = [];
+  let unnamed = 0;
   for (const { id, json } of rows) {
     const record = conform(schema, parseJson(json));
     if (record?.id === id) records.push(record);
-    else damaged.push({ collection, id, json: String(json) });
+    // A zeroed sector gives rows of nulls, whatever the table's constraints say.
+    else damaged.push({ collection, id: String(id ?? `unnamed-${++unnamed}`), json: String(json) });
   }
   return { records, damaged };
 }
