@@ -36,6 +36,8 @@ export interface CellIssueDetails {
   parentInLoop: { tags: readonly string[]; size: number };
   parentTagTwice: { parentRow: number };
   parentLikeMark: NoDetails;
+  parentIsRecipient: NoDetails;
+  shornAtBirth: NoDetails;
   parentDiffers: { parentRow: number };
   otherShearDate: { date: CalendarDay };
   measureInHerd: NoDetails;

@@ -84,7 +84,8 @@ export function newIssues<Fields extends object, Issues extends FieldIssues<stri
   stored: Fields | undefined,
 ): Issues {
   const issues = check(edited);
-  if (!stored || !hasIssues(issues)) return issues;
+  if (!stored) return issues;
+  if (!hasIssues(issues)) return {} as Issues;
   const before = check(stored);
   const isNew = ([field, issue]: [string, Issue | undefined]) =>
     issue?.code !== before[field]?.code || edited[field as keyof Fields] !== stored[field as keyof Fields];

@@ -150,3 +150,17 @@ test('on a phone, which has no CompressionStream, the workbook is packed all the
   expect(bytes.length).toBeLessThan(unzipSync(bytes)['xl/worksheets/sheet1.xml'].length / 3);
   expect((await importFile(bytes)).records).toHaveLength(300);
 });
+
+test('more fiber records than one import takes come back sheet by sheet', async () => {
+  const herd = Herd.of(Array.from({ length: 1300 }, (_, i) => anAnimal(`A-${i}`)));
+  const fiberRecords = herd.animals.flatMap(({ id }) =>
+    [2, 3, 4, 5].map((year) => aFiberRecord(`${id} ${year}`, id, { shearDate: `202${year}-11-15` })),
+  );
+  const records = { ...NO_RECORDS, fiberRecords };
+  const bytes = await herdWorkbook({ herd, records, fleeceUnit: 'kg', today: TODAY, locale: english });
+  const [first, second] = await Promise.all(
+    ['Fiber', 'Fiber 2'].map((sheet) => importFile(bytes, { herd, answers: { sheet } })),
+  );
+  expect(first.plan.questions[0].choices).toEqual(['Animals', 'Fiber', 'Fiber 2']);
+  expect([first.fiberRecords.length, second.fiberRecords.length]).toEqual([5000, 200]);
+});

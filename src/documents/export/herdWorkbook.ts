@@ -1,9 +1,10 @@
+import { MAX_ROWS } from '@/documents/table/sheet';
 import { outSheet, writeWorkbook, type OutColumn, type OutSheet } from '@/documents/table/writeWorkbook';
 import { measureLabel } from '@/i18n/labels';
 import type { Locale } from '@/i18n/locale';
 import { categoryOn } from '@/models/category';
 import { FIBER_MEASURES, type FleeceUnit } from '@/models/enums';
-import { Herd } from '@/models/herd';
+import type { Herd } from '@/models/herd';
 import { compareText } from '@/models/text';
 import type {
   Animal,
@@ -55,7 +56,7 @@ function animalsSheet({ herd, today, locale: { t, color } }: ExportSource): OutS
     { heading: field.valueAmount, type: 'money', valueOf: (animal) => animal.valueAmount },
     text(t.settings.currency, (animal) => (animal.valueAmount === null ? null : animal.valueCurrency)),
     text(field.isAncestorOnly, (animal) => (animal.isAncestorOnly ? t.yes : null)),
-    text(field.notes, (animal) => animal.notes),
+    { heading: field.notes, type: 'prose', valueOf: (animal) => animal.notes },
   ]);
 }
 
@@ -93,18 +94,25 @@ export function herdWorkbook(source: ExportSource): Promise<Uint8Array> {
     (mating) => mating.date ?? mating.resultDate,
   );
 
+  // A herd that can be imported again gets its fiber records in sheets that can be too.
+  const perSheet = herd.animals.length <= MAX_ROWS ? MAX_ROWS : fiber.length;
+  const fiberParts = Array.from({ length: Math.ceil(fiber.length / perSheet) || 1 }, (_, part) =>
+    fiber.slice(part * perSheet, (part + 1) * perSheet),
+  );
   return writeWorkbook([
     animalsSheet(source),
-    outSheet<FiberRecord>(t.workbook.fiber, fiber, [
-      text(t.field.earTag, (record) => tagOf(record.animalId)),
-      { heading: t.field.shearDate, type: 'day', valueOf: (record) => record.shearDate },
-      ...FIBER_MEASURES.map((measure): OutColumn<FiberRecord> => ({
-        heading: measureLabel(measure, fleeceUnit, t),
-        type: 'number',
-        valueOf: ({ [measure]: value }) =>
-          value !== null && measure === 'fleeceWeightKg' ? exactlyFromKg(value, fleeceUnit) : value,
-      })),
-    ]),
+    ...fiberParts.map((part, index) =>
+      outSheet<FiberRecord>(index === 0 ? t.workbook.fiber : `${t.workbook.fiber} ${index + 1}`, part, [
+        text(t.field.earTag, (record) => tagOf(record.animalId)),
+        { heading: t.field.shearDate, type: 'day', valueOf: (record) => record.shearDate },
+        ...FIBER_MEASURES.map((measure): OutColumn<FiberRecord> => ({
+          heading: measureLabel(measure, fleeceUnit, t),
+          type: 'number',
+          valueOf: ({ [measure]: value }) =>
+            value !== null && measure === 'fleeceWeightKg' ? exactlyFromKg(value, fleeceUnit) : value,
+        })),
+      ]),
+    ),
     outSheet<ConditionEntry>(t.workbook.condition, condition, [
       text(t.field.earTag, (entry) => tagOf(entry.animalId)),
       { heading: t.field.date, type: 'day', valueOf: (entry) => entry.date },

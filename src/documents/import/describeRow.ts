@@ -3,17 +3,19 @@ import { measureLabel } from '@/i18n/labels';
 import type { Locale } from '@/i18n/locale';
 import { animalLabel } from '@/models/earTag';
 import { FIBER_MEASURES, type FleeceUnit, type ParentRole } from '@/models/enums';
+import { COLUMN_OF_FIELD } from '@/models/importColumns';
 import { PARENT_FIELD } from '@/models/parentRules';
 import type { Animal, AnimalFields, CalendarDay } from '@/models/types';
 import { shownMeasure } from '@/models/units';
 
-import { ANIMAL_FIELDS, readsDifferently } from './animals/applyRows';
+import { readsDifferently } from './animals/applyRows';
 import type { ImportRow } from './importRow';
 import type { ImportPlan } from './plan';
 import { excerpt } from './report';
 
 type Field = keyof AnimalFields;
 
+const ANIMAL_FIELDS = Object.keys(COLUMN_OF_FIELD) as Field[];
 const UNDERSTOOD: readonly Field[] = [
   'sex',
   'breed',

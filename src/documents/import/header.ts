@@ -1,9 +1,9 @@
 import { isFilled, MAX_COLUMNS } from '@/documents/table/sheet';
 import type { Currency } from '@/models/enums';
 import type { Column } from '@/models/importColumns';
-import { singleLine, wordKey } from '@/models/text';
+import { fold, singleLine, wordKey } from '@/models/text';
 
-import { recognizeHeading } from './recognizeHeading';
+import { recognizeHeading, type KnownHeading } from './recognizeHeading';
 
 export interface Header {
   headings: string[];
@@ -13,8 +13,42 @@ export interface Header {
   units: Partial<Record<Column, string>>;
   /** Known columns that no import reads. */
   passedOver: Set<number>;
+  /** Among those, the dams that only carried the cria. */
+  recipient?: number;
   /** The known headings that stand twice. */
   repeated: Map<Column, string>;
+}
+
+const NUMBER_WORD = /\b(n|no|nro|num|numero)\b/;
+const ID_WORD = /\bid\b/;
+
+/** Leaves a column to be asked about where another heading puts its meaning in doubt. */
+function dropDoubtful({ headings, positions }: Header, known: readonly (KnownHeading | undefined)[]): void {
+  // Beside both "Código" and "Arete", "Código padre" holds codes, which would match other animals' tags.
+  const isCode = (heading = '') => wordKey(heading).includes('codigo');
+  const hasCodes = known.some((found, position) => found?.column === 'ear_tag' && isCode(headings[position]));
+  if (hasCodes && !isCode(headings[positions.ear_tag!])) {
+    for (const column of ['sire_tag', 'dam_tag'] as const)
+      if (isCode(headings[positions[column]!])) delete positions[column];
+  }
+  // So does "N° madre" beside a column of row numbers, and "Sire (ID)" beside one of ids.
+  for (const word of [NUMBER_WORD, ID_WORD]) {
+    if (
+      !headings.some((heading) => word.test(fold(heading)) && wordKey(fold(heading).replace(word, '')) === '')
+    )
+      continue;
+    for (const column of ['sire_tag', 'dam_tag'] as const) {
+      const heading = fold(headings[positions[column]!] ?? '');
+      if (word.test(heading) && !/arete|tag/.test(heading)) delete positions[column];
+    }
+  }
+  // Nothing tells which of "Arete (antiguo)" and "Arete (nuevo)" to use.
+  known.forEach((found, position) => {
+    const chosen = positions[found?.column as Column];
+    if (chosen === undefined || known[chosen]!.rank !== found!.rank || found!.unit) return;
+    if (!Number.isInteger(found!.rank) && wordKey(headings[chosen]) !== wordKey(headings[position]))
+      delete positions[found!.column!];
+  });
 }
 
 export function readHeader(cells: readonly string[], currency: Currency): Header {
@@ -27,6 +61,7 @@ export function readHeader(cells: readonly string[], currency: Currency): Header
   known.forEach((found, position) => {
     if (!found) return;
     const { column, rank, unit } = found;
+    if (column === null && /rec[ei]p/i.test(headings[position])) header.recipient = position;
     if (column === null) return void header.passedOver.add(position);
     if (seen.size === seen.add(wordKey(headings[position])).size)
       header.repeated.set(column, headings[position]);
@@ -35,18 +70,7 @@ export function readHeader(cells: readonly string[], currency: Currency): Header
     header.units[column] = unit;
   });
 
-  // Beside both "Código" and "Arete", "Código padre" holds codes, which would match other animals' tags.
-  const isCode = (heading = '') => wordKey(heading).includes('codigo');
-  const hasCodes = known.some((found, position) => found?.column === 'ear_tag' && isCode(headings[position]));
-  if (hasCodes && !isCode(headings[positions.ear_tag!])) {
-    for (const column of ['sire_tag', 'dam_tag'] as const)
-      if (isCode(headings[positions[column]!])) delete positions[column];
-  }
-  // So does "N° madre" beside a column of row numbers.
-  if (headings.some((heading) => wordKey(heading) === 'n')) {
-    for (const column of ['sire_tag', 'dam_tag'] as const)
-      if (/^n(padre|madre)$/.test(wordKey(headings[positions[column]!] ?? ''))) delete positions[column];
-  }
+  dropDoubtful(header, known);
   return header;
 }
 

@@ -1,16 +1,16 @@
 import { shownAt, type Sheet } from '@/documents/table/sheet';
-import type { Currency } from '@/models/enums';
-import { Herd } from '@/models/herd';
-import { COLUMN_OF_MEASURE, IMPORT_KINDS, type ImportKind } from '@/models/importColumns';
+import type { Herd } from '@/models/herd';
+import type { ImportKind } from '@/models/importColumns';
 import type { Refusal } from '@/models/importIssues';
 import type { Animal } from '@/models/types';
 
 import { planAnimals } from './animals/planAnimals';
 import { assignColumns } from './assignColumns';
+import { chooseKind, chooseSheet } from './chooseSheet';
 import { planFiber } from './fiber/planFiber';
-import { readHeader, type Header } from './header';
+import type { Header } from './header';
 import type { ImportContext, ImportRow, Offers, Reading } from './importRow';
-import { Questions, SHEET, type Answers, type Question } from './questions';
+import { Questions, type Answers, type Question } from './questions';
 import { findFoldedRow, withoutTotalRow } from './rowShapes';
 
 /** What importing a file would do, given the answers so far. Making one writes nothing. */
@@ -29,38 +29,6 @@ export interface ImportPlan {
   rows: ImportRow[];
   /** Paper ancestors for the parents that have no row. */
   ancestors: Animal[];
-}
-
-/** Those with an ear tag column or, if none has one, all. The first with the most known columns is assumed. */
-function chooseSheet(
-  sheets: readonly Sheet[],
-  currency: Currency,
-  questions: Questions,
-): { sheet: Sheet; header: Header } {
-  const all = sheets.map((sheet) => ({ sheet, header: readHeader(sheet.headings, currency) }));
-  const tagged = all.filter(({ header }) => header.positions.ear_tag !== undefined);
-  const candidates = tagged.length > 0 ? tagged : all;
-  const known = ({ header }: (typeof all)[number]) => Object.keys(header.positions).length;
-  const best = candidates.reduce((sofar, next) => (known(next) > known(sofar) ? next : sofar));
-  if (candidates.length === 1) return best;
-  const choices = candidates.map(({ sheet }) => sheet.name);
-  const name = questions.ask({ id: SHEET, kind: 'sheet', rows: 0, choices, assumed: best.sheet.name });
-  return candidates[choices.indexOf(name!)];
-}
-
-function chooseKind(sheet: Sheet, { positions }: Header, herd: Herd, questions: Questions): ImportKind {
-  const hasMeasure = Object.values(COLUMN_OF_MEASURE).some((column) => positions[column] !== undefined);
-  const tags = positions.ear_tag === undefined ? [] : shownAt(sheet, positions.ear_tag);
-  const isMostlyInHerd = () => tags.filter((tag) => herd.withTag(tag)).length * 2 > tags.length;
-  const canBeAnimals = positions.sex !== undefined;
-  // Without a known measure it may still be a lab's file, under headings of its own.
-  if (
-    !hasMeasure &&
-    (canBeAnimals || Object.keys(positions).length === sheet.headings.length || !isMostlyInHerd())
-  )
-    return 'animals';
-  const assumed = hasMeasure && (!canBeAnimals || isMostlyInHerd()) ? 'fiber' : 'animals';
-  return questions.ask({ id: 'importKind', kind: 'importKind', rows: 0, choices: IMPORT_KINDS, assumed })!;
 }
 
 function findBlocker(sheet: Sheet, header: Header): Refusal | undefined {

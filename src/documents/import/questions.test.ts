@@ -106,3 +106,21 @@ test('dates that Excel has half converted are asked about', async () => {
   const { records } = await importFile(bytes, { answers: { 'swappedDates birth_date': 'swapped' } });
   expect(records.map(({ birthDate }) => birthDate)).toEqual(['2021-03-25', '2021-03-05', '2021-02-11']);
 });
+
+test('of an old and a new tag column, the breeder chooses', async () => {
+  const text = 'Arete (antiguo),Arete (nuevo),Raza,Sexo\n1,N-1,Suri,H';
+  expect((await importFile(text)).refusal.code).toBe('missingColumns');
+  expect((await importFile(text, { answers: { 'column 1': 'ear_tag' } })).records).toMatchObject([
+    { earTag: 'N-1' },
+  ]);
+});
+
+test('an order spelled out in the heading settles the dates', async () => {
+  const { records } = await importFile('Arete,Raza,Sexo,Nacimiento (aa/mm/dd)\nA,Suri,H,21/03/05');
+  expect(records).toMatchObject([{ birthDate: '2021-03-05' }]);
+});
+
+test('Preñada under Estado counts beside an empty reproductive status', async () => {
+  const { records } = await importFile('Arete,Raza,Sexo,Estado,Estado reproductivo\nA,Suri,H,Preñada,');
+  expect(records).toMatchObject([{ reproStatus: 'Pregnant' }]);
+});

@@ -9,6 +9,9 @@ export const SHEET = 'sheet';
 /** The choice that leaves a column or a word unread. */
 export const LEAVE_OUT = 'leaveOut';
 
+/** For one column. Beyond this many, it is not what its heading says. */
+export const MAX_WORD_QUESTIONS = 20;
+
 interface Asked<Choice extends string> {
   id: string;
   kind:
@@ -16,6 +19,7 @@ interface Asked<Choice extends string> {
     | 'importKind'
     | 'column'
     | 'word'
+    | 'parentWord'
     | 'breed'
     | 'dateOrder'
     | 'swappedDates'

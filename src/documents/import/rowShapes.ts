@@ -1,13 +1,35 @@
 import { isFilled, type Sheet } from '@/documents/table/sheet';
 import { checkEarTag } from '@/models/earTag';
+import type { Currency } from '@/models/enums';
 import type { ImportIssue } from '@/models/importIssues';
 
 import { breedOf, sexOf } from './cells/words';
-import type { Header } from './header';
+import { readHeader, type Header } from './header';
 import type { Reading } from './importRow';
+import { recognizeHeading } from './recognizeHeading';
 
-// What is not an ordinary row: a closing total, rows folded into one by stray quotes, and rows whose cells have shifted.
+// What is not an ordinary row: a second row of headings, a closing total, rows folded into one by stray quotes, and
+// rows whose cells have shifted.
 const TOTAL = /^(sub ?)?total(es|s)?\b/i;
+
+/** "Padre" merged over "Color" and "Arete" becomes "Padre (Color)" and "Padre (Arete)". */
+export function withSubheadings(sheet: Sheet, currency: Currency): Sheet {
+  const { headings, rows } = sheet;
+  if (rows.length < 2) return sheet;
+  const below = rows[0].cells.map((cell) => cell.trim());
+  const isSpanned = below.some((cell, position) => cell && !headings[position]?.trim());
+  const hasTag = below[readHeader(headings, currency).positions.ear_tag!];
+  if (!isSpanned || hasTag || !below.some((cell) => recognizeHeading(cell, currency))) return sheet;
+
+  let above = '';
+  const joined = Array.from({ length: Math.max(headings.length, below.length) }, (_, position) => {
+    const own = headings[position]?.trim() ?? '';
+    above = own || above;
+    if (!below[position]) return own;
+    return above ? `${above} (${below[position]})` : below[position];
+  });
+  return { ...sheet, headings: joined, rows: rows.slice(1) };
+}
 
 export function withoutTotalRow(sheet: Sheet, { positions }: Header): Sheet {
   const { cells } = sheet.rows[sheet.rows.length - 1];

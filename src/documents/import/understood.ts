@@ -18,7 +18,7 @@ export function understoodColumns(
     headings: inLanguage(HEADING_NAMES[column]),
     words: Object.entries(labels[column] ?? {}).map(([value, label]) => {
       const others = inLanguage(OTHER_WORDS[column as WordColumn][value]);
-      return others.length > 0 ? `${label} (${others.join(', ')})` : label;
+      return [label, ...others].join(', ');
     }),
   }));
 }

@@ -22,15 +22,21 @@ const MAX_LINE_LENGTH = 100_000;
 const MAX_QUOTES = 600_000;
 const DELIMITERS = [',', ';', '\t'];
 
-function isOutOfShape(text: string): boolean {
+function hasMoreThan(limit: number, character: string, text: string): boolean {
+  if (text.length <= limit) return false;
+  let count = 0;
+  for (let at = text.indexOf(character); at >= 0 && count <= limit; at = text.indexOf(character, at + 1))
+    count++;
+  return count > limit;
+}
+
+function hasLongLine(text: string): boolean {
   for (let start = 0; start + MAX_LINE_LENGTH < text.length;) {
     const end = text.lastIndexOf('\n', start + MAX_LINE_LENGTH);
     if (end < start) return true;
     start = end + 1;
   }
-  let quotes = 0;
-  for (let at = text.indexOf('"'); at >= 0 && quotes <= MAX_QUOTES; at = text.indexOf('"', at + 1)) quotes++;
-  return quotes > MAX_QUOTES;
+  return false;
 }
 
 /** The separator of the best header row is the file's. */
@@ -48,9 +54,11 @@ function findHeader(text: string, scoreOf: HeaderScore): { delimiter: string; in
 
 export function readCsv(fileText: string, scoreOf: HeaderScore): Sheet | Refusal {
   if (fileText.includes('\0')) return { code: 'notText' };
+  if (hasMoreThan(MAX_QUOTES, '"', fileText)) return { code: 'notATable' };
+  if (['\n', '\r'].some((lineEnd) => hasMoreThan(MAX_LINES, lineEnd, fileText))) return TOO_MANY_ROWS;
   // Papa Parse merges rows on mixed line ends. Excel hides a "sep=" line and gives it no row number.
   const text = plainText(fileText).replace(/^"?sep=.[",;\t]*\n/i, '');
-  if (isOutOfShape(text)) return { code: 'notATable' };
+  if (hasLongLine(text)) return { code: 'notATable' };
   const { delimiter, index } = findHeader(text, scoreOf);
 
   const sheet: Sheet = { name: '', headings: [], rows: [], delimiter, hasQuotes: text.includes('"') };
@@ -67,7 +75,7 @@ export function readCsv(fileText: string, scoreOf: HeaderScore): Sheet | Refusal
       if (rowNumber === index + 1) sheet.headings = cells;
       if (rowNumber > index + 1 && cells.some(isFilled)) rows.push({ rowNumber, cells });
       if (rowNumber > index && errors.length > 0) sheet.refusal = { code: 'brokenQuote', row: rowNumber };
-      if (rows.length > MAX_ROWS || rowNumber > MAX_LINES + 1) sheet.refusal ??= TOO_MANY_ROWS;
+      if (rows.length > MAX_ROWS) sheet.refusal ??= TOO_MANY_ROWS;
       if (sheet.refusal) parser.abort();
     },
   });

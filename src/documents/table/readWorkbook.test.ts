@@ -70,3 +70,29 @@ test('the limits hold, and a cut workbook is named', async () => {
     'tooManyColumns',
   );
 });
+
+test.each([
+  ['a year in a column of dates', 3, { value: 2016, numFmt: 'dd/mm/yyyy' }, { birthDate: '2016' }],
+  ['a month spelled out', 3, day('2021-03-01', 'mmmm" de "yyyy'), { birthDate: '2021-03' }],
+  ['a year alone', 3, day('2021-01-01', 'yyyy'), { birthDate: '2021' }],
+  ['a date with its language', 3, day('2021-03-01', '[$-280A]d-mmm-yy'), { birthDate: '2021-03-01' }],
+  ['soles', 5, { value: 1200.5, numFmt: '[$S/-280A] #,##0.00' }, { valueAmount: 1200.5 }],
+  ['soles in accounts', 5, { value: 850, numFmt: '_-[$S/.-280A]\\ * #,##0.00_-' }, { valueAmount: 850 }],
+  ['a tag with a prefix', 0, { value: 457, numFmt: '"PE"General' }, { earTag: 'PE457' }],
+])('%s is read as the breeder means it', async (_, position, cell, fields) => {
+  const row = Object.assign(['A', 'Suri', 'H', null, null, null], { [position]: cell });
+  expect((await importFile(await workbookOf({ A: [HEAD, row] }))).records).toMatchObject([fields]);
+});
+
+test('a merged tag keeps its zeros in each row', async () => {
+  const rows = [HEAD, ['A', 'Suri', 'H', null, padded(7)], ['B', 'Suri', 'H'], [padded(7), 'Suri', 'H']];
+  const merges = [{ startRow: 1, endRow: 2, startCol: 4, endCol: 4 }];
+  expect((await importFile(await workbookOf({ A: rows }, { merges }))).animals.B.dam).toBe('0007');
+});
+
+test('a cell of four million quotes is refused before it is unpacked', async () => {
+  const parts = unzipSync(await workbookOf({ A: [HEAD, ['A', 'Suri', 'H']] }));
+  const strings = Buffer.from(parts['xl/sharedStrings.xml']).toString();
+  parts['xl/sharedStrings.xml'] = Buffer.from(strings.replace('Suri', '&quot;'.repeat(4e6)));
+  expect((await importFile(zipSync(parts))).refusal.code).toBe('notATable');
+});

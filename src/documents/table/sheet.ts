@@ -14,6 +14,12 @@ export interface SheetRow {
   cells: string[];
 }
 
+/** A workbook's cell that holds a number or a date: the text that it shows, and its number unless it is a date. */
+export interface TypedCell {
+  shown: string;
+  number: number | null;
+}
+
 /** A CSV file or one sheet of a workbook: its header row, and the filled rows below. */
 export interface Sheet {
   name: string;
@@ -23,8 +29,7 @@ export interface Sheet {
   delimiter: string | null;
   /** Only then can a CSV cell hold a line break. */
   hasQuotes?: boolean;
-  /** A workbook's cell that holds a number or a date: the text that it shows, and its number unless it is a date. */
-  typedCell?(row: SheetRow, position: number): { shown: string; number: number | null } | undefined;
+  typedCell?(row: SheetRow, position: number): TypedCell | undefined;
   /** Why its rows can't be used. */
   refusal?: Refusal;
 }
@@ -84,11 +89,16 @@ export function readShown<Value>(sheet: Sheet, position: number, read: (cell: st
   const shown = sheet.typedCell && shownAt(sheet, position);
   const known = new Map<string | undefined, Value>();
   const values = Array<Value>(rows.length);
+  let above: string | undefined | null = null;
+  let value: Value | undefined;
   for (let index = 0; index < rows.length; index++) {
     const cell: string | undefined = shown ? shown[index] : rows[index].cells[position];
-    let value = known.get(cell);
-    if (value === undefined) known.set(cell, (value = read(cell?.trim() ?? '')));
-    values[index] = value;
+    // Comparing with the cell above is quicker than looking one up.
+    if (cell !== above) {
+      value = known.get((above = cell));
+      if (value === undefined) known.set(cell, (value = read(cell?.trim() ?? '')));
+    }
+    values[index] = value as Value;
   }
   return values;
 }

@@ -1,9 +1,11 @@
+import type { CellStyle } from 'hucre';
+
 import { isExactBirth } from '@/models/birthDates';
 
 import { provideCompressionStream } from './compressionStream';
 
 /** A day is year-month-day. One that is only a year or a month stays text. */
-export type ColumnType = 'text' | 'day' | 'number' | 'money' | 'percent';
+export type ColumnType = 'text' | 'prose' | 'day' | 'number' | 'money' | 'percent';
 
 export interface OutColumn<Item> {
   heading: string;
@@ -16,15 +18,16 @@ export interface OutSheet {
   columns: { heading: string; type: ColumnType; values: (string | number | null)[] }[];
 }
 
-const FORMATS: Record<ColumnType, string | undefined> = {
+const STYLES: Record<ColumnType, CellStyle | undefined> = {
   // So that Excel leaves 007 and 11-3 alone when the cell is edited.
-  text: '@',
-  day: 'yyyy-mm-dd',
+  text: { numFmt: '@' },
+  prose: { numFmt: '@', alignment: { wrapText: true } },
+  day: { numFmt: 'yyyy-mm-dd' },
   number: undefined,
-  money: '0.00',
-  percent: '0.00%',
+  money: { numFmt: '0.00' },
+  percent: { numFmt: '0.00%' },
 };
-const MIN_WIDTH = 14;
+const WIDTH = { min: 14, max: 50 };
 /** Excel reads "_x0041_" as "A", and the library does not guard typed text against that. */
 const NEEDS_ESCAPE = /_(?=x[\da-f]{4}_)/gi;
 
@@ -51,6 +54,12 @@ function cellOf(value: string | number | null, type: ColumnType): string | numbe
   );
 }
 
+function widthOf({ heading, values }: OutSheet['columns'][number]): number {
+  let longest = heading.length;
+  for (const value of values) if (typeof value === 'string' && value.length > longest) longest = value.length;
+  return Math.min(WIDTH.max, Math.max(WIDTH.min, longest + 3));
+}
+
 export async function writeWorkbook(sheets: readonly OutSheet[]): Promise<Uint8Array> {
   const { writeXlsx } = await import('hucre');
   provideCompressionStream();
@@ -58,19 +67,17 @@ export async function writeWorkbook(sheets: readonly OutSheet[]): Promise<Uint8A
     sheets: sheets.map(({ name, columns }) => ({
       name,
       freezePane: { rows: 1, columns: 1 },
-      columns: columns.map(({ heading, type }, position) => ({
-        header: heading,
-        key: String(position),
-        width: Math.max(MIN_WIDTH, heading.length + 2),
-        numFmt: FORMATS[type],
+      columns: columns.map((column) => ({
+        width: widthOf(column),
+        style: STYLES[column.type],
       })),
-      data: columns[0].values.map(
-        (_, index) =>
-          ({ ...columns.map(({ values, type }) => cellOf(values[index], type)) }) as object as Record<
-            string,
-            string
-          >,
-      ),
+      rows: [
+        columns.map(({ heading }) => heading),
+        ...columns[0].values.map((_, index) =>
+          columns.map(({ values, type }) => cellOf(values[index], type)),
+        ),
+      ],
+      cells: new Map(columns.map((_, position) => [`0,${position}`, { style: { font: { bold: true } } }])),
     })),
   });
 }

@@ -48,6 +48,8 @@ export const csv = {
     column: ({ heading, text }: Subject) => `What is in the column "${heading}"? For example: ${text}`,
     word: ({ heading, text, rows }: Subject) =>
       `What does "${text}" mean under ${heading}? (${inRows(rows)})`,
+    parentWord: ({ heading, text, rows }: Subject) =>
+      `Is "${text}" under ${heading} one animal? (${inRows(rows)})`,
     breed: ({ rows }: Subject) => `Which breed, where the file gives none? (${inRows(rows)})`,
     dateOrder: ({ heading, text, rows }: Subject) =>
       `How is ${text} read under ${heading}? (${inRows(rows)})`,
@@ -58,6 +60,7 @@ export const csv = {
   },
   dateOrder: { dmy: 'Day, month, year', mdy: 'Month, day, year', ymd: 'Year, month, day' },
   swappedDates: { right: 'Yes, it is right', swapped: 'No, swap them back' },
+  parentWord: { animal: 'Yes, one animal', remark: 'No, parent unknown' },
   readInOrder: (heading: string, order: string) => `${heading} is read as: ${order}`,
   leaveOut: 'Leave out',
   addToNotes: 'Add to notes',

@@ -59,6 +59,8 @@ const cell: Wording<CellIssueDetails> = {
     `This ear tag is in the file more than once. Linked to row ${parentRow}: check that it is the right one.`,
   parentLikeMark: () =>
     'This is read as "no parent", although an animal has this ear tag. If it is the parent, choose it in the form.',
+  parentIsRecipient: () => 'She is the recipient, and so no kin of this animal. Give the genetic dam.',
+  shornAtBirth: () => `This is the animal's date of birth. If the file lists animals, choose Animals above.`,
   parentDiffers: ({ parentRow }) =>
     `Linked to the herd's animal with this tag, whose sex or birth differs from row ${parentRow}. Check it.`,
   otherShearDate: ({ date }, { day }) =>

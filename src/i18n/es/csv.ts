@@ -40,6 +40,7 @@ export const csv: Messages['csv'] = {
     importKind: () => '¿Qué contiene?',
     column: ({ heading, text }) => `¿Qué hay en la columna "${heading}"? Por ejemplo: ${text}`,
     word: ({ heading, text, rows }) => `¿Qué significa "${text}" en ${heading}? (${inRows(rows)})`,
+    parentWord: ({ heading, text, rows }) => `¿"${text}" en ${heading} es un solo animal? (${inRows(rows)})`,
     breed: ({ rows }) => `¿De qué raza son, donde el archivo no lo dice? (${inRows(rows)})`,
     dateOrder: ({ heading, text, rows }) => `¿Cómo se lee ${text} en ${heading}? (${inRows(rows)})`,
     swappedDates: ({ heading, text, rows }) =>
@@ -49,6 +50,7 @@ export const csv: Messages['csv'] = {
   },
   dateOrder: { dmy: 'Día, mes, año', mdy: 'Mes, día, año', ymd: 'Año, mes, día' },
   swappedDates: { right: 'Sí, es correcto', swapped: 'No, inviértalos' },
+  parentWord: { animal: 'Sí, un animal', remark: 'No, no se sabe cuál' },
   readInOrder: (heading, order) => `${heading} se lee como: ${order}`,
   leaveOut: 'No usar',
   addToNotes: 'Agregar a observaciones',

@@ -65,6 +65,8 @@ export const csvIssues: Messages['csvIssues'] = {
       `Este arete se repite en el archivo. Se enlaza con la fila ${parentRow}: revise que sea la correcta.`,
     parentLikeMark: () =>
       'Se lee como "sin dato", aunque un animal tiene este arete. Si es su padre o madre, elíjalo en el formulario.',
+    parentIsRecipient: () => 'Es la receptora, y no es pariente de este animal. Indique la madre genética.',
+    shornAtBirth: () => 'Es su fecha de nacimiento. Si el archivo es de animales, elija Animales arriba.',
     parentDiffers: ({ parentRow }) =>
       `Se enlaza con el animal del rebaño que tiene este arete, pero su sexo o nacimiento no coincide con la fila ${parentRow}. Revíselo.`,
     otherShearDate: ({ date }, { day }) =>

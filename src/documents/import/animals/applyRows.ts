@@ -31,9 +31,6 @@ export const draftIdentity = (id: string): AnimalIdentity => ({
   updatedAt: '',
 });
 
-export const ANIMAL_FIELDS = Object.keys(COLUMN_OF_FIELD) as (keyof AnimalFields)[];
-const PLAIN_FIELDS = ANIMAL_FIELDS.filter((field) => field !== 'category');
-
 /** On screen, which for the category is not always the stored value. */
 export function readsDifferently(
   field: keyof AnimalFields,
@@ -46,13 +43,6 @@ export function readsDifferently(
     : before[field] !== after[field];
 }
 
-export function isChanged(before: Animal, after: Animal, today: CalendarDay): boolean {
-  if (before === after) return false;
-  for (let i = 0; i < PLAIN_FIELDS.length; i++)
-    if (before[PLAIN_FIELDS[i]] !== after[PLAIN_FIELDS[i]]) return true;
-  return readsDifferently('category', before, after, today);
-}
-
 function fill(input: AnimalInput, fields: readonly FieldColumn[], index: number): AnimalInput {
   for (let i = 0; i < fields.length; i++) {
     const value = fields[i][1][index];
@@ -61,14 +51,15 @@ function fill(input: AnimalInput, fields: readonly FieldColumn[], index: number)
   return input;
 }
 
-/** The stored animal with the row's filled cells, or undefined if they say nothing new. */
+/** The stored animal with the row's filled cells, and the fields that they differ in; undefined if there is none. */
 function editOf(
   stored: Animal,
   fields: readonly FieldColumn[],
   index: number,
   context: ImportContext,
-): AnimalInput | undefined {
+): { input: AnimalInput; differing: OwnField[] } | undefined {
   let input: AnimalInput | undefined;
+  const differing: OwnField[] = [];
   let hasCurrency = false;
   let category: unknown = null;
   for (let i = 0; i < fields.length; i++) {
@@ -77,8 +68,9 @@ function editOf(
     if (value === null) continue;
     if (field === 'valueCurrency') hasCurrency = true;
     if (field === 'category') category = value;
-    if (value !== stored[field])
-      ((input ??= unchangedInput(stored)) as Record<OwnField, unknown>)[field] = value;
+    if (value === stored[field]) continue;
+    ((input ??= unchangedInput(stored)) as Record<OwnField, unknown>)[field] = value;
+    differing.push(field);
   }
   if (!input) return undefined;
 
@@ -88,7 +80,7 @@ function editOf(
     input.valueCurrency = context.preferences.currency;
   // A year that agrees with a known day must not replace it.
   if (stored.birthDate?.startsWith(input.birthDate!)) input.birthDate = stored.birthDate;
-  return input;
+  return { input, differing };
 }
 
 function reportIssues(reading: Reading, index: number, issues: AnimalIssues): void {
@@ -109,7 +101,10 @@ function reportIssues(reading: Reading, index: number, issues: AnimalIssues): vo
   }
 }
 
-/** Gives each row its animal, under the rules that need no other animal. Its links are still those of the herd. */
+/**
+ * Gives each row its animal, under the rules that need no other animal. Its links are still those of the herd, and it
+ * is the stored animal itself if no other field changes.
+ */
 export function applyRows(
   reading: Reading,
   fields: readonly FieldColumn[],
@@ -117,6 +112,7 @@ export function applyRows(
 ): void {
   const { rows, context } = reading;
   const { today, preferences } = context;
+  const check = (input: AnimalInput) => checkOwnFields(input, today);
   const statuses = fields.find(([field]) => field === 'reproStatus')?.[1];
 
   function complete(row: ImportRow, input: AnimalInput): void {
@@ -154,11 +150,14 @@ export function applyRows(
   function update(row: ImportRow, index: number, stored: Animal): void {
     if (hasError(row)) return;
     row.hasReproStatus = Boolean(statuses?.[index]);
-    const input = editOf(stored, fields, index, context);
-    if (!input) return void (row.animal = stored);
-    const issues = newIssues((edit: AnimalInput) => checkOwnFields(edit, today), input, stored);
-    if (hasIssues(issues)) reportIssues(reading, index, issues);
-    else complete(row, input);
+    const edit = editOf(stored, fields, index, context);
+    if (!edit) return void (row.animal = stored);
+    const issues = newIssues(check, edit.input, stored);
+    if (hasIssues(issues)) return reportIssues(reading, index, issues);
+    complete(row, edit.input);
+    // The rules may override a cell, as the age does a category.
+    if (!edit.differing.some((field) => readsDifferently(field, stored, row.animal!, today)))
+      row.animal = stored;
   }
 
   rows.forEach((row, index) => {

@@ -124,3 +124,16 @@ test('a reproductive word under Estado is an active animal in that state', async
   const { records } = await importFile('arete,raza,sexo,estado\nA,Suri,H,Preñada\nB,Suri,H,Vendida');
   expect(records).toMatchObject([{ status: 'Active', reproStatus: 'Pregnant' }, { status: 'Sold' }]);
 });
+
+test.each(['-', 'S/N', 'NN', 'sin dato', '#REF!'])('%s replaces no name and no note', async (mark) => {
+  const noted = Herd.of([female('A', null, null, { name: 'Killa', notes: 'Vacunada' })]);
+  expect(
+    (await importFile(`Arete,Observaciones,Nombre\nA,${mark},${mark}`, { herd: noted, answers })).outcomes,
+  ).toEqual(['unchanged']);
+});
+
+test('a row whose link was left out is already in the herd the second time', async () => {
+  const text = 'Arete,Raza,Sexo,Padre\nP,Suri,H,\nA,Suri,H,P';
+  const { outcomes, plan } = await importFile(text, { herd: (await importFile(text)).herd });
+  expect([outcomes, plan.offers.updates]).toEqual([['unchanged', 'unchanged'], 0]);
+});

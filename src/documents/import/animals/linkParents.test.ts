@@ -123,3 +123,44 @@ test('missing parents become one ancestor each, unless they can’t be told for 
     'parentMissing',
   ]);
 });
+
+test('a dam who is that row’s recipient is not linked', async () => {
+  const { animals, problems } = await importFile(
+    'Arete,Raza,Sexo,Madre,Receptora\nR,Suri,H,,\nC,Suri,H,R,r\nD,Suri,H,R,',
+  );
+  expect([animals.C.dam, animals.D.dam, problems]).toEqual([
+    null,
+    'R',
+    ['3 warning dam_tag parentIsRecipient'],
+  ]);
+});
+
+test.each(['SN', 'S-N', 'none', 'ignorado', 'varios'])('%s makes no one kin', async (mark) => {
+  const { records } = await read([`A,F,${mark},,`, `B,M,${mark},,`], { answers: { keepParents: 'yes' } });
+  expect(records.map(({ sireId }) => sireId)).toEqual([null, null]);
+});
+
+test('a word that would be the ancestor of several rows is asked about', async () => {
+  const rows = ['A,F,comprado,,', 'B,M,Comprado,,', 'C,M,P-1,,', 'D,M,P-1,,'];
+  const answers = { keepParents: 'yes' };
+  expect((await read(rows, { answers })).plan.questions).toMatchObject([{ text: 'comprado', rows: 2 }]);
+  const { plan } = await read(rows, { answers: { ...answers, 'sire_tag comprado': 'remark' } });
+  expect(plan.ancestors).toMatchObject([{ earTag: 'P-1' }]);
+});
+
+test.each([
+  ['Nro', 'Nro Padre'],
+  ['N°', 'No. padre'],
+  ['ID', 'Sire (ID)'],
+])('beside %s, %s is not looked up among ear tags', async (own, sire) => {
+  const { animals, plan } = await importFile(
+    `${own},Arete,Raza,Sexo,${sire}\n1,2,Suri,M,\n2,1,Suri,M,\n3,9,Suri,H,1`,
+  );
+  expect([animals[9].sire, plan.questions.at(-1).heading]).toEqual([null, sire]);
+});
+
+test('under a heading that spans two columns, the parent is the one with the tag', async () => {
+  const text = 'Arete,Raza,Sexo,Padre,\n,,,Color,Arete\nP1,Suri,M,,\nA,Suri,H,LF,P1';
+  const { animals, problems } = await importFile(text);
+  expect([animals.A.sire, problems]).toEqual(['P1', []]);
+});

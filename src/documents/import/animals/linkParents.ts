@@ -79,8 +79,8 @@ export function linkParents(linking: Linking): void {
   const { rows } = reading;
   const keepsParents = reading.questions.isChosen(KEEP_PARENTS);
 
-  function resolve({ tag, claim, stored, isMark }: NamedParent): Animal | ImportIssue {
-    if (isMark) return { code: 'parentLikeMark' };
+  function resolve({ tag, claim, stored, notKin }: NamedParent): Animal | ImportIssue {
+    if (notKin) return notKin;
     if (claim) return claim.row.animal ?? stored ?? { code: 'parentSkipped', parentRow: claim.row.rowNumber };
     if (stored) return stored;
     const standIn = missing.get(tagKey(tag))!;
@@ -89,6 +89,8 @@ export function linkParents(linking: Linking): void {
 
   for (const row of rows)
     if (row.problems.length > 0) row.problems = row.problems.filter((problem) => !isLinkProblem(problem));
+  // Links that each lead from a new animal to the herd or to an earlier row can't close a loop.
+  let canLoop = false;
   for (const role of PARENT_ROLES) {
     const field = PARENT_FIELD[role];
     parents[role].forEach((named, index) => {
@@ -98,10 +100,11 @@ export function linkParents(linking: Linking): void {
       const issue = 'code' in parent ? parent : checkParent(role, parent, row.animal.birthDate);
       if (issue) return dropLink(row, role, named, issue);
       setLink(row, role, (parent as Animal).id);
+      canLoop ||= row.stored !== undefined || (named.claim !== undefined && named.claim.index >= index);
       const doubt = named.claim?.doubt;
       if (doubt)
         row.problems.push({ level: 'warning', column: named.column, value: named.tag, issue: doubt });
     });
   }
-  unlinkLoops(linking);
+  if (canLoop) unlinkLoops(linking);
 }

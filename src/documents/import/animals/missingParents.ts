@@ -7,10 +7,7 @@ import { PARENT_SEX } from '@/models/parentRules';
 import type { Animal } from '@/models/types';
 
 import { draftIdentity } from './applyRows';
-import type { NamedParent, NamedParents } from './namedParents';
-
-const isMissing = (named: NamedParent | null): named is NamedParent =>
-  named !== null && !named.claim && !named.stored;
+import { isMissing, type NamedParents } from './namedParents';
 
 /**
  * For each parent that is neither in the herd nor in the file, by tag key: the paper ancestor that could stand

@@ -1,9 +1,12 @@
 import { isNoParentMark } from '@/documents/import/cells/words';
 import type { Reading } from '@/documents/import/importRow';
-import { readShown } from '@/documents/table/sheet';
-import { tagKey } from '@/models/earTag';
+import { KEEP_PARENTS, MAX_WORD_QUESTIONS } from '@/documents/import/questions';
+import { readShown, shownAt } from '@/documents/table/sheet';
+import { checkEarTag, tagKey } from '@/models/earTag';
 import type { ParentRole } from '@/models/enums';
+import { groupBy } from '@/models/groups';
 import type { Column } from '@/models/importColumns';
+import type { ImportIssue } from '@/models/importIssues';
 import type { Animal } from '@/models/types';
 
 import type { TagClaim } from './claimTags';
@@ -15,20 +18,61 @@ export interface NamedParent {
   /** Its row, if it has one. */
   claim: TagClaim | undefined;
   stored: Animal | undefined;
-  /** A mark for "none" that is also some animal's tag. */
-  isMark: boolean;
+  /** Why it is never linked, though it may be some animal's tag. */
+  notKin: ImportIssue | undefined;
 }
 
 /** For each role, the parent that each row names. */
 export type NamedParents = Record<ParentRole, (NamedParent | null)[]>;
 
 /** These can be real tags, but where no animal has one they only fill the cell. */
-const NONE_UNLESS_A_TAG = /^(n\.?d|s\.?[adn]|x+|0+|no|s[ií]|yes|ningun[oa])\.?$/i;
+const NONE_UNLESS_A_TAG = /^(n\.?d|s\.?[admp]|x+|0+|no|s[ií]|yes|unk|desc|varios|ningun[oa])\.?$/i;
 
-export function readNamedParents(
-  { sheet, header, rows, context }: Reading,
-  claims: Map<string, TagClaim>,
-): NamedParents {
+export const isMissing = (named: NamedParent | null): named is NamedParent =>
+  named !== null && !named.claim && !named.stored && !named.notKin;
+
+function withoutRecipients({ sheet, header }: Reading, dams: NamedParents['dam']): NamedParents['dam'] {
+  if (header.recipient === undefined) return dams;
+  const recipients = shownAt(sheet, header.recipient);
+  return dams.map((dam, index) =>
+    dam && tagKey(dam.tag) === tagKey(recipients[index])
+      ? { ...dam, notKin: { code: 'parentIsRecipient' } }
+      : dam,
+  );
+}
+
+/** A word such as "comprado" would become an ancestor, and make half siblings of its rows. So each is asked about. */
+function withoutRemarks({ header, questions }: Reading, parents: NamedParents['dam']): NamedParents['dam'] {
+  if (!questions.isChosen(KEEP_PARENTS)) return parents;
+  const words = groupBy(
+    parents.filter(isMissing).filter(({ tag }) => !/\d/.test(tag) && !checkEarTag(tag)),
+    ({ tag }) => tagKey(tag),
+  );
+  const remarks = [...words]
+    .filter(([, uses]) => uses.length > 1)
+    .sort(([, a], [, b]) => b.length - a.length)
+    .slice(0, MAX_WORD_QUESTIONS)
+    .filter(([key, uses]) => {
+      const [{ tag: text, column }] = uses;
+      const subject = { heading: header.headings[header.positions[column]!], text, rows: uses.length };
+      const choices = ['animal', 'remark'];
+      return (
+        questions.ask({
+          id: `${column} ${key}`,
+          kind: 'parentWord',
+          choices,
+          assumed: 'animal',
+          ...subject,
+        }) === 'remark'
+      );
+    })
+    .map(([key]) => key);
+  return parents.map((parent) => (parent && remarks.includes(tagKey(parent.tag)) ? null : parent));
+}
+
+export function readNamedParents(reading: Reading, claims: Map<string, TagClaim>): NamedParents {
+  const { sheet, header, rows, context } = reading;
+
   function namedIn(column: Column): (NamedParent | null)[] {
     const position = header.positions[column];
     if (position === undefined) return rows.map(() => null);
@@ -38,13 +82,14 @@ export function readNamedParents(
       const stored = claim ? claim.row.stored : context.herd.withTag(tag);
       if (!claim && !stored && NONE_UNLESS_A_TAG.test(tag)) return null;
       const isMark = isNoParentMark(tag);
-      return isMark && !stored && !claim?.row.animal ? null : { tag, column, claim, stored, isMark };
+      if (isMark && !stored && !claim?.row.animal) return null;
+      return { tag, column, claim, stored, notKin: isMark ? { code: 'parentLikeMark' } : undefined };
     });
   }
 
-  const dam = namedIn('dam_tag');
+  const dam = withoutRecipients(reading, namedIn('dam_tag'));
   if (header.positions.genetic_dam !== undefined) {
-    namedIn('genetic_dam').forEach((genetic, index) => genetic && !genetic.isMark && (dam[index] = genetic));
+    namedIn('genetic_dam').forEach((genetic, index) => genetic && !genetic.notKin && (dam[index] = genetic));
   }
-  return { sire: namedIn('sire_tag'), dam };
+  return { sire: withoutRemarks(reading, namedIn('sire_tag')), dam: withoutRemarks(reading, dam) };
 }

@@ -1,10 +1,11 @@
 import { addError, type Reading } from '@/documents/import/importRow';
 import { UPDATE } from '@/documents/import/questions';
 import { skipShiftedRows } from '@/documents/import/rowShapes';
-import { BREEDS, type Breed } from '@/models/enums';
+import { BREEDS, PARENT_ROLES, type Breed } from '@/models/enums';
+import { checkParent } from '@/models/parentRules';
 import type { Animal } from '@/models/types';
 
-import { applyRows, isChanged } from './applyRows';
+import { applyRows } from './applyRows';
 import { skipAgainstKin, skipAgainstRecords } from './checkUpdates';
 import { claimTags, type TagClaim } from './claimTags';
 import { linkParents } from './linkParents';
@@ -14,7 +15,7 @@ import { readFields } from './readFields';
 
 /** Counts what an update would do and, unless it is chosen, takes the herd's own animals out of the import. */
 function offerUpdates(reading: Reading, parents: NamedParents): void {
-  const { rows, offers, questions, context } = reading;
+  const { rows, offers, questions } = reading;
   const isUpdating = questions.isChosen(UPDATE);
   rows.forEach((row, index) => {
     const { stored, animal } = row;
@@ -24,17 +25,20 @@ function offerUpdates(reading: Reading, parents: NamedParents): void {
     for (let side = 0; side < 2; side++) {
       const named = side === 0 ? parents.sire[index] : parents.dam[index];
       const current = side === 0 ? stored.sireId : stored.damId;
-      if (!named || named.isMark || named.stored?.id === current) continue;
-      const isFound = Boolean(named.stored ?? named.claim?.row.animal);
+      if (!named || named.notKin || named.stored?.id === current) continue;
+      const parent = named.claim?.row.animal ?? named.stored;
+      // A link that would be left out again is no difference from the herd.
+      if (parent && (parent.id === stored.id || checkParent(PARENT_ROLES[side], parent, animal.birthDate)))
+        continue;
+      const isFound = Boolean(parent);
       isRelinked ||= isFound;
       namesMissingParent ||= !isFound;
       if (current === null && (isFound || !named.claim)) offers.restoredLinks++;
     }
-    const isEdited = isChanged(stored, animal, context.today);
+    const isEdited = animal !== stored;
     if (isEdited || isRelinked || namesMissingParent) offers.updates++;
     if (isUpdating) {
       if (isEdited) row.outcome = 'updated';
-      else row.animal = stored;
       return;
     }
 
@@ -65,7 +69,7 @@ function askForBreed({ header, rows, questions, sheet }: Reading): Breed | null 
 
 /** Settles what each row does to the herd, and returns the paper ancestors that the rows need. */
 export async function planAnimals(reading: Reading, intoNotes: readonly number[]): Promise<Animal[]> {
-  const { rows, offers, questions, context } = reading;
+  const { rows, offers, questions } = reading;
   const breed = askForBreed(reading);
   const fields = readFields(reading, intoNotes);
   skipShiftedRows(reading);
@@ -86,7 +90,8 @@ export async function planAnimals(reading: Reading, intoNotes: readonly number[]
     if (!animal) continue;
     if (!stored) row.outcome = 'added';
     else if (row.outcome !== 'updated')
-      row.outcome = isChanged(stored, animal, context.today) ? 'updated' : 'unchanged';
+      row.outcome =
+        animal.sireId === stored.sireId && animal.damId === stored.damId ? 'unchanged' : 'updated';
   }
 
   const ancestors = [...missing.values()].filter((standIn): standIn is Animal => !('code' in standIn));

@@ -2,7 +2,7 @@ import { readAmounts } from '@/documents/import/cells/amountColumn';
 import { readDates, readDays } from '@/documents/import/cells/dateColumn';
 import { readMeasures } from '@/documents/import/cells/measureColumn';
 import { readWords } from '@/documents/import/cells/wordColumn';
-import { isUnknownMark, meaningOf } from '@/documents/import/cells/words';
+import { isFormulaError, isUnknownMark, meaningOf } from '@/documents/import/cells/words';
 import { valuesOf, type Reading } from '@/documents/import/importRow';
 import { readShown, shownAt } from '@/documents/table/sheet';
 import { colorSpeller } from '@/i18n/colors';
@@ -17,7 +17,20 @@ export type OwnField = Exclude<keyof AnimalInput, 'earTag' | 'sireId' | 'damId'>
 /** A field with its value in each row, or null where the cell gives none. */
 export type FieldColumn = [field: OwnField, values: readonly unknown[]];
 
-const NO_NAME = /^[-–—?]*$/;
+const isMark = (text: string) => isUnknownMark(text) || isFormulaError(text);
+
+/** A mark of letters alone, such as "Na", may be a new animal's name. No mark replaces a name. */
+function readNames({ sheet, rows }: Reading, position: number): (string | null)[] {
+  const marks = new Set<string | null>();
+  const names = readShown(sheet, position, (cell) => {
+    if (!isMark(cell)) return singleLine(cell) || null;
+    marks.add(cell);
+    return /^\p{L}+$/u.test(cell) ? cell : null;
+  });
+  return marks.size > 0
+    ? names.map((name, index) => (rows[index].stored && marks.has(name) ? null : name))
+    : names;
+}
 
 /** Further columns add their lines to the notes, be those the file's or the herd's. */
 function readNotes({ sheet, header, rows }: Reading, intoNotes: readonly number[]): (string | null)[] {
@@ -26,7 +39,7 @@ function readNotes({ sheet, header, rows }: Reading, intoNotes: readonly number[
     shownAt(sheet, position).map((cell) => cell && `${header.headings[position]}: ${cell}`),
   );
   return rows.map(({ stored }, index) => {
-    const notes = own[index] || (stored?.notes ?? '');
+    const notes = own[index] && !(stored && isMark(own[index])) ? own[index] : (stored?.notes ?? '');
     const added = others
       .map((cells) => cells[index])
       .filter((line) => !`\n${notes}\n`.includes(`\n${line}\n`));
@@ -49,6 +62,17 @@ function withWethers(
     : categories;
 }
 
+/** A status of "Preñada" is a reproductive one too. */
+function withStatusWords({ sheet, header }: Reading, stated?: readonly unknown[]): readonly unknown[] {
+  if (stated && !stated.includes(null)) return stated;
+  const implied = readShown(
+    sheet,
+    header.positions.status!,
+    (cell) => meaningOf('repro_status', cell) ?? null,
+  );
+  return stated?.map((word, index) => word ?? implied[index]) ?? implied;
+}
+
 /** The fields that the file has, read column by column. */
 export function readFields(reading: Reading, intoNotes: readonly number[]): FieldColumn[] {
   const { sheet, header, context } = reading;
@@ -58,19 +82,13 @@ export function readFields(reading: Reading, intoNotes: readonly number[]): Fiel
     const position = positions[COLUMN_OF_FIELD[field]];
     if (position !== undefined) fields[field] = valuesAt(position);
   }
-  const texts = (readText: (cell: string) => string | null) => (position: number) =>
-    readShown(sheet, position, readText);
   const spellColor = colorSpeller(context.preferences.fiberColors);
 
-  read(
-    'name',
-    texts((cell) => (NO_NAME.test(cell) ? null : singleLine(cell))),
-  );
+  read('name', (position) => readNames(reading, position));
   read('breed', () => readWords(reading, 'breed'));
   read('sex', () => readWords(reading, 'sex'));
-  read(
-    'fiberColor',
-    texts((cell) => (cell === '' || isUnknownMark(cell) ? null : spellColor(cell))),
+  read('fiberColor', (position) =>
+    readShown(sheet, position, (cell) => (cell === '' || isMark(cell) ? null : spellColor(cell))),
   );
   read('birthDate', () => readDates(reading, 'birth_date'));
   read('birthWeightKg', () => {
@@ -92,12 +110,7 @@ export function readFields(reading: Reading, intoNotes: readonly number[]): Fiel
   // A row with a sex is a herd animal's, also where an earlier sheet left a paper ancestor in its place.
   if (reading.rows.some(({ stored }) => stored?.isAncestorOnly))
     fields.isAncestorOnly ??= fields.sex?.map((sex) => (sex ? false : null));
-  if (fields.status)
-    fields.reproStatus ??= readShown(
-      sheet,
-      positions.status!,
-      (cell) => meaningOf('repro_status', cell) ?? null,
-    );
+  if (fields.status) fields.reproStatus = withStatusWords(reading, fields.reproStatus);
   if (fields.sex) fields.category = withWethers(reading, fields.category);
   if (positions.notes !== undefined || intoNotes.length > 0) fields.notes = readNotes(reading, intoNotes);
   return Object.entries(fields).filter(([, values]) => values) as FieldColumn[];

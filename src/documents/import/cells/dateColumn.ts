@@ -7,7 +7,7 @@ import { DATE_ORDERS, type DateOrder } from '@/models/importIssues';
 import { memoize } from '@/models/memoize';
 import type { BirthDate, CalendarDay } from '@/models/types';
 
-import { ISO_DATE, readDateText, type DateByOrder, type WrittenDate } from './dateText';
+import { ISO_DATE, orderInHeading, readDateText, type DateByOrder, type WrittenDate } from './dateText';
 
 /** One slip of the hand must not decide a column. */
 const PROOFS_FOR_EACH_AGAINST = 3;
@@ -42,7 +42,14 @@ function mendHalfConverted(
 ): void {
   const { sheet, header, questions } = reading;
   const position = header.positions[column]!;
-  if (!sheet.typedCell || open.length === 0 || open.some(({ dmy, mdy }) => dmy && mdy)) return;
+  if (!sheet.typedCell || open.length === 0) return;
+  // Excel leaves a date with points as text in any case.
+  const wasConvertible = (date: WrittenDate, index: number) =>
+    hasOrders(date) &&
+    date.byOrder.dmy &&
+    date.byOrder.mdy &&
+    !sheet.rows[index].cells[position].includes('.');
+  if (written.some(wasConvertible) || open.every(({ dmy, mdy }) => dmy && mdy)) return;
   const typed = [...written.keys()].filter(
     (index) => sheet.typedCell!(sheet.rows[index], position)?.number === null,
   );
@@ -72,7 +79,8 @@ export function readDates(reading: Reading, column: Column): (BirthDate | null)[
   const thisYear = parseInt(context.today, 10);
   const cells = cellsAt(sheet, position);
   if (cells.every((cell) => cell === '' || ISO_DATE.test(cell))) return cells.map((cell) => cell || null);
-  const written = cells.map(memoize((cell) => readDateText(cell, thisYear)));
+  const stated = orderInHeading(header.headings[position]);
+  const written = cells.map(memoize((cell) => readDateText(cell, thisYear, stated)));
 
   const open = written
     .filter(hasOrders)
@@ -89,7 +97,7 @@ export function readDates(reading: Reading, column: Column): (BirthDate | null)[
       text: cells[written.findIndex((date) => hasOrders(date) && date.byOrder === open[0])],
       rows: open.length,
       choices,
-      assumed: provenOrder(open, choices),
+      assumed: provenOrder(open, choices) ?? choices.find((choice) => choice === stated),
     });
 
   mendHalfConverted(reading, column, written, open);

@@ -48,12 +48,18 @@ export function looksLikeExcelDate(tag: string): boolean {
   return name === undefined ? match !== null : monthNumber(name.toLowerCase()) > 0;
 }
 
+/** The order that a heading spells out, as in "Nacimiento (aa/mm/dd)". */
+export function orderInHeading(heading: string): DateOrder | undefined {
+  const letters = /\b([dmya])\1*[-/.]([dm])\2*[-/.]([dya])\3*\b/.exec(heading.toLowerCase())?.slice(1);
+  return DATE_ORDERS.find((order) => order === letters?.join('').replace('a', 'y'));
+}
+
 /** What three numbers mean in each order that fits them. */
 export type DateByOrder = Partial<Record<DateOrder, CalendarDay>>;
 
 export type WrittenDate = CellReading<BirthDate> | { byOrder: DateByOrder };
 
-export function readDateText(cell: string, thisYear: number): WrittenDate {
+export function readDateText(cell: string, thisYear: number, stated?: DateOrder): WrittenDate {
   if (ISO_DATE.test(cell)) return cell;
   if (cell === '' || isUnknownMark(cell)) return null;
 
@@ -70,7 +76,7 @@ export function readDateText(cell: string, thisYear: number): WrittenDate {
   let parts = THREE_NUMBERS.exec(text);
   if (parts) {
     const [, a, mark, b, c] = parts;
-    const canBeYearFirst = mark === '-' && a.length === 2 && c.length === 2;
+    const canBeYearFirst = (mark === '-' || stated === 'ymd') && a.length === 2 && c.length === 2;
     const readings = { dmy: join(c, b, a), mdy: join(c, a, b), ymd: canBeYearFirst ? join(a, b, c) : null };
     const byOrder: DateByOrder = {};
     for (const order of DATE_ORDERS) {

@@ -1,5 +1,5 @@
 import { valuesOf, type CellReading, type Reading } from '@/documents/import/importRow';
-import { LEAVE_OUT } from '@/documents/import/questions';
+import { LEAVE_OUT, MAX_WORD_QUESTIONS } from '@/documents/import/questions';
 import { readShown, shownAt } from '@/documents/table/sheet';
 import { english } from '@/i18n/en';
 import { wordLabels } from '@/i18n/labels';
@@ -9,9 +9,6 @@ import { memoize } from '@/models/memoize';
 import { wordKey } from '@/models/text';
 
 import { isAmbiguousStatus, isUnknownMark, meaningOf } from './words';
-
-/** Beyond this many, the column is not what its heading says. */
-const MAX_QUESTIONS = 20;
 
 /** A column of words as stored values. It asks once about each word that it does not know. */
 export function readWords<Value extends string>(reading: Reading, column: WordColumn): (Value | null)[] {
@@ -40,7 +37,7 @@ export function readWords<Value extends string>(reading: Reading, column: WordCo
   const answers = new Map(
     [...unknown]
       .sort(([, a], [, b]) => b.rows - a.rows)
-      .slice(0, MAX_QUESTIONS)
+      .slice(0, MAX_WORD_QUESTIONS)
       .map(([key, word]) => [
         key,
         questions.ask({ id: `${column} ${key}`, kind: 'word', column, heading, choices, ...word }),

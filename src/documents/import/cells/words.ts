@@ -60,7 +60,7 @@ export function isAmbiguousStatus(text: string): boolean {
 }
 
 const UNKNOWN_MARK =
-  /^([-–—]+|\?+|#?n\/[ad]|na|nn|s\/[adfn]|null|unknown|desconocid[oa]|sin(arete|datos?|registro))$/;
+  /^([-–—]+|\?+|#?n\/[ad]|na|[ns][-/]?n|s\/[adf]|null|none|unknown|(desconoci|ignora)d[oa]|sin(arete|datos?|registro|nombre))$/;
 const HAS_DIGIT = /\d/;
 
 /** A mark written in place of something not known. */
@@ -70,4 +70,9 @@ export function isUnknownMark(text: string): boolean {
 
 export function isNoParentMark(text: string): boolean {
   return text === '0' || isUnknownMark(text);
+}
+
+/** What a broken formula shows, such as #REF! or #¡VALOR!. */
+export function isFormulaError(text: string): boolean {
+  return /^#[¡¿]?[A-Z/0]+[!?]$/.test(text);
 }

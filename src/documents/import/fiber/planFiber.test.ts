@@ -84,3 +84,11 @@ test('a result dated some days after the fleece warns of a second shearing', asy
     '2 warning shear_date otherShearDate',
   ]);
 });
+
+test('a herd’s own sheet with a micron column adds no shearing the second time', async () => {
+  const born = Herd.of([female('A', null, null, { birthDate: '2020-02-03' })]);
+  expect((await read('Arete,Raza,Sexo,Padre,Finura\nA,Huacaya,H,,21')).outcomes).toEqual(['unchanged']);
+  expect(
+    (await read('Arete,Raza,Sexo,Fecha,Finura\nA,Huacaya,H,2020-02-03,21', { herd: born })).problems,
+  ).toEqual(['2 error shear_date shornAtBirth']);
+});

@@ -54,6 +54,8 @@ export async function planFiber(reading: Reading): Promise<void> {
       return addError(reading, index, 'ear_tag', { code: row.earTag === '' ? 'required' : 'tagUnknown' });
     if (hasError(row)) return;
     const shearDate = dates[index] ?? '';
+    if (shearDate === animal.birthDate)
+      return addError(reading, index, 'shear_date', { code: 'shornAtBirth' });
     const measures = recordOf(FIBER_MEASURES, (measure) => columns[measure][index] ?? null);
     const given: FiberRecord = {
       id: `row ${rowNumber}`,

@@ -1,0 +1,63 @@
+// Which of a file's sheets is read, and as what.
+
+import { shownAt, type Sheet } from '@/documents/table/sheet';
+import { english } from '@/i18n/en';
+import { spanish } from '@/i18n/es';
+import type { Currency } from '@/models/enums';
+import type { Herd } from '@/models/herd';
+import { COLUMN_OF_MEASURE, IMPORT_KINDS, type Column, type ImportKind } from '@/models/importColumns';
+
+import { readHeader, type Header } from './header';
+import { SHEET, type Questions } from './questions';
+import { withSubheadings } from './rowShapes';
+
+const NEVER_FROM_A_LAB: readonly Column[] = ['sire_tag', 'dam_tag', 'status', 'repro_status', 'value'];
+
+/** The export's sheet of condition scores, which no import reads. */
+const isExportedScores = ({ headings }: Header) =>
+  [english, spanish].some(({ field }) => headings[2] === field.score);
+
+/** Those with an ear tag column or, if none has one, all. The first with the most known columns is assumed. */
+export function chooseSheet(
+  sheets: readonly Sheet[],
+  currency: Currency,
+  questions: Questions,
+): { sheet: Sheet; header: Header } {
+  const all = sheets
+    .map((sheet) => withSubheadings(sheet, currency))
+    .map((sheet) => ({ sheet, header: readHeader(sheet.headings, currency) }));
+  const tagged = all.filter(
+    ({ header }) => header.positions.ear_tag !== undefined && !isExportedScores(header),
+  );
+  const candidates = tagged.length > 0 ? tagged : all;
+  const known = ({ header }: (typeof all)[number]) => Object.keys(header.positions).length;
+  const best = candidates.reduce((sofar, next) => (known(next) > known(sofar) ? next : sofar));
+  if (candidates.length === 1) return best;
+  const choices = candidates.map(({ sheet }) => sheet.name);
+  const name = questions.ask({ id: SHEET, kind: 'sheet', rows: 0, choices, assumed: best.sheet.name });
+  return candidates[choices.indexOf(name!)];
+}
+
+export function chooseKind(
+  sheet: Sheet,
+  { positions }: Header,
+  herd: Herd,
+  questions: Questions,
+): ImportKind {
+  const hasMeasure = Object.values(COLUMN_OF_MEASURE).some((column) => positions[column] !== undefined);
+  const isMostlyInHerd = () =>
+    positions.ear_tag !== undefined &&
+    shownAt(sheet, positions.ear_tag).filter((tag) => herd.withTag(tag)).length * 2 > sheet.rows.length;
+  const canBeAnimals = positions.sex !== undefined;
+  // Without a known measure it may still be a lab's file, under headings of its own.
+  if (
+    !hasMeasure &&
+    (canBeAnimals || Object.keys(positions).length === sheet.headings.length || !isMostlyInHerd())
+  )
+    return 'animals';
+  // Or a herd's own sheet with a micron column would turn into lab results the second time.
+  const isHerdSheet =
+    positions.shear_date === undefined && NEVER_FROM_A_LAB.some((column) => positions[column] !== undefined);
+  const assumed = hasMeasure && (!canBeAnimals || (!isHerdSheet && isMostlyInHerd())) ? 'fiber' : 'animals';
+  return questions.ask({ id: 'importKind', kind: 'importKind', rows: 0, choices: IMPORT_KINDS, assumed })!;
+}
