@@ -1,5 +1,5 @@
 import { animalSheet } from '@/documents/sheet/animalSheet';
-import { matingsOfDam, openMatings } from '@/models/breeding/matings';
+import { openMatingsOfDam } from '@/models/breeding/matings';
 import type { Animal } from '@/models/types';
 import { printPage, sharePdf } from '@/platform/print';
 import { offspringFiber } from '@/selectors/history';
@@ -21,7 +21,7 @@ export function useAnimalSheet(animal: Animal): { isBusy: boolean; exportPdf(): 
     const { herd, settings, today } = context;
     const conditionEntries = await readFor(context, 'conditionEntries', animal.id);
     const fiberRecords = await readFor(context, 'fiberRecords', animal.id);
-    const matings = matingsOfDam(animal, await readFor(context, 'matings', animal.id), today);
+    const openMatings = openMatingsOfDam(animal, await readFor(context, 'matings', animal.id), today);
     const born = herd.offspringOf(animal.id);
     const offspring = offspringFiber(
       born,
@@ -32,7 +32,7 @@ export function useAnimalSheet(animal: Animal): { isBusy: boolean; exportPdf(): 
     );
     const sheet = animalSheet({
       animal,
-      openMatings: openMatings(matings),
+      openMatings,
       offspring,
       herd,
       conditionEntries,

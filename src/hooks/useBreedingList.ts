@@ -7,7 +7,7 @@ import { recordOf } from '@/models/recordOf';
 import type { CalendarDay } from '@/models/types';
 import {
   breedingWork,
-  mayBeCarrying,
+  carryingDamIds,
   WORK_PARTS,
   type WorkItem,
   type WorkPart,
@@ -51,7 +51,7 @@ export function useBreedingList(wanted?: { part: WorkPart }): BreedingList | Fai
   const herd = useHerd();
   const toast = useToast();
   const locale = useLocale();
-  const carrying = useMemo(() => herd.animals.filter(mayBeCarrying).map(({ id }) => id), [herd]);
+  const carrying = useMemo(() => carryingDamIds(herd), [herd]);
   const matings = useRecordsOf('matings', carrying);
   const plans = useAllRecords('plannedSires');
   const today = currentDay();

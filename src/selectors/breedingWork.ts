@@ -1,10 +1,10 @@
 import { isOnFarm, takesBredDate } from '@/models/animalRules';
-import { CHECK_FROM_DAYS, LONGEST_GESTATION, matingsOfDam, openMatings } from '@/models/breeding/matings';
+import { CHECK_FROM_DAYS, LONGEST_GESTATION, openMatingsOfDam } from '@/models/breeding/matings';
 import { daysAfter, daysBetween } from '@/models/dates';
-import { Herd, type HerdEntry } from '@/models/herd';
+import { sortByNumber } from '@/models/groups';
+import type { Herd, HerdEntry } from '@/models/herd';
 import { recordOf } from '@/models/recordOf';
-import { compareText } from '@/models/text';
-import type { Animal, ByAnimal, CalendarDay, Mating, PlannedSire } from '@/models/types';
+import type { ByAnimal, CalendarDay, Mating, PlannedSire } from '@/models/types';
 
 export const WORK_PARTS = ['toMate', 'toCheck', 'due'] as const;
 export type WorkPart = (typeof WORK_PARTS)[number];
@@ -23,13 +23,20 @@ export function isLongOverdue({ date }: Mating, today: CalendarDay): boolean {
   return date !== null && daysBetween(date, today) > LONGEST_GESTATION;
 }
 
-/** Only such a dam can have an open mating. */
-export function mayBeCarrying(animal: Animal): boolean {
-  return takesBredDate(animal.reproStatus) && isOnFarm(animal);
+/** Only these dams can have an open mating. */
+export function carryingDamIds({ animals }: Herd): string[] {
+  return animals
+    .filter((animal) => animal.sex === 'F' && takesBredDate(animal.reproStatus) && isOnFarm(animal))
+    .map(({ id }) => id);
 }
 
 /** Oldest mating first, and those without a date last. */
-const byMatingDate = (a: WorkItem, b: WorkItem) => compareText(a.mating?.date ?? '~', b.mating?.date ?? '~');
+const byMatingDate = (items: readonly WorkItem[]) =>
+  sortByNumber(items, ({ mating }) => (mating?.date ? Date.parse(mating.date) : Infinity));
+
+function itemOf(entry: HerdEntry, part: WorkPart, mating?: Mating, planned?: PlannedSire): WorkItem {
+  return { animal: entry.animal, order: entry.order, searchText: entry.searchText, part, mating, planned };
+}
 
 export function breedingWork(
   herd: Herd,
@@ -43,32 +50,29 @@ export function breedingWork(
     (days) => daysAfter(today, -days),
   );
 
-  for (const { animal, order, searchText } of herd.members) {
+  const { members } = herd;
+  for (let i = 0; i < members.length; i++) {
+    const entry = members[i];
+    const { animal } = entry;
     if (animal.sex !== 'F' || animal.status !== 'Active') continue;
-    const isCarrying = mayBeCarrying(animal);
-    if (!isCarrying && !plans.has(animal.id)) continue;
-    const item = (part: WorkPart, mating?: Mating, planned?: PlannedSire) => ({
-      animal,
-      order,
-      searchText,
-      part,
-      mating,
-      planned,
-    });
-    const open = isCarrying ? openMatings(matingsOfDam(animal, matings.get(animal.id) ?? [], today)) : [];
+    const isCarrying = takesBredDate(animal.reproStatus);
+    const planned = plans.get(animal.id)?.[0];
+    if (!isCarrying && !planned) continue;
+    const open = isCarrying ? openMatingsOfDam(animal, matings.get(animal.id) ?? [], today) : [];
     for (const mating of open) {
       const { date, result } = mating;
-      if (result === 'pregnant' || (date !== null && date <= dueBy)) work.due.push(item('due', mating));
+      if (result === 'pregnant' || (date !== null && date <= dueBy))
+        work.due.push(itemOf(entry, 'due', mating));
       if (result === 'unchecked' && (date === null || (date <= checkBy && date >= overdueBy)))
-        work.toCheck.push(item('toCheck', mating));
+        work.toCheck.push(itemOf(entry, 'toCheck', mating));
     }
-    const planned = plans.get(animal.id)?.find(({ damId }) => damId === animal.id);
+    if (!planned) continue;
     const pregnancy = open.find(({ result }) => result === 'pregnant') ?? open[0];
-    if (planned) (pregnancy ? stillPregnant : work.toMate).push(item('toMate', pregnancy, planned));
+    (pregnancy ? stillPregnant : work.toMate).push(itemOf(entry, 'toMate', pregnancy, planned));
   }
   return {
-    toMate: work.toMate.concat(stillPregnant.sort(byMatingDate)),
-    toCheck: work.toCheck.sort(byMatingDate),
-    due: work.due.sort(byMatingDate),
+    toMate: work.toMate.concat(byMatingDate(stillPregnant)),
+    toCheck: byMatingDate(work.toCheck),
+    due: byMatingDate(work.due),
   };
 }

@@ -18,13 +18,25 @@ export interface MenuItem {
   onPress(): void;
 }
 
+interface Props {
+  label: string;
+  items: readonly MenuItem[];
+  onOpen(): void;
+}
+
 /** A three-dot button, named by `label`, that opens a list of actions. */
-export function Menu({ label, items }: { label: string; items: readonly MenuItem[] }): ReactElement {
+export function Menu({ label, items, onOpen }: Props): ReactElement {
   const [isOpen, setOpen] = useState(false);
   const close = useCallback(() => setOpen(false), []);
+
+  function open(): void {
+    setOpen(true);
+    onOpen();
+  }
+
   return (
     <View>
-      <IconButton icon="dots-vertical" label={label} onPress={() => setOpen(true)} />
+      <IconButton icon="dots-vertical" label={label} onPress={open} />
       {isOpen && <OpenMenu items={items} onClose={close} />}
     </View>
   );

@@ -9,6 +9,7 @@ export const MAX_BACKUP_MEGABYTES = 40;
 export const MAX_BACKUP_BYTES = MAX_BACKUP_MEGABYTES * 2 ** 20;
 const MAX_UNPACKED_BYTES = 200 * 2 ** 20;
 
+const MAX_UNCOMPRESSED_BYTES = 10 * 2 ** 20;
 /** Higher levels take longer and gain next to nothing on ids. */
 export const COMPRESSION_LEVEL = 2;
 
@@ -23,14 +24,13 @@ export function startsAsBackup(bytes: Uint8Array): boolean {
   return String.fromCharCode(...bytes.subarray(FIRST_NAME_AT, FIRST_NAME_AT + BOOK.length)) === BOOK;
 }
 
-export function packBackup(contents: object): Uint8Array {
+/** Compressing takes most of the time, so a file that stays on the phone goes without, unless it is large. */
+export function packBackup(contents: object, { staysOnPhone = false } = {}): Uint8Array {
   const book = utf8fromString(JSON.stringify(contents));
   const checksum = utf8fromString(String(crc32(book)));
+  const level = staysOnPhone && book.length <= MAX_UNCOMPRESSED_BYTES ? 0 : COMPRESSION_LEVEL;
   // A zip can't hold a date before 1980, which a phone's clock can show.
-  const bytes = zipSync(
-    { [BOOK]: book, [CHECKSUM]: checksum },
-    { level: COMPRESSION_LEVEL, mtime: '2000-06-15' },
-  );
+  const bytes = zipSync({ [BOOK]: book, [CHECKSUM]: checksum }, { level, mtime: '2000-06-15' });
   if (book.length > MAX_UNPACKED_BYTES || bytes.length > MAX_BACKUP_BYTES) {
     throw new Error('The herd book is too large for a backup');
   }

@@ -84,7 +84,7 @@ export function isReplacedBy(mating: Mating, later: Mating): boolean {
 
 /** Those that may still bring a cria, oldest first. */
 export function openMatings(matings: readonly Mating[]): Mating[] {
-  const sorted = oldestFirst(matings);
+  const sorted = matings.length > 1 ? oldestFirst(matings) : matings;
   return sorted.filter(
     (mating, index) =>
       (mating.result === 'pregnant' || mating.result === 'unchecked') &&
@@ -109,21 +109,25 @@ export function blankMating(id: string, damId: string, statusBefore: ReproStatus
   };
 }
 
-/** Her own matings among these, and one more if she was set to Bred or Pregnant without any. */
-export function matingsOfDam(dam: Animal, records: readonly Mating[], today: CalendarDay): Mating[] {
-  const own = records.filter(({ damId }) => damId === dam.id);
-  if (!takesBredDate(dam.reproStatus) || openMatings(own).length > 0) return own;
+/** The mating that a dam's own fields tell of, if she was set to Bred or Pregnant. */
+function notedMatings(dam: Animal, today: CalendarDay): Mating[] {
+  if (!takesBredDate(dam.reproStatus)) return [];
   const result = dam.reproStatus === 'Pregnant' ? 'pregnant' : 'unchecked';
   // Without a date of its own, it counts as her latest.
-  return [
-    ...own,
-    {
-      ...blankMating(NOTED, dam.id, 'Open'),
-      date: dam.bredDate,
-      result,
-      resultDate: dam.bredDate && result === 'unchecked' ? null : today,
-    },
-  ];
+  const resultDate = dam.bredDate && result === 'unchecked' ? null : today;
+  return [{ ...blankMating(NOTED, dam.id, 'Open'), date: dam.bredDate, result, resultDate }];
+}
+
+/** Her own matings among these, and the noted one if none is open. */
+export function matingsOfDam(dam: Animal, records: readonly Mating[], today: CalendarDay): Mating[] {
+  const own = records.filter(({ damId }) => damId === dam.id);
+  return openMatings(own).length > 0 ? own : own.concat(notedMatings(dam, today));
+}
+
+/** The open ones among those. */
+export function openMatingsOfDam(dam: Animal, records: readonly Mating[], today: CalendarDay): Mating[] {
+  const open = openMatings(records.filter(({ damId }) => damId === dam.id));
+  return open.length > 0 ? open : openMatings(matingsOfDam(dam, records, today));
 }
 
 /** Undefined if no mating is open, when the breeder's own choice stands. */

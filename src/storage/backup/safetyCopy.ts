@@ -15,7 +15,7 @@ export async function writeSafetyCopy(
   reason: UndoReason,
 ): Promise<SafetyCopy> {
   const name = context.createId();
-  const bytes = writeBackup(await gatherBook(context));
+  const bytes = writeBackup(await gatherBook(context), { staysOnPhone: true });
   await files.write(name, bytes);
   if ((await files.read(name)).length !== bytes.length) throw new Error('No space left for the safety copy');
   return { name, reason, madeAt: context.now, laterChanges: 0, unsaved: context.status.unsaved };

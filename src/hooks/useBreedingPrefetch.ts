@@ -1,0 +1,15 @@
+import { carryingDamIds } from '@/selectors/breedingWork';
+
+import { nextPaint } from './nextPaint';
+import { useBook } from './useBook';
+
+/** Starts reading the breeding list's records, so that they are there by the time that it is tapped. */
+export function useBreedingPrefetch(): () => void {
+  const book = useBook();
+  // The list reads again whatever fails here, and says why.
+  return () =>
+    void nextPaint().then(() => {
+      void book.load('matings', carryingDamIds(book.state.herd));
+      void book.loadAll('plannedSires');
+    });
+}
