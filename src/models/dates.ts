@@ -8,6 +8,7 @@ import type { Issue } from './issues';
 import type { BirthDate, CalendarDay } from './types';
 
 const DAY_SHAPE = /^(19|2\d)\d\d-\d\d-\d\d$/;
+const DAY_OF_ANY_MONTH = /^(?:19|2\d)\d\d-(?:0[1-9]|1[0-2])-(?:0[1-9]|1\d|2[0-8])$/;
 
 export function dayOf(moment: Date): CalendarDay {
   return lightFormat(moment, 'yyyy-MM-dd');
@@ -23,11 +24,9 @@ export function currentDay(): CalendarDay {
 }
 
 export function isCalendarDay(text: string): boolean {
-  if (!DAY_SHAPE.test(text)) return false;
-  const month = +text.slice(5, 7);
-  const day = +text.slice(8);
-  // Building a Date is the slow part of an import, and only a month's last days need one.
-  return month >= 1 && month <= 12 && day >= 1 && (day <= 28 || isExists(+text.slice(0, 4), month - 1, day));
+  // Building a Date is slow, and only a month's last days need one.
+  if (DAY_OF_ANY_MONTH.test(text)) return true;
+  return DAY_SHAPE.test(text) && isExists(+text.slice(0, 4), +text.slice(5, 7) - 1, +text.slice(8));
 }
 
 export function monthsBetween(earlier: CalendarDay, later: CalendarDay): number {

@@ -142,3 +142,9 @@ describe('rows', () => {
     expect(animals.A).toMatchObject({ notes: 'a\nb', name: 'La "Negra"' });
   });
 });
+
+test('any number of empty rows may close a file, but a row far below them is not lost silently', async () => {
+  const text = `${HEAD}\nA,Suri,F\n${',,\n'.repeat(100_000)}`;
+  expect((await importFile(text)).outcomes).toEqual(['added']);
+  expect((await importFile(`${text}B,Suri,F`)).refusal.code).toBe('tooManyRows');
+});

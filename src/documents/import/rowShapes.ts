@@ -10,6 +10,7 @@ import { recognizeHeading } from './recognizeHeading';
 
 // What is not an ordinary row: a second row of headings, a closing total, rows folded into one by stray quotes, and
 // rows whose cells have shifted.
+const LINES_LOOKED_AT = 100;
 const TOTAL = /^(sub ?)?total(es|s)?\b/i;
 
 /** "Padre" merged over "Color" and "Arete" becomes "Padre (Color)" and "Padre (Arete)". */
@@ -51,7 +52,7 @@ export function findFoldedRow(
   };
   return rows.find(({ cells }) => {
     const text = cells.join(delimiter);
-    return text.includes('\n') && text.split('\n').filter(looksLikeRow).length > 1;
+    return text.includes('\n') && text.split('\n', LINES_LOOKED_AT).filter(looksLikeRow).length > 1;
   })?.rowNumber;
 }
 

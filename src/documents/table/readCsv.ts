@@ -13,6 +13,7 @@ import {
   TOO_MANY_ROWS,
   type HeaderScore,
   type Sheet,
+  type SheetRow,
 } from './sheet';
 
 /** Excel's own limit, which bounds the time spent on empty rows. */
@@ -20,6 +21,8 @@ const MAX_LINES = 1_048_576;
 /** No herd sheet comes near these two, and beyond them the parser is slow or runs out of memory. */
 const MAX_LINE_LENGTH = 100_000;
 const MAX_QUOTES = 600_000;
+/** Empty rows between the filled ones count too. */
+const ROWS_READ = 4 * MAX_ROWS;
 const DELIMITERS = [',', ';', '\t'];
 
 function hasMoreThan(limit: number, character: string, text: string): boolean {
@@ -37,6 +40,14 @@ function hasLongLine(text: string): boolean {
     start = end + 1;
   }
   return false;
+}
+
+/** Excel saves a row of separators for every row that was ever formatted. */
+function withoutClosingRows(text: string): string {
+  let last = text.length - 1;
+  while (last >= 0 && '\n ,;\t'.includes(text[last])) last--;
+  const end = text.indexOf('\n', last);
+  return end < 0 ? text : text.slice(0, end);
 }
 
 /** The separator of the best header row is the file's. */
@@ -61,23 +72,17 @@ export function readCsv(fileText: string, scoreOf: HeaderScore): Sheet | Refusal
   if (hasLongLine(text)) return { code: 'notATable' };
   const { delimiter, index } = findHeader(text, scoreOf);
 
-  const sheet: Sheet = { name: '', headings: [], rows: [], delimiter, hasQuotes: text.includes('"') };
-  const { rows } = sheet;
-  let rowNumber = 0;
-  Papa.parse<string[]>(text, {
-    delimiter,
-    newline: '\n',
-    step({ data, errors }, parser) {
-      rowNumber++;
-      const isWide = data.length > MAX_COLUMNS;
-      const cells = isWide ? data.slice(0, MAX_COLUMNS) : data;
-      if (isWide && data.slice(MAX_COLUMNS).join('').trim() !== '') sheet.refusal = TOO_MANY_COLUMNS;
-      if (rowNumber === index + 1) sheet.headings = cells;
-      if (rowNumber > index + 1 && cells.some(isFilled)) rows.push({ rowNumber, cells });
-      if (rowNumber > index && errors.length > 0) sheet.refusal = { code: 'brokenQuote', row: rowNumber };
-      if (rows.length > MAX_ROWS) sheet.refusal ??= TOO_MANY_ROWS;
-      if (sheet.refusal) parser.abort();
-    },
-  });
-  return sheet.refusal ?? sheet;
+  const options = { delimiter, newline: '\n', preview: ROWS_READ } as const;
+  const { data, errors, meta } = Papa.parse<string[]>(withoutClosingRows(text), options);
+
+  const broken = errors.find(({ row }) => row! >= index);
+  if (broken) return { code: 'brokenQuote', row: broken.row! + 1 };
+  const rows: SheetRow[] = [];
+  for (let row = index; row < data.length; row++) {
+    const cells = data[row];
+    if (cells.length > MAX_COLUMNS && isFilled(cells.splice(MAX_COLUMNS).join(''))) return TOO_MANY_COLUMNS;
+    if (row > index && cells.some(isFilled)) rows.push({ rowNumber: row + 1, cells });
+  }
+  if (meta.truncated || rows.length > MAX_ROWS) return TOO_MANY_ROWS;
+  return { name: '', headings: data[index] ?? [], rows, delimiter, hasQuotes: text.includes('"') };
 }

@@ -78,7 +78,7 @@ const refusal: Wording<RefusalDetails> = {
     `The file has more than ${max.toLocaleString('en')} rows. Split it, and import the oldest animals first.`,
   tooManyColumns: ({ max }) => `The file has more than ${max} columns. Keep only those about the animals.`,
   notATable: () =>
-    `The file has a line far too long, or far too many quotes, to be a list of animals. ${SAVE_AS}`,
+    `The file has a line or a cell far too long, or far too many quotes, to be a list of animals. ${SAVE_AS}`,
   lockedWorkbook: () =>
     `This is an old .xls workbook, or one with a password. Remove any password. ${SAVE_AS}`,
   damagedWorkbook: () => `This is a damaged workbook, or another kind of packed file. ${SAVE_AS}`,

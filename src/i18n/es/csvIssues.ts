@@ -84,7 +84,7 @@ export const csvIssues: Messages['csvIssues'] = {
       `El archivo tiene más de ${max} filas. Divídalo e importe primero los animales mayores.`,
     tooManyColumns: ({ max }) => `El archivo tiene más de ${max} columnas. Deje solo las de los animales.`,
     notATable: () =>
-      `El archivo tiene una línea demasiado larga, o demasiadas comillas, para ser una lista de animales. ${SAVE_AS}`,
+      `El archivo tiene una línea o una celda demasiado larga, o demasiadas comillas, para ser una lista de animales. ${SAVE_AS}`,
     lockedWorkbook: () =>
       `Es un libro .xls antiguo, o uno con contraseña. Quite la contraseña si la tiene. ${SAVE_AS}`,
     damagedWorkbook: () => `Es un libro dañado, u otro tipo de archivo comprimido. ${SAVE_AS}`,

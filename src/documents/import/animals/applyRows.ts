@@ -21,7 +21,9 @@ import { COLUMN_OF_FIELD } from '@/models/importColumns';
 import { hasIssues, newIssues } from '@/models/issues';
 import type { Animal, AnimalFields, CalendarDay } from '@/models/types';
 
-import type { FieldColumn, OwnField } from './readFields';
+import type { FieldValues, OwnField } from './readFields';
+
+type FieldColumn = [field: OwnField, values: readonly unknown[]];
 
 /** Stands for an id until the animal is saved. */
 export const draftIdentity = (id: string): AnimalIdentity => ({
@@ -55,28 +57,24 @@ function fill(input: AnimalInput, fields: readonly FieldColumn[], index: number)
 function editOf(
   stored: Animal,
   fields: readonly FieldColumn[],
+  byField: FieldValues,
   index: number,
   context: ImportContext,
 ): { input: AnimalInput; differing: OwnField[] } | undefined {
   let input: AnimalInput | undefined;
   const differing: OwnField[] = [];
-  let hasCurrency = false;
-  let category: unknown = null;
   for (let i = 0; i < fields.length; i++) {
-    const field = fields[i][0];
-    const value = fields[i][1][index];
-    if (value === null) continue;
-    if (field === 'valueCurrency') hasCurrency = true;
-    if (field === 'category') category = value;
-    if (value === stored[field]) continue;
-    ((input ??= unchangedInput(stored)) as Record<OwnField, unknown>)[field] = value;
-    differing.push(field);
+    const column = fields[i];
+    const value = column[1][index];
+    if (value === null || value === stored[column[0]]) continue;
+    ((input ??= unchangedInput(stored)) as Record<OwnField, unknown>)[column[0]] = value;
+    differing.push(column[0]);
   }
   if (!input) return undefined;
-
   // A new birth date would otherwise suggest the category again.
-  if (input.birthDate !== stored.birthDate) input.category = category as Category | null;
-  if (!hasCurrency && input.valueAmount !== stored.valueAmount)
+  if (input.birthDate !== stored.birthDate)
+    input.category = (byField.category?.[index] ?? null) as Category | null;
+  if (input.valueAmount !== stored.valueAmount && !byField.valueCurrency?.[index])
     input.valueCurrency = context.preferences.currency;
   // A year that agrees with a known day must not replace it.
   if (stored.birthDate?.startsWith(input.birthDate!)) input.birthDate = stored.birthDate;
@@ -105,15 +103,11 @@ function reportIssues(reading: Reading, index: number, issues: AnimalIssues): vo
  * Gives each row its animal, under the rules that need no other animal. Its links are still those of the herd, and it
  * is the stored animal itself if no other field changes.
  */
-export function applyRows(
-  reading: Reading,
-  fields: readonly FieldColumn[],
-  defaultBreed: Breed | null,
-): void {
+export function applyRows(reading: Reading, byField: FieldValues, defaultBreed: Breed | null): void {
   const { rows, context } = reading;
   const { today, preferences } = context;
   const check = (input: AnimalInput) => checkOwnFields(input, today);
-  const statuses = fields.find(([field]) => field === 'reproStatus')?.[1];
+  const fields = Object.entries(byField).filter(([, values]) => values) as FieldColumn[];
 
   function complete(row: ImportRow, input: AnimalInput): void {
     const { stored } = row;
@@ -149,8 +143,8 @@ export function applyRows(
 
   function update(row: ImportRow, index: number, stored: Animal): void {
     if (hasError(row)) return;
-    row.hasReproStatus = Boolean(statuses?.[index]);
-    const edit = editOf(stored, fields, index, context);
+    row.hasReproStatus = Boolean(byField.reproStatus?.[index]);
+    const edit = editOf(stored, fields, byField, index, context);
     if (!edit) return void (row.animal = stored);
     const issues = newIssues(check, edit.input, stored);
     if (hasIssues(issues)) return reportIssues(reading, index, issues);

@@ -14,8 +14,8 @@ import { singleLine } from '@/models/text';
 
 export type OwnField = Exclude<keyof AnimalInput, 'earTag' | 'sireId' | 'damId'>;
 
-/** A field with its value in each row, or null where the cell gives none. */
-export type FieldColumn = [field: OwnField, values: readonly unknown[]];
+/** Each field's value in each row, or null where the cell gives none. */
+export type FieldValues = Partial<Record<OwnField, readonly unknown[]>>;
 
 const isMark = (text: string) => isUnknownMark(text) || isFormulaError(text);
 
@@ -74,10 +74,10 @@ function withStatusWords({ sheet, header }: Reading, stated?: readonly unknown[]
 }
 
 /** The fields that the file has, read column by column. */
-export function readFields(reading: Reading, intoNotes: readonly number[]): FieldColumn[] {
+export function readFields(reading: Reading, intoNotes: readonly number[]): FieldValues {
   const { sheet, header, context } = reading;
   const { positions } = header;
-  const fields: Partial<Record<OwnField, readonly unknown[]>> = {};
+  const fields: FieldValues = {};
   function read(field: OwnField, valuesAt: (position: number) => readonly unknown[]): void {
     const position = positions[COLUMN_OF_FIELD[field]];
     if (position !== undefined) fields[field] = valuesAt(position);
@@ -113,5 +113,5 @@ export function readFields(reading: Reading, intoNotes: readonly number[]): Fiel
   if (fields.status) fields.reproStatus = withStatusWords(reading, fields.reproStatus);
   if (fields.sex) fields.category = withWethers(reading, fields.category);
   if (positions.notes !== undefined || intoNotes.length > 0) fields.notes = readNotes(reading, intoNotes);
-  return Object.entries(fields).filter(([, values]) => values) as FieldColumn[];
+  return fields;
 }
