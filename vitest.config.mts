@@ -9,7 +9,7 @@ const folder = (path: string) => fileURLToPath(new URL(path, import.meta.url));
 export default defineConfig({
   resolve: { alias: { '@': folder('./src'), '@test': folder('./test') } },
   test: {
-    include: ['{src,plugins,scripts}/**/*.test.ts'],
+    include: ['{src,plugins,scripts,test}/**/*.test.ts'],
     setupFiles: ['./test/seedProperties.ts'],
     globalSetup: ['./test/temporaryFolder.ts'],
     testTimeout: 600_000,

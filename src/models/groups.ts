@@ -19,7 +19,8 @@ export function sortByNumber<Item>(
   const groups = new Map<number, Item[]>();
   for (let index = 0; index < items.length; index++)
     addTo(groups, numberOf(items[index], index), items[index]);
-  const numbers = Float64Array.from(groups.keys()).sort();
+  // Hermes makes an empty typed array of an iterator.
+  const numbers = new Float64Array([...groups.keys()]).sort();
   const sorted: Item[] = [];
   for (let i = 0; i < numbers.length; i++) {
     const group = groups.get(numbers[i])!;

@@ -1,121 +1,89 @@
 import type { Method } from './coefficients';
-import { UNKNOWN, type Lineage } from './lineage';
+import type { Lineage } from './lineage';
 
 /** A path takes at most five steps up from a parent: six generations from the offspring. */
 const MAX_STEPS = 5;
+const SLOTS = 2 ** (MAX_STEPS + 1);
 
-/** An animal. An interpreter follows an object's field faster than it reads an array. */
-interface Node {
-  number: number;
-  sire: Node;
-  dam: Node;
-  /** The first of the laid-out paths that end in it. */
-  path: Path | null;
-  isOnClimb: boolean;
-}
-
-/** One place in the laid-out parent's tree, and so one way up from that parent. */
-interface Path {
-  end: Node;
-  /** The same path one step shorter. */
-  below: Path | null;
-  /** (½)^(n+1) for n steps. */
-  weight: number;
-  /** Another path to the same animal. */
-  next: Path | null;
-}
+/** (½)^(n+1) for a slot n steps above the parent. */
+const SLOT_WEIGHTS = Array.from({ length: SLOTS }, (_, slot) => 0.5 ** (32 - Math.clz32(slot)));
 
 export interface PathMethod extends Method {
   /** What each common ancestor adds to the offspring's coefficient. */
   shares(parent: number, mate: number): Map<number, number>;
 }
 
-/** An unknown parent has a node too, whose parents are itself. */
-function nodesOf({ size, sires, dams }: Lineage): Node[] {
-  const nodes: Node[] = [];
-  for (let number = 0; number < size; number++)
-    nodes[number] = { number, sire: nodes[UNKNOWN], dam: nodes[UNKNOWN], path: null, isOnClimb: false };
-  for (let number = 0; number < size; number++) {
-    const node = nodes[number];
-    node.sire = nodes[sires[number]];
-    node.dam = nodes[dams[number]];
-  }
-  return nodes;
-}
-
 /**
- * Wright's path method over six generations. One parent's 63 paths are laid out. Each mate's tree is then climbed,
- * and wherever it meets a laid-out animal, the two paths close a loop.
+ * Wright's path method over six generations. One parent's tree is laid out in slots (slot 1 is the
+ * parent; slots 2n and 2n+1 are the sire and dam of slot n), so a slot stands for one path. Each mate's
+ * tree is then climbed, and wherever it meets a laid-out animal, the two paths close a loop.
  */
-export function createPathMethod(lineage: Lineage, inbreeding: Float64Array): PathMethod {
-  const nodes = nodesOf(lineage);
-  const unknown = nodes[UNKNOWN];
-  // Path 0 is the parent itself, and paths 2n+1 and 2n+2 go on from path n to its sire and its dam.
-  const paths: Path[] = [{ end: unknown, below: null, weight: 0.5, next: null }];
-  for (let i = 1; i < 2 ** (MAX_STEPS + 1) - 1; i++) {
-    const below = paths[(i - 1) >> 1];
-    paths.push({ end: unknown, below, weight: below.weight / 2, next: null });
-  }
+export function createPathMethod({ size, sires, dams }: Lineage, inbreeding: Float64Array): PathMethod {
+  const animalIn = new Int32Array(SLOTS);
+  // The slots that an animal fills, as a linked list that ends in 0.
+  const firstSlot = new Uint8Array(size);
+  const nextSlot = new Uint8Array(SLOTS);
+  const isOnClimb = new Uint8Array(size);
   // Mates share ancestors, so a climb's sum is kept by animal and steps left until the next layout.
-  const sums = new Float64Array(lineage.size * (MAX_STEPS + 1));
+  const sums = new Float64Array(size * (MAX_STEPS + 1));
   const sumLayout = new Int32Array(sums.length);
   let layout = 0;
   let collected: Map<number, number> | undefined;
 
-  function layOut(parent: Node): void {
+  function layOut(parent: number): void {
     layout++;
-    for (let i = 0; i < paths.length; i++) paths[i].end.path = null;
-    for (let i = 0; i < paths.length; i++) {
-      const path = paths[i];
-      const end = (path.end = i === 0 ? parent : i & 1 ? path.below!.end.sire : path.below!.end.dam);
-      path.next = end.path;
-      end.path = path;
+    for (let slot = 1; slot < SLOTS; slot++) firstSlot[animalIn[slot]] = 0;
+    for (let slot = 1; slot < SLOTS; slot++) {
+      const animal = slot === 1 ? parent : (slot & 1 ? dams : sires)[animalIn[slot >> 1]];
+      animalIn[slot] = animal;
+      if (!animal) continue;
+      nextSlot[slot] = firstSlot[animal];
+      firstSlot[animal] = slot;
     }
-    unknown.path = null;
   }
 
   /** The term of one common ancestor, over the laid-out paths to it that the climb has not crossed. */
-  function closeLoops(ancestor: Node, stepsLeft: number, hasMet: boolean): number {
+  function closeLoops(ancestor: number, stepsLeft: number, hasMet: boolean): number {
     let weight = 0;
-    for (let path = ancestor.path; path; path = path.next) {
-      let below = hasMet ? path.below : null;
-      while (below && !below.end.isOnClimb) below = below.below;
-      if (!below) weight += path.weight;
+    for (let slot = firstSlot[ancestor]; slot; slot = nextSlot[slot]) {
+      let below = hasMet ? slot >> 1 : 0;
+      while (below && !isOnClimb[animalIn[below]]) below >>= 1;
+      if (!below) weight += SLOT_WEIGHTS[slot];
     }
     if (!weight) return 0;
-    const { number } = ancestor;
-    const term = weight * (1 + inbreeding[number]);
-    collected?.set(number, (collected.get(number) ?? 0) + term * 0.5 ** (MAX_STEPS - stepsLeft));
+    const term = weight * (1 + inbreeding[ancestor]);
+    collected?.set(ancestor, (collected.get(ancestor) ?? 0) + term * 0.5 ** (MAX_STEPS - stepsLeft));
     return term;
   }
 
   /** `hasMet`: the climb has passed a laid-out animal, so its sum depends on the way it came. */
-  function climb(node: Node, stepsLeft: number, hasMet: boolean): number {
-    const key = hasMet || stepsLeft === 1 ? 0 : node.number * (MAX_STEPS + 1) + stepsLeft;
-    if (key && sumLayout[key] === layout) return sums[key];
-
-    const { sire, dam, path } = node;
-    let hasMetAbove = hasMet;
+  function climb(animal: number, stepsLeft: number, hasMet: boolean): number {
+    const key = stepsLeft * size + animal;
+    if (!hasMet && sumLayout[key] === layout) return sums[key];
+    const sire = sires[animal];
+    const dam = dams[animal];
+    const meets = firstSlot[animal] !== 0;
+    const hasMetAbove = hasMet || meets;
     let sum = 0;
-    if (path) hasMetAbove = node.isOnClimb = true;
+    if (meets) isOnClimb[animal] = 1;
     // Three quarters of a tree are its top two rows, which need no call unless they close a loop.
     if (stepsLeft > 2) {
-      if (sire.number) sum = climb(sire, stepsLeft - 1, hasMetAbove);
-      if (dam.number) sum += climb(dam, stepsLeft - 1, hasMetAbove);
+      if (sire) sum = climb(sire, stepsLeft - 1, hasMetAbove);
+      if (dam) sum += climb(dam, stepsLeft - 1, hasMetAbove);
     } else if (stepsLeft === 2) {
-      if (sire.path || sire.sire.path || sire.dam.path) sum = climb(sire, 1, hasMetAbove);
-      if (dam.path || dam.sire.path || dam.dam.path) sum += climb(dam, 1, hasMetAbove);
+      if (firstSlot[sire] || firstSlot[sires[sire]] || firstSlot[dams[sire]])
+        sum = climb(sire, 1, hasMetAbove);
+      if (firstSlot[dam] || firstSlot[sires[dam]] || firstSlot[dams[dam]]) sum += climb(dam, 1, hasMetAbove);
     } else {
-      if (sire.path) sum = closeLoops(sire, 0, hasMetAbove);
-      if (dam.path) sum += closeLoops(dam, 0, hasMetAbove);
+      if (firstSlot[sire]) sum = closeLoops(sire, 0, hasMetAbove);
+      if (firstSlot[dam]) sum += closeLoops(dam, 0, hasMetAbove);
     }
     if (sum) sum /= 2;
-    if (path) {
-      node.isOnClimb = false;
-      sum += closeLoops(node, stepsLeft, hasMet);
+    if (meets) {
+      isOnClimb[animal] = 0;
+      sum += closeLoops(animal, stepsLeft, hasMet);
     }
-
-    if (key) {
+    if (!hasMet) {
       sumLayout[key] = layout;
       sums[key] = sum;
     }
@@ -124,15 +92,15 @@ export function createPathMethod(lineage: Lineage, inbreeding: Float64Array): Pa
 
   return {
     offspring(parent, mates) {
-      layOut(nodes[parent]);
-      return mates.map((mate) => climb(nodes[mate], MAX_STEPS, false));
+      layOut(parent);
+      return mates.map((mate) => climb(mate, MAX_STEPS, false));
     },
     shares(parent, mate) {
       const shares = new Map<number, number>();
-      layOut(nodes[parent]);
+      layOut(parent);
       collected = shares;
       // Starting as if the climb had met bypasses the kept sums, which would hide their ancestors.
-      climb(nodes[mate], MAX_STEPS, true);
+      climb(mate, MAX_STEPS, true);
       collected = undefined;
       return shares;
     },
