@@ -7,6 +7,7 @@ import { createLocale } from '@/i18n/locale';
 import { expect, test } from './app';
 
 const AXE = readFileSync('node_modules/axe-core/axe.min.js', 'utf8');
+const TOAST_FADE_MS = 600;
 const LONG_TAG = 'WM-2024-0000000001-W';
 const LONG_NAME = 'Ñusta Sumaq Tika de la Cordillera Vilcanota';
 const SHEET = `Arete;Nombre;Raza;Sexo;Padre;Madre;Corral
@@ -134,19 +135,28 @@ for (const [tag, width, textScale] of [
       await app.tapInDialog(t.shearing.replace);
       await scrollTo(app.text(t.shearing.fleeces(1)));
       await see('shearing-day', t.action.undo);
+      await app.tap(`${t.action.undo}: DEMO-10 – Killa`);
+      await page.waitForTimeout(TOAST_FADE_MS);
+      await see('shearing-undone', t.shearing.putBack);
+      await app.tap(t.shearing.putBack);
       await app.tap(t.action.back);
 
       await app.menu(t.mating.listTitle);
       await see('breeding-due', t.mating.whatHappened);
       await app.button(t.mating.registerCria).last().click();
-      await scrollTo(app.text(t.field.birthDate));
       await see('register-cria', t.mating.fromMating(t.mating.daysBefore('335')));
       await app.tap(t.action.cancel);
+      await app.button(t.mating.registerCria).first().click();
+      await app.field(t.field.earTag).fill('C-1');
+      await app.radio(t.sex.F).click();
+      await app.tap(t.action.save);
+      await see('register-cria-sire', t.issues.sireUndecided());
+      await app.tap(t.action.cancel);
+      await app.tapInDialog(t.form.discard);
       await app.radio(`${t.mating.part.toCheck} 1`).click();
       await see('breeding-check', t.matingResult.empty);
       await app.tap(t.matingResult.pregnant);
-      // Until the toast has faded in.
-      await page.waitForTimeout(400);
+      await page.waitForTimeout(TOAST_FADE_MS);
       await see('breeding-empty', t.mating.emptyPart.toCheck);
       await app.tap(t.action.undo);
       await app.radio(`${t.mating.part.toMate} 3`).click();
@@ -183,7 +193,11 @@ for (const [tag, width, textScale] of [
       await see('import-rows', t.csv.level.ok);
       await app.tap(t.csv.importValid);
       await see('import-summary', t.csv.summary(2, 1));
-      await app.tap(t.action.done);
+      await app.pick('Arete;Nombre;Padre\nP-2;Sisa;ajeno\nDEMO-05;;ajeno', t.csv.pickFile);
+      await app.chip(t.csv.update.animals(2)).click();
+      await app.chip(t.csv.keepParents(1)).click();
+      await see('import-update', t.csv.parentWord.remark);
+      await app.tap(t.action.back);
 
       await app.open(LONG_TAG);
       await see('detail-long', t.history.noFiber);
@@ -258,6 +272,20 @@ for (const [tag, width, textScale] of [
       await app.open('Kuntur');
       await app.tap(t.action.save);
       await app.tap(t.detail.toList);
+
+      await app.open('Kuntur');
+      await app.tap(t.action.delete);
+      await app.tap(t.detail.markAs(t.status.Sold));
+      await page.clock.setSystemTime(Date.now() + 8 * 24 * 3600 * 1000);
+      await app.tap(t.detail.toList);
+      await app.tap(t.list.clearText);
+      await see('reminder', t.backup.later);
+      await app.menu(t.mating.listTitle);
+      await app.radio(`${t.mating.part.toMate} 3`).click();
+      await see('plan-stale', t.plan.staleCount(1));
+      await app.tap(t.plan.theseAgain(3));
+      await expect(app.text(t.plan.dams(3))).toBeVisible();
+      for (let step = 0; step < 2; step++) await app.tap(t.action.back);
 
       await app.menu(t.backup.title);
       await see('backup', t.backup.never);
