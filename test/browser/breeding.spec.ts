@@ -148,11 +148,11 @@ test('the list keeps its place while a mating is recorded', async ({ app, page }
   await app.menu('Breeding');
   for (const name of ['Mating plan', 'Make plan', 'Save plan']) await app.tap(name);
   await expect(async () => {
-    await page
-      .getByTestId('work-row')
-      .last()
-      .evaluate((row) => row.scrollIntoView());
-    await expect(rowOf(page, 'D-30')).toBeAttached({ timeout: 200 });
+    await page.getByTestId('work-row').evaluateAll((rows) => {
+      const upToWanted = rows.filter((row) => Number(/\d+/.exec(row.textContent)) <= 30);
+      upToWanted.at(-1).scrollIntoView();
+    });
+    await expect(rowOf(page, 'D-31')).toBeInViewport({ timeout: 200 });
   }).toPass({ intervals: [0] });
   await tapInRow(page, 'D-30', 'Record mating');
   await app.tap('Save');

@@ -150,6 +150,7 @@ for (const [tag, width, textScale] of [
       await app.field(t.field.earTag).fill('C-1');
       await app.radio(t.sex.F).click();
       await app.tap(t.action.save);
+      await expect(app.text(t.mating.unusualBirth)).toBeInViewport();
       await see('register-cria-sire', t.issues.sireUndecided());
       await app.tap(t.action.cancel);
       await app.tapInDialog(t.form.discard);

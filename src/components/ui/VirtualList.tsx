@@ -3,7 +3,7 @@ import { FlatList, StyleSheet, type FlatListProps } from 'react-native';
 
 import { size, space } from '@/theme';
 
-import { useKeepPlace } from './useKeepPlace';
+import { KEEP_PLACE } from './keepPlace';
 
 type Props<Item> = Pick<FlatListProps<Item>, 'renderItem' | 'ListHeaderComponent' | 'ListEmptyComponent'> & {
   data: readonly Item[];
@@ -19,7 +19,6 @@ const byPosition = (_: unknown, index: number) => String(index);
 /** A list that draws only the rows near the screen, however many there are. */
 export function VirtualList<Item>({ data, resetKey, firstScreen = 8, ...list }: Props<Item>): ReactElement {
   const ref = useRef<FlatList<Item>>(null);
-  const keepPlace = useKeepPlace(ref);
   useEffect(() => ref.current?.scrollToOffset({ offset: 0, animated: false }), [resetKey]);
   // A key press waits only for the rows on screen. Those below catch up once the typing allows.
   const settled = useDeferredValue(useMemo(() => ({ data, resetKey }), [data, resetKey]));
@@ -32,7 +31,7 @@ export function VirtualList<Item>({ data, resetKey, firstScreen = 8, ...list }: 
       ref={ref}
       data={shown}
       keyExtractor={byPosition}
-      {...keepPlace}
+      {...KEEP_PLACE}
       initialNumToRender={firstScreen}
       maxToRenderPerBatch={firstScreen}
       windowSize={3}

@@ -64,5 +64,7 @@ td { padding: 0; font-size: 13px; }
   .pen tbody td { height: 30px; border-bottom: ${LINE}; }
   .pen thead td { border: 0; }
   .pen td:first-child { white-space: normal; }
-  .pen .blank { width: 20%; border-left: ${LINE}; }
+  .pen th:first-child { width: 26%; }
+  .pen th:nth-child(2) { width: 15%; }
+  .pen .blank { width: 17%; border-left: ${LINE}; }
 `);

@@ -27,6 +27,7 @@ const STYLES: Record<ColumnType, CellStyle | undefined> = {
   money: { numFmt: '0.00' },
   percent: { numFmt: '0.00%' },
 };
+const HEADING: CellStyle = { font: { name: 'Calibri', size: 11, bold: true } };
 const WIDTH = { min: 14, max: 50 };
 /** Excel reads "_x0041_" as "A", and the library does not guard typed text against that. */
 const NEEDS_ESCAPE = /_(?=x[\da-f]{4}_)/gi;
@@ -77,7 +78,7 @@ export async function writeWorkbook(sheets: readonly OutSheet[]): Promise<Uint8A
           columns.map(({ values, type }) => cellOf(values[index], type)),
         ),
       ],
-      cells: new Map(columns.map((_, position) => [`0,${position}`, { style: { font: { bold: true } } }])),
+      cells: new Map(columns.map((_, position) => [`0,${position}`, { style: HEADING }])),
     })),
   });
 }
