@@ -32,7 +32,7 @@ export interface IssueDetails {
   matingRepeated: NoDetails;
   afterResult: { resultDate: CalendarDay };
   againstBirth: { resultDate: CalendarDay };
-  laterLoss: { date: CalendarDay };
+  birthPending: { date: CalendarDay };
   sireUndecided: NoDetails;
   matingOpen: { date: CalendarDay };
   beforeLaterRecord: { date: CalendarDay };

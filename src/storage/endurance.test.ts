@@ -12,7 +12,6 @@ import { expectSoundHerd } from '@test/herdChecks';
 import { enumeratePaths } from '@test/pathEnumeration';
 
 import { endsReproduction, unchangedInput } from '@/models/animalRules';
-import { earliestDayOf } from '@/models/birthDates';
 import { matingsOfDam, stateOfOpen } from '@/models/breeding/matings';
 import { currentDay, daysAfter } from '@/models/dates';
 import { MATING_RESULTS, REPRO_STATUSES, STATUSES } from '@/models/enums';
@@ -102,7 +101,7 @@ function breedingFaults(herd, device) {
       cria &&
       (result !== 'born' ||
         cria.damId !== damId ||
-        earliestDayOf(cria.birthDate) !== resultDate ||
+        !resultDate.startsWith(cria.birthDate ?? '') ||
         (sireId ?? cria.sireId) !== cria.sireId)
     );
   });

@@ -120,6 +120,18 @@ test('an order spelled out in the heading settles the dates', async () => {
   expect(records).toMatchObject([{ birthDate: '2021-03-05' }]);
 });
 
+test('a heading’s order is not forced on dates that Excel has rewritten', async () => {
+  const { problems } = await importFile('Arete,Raza,Sexo,Nacimiento (aaaa-mm-dd)\nA,Suri,H,05/03/21');
+  expect(problems).toEqual(['2 error birth_date dateOrderUnknown']);
+});
+
+test('subheadings join their heading, and a first animal is not taken for them', async () => {
+  const split = 'Arete,Raza,Sexo,Nacimiento,\n,,,Fecha,Peso\nA,Suri,M,2021-03-04,7 kg';
+  expect((await importFile(split)).records).toMatchObject([{ birthDate: '2021-03-04', birthWeightKg: 7 }]);
+  const plain = 'Chapa,Raza,Sexo,Categoría,\nA1,Suri,H,Madre,coja\nA2,Suri,H,Madre,';
+  expect((await importFile(plain, { answers: { 'column 0': 'ear_tag' } })).records).toHaveLength(2);
+});
+
 test('Preñada under Estado counts beside an empty reproductive status', async () => {
   const { records } = await importFile('Arete,Raza,Sexo,Estado,Estado reproductivo\nA,Suri,H,Preñada,');
   expect(records).toMatchObject([{ reproStatus: 'Pregnant' }]);

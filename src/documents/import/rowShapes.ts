@@ -13,21 +13,23 @@ import { recognizeHeading } from './recognizeHeading';
 const LINES_LOOKED_AT = 100;
 const TOTAL = /^(sub ?)?total(es|s)?\b/i;
 
-/** "Padre" merged over "Color" and "Arete" becomes "Padre (Color)" and "Padre (Arete)". */
+/** "Padre" merged over "Color" and "Arete" becomes "Padre (Color)" and the known "Arete Padre". */
 export function withSubheadings(sheet: Sheet, currency: Currency): Sheet {
   const { headings, rows } = sheet;
   if (rows.length < 2) return sheet;
   const below = rows[0].cells.map((cell) => cell.trim());
   const isSpanned = below.some((cell, position) => cell && !headings[position]?.trim());
-  const hasTag = below[readHeader(headings, currency).positions.ear_tag!];
-  if (!isSpanned || hasTag || !below.some((cell) => recognizeHeading(cell, currency))) return sheet;
+  const { ear_tag: tagAt, sex: sexAt } = readHeader(headings, currency).positions;
+  const mayBeAnimal = tagAt === undefined || below[tagAt] || below[sexAt!];
+  if (!isSpanned || mayBeAnimal || !below.some((cell) => recognizeHeading(cell, currency))) return sheet;
 
   let above = '';
   const joined = Array.from({ length: Math.max(headings.length, below.length) }, (_, position) => {
     const own = headings[position]?.trim() ?? '';
     above = own || above;
     if (!below[position]) return own;
-    return above ? `${above} (${below[position]})` : below[position];
+    const phrase = `${below[position]} ${above}`.trim();
+    return !above || recognizeHeading(phrase, currency) ? phrase : `${above} (${below[position]})`;
   });
   return { ...sheet, headings: joined, rows: rows.slice(1) };
 }

@@ -27,8 +27,8 @@ export const issues: Wording<IssueDetails> = {
   afterResult: ({ resultDate }, { day }) => `The mating must not be after its result (${day(resultDate)}).`,
   againstBirth: ({ resultDate }, { day }) =>
     `The mating must be about 342 days before its birth (${day(resultDate)}).`,
-  laterLoss: ({ date }, { day }) =>
-    `She was found not pregnant after her mating of ${day(date)}. Correct that one first.`,
+  birthPending: ({ date }, { day }) =>
+    `Her pregnancy from ${day(date)} has no birth on record. First register the cria or the loss, on her screen.`,
   sireUndecided: () => 'Choose the sire, or Unknown.',
   bornAfterNextMating: ({ date }, { day }) =>
     `The dam was mated again on ${day(date)}, so the birth came before that. Check the date.`,

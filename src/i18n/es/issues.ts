@@ -29,8 +29,8 @@ export const issues: typeof english = {
     `El empadre no puede ser posterior a su resultado (${day(resultDate)}).`,
   againstBirth: ({ resultDate }, { day }) =>
     `El empadre debe ser unos 342 días antes de su parto (${day(resultDate)}).`,
-  laterLoss: ({ date }, { day }) =>
-    `Quedó vacía después de su empadre del ${day(date)}. Corrija ese primero.`,
+  birthPending: ({ date }, { day }) =>
+    `Su preñez del empadre del ${day(date)} no tiene parto. Registre primero el parto o la pérdida, en su pantalla.`,
   sireUndecided: () => 'Elija al padre, o Sin registro.',
   bornAfterNextMating: ({ date }, { day }) =>
     `La madre se volvió a empadrar el ${day(date)}, así que el parto fue antes. Revise la fecha.`,

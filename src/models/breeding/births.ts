@@ -49,20 +49,25 @@ export interface Birth {
   dam: Animal;
   /** Entered in the form, as against listed in a file, which may be of any age. */
   isNews: boolean;
-  /** A corrected birth stays on record, however old it is by now. */
-  wasOnRecord: boolean;
+  /** A corrected birth's record so far. It stays on record, however old it is by now. */
+  recorded: Mating | undefined;
+}
+
+/** A month tells one season's birth from another's. A year does not, unless the day is on record. */
+function dayToRecord(birth: BirthDate | null, recorded: Mating | undefined): CalendarDay | null {
+  if (birth?.includes('-')) return earliestDayOf(birth);
+  return recorded?.resultDate?.startsWith(birth ?? '') ? recorded.resultDate : null;
 }
 
 /** Closes the mating that the cria came from. Without one, it notes the birth alone, if that bears on her now. */
 export function withBirth(
   matings: readonly Mating[],
-  { cria, dam, isNews, wasOnRecord }: Birth,
+  { cria, dam, isNews, recorded }: Birth,
   today: CalendarDay,
   createId: () => string,
 ): readonly Mating[] {
-  // A month tells one season's birth from another's, but a year does not.
-  if (!cria.birthDate?.includes('-')) return matings;
-  const birth = earliestDayOf(cria.birthDate);
+  const birth = dayToRecord(cria.birthDate, recorded);
+  if (birth === null) return matings;
   const age = daysBetween(birth, today);
   const born = { result: 'born', resultDate: birth, criaId: cria.id } as const;
 
@@ -88,11 +93,12 @@ export function withBirth(
   }
 
   const endsMating = open.some(({ date }) => date !== null && date < birth);
-  if (!endsMating && !wasOnRecord && !(isNews && age <= NURSING_DAYS && isOnFarm(dam))) return matings;
-  return [
-    ...matings,
-    { ...blankMating(createId(), dam.id, statusToKeep(dam, matings)), sireId: cria.sireId, ...born },
-  ];
+  if (!endsMating && !recorded && !(isNews && age <= NURSING_DAYS && isOnFarm(dam))) return matings;
+  const blank =
+    recorded && !recorded.beforeBirth
+      ? recorded
+      : blankMating(createId(), dam.id, statusToKeep(dam, matings));
+  return [...matings, { ...blank, sireId: cria.sireId, ...born }];
 }
 
 /** A birth entered late often keeps the form's date of today. */

@@ -5,7 +5,7 @@ import { checkParent } from '@/models/parentRules';
 import { checkRecordDate } from '@/models/recordRules';
 import type { Animal, CalendarDay, Mating } from '@/models/types';
 
-import { blankMating, dayOfMating, isLoss, isPossibleGestation, isReplacedBy } from './matings';
+import { isPossibleGestation } from './matings';
 
 export type MatingInput = Pick<Mating, 'id' | 'damId' | 'sireId' | 'date' | 'result' | 'resultDate'>;
 export type MatingIssues = FieldIssues<'sireId' | 'date' | 'result' | 'resultDate'>;
@@ -24,18 +24,7 @@ export function checkMating(
   );
   const isAfterResult = date !== null && resultDate !== null && result !== 'unchecked' && resultDate < date;
   const isTooFarFromBirth = result === 'born' && date && resultDate && !isPossibleGestation(date, resultDate);
-  const edited = { ...blankMating(mating.id, dam.id, dam.reproStatus), ...mating };
-  const laterLoss =
-    result === 'pregnant' &&
-    others.find(
-      (other) =>
-        isLoss(other) &&
-        other.id !== mating.id &&
-        dayOfMating(other) > dayOfMating(edited) &&
-        isReplacedBy(edited, other),
-    );
   return {
-    result: laterLoss ? { code: 'laterLoss', date: laterLoss.date! } : undefined,
     sireId: sire ? checkParent('sire', sire, null) : { code: sireId === null ? 'required' : 'parentGone' },
     date:
       checkRecordDate(date ?? '', dam, today) ??

@@ -70,16 +70,14 @@ function isEndedByBirth(mating: Mating, matings: readonly Mating[]): boolean {
 }
 
 /** A repeat in the same season takes the place of an unchecked mating at once, and of a pregnancy by its own result. */
-export function isReplacedBy(mating: Mating, later: Mating): boolean {
+function isReplacedBy(mating: Mating, later: Mating): boolean {
   if (later.date === null) return false;
   const day = dayOfMating(mating);
   if (mating.result !== 'pregnant') return !isNextSeason(day, later.date);
-  return (
-    mating.id !== NOTED &&
-    (later.result === 'pregnant' || isLoss(later)) &&
-    (later.resultDate ?? later.date) >= (mating.resultDate ?? day) &&
-    daysBetween(day, later.date) < SHORTEST_GESTATION
-  );
+  if (mating.id === NOTED || daysBetween(day, later.date) >= SHORTEST_GESTATION) return false;
+  const [found, foundLater] = [mating.resultDate ?? day, later.resultDate ?? later.date];
+  // Pregnant and empty on one day say which of the two matings took.
+  return isLoss(later) ? foundLater > found : later.result === 'pregnant' && foundLater >= found;
 }
 
 /** Those that may still bring a cria, oldest first. */

@@ -21,7 +21,14 @@ export function checkStatusEdit(
   { reproStatus, bredDate }: ReproState,
   today: CalendarDay,
 ): FieldIssues<keyof ReproState> {
-  const latest = openMatings(matings).pop();
+  const earlier = openMatings(matings);
+  const latest = earlier.pop();
+  // Found empty, last season's pregnancy would no longer name its cria's sire.
+  const atTerm = earlier.find(
+    (mating) => mating.result === 'pregnant' && mating.date && canBeBorn(mating, dayOfMating(latest!)),
+  );
+  if (atTerm && !takesBredDate(reproStatus))
+    return { reproStatus: { code: 'birthPending', date: atTerm.date! } };
   if (reproStatus === 'Lactating' && latest && !canBeBorn(latest, today))
     return { reproStatus: { code: 'matingOpen', date: latest.date! } };
   if (!takesBredDate(reproStatus) || bredDate === null || bredDate === latest?.date) return {};

@@ -65,10 +65,10 @@ export function followBirths(edits: readonly AnimalEdit[], { isNews }: { isNews:
       const after = births.reduce<readonly Mating[]>((matings, { before: old, after: cria }) => {
         const reopened = old ? withoutBirth(matings, old.id) : matings;
 
-        const wasOnRecord = old?.damId === dam.id && matings.some(({ criaId }) => criaId === old.id);
+        const recorded = old && matings.find(({ criaId }) => criaId === old.id);
         const news = isNews && (!old || old.damId !== dam.id || old.birthDate !== cria?.birthDate);
         if (cria?.damId !== dam.id) return reopened;
-        return withBirth(reopened, { cria, dam, isNews: news, wasOnRecord }, today, createId);
+        return withBirth(reopened, { cria, dam, isNews: news, recorded }, today, createId);
       }, before);
       return damChange(context, dam, before, after);
     });

@@ -1,5 +1,5 @@
 import { addError, type ImportRow, type Reading } from '@/documents/import/importRow';
-import type { AnimalIssues } from '@/models/animalRules';
+import { endsReproduction, type AnimalIssues } from '@/models/animalRules';
 import { checkStatusEdit, isStatusEdit } from '@/models/breeding/statusEdits';
 import { PARENT_ROLES } from '@/models/enums';
 import { addTo } from '@/models/groups';
@@ -29,9 +29,10 @@ export async function skipAgainstRecords(reading: Reading): Promise<void> {
     const { animal, stored } = row;
     const commitments = commitmentsOf(stored!.id);
     skipIfAgainst(reading, index, [], commitments);
-    const { reproStatus, bredDate } = isStatusEdit(stored!, animal!)
-      ? checkStatusEdit(commitments.matings, animal!, context.today)
-      : ({} as AnimalIssues);
+    const { reproStatus, bredDate } =
+      isStatusEdit(stored!, animal!) && !endsReproduction(animal!.status)
+        ? checkStatusEdit(commitments.matings, animal!, context.today)
+        : ({} as AnimalIssues);
     if (reproStatus) addError(reading, index, 'repro_status', reproStatus);
     if (bredDate) addError(reading, index, 'bred_date', bredDate);
   });

@@ -34,22 +34,16 @@ const hasOrders = (date: WrittenDate): date is { byOrder: DateByOrder } =>
  * An Excel set to the other order turns the dates that it can into the wrong day, and leaves the rest as text. The sign
  * is that no text date, and every date cell, could be read both ways.
  */
-function mendHalfConverted(
-  reading: Reading,
-  column: Column,
-  written: WrittenDate[],
-  open: readonly DateByOrder[],
-): void {
+function mendHalfConverted(reading: Reading, column: Column, written: WrittenDate[]): void {
   const { sheet, header, questions } = reading;
   const position = header.positions[column]!;
-  if (!sheet.typedCell || open.length === 0) return;
+  if (!sheet.typedCell) return;
   // Excel leaves a date with points as text in any case.
-  const wasConvertible = (date: WrittenDate, index: number) =>
-    hasOrders(date) &&
-    date.byOrder.dmy &&
-    date.byOrder.mdy &&
-    !sheet.rows[index].cells[position].includes('.');
-  if (written.some(wasConvertible) || open.every(({ dmy, mdy }) => dmy && mdy)) return;
+  const leftAsText = written
+    .filter((_, index) => !sheet.rows[index].cells[position]?.includes('.'))
+    .filter(hasOrders)
+    .filter(({ byOrder }) => !readsOneWay(byOrder));
+  if (leftAsText.length === 0 || leftAsText.some(({ byOrder }) => byOrder.dmy && byOrder.mdy)) return;
   const typed = [...written.keys()].filter(
     (index) => sheet.typedCell!(sheet.rows[index], position)?.number === null,
   );
@@ -79,7 +73,7 @@ export function readDates(reading: Reading, column: Column): (BirthDate | null)[
   const thisYear = parseInt(context.today, 10);
   const cells = cellsAt(sheet, position);
   if (cells.every((cell) => cell === '' || ISO_DATE.test(cell))) return cells.map((cell) => cell || null);
-  const stated = orderInHeading(header.headings[position]);
+  const stated = orderInHeading(header.headings[position], cells);
   const written = cells.map(memoize((cell) => readDateText(cell, thisYear, stated)));
 
   const open = written
@@ -100,7 +94,7 @@ export function readDates(reading: Reading, column: Column): (BirthDate | null)[
       assumed: provenOrder(open, choices) ?? choices.find((choice) => choice === stated),
     });
 
-  mendHalfConverted(reading, column, written, open);
+  mendHalfConverted(reading, column, written);
 
   const dates = written.map((date): CellReading<BirthDate> => {
     if (!hasOrders(date)) return date;

@@ -48,10 +48,15 @@ export function looksLikeExcelDate(tag: string): boolean {
   return name === undefined ? match !== null : monthNumber(name.toLowerCase()) > 0;
 }
 
-/** The order that a heading spells out, as in "Nacimiento (aa/mm/dd)". */
-export function orderInHeading(heading: string): DateOrder | undefined {
-  const letters = /\b([dmya])\1*[-/.]([dm])\2*[-/.]([dya])\3*\b/.exec(heading.toLowerCase())?.slice(1);
-  return DATE_ORDERS.find((order) => order === letters?.join('').replace('a', 'y'));
+/** The order that a heading spells out, as in "Nacimiento (aa/mm/dd)", unless Excel has given the cells another shape. */
+export function orderInHeading(heading: string, cells: readonly string[]): DateOrder | undefined {
+  const [pattern] = /\b(dd|mm|[ay]{2,4})[-/.](dd|mm)[-/.](dd|[ay]{2,4})\b/.exec(heading.toLowerCase()) ?? [];
+  if (!pattern) return undefined;
+  const shape = pattern.replace(/\w/g, '0');
+  const letters = pattern.replace(/(\w)\1*\W?/g, '$1').replace('a', 'y');
+  return cells.some((cell) => cell.replace(/\d/g, '0') === shape)
+    ? DATE_ORDERS.find((order) => order === letters)
+    : undefined;
 }
 
 /** What three numbers mean in each order that fits them. */
