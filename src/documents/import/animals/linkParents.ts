@@ -92,10 +92,9 @@ export function linkParents(linking: Linking): void {
   // Links that each lead from a new animal to the herd or to an earlier row can't close a loop.
   let canLoop = false;
   for (const role of PARENT_ROLES) {
-    const field = PARENT_FIELD[role];
     parents[role].forEach((named, index) => {
       const row = rows[index];
-      if (!named || !row.animal || (named.stored && named.stored.id === row.stored?.[field])) return;
+      if (!named || !row.animal) return;
       const parent = resolve(named);
       const issue = 'code' in parent ? parent : checkParent(role, parent, row.animal.birthDate);
       if (issue) return dropLink(row, role, named, issue);

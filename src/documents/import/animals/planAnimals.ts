@@ -13,7 +13,10 @@ import { missingParents } from './missingParents';
 import { readNamedParents, type NamedParents } from './namedParents';
 import { readFields } from './readFields';
 
-/** Counts what an update would do and, unless it is chosen, takes the herd's own animals out of the import. */
+/**
+ * Counts what an update would do and, unless it is chosen, takes the herd's own animals out of the import. The links
+ * that the herd has already are taken out of `parents`.
+ */
 function offerUpdates(reading: Reading, parents: NamedParents): void {
   const { rows, offers, questions } = reading;
   const isUpdating = questions.isChosen(UPDATE);
@@ -23,9 +26,11 @@ function offerUpdates(reading: Reading, parents: NamedParents): void {
     let isRelinked = false;
     let namesMissingParent = false;
     for (let side = 0; side < 2; side++) {
-      const named = side === 0 ? parents.sire[index] : parents.dam[index];
+      const column = side === 0 ? parents.sire : parents.dam;
+      const named = column[index];
       const current = side === 0 ? stored.sireId : stored.damId;
-      if (!named || named.notKin || named.stored?.id === current) continue;
+      if (named?.stored?.id === current) column[index] = null;
+      if (!named || named.notKin || !column[index]) continue;
       const parent = named.claim?.row.animal ?? named.stored;
       // A link that would be left out again is no difference from the herd.
       if (parent && (parent.id === stored.id || checkParent(PARENT_ROLES[side], parent, animal.birthDate)))
