@@ -2,6 +2,7 @@ import { useState } from 'react';
 
 import type { MatingInput } from '@/models/breeding/matingRules';
 import { oldestFirst } from '@/models/breeding/matings';
+import { planOfDam } from '@/models/breeding/plannedSire';
 import { currentDay, daysBetween } from '@/models/dates';
 import { GONE, type Failure } from '@/models/failure';
 import type { Animal, Mating } from '@/models/types';
@@ -46,7 +47,7 @@ export function useMatingStart({ damId, matingId, sireId }: MatingTarget): Matin
   const recent = oldestFirst(matings.records)
     .filter(({ date }) => date && daysBetween(date, today) <= REPEAT_WITHIN_DAYS)
     .pop();
-  const likelyId = plans.records?.[0]?.sireId ?? recent?.sireId;
+  const likelyId = planOfDam(damId, plans.records)?.sireId ?? recent?.sireId;
   const planned = likelyId ? usableSire(herd, likelyId, today) : undefined;
   setStart({ dam, stored, sireId: stored ? stored.sireId : (sireId ?? planned?.id ?? null) });
   return 'loading';

@@ -1,5 +1,6 @@
 import { isOnFarm, takesBredDate } from '@/models/animalRules';
 import { CHECK_FROM_DAYS, LONGEST_GESTATION, openMatingsOfDam } from '@/models/breeding/matings';
+import { planOfDam } from '@/models/breeding/plannedSire';
 import { daysAfter, daysBetween } from '@/models/dates';
 import { sortByNumber } from '@/models/groups';
 import type { Herd, HerdEntry } from '@/models/herd';
@@ -56,7 +57,7 @@ export function breedingWork(
     const { animal } = entry;
     if (animal.sex !== 'F' || animal.status !== 'Active') continue;
     const isCarrying = takesBredDate(animal.reproStatus);
-    const planned = plans.get(animal.id)?.[0];
+    const planned = planOfDam(animal.id, plans.get(animal.id));
     if (!isCarrying && !planned) continue;
     const open = isCarrying ? openMatingsOfDam(animal, matings.get(animal.id) ?? [], today) : [];
     for (const mating of open) {

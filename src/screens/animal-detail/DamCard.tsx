@@ -13,6 +13,7 @@ import { useRecords } from '@/hooks/useRecords';
 import { describeDue, describeMating } from '@/i18n/matingNotes';
 import { isOnFarm } from '@/models/animalRules';
 import { openMatings } from '@/models/breeding/matings';
+import { planOfDam } from '@/models/breeding/plannedSire';
 import { categoryOn } from '@/models/category';
 import { currentDay } from '@/models/dates';
 import { animalLabel } from '@/models/earTag';
@@ -37,7 +38,7 @@ export function DamCard({ dam, onOpenMating, onRegisterCria, onCheck }: Props): 
   const herd = useHerd();
   const today = currentDay();
   const { records: matings = [], failure } = useDamMatings(dam);
-  const planned = herd.get(useRecords('plannedSires', dam.id).records?.[0]?.sireId ?? null);
+  const planned = herd.get(planOfDam(dam.id, useRecords('plannedSires', dam.id).records)?.sireId ?? null);
   const open = isOnFarm(dam) ? openMatings(matings).reverse() : [];
   const isBreeding = isOnFarm(dam) && categoryOn(dam, today) !== 'Cria';
   const pregnancy = open.find(({ result }) => result === 'pregnant');

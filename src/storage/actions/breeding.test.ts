@@ -438,3 +438,11 @@ test('correcting a cria that has no recorded mating leaves its dam’s state alo
   await edit(book, 'C', { birthDate: '2026-01-31' });
   expect(state()).toBe('Open null');
 });
+
+test('a planned sire who turns out to be female does not take over his dam’s plan', async () => {
+  const [dam, sire] = ['D', 'T'].map((id) => book.state.herd.get(id));
+  const pairs = [{ dam, sire, inbreeding: { sixGenerations: 0, allGenerations: 0 } }];
+  await book.run(savePlan({ pairs, unplaced: [] }, new Map()));
+  expect(await edit(book, 'T', { sex: 'F' })).toMatchObject({ kind: 'done' });
+  expect(await work()).toEqual(['toMate D']);
+});

@@ -8,6 +8,7 @@ import {
   oldestFirst,
   statusToKeep,
 } from '@/models/breeding/matings';
+import { planOfDam } from '@/models/breeding/plannedSire';
 import { daysBetween } from '@/models/dates';
 import type { MatingResult } from '@/models/enums';
 import { GONE, type Failure } from '@/models/failure';
@@ -58,7 +59,8 @@ async function addMating(
     result: noted?.result ?? input.result,
   };
   const isLatest = oldestFirst([...kept, added]).pop() === added;
-  const [planBefore = null] = isLatest ? await readFor(context, 'plannedSires', dam.id) : [];
+  const planBefore =
+    planOfDam(dam.id, isLatest ? await readFor(context, 'plannedSires', dam.id) : []) ?? null;
   const change = damChange(context, dam, matings, [...kept, { ...added, planBefore }]);
   return planBefore ? { ...change, plannedSires: { remove: [dam.id] } } : change;
 }
@@ -143,7 +145,9 @@ export function deleteMating({ damId, id }: Pick<Mating, 'damId' | 'id'>): BookA
     const latest = oldestFirst(matings).pop();
     const plan = latest?.id === id && !latest.criaId ? latest.planBefore : null;
     const comesBack =
-      plan && context.herd.get(plan.sireId) && (await readFor(context, 'plannedSires', damId)).length === 0;
+      plan &&
+      context.herd.get(plan.sireId) &&
+      !planOfDam(damId, await readFor(context, 'plannedSires', damId));
     return done(comesBack ? { ...change, plannedSires: { save: [plan] } } : change);
   };
 }
