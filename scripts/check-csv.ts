@@ -21,7 +21,8 @@ import type { Refusal } from '@/models/importIssues';
 import { recordOf } from '@/models/recordOf';
 import { DEFAULT_SETTINGS } from '@/models/settings';
 import { compareText } from '@/models/text';
-import type { FiberRecord } from '@/models/types';
+import type { FiberRecord, Mating } from '@/models/types';
+import { reproStateOf } from '@/selectors/damHistories';
 
 const USAGE =
   'Usage: npm run -s check-csv -- FILE [--encoding windows-1252] [--onto HERD_FILE] [--update] [--keep-parents]';
@@ -31,9 +32,12 @@ const today = currentDay();
 interface Book {
   herd: Herd;
   fiber: FiberRecord[];
+  matings: Mating[];
 }
 
 const fiberByAnimal = ({ fiber }: Book) => groupBy(fiber, (record) => record.animalId);
+
+const matingsByDam = ({ matings }: Book) => groupBy(matings, (mating) => mating.damId);
 
 /** Imports the file into the book. */
 async function importInto(
@@ -53,10 +57,13 @@ async function importInto(
     // One earlier file brings either animals or records of animals that are not there, so there are no records yet.
     readCommitments: async () => () => NO_COMMITMENTS,
     readFiber: async () => fiberByAnimal(book),
+    readMatings: async () => matingsByDam(book),
   });
-  const { animals, fiberRecords } = recordsOf(plan, randomUUID, new Date().toISOString());
+  const { animals, fiberRecords, matings } = recordsOf(plan, randomUUID, new Date().toISOString());
   book.herd = book.herd.changed(animals, []);
   book.fiber = fiberRecords;
+  const replaced = new Set([...matings.remove, ...matings.save.map(({ id }) => id)]);
+  book.matings = [...book.matings.filter(({ id }) => !replaced.has(id)), ...matings.save];
   return plan.blocker ?? plan;
 }
 
@@ -69,12 +76,16 @@ function listAnimals(book: Book, plan: ImportPlan): object[] {
   const ids = animals.map((animal) => animal.id);
   const [inbreeding, inbreedingAll] = [herd.pedigree.sixGenerations(ids), herd.pedigree.allGenerations(ids)];
   const fiber = fiberByAnimal(book);
+  const breeding = { herd, matings: matingsByDam(book), today };
   return animals.map((animal, index) => {
-    const { id, sireId, damId, isDemo, createdAt, updatedAt, ...fields } = animal;
+    const { reproStatus, bredDate } = reproStateOf(animal, breeding);
+    const { id, sireId, damId, maleStatus, isDemo, createdAt, updatedAt, ...fields } = animal;
     return {
       ...fields,
       fiberColor: fields.fiberColor || null,
       category: categoryOn(animal, today),
+      reproStatus,
+      bredDate,
       sireTag: herd.get(sireId)?.earTag ?? null,
       damTag: herd.get(damId)?.earTag ?? null,
       inbreeding: inbreeding[index],
@@ -103,7 +114,7 @@ async function check(): Promise<object> {
   if (positionals.length !== 1 || (encoding !== 'utf-8' && encoding !== 'windows-1252'))
     throw new Error(USAGE);
 
-  const book: Book = { herd: Herd.empty, fiber: [] };
+  const book: Book = { herd: Herd.empty, fiber: [], matings: [] };
   const first = values.onto ? await importInto(book, values.onto, encoding, {}) : undefined;
   if (first && 'code' in first) throw new Error(`${values.onto}: ${locale.refusal(first)}`);
   const plan = await importInto(book, positionals[0], encoding, {

@@ -66,7 +66,8 @@ export const size = {
   treeFork: 16,
   tapShield: 64,
   menu: 280,
-  halfButton: 120,
+  halfButton: 108,
+  halfField: 152,
   notes: 96,
   maxPage: 640,
 } as const;

@@ -15,11 +15,10 @@ export function anAnimal(earTag, fields = {}) {
     birthWeightKg: null,
     status: 'Active',
     leftDate: null,
-    category: fields.sex === 'M' ? 'Adult Male' : 'Adult Female',
+    category: null,
     sireId: null,
     damId: null,
-    reproStatus: 'NotApplicable',
-    bredDate: null,
+    maleStatus: null,
     valueAmount: null,
     valueCurrency: 'PEN',
     notes: null,
@@ -38,8 +37,8 @@ export const female = (earTag, sireId = null, damId = null, fields = {}) =>
   anAnimal(earTag, { sireId, damId, ...fields });
 
 /** The part of an animal that a form gives. */
-export function inputOf({ id, isDemo, createdAt, updatedAt, ...input }) {
-  return input;
+export function inputOf({ id, isDemo, createdAt, updatedAt, maleStatus, ...input }) {
+  return { reproStatus: maleStatus, bredDate: null, ...input };
 }
 
 /** Small, tightly inbred herds, parents first, with gaps and overlapping generations. */

@@ -1,6 +1,7 @@
 import { readImportFile } from '@/documents/import/readFile';
 import { unchangedInput } from '@/models/animalRules';
-import { inSequence } from '@/storage/actions/action';
+import { UNKNOWN_SIRE, YES } from '@/models/doubts';
+import { inSequence, withAnswers } from '@/storage/actions/action';
 import { saveAnimal } from '@/storage/actions/animals';
 import { makeBackup } from '@/storage/actions/backup';
 import { importRows, planWith } from '@/storage/actions/import';
@@ -11,17 +12,34 @@ import { cachedRecords } from '@/storage/historyCache';
 
 import { anAnimal, inputOf } from './animals';
 
+/** Runs an action and gives each doubt the answer of `choose`, by default to go on. `asked` lists the doubts. */
+export async function answering(book, action, choose = () => YES) {
+  const [answers, asked] = [{}, []];
+  for (;;) {
+    const outcome = await book.run(withAnswers(action, answers));
+    if (outcome.kind !== 'doubtful') return { ...outcome, asked };
+    asked.push(outcome.doubt);
+    answers[outcome.doubt.key] = choose(outcome.doubt);
+  }
+}
+
+const keepingSire = (doubt) => (doubt.asks === 'forSire' ? (doubt.presentSireId ?? UNKNOWN_SIRE) : YES);
+
 /** Saves an animal whose id is its tag, with today's score if one is given. */
 export const add = (book, tag, fields = {}, score = null) =>
-  book.run(
+  answering(
+    book,
     inSequence(
       saveAnimal(tag, inputOf(anAnimal(tag, fields))),
       ...(score ? [setTodaysScore(tag, score)] : []),
     ),
+    keepingSire,
   );
 
-export const edit = (book, id, fields) =>
-  book.run(saveAnimal(id, { ...unchangedInput(book.state.herd.get(id)), ...fields }));
+export const editing = (book, id, fields) =>
+  saveAnimal(id, { ...unchangedInput(book.state.herd.get(id)), ...fields });
+
+export const edit = (book, id, fields) => answering(book, editing(book, id, fields), keepingSire);
 
 export const setPreferences = (book, fields) =>
   book.run(savePreferences({ ...book.state.settings, ...fields }));
@@ -61,10 +79,8 @@ export const aMating = (id, damId, sireId, fields = {}) => ({
   date: '2026-02-01',
   result: 'unchecked',
   resultDate: null,
-  criaId: null,
-  statusBefore: 'Open',
-  planBefore: null,
-  beforeBirth: null,
+  lastDate: null,
+  notedDate: null,
   isDemo: false,
   ...fields,
 });

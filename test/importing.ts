@@ -5,22 +5,25 @@ import { recordsOf } from '@/documents/import/planRecords';
 import { readImportFile } from '@/documents/import/readFile';
 import { describeProblem } from '@/documents/import/report';
 import { createLocale } from '@/i18n/locale';
+import { categoryOn } from '@/models/category';
 import { groupBy } from '@/models/groups';
 import { Herd } from '@/models/herd';
 import { NO_COMMITMENTS } from '@/models/herdRules';
 import { DEFAULT_SETTINGS } from '@/models/settings';
+import { reproStateOf } from '@/selectors/damHistories';
 
 import { TODAY } from './animals';
 
 export const english = createLocale('en-US');
 
-export function importContext({ herd = Herd.empty, fiber = [], ...preferences } = {}) {
+export function importContext({ herd = Herd.empty, fiber = [], matings = [], ...preferences } = {}) {
   return {
     herd,
     preferences: { ...DEFAULT_SETTINGS, ...preferences },
     today: TODAY,
     readCommitments: async () => () => NO_COMMITMENTS,
     readFiber: async () => groupBy(fiber, (record) => record.animalId),
+    readMatings: async () => groupBy(matings, (mating) => mating.damId),
   };
 }
 
@@ -30,9 +33,22 @@ export async function importFile(content, { encoding = 'utf-8', answers = {}, ..
   const sheets = await readImportFile(Buffer.from(content), encoding, context.preferences.currency);
   if ('code' in sheets) return { refusal: sheets };
   const plan = await planImport(sheets, answers, context);
-  const { animals: records, fiberRecords } = recordsOf(plan, randomUUID, `${TODAY}T12:00:00.000Z`);
+  const { animals: records, fiberRecords, matings } = recordsOf(plan, randomUUID, `${TODAY}T12:00:00.000Z`);
   const herd = context.herd.changed(records, []);
   const tagOf = (id) => herd.get(id)?.earTag ?? null;
+  const book = { herd, matings: groupBy(matings.save, (mating) => mating.damId), today: TODAY };
+  const asShown = (animal) => {
+    const { id, sireId, damId, ...fields } = animal;
+    const { reproStatus, bredDate } = reproStateOf(animal, book);
+    return {
+      ...fields,
+      category: categoryOn(animal, TODAY),
+      reproStatus,
+      bredDate,
+      sire: tagOf(sireId),
+      dam: tagOf(damId),
+    };
+  };
   const eachProblem = (show) => plan.rows.flatMap((row) => row.problems.map((problem) => show(row, problem)));
   return {
     plan,
@@ -40,12 +56,8 @@ export async function importFile(content, { encoding = 'utf-8', answers = {}, ..
     records,
     fiberRecords,
     herd,
-    animals: Object.fromEntries(
-      records.map(({ id, sireId, damId, ...fields }) => [
-        fields.earTag,
-        { ...fields, sire: tagOf(sireId), dam: tagOf(damId) },
-      ]),
-    ),
+    matings: matings.save,
+    animals: Object.fromEntries(records.map((animal) => [animal.earTag, asShown(animal)])),
     outcomes: plan.rows.map((row) => row.outcome),
     problems: eachProblem(
       (row, { level, column, issue }) => `${row.rowNumber} ${level} ${column} ${issue.code}`,
@@ -57,9 +69,9 @@ export async function importFile(content, { encoding = 'utf-8', answers = {}, ..
 /** Imports one female for each cell of a column; gives each one's field, or its first problem's code. */
 export async function importColumn(heading, field, cells, { delimiter = ',', ...options } = {}) {
   const lines = cells.map((cell, index) => [`A-${index}`, 'Suri', 'F', `"${cell}"`].join(delimiter));
-  const { plan } = await importFile(
+  const { plan, animals } = await importFile(
     [['ear_tag', 'breed', 'sex', heading].join(delimiter), ...lines].join('\n'),
     options,
   );
-  return plan.rows.map((row) => (row.animal ? row.animal[field] : row.problems[0].issue.code));
+  return plan.rows.map((row) => (row.animal ? animals[row.earTag][field] : row.problems[0].issue.code));
 }

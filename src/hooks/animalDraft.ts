@@ -7,15 +7,16 @@ import { suitsSex } from '@/models/sexRules';
 import { lineOrNull, tidy } from '@/models/text';
 import type { Settings } from '@/models/types';
 
+import type { ParentsDraft } from './useParentage';
+
 /** The animal form's fields as typed. What does not apply just now is kept, so that a slip of the thumb erases nothing. */
-export interface AnimalDraft extends Omit<AnimalInput, 'name' | 'birthWeightKg' | 'valueAmount' | 'notes'> {
+export interface AnimalDraft
+  extends Omit<AnimalInput, 'name' | 'birthWeightKg' | 'valueAmount' | 'notes'>, ParentsDraft {
   name: string;
   birthWeightKg: string;
   valueAmount: string;
   notes: string;
   isOtherColor: boolean;
-  /** Otherwise the dam's matings may name the sire. */
-  isSireChosen: boolean;
   /** Undefined until touched. */
   score?: number | null;
 }
@@ -31,11 +32,12 @@ export function draftOf(input: AnimalInput, settings: Settings, format: Formats)
     notes: input.notes ?? '',
     isOtherColor: false,
     isSireChosen: false,
+    newAncestors: [],
   };
 }
 
 export function inputOfDraft(
-  { isOtherColor, isSireChosen, score, ...draft }: AnimalDraft,
+  { isOtherColor, isSireChosen, newAncestors, score, ...draft }: AnimalDraft,
   settings: Settings,
 ): AnimalInput {
   return {
@@ -45,7 +47,7 @@ export function inputOfDraft(
     fiberColor: isOtherColor ? colorSpeller(settings.fiberColors)(draft.fiberColor) : draft.fiberColor,
     birthWeightKg: parseDecimal(draft.birthWeightKg, BIRTH_WEIGHT_RANGE.decimals),
     category: draft.category && suitsSex(draft.category, draft.sex) ? draft.category : null,
-    reproStatus: suitsSex(draft.reproStatus, draft.sex) ? draft.reproStatus : 'NotApplicable',
+    reproStatus: draft.reproStatus && suitsSex(draft.reproStatus, draft.sex) ? draft.reproStatus : null,
     valueAmount: parseDecimal(draft.valueAmount, AMOUNT_DECIMALS),
     notes: tidy(draft.notes) || null,
   };

@@ -1,9 +1,9 @@
 import { animalSheet } from '@/documents/sheet/animalSheet';
-import { openMatingsOfDam } from '@/models/breeding/matings';
 import type { Animal } from '@/models/types';
 import { printPage, sharePdf } from '@/platform/print';
 import { offspringFiber } from '@/selectors/history';
 import { readFor, type ActionContext } from '@/storage/actions/action';
+import { readHistory } from '@/storage/actions/readHistory';
 
 import { useBook } from './useBook';
 import { useLocale } from './useLocale';
@@ -21,7 +21,7 @@ export function useAnimalSheet(animal: Animal): { isBusy: boolean; exportPdf(): 
     const { herd, settings, today } = context;
     const conditionEntries = await readFor(context, 'conditionEntries', animal.id);
     const fiberRecords = await readFor(context, 'fiberRecords', animal.id);
-    const openMatings = openMatingsOfDam(animal, await readFor(context, 'matings', animal.id), today);
+    const history = await readHistory(context, animal);
     const born = herd.offspringOf(animal.id);
     const offspring = offspringFiber(
       born,
@@ -32,7 +32,7 @@ export function useAnimalSheet(animal: Animal): { isBusy: boolean; exportPdf(): 
     );
     const sheet = animalSheet({
       animal,
-      openMatings,
+      history,
       offspring,
       herd,
       conditionEntries,

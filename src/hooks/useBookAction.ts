@@ -1,15 +1,14 @@
 import { useState } from 'react';
 
 import type { Locale } from '@/i18n/locale';
-import type { Failure } from '@/models/failure';
 import type { FieldIssues } from '@/models/issues';
-import type { BookAction, Done, Invalid } from '@/storage/actions/action';
+import type { BookAction, Done, Refusal } from '@/storage/actions/action';
 
 import { useBook } from './useBook';
 import { useLocale } from './useLocale';
 import { useTask } from './useTask';
 
-type Outcome = Done | Failure | Invalid<FieldIssues<string>>;
+type Outcome = Done | Refusal<FieldIssues<string>>;
 
 export interface BookActionRunner {
   isBusy: boolean;
@@ -39,6 +38,8 @@ export function useBookAction(): BookActionRunner {
 export function errorOf(outcome: Outcome, locale: Locale): string | null {
   if (outcome.kind === 'done') return null;
   if (outcome.kind === 'failed') return locale.failure(outcome);
-  const issues = Object.values(outcome.issues).flatMap((issue) => (issue ? locale.issue(issue) : []));
+  const issues = (
+    outcome.kind === 'doubtful' ? [outcome.doubt.issue] : Object.values(outcome.issues)
+  ).flatMap((issue) => (issue ? locale.issue(issue) : []));
   return [locale.t.errors.attempt.save, ...issues].join(' ');
 }

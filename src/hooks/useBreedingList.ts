@@ -1,26 +1,11 @@
 import { useMemo, useState } from 'react';
 
-import { dueDateOf } from '@/models/breeding/matings';
-import { currentDay, daysBetween } from '@/models/dates';
-import type { Failure } from '@/models/failure';
+import { daysUntilDue, WORK_PARTS, type WorkPart } from '@/models/breeding/workPlaces';
+import { dayNumber } from '@/models/dates';
 import { recordOf } from '@/models/recordOf';
-import type { CalendarDay } from '@/models/types';
-import {
-  breedingWork,
-  carryingDamIds,
-  WORK_PARTS,
-  type WorkItem,
-  type WorkPart,
-} from '@/selectors/breedingWork';
-import { reviewPlan, type SavedPlan } from '@/selectors/savedPlan';
+import { breedingWork, type BreedingWork, type WorkItem } from '@/selectors/breedingWork';
+import type { BreedingBook } from '@/selectors/damHistories';
 import { search } from '@/selectors/search';
-import { unplan } from '@/storage/actions/breeding';
-
-import { useBook, useHerd } from './useBook';
-import { useLocale } from './useLocale';
-import { useAllRecords, useRecordsOf } from './useRecords';
-import { useSteps } from './useSteps';
-import { useToast } from './useToast';
 
 /** Births come first once one is this near. */
 const SOON_DAYS = 30;
@@ -32,69 +17,63 @@ export interface BreedingList {
   setPart(part: WorkPart): void;
   query: string;
   setQuery(query: string): void;
+  /** Counts the searches that a save has cleared. */
+  searchesDone: number;
   shown: readonly WorkItem[];
-  /** Undefined until it has been checked against the herd. */
-  savedPlan: SavedPlan | undefined;
-  plannedDamIds(): string[];
-  clearPlan(): void;
+  longOverdue: number;
+  isUnfolded: boolean;
+  setUnfolded(isUnfolded: boolean): void;
 }
 
-function mostPressing(work: Record<WorkPart, WorkItem[]>, today: CalendarDay): WorkPart {
-  const firstDue = work.due[0] && dueDateOf(work.due[0].mating!);
-  if (firstDue && daysBetween(today, firstDue) <= SOON_DAYS) return 'due';
-  return WORK_PARTS.find((part) => work[part].length > 0) ?? 'toMate';
+function mostPressing(work: BreedingWork, today: number): WorkPart {
+  const [next] = work.due;
+  if (next && Math.abs(daysUntilDue(next.place.span!, today)) <= SOON_DAYS) return 'due';
+  if (work.toCheck[0]?.place.readyOn <= today) return 'toCheck';
+  return WORK_PARTS.find((part) => work[part].length > 0) ?? (work.longOverdue.length > 0 ? 'due' : 'toMate');
 }
 
 /** Each new `wanted` turns the list to that part. */
-export function useBreedingList(wanted?: { part: WorkPart }): BreedingList | Failure | 'loading' {
-  const book = useBook();
-  const herd = useHerd();
-  const toast = useToast();
-  const locale = useLocale();
-  const carrying = useMemo(() => carryingDamIds(herd), [herd]);
-  const matings = useRecordsOf('matings', carrying);
-  const plans = useAllRecords('plannedSires');
-  const today = currentDay();
-  const [part, setPart] = useState<WorkPart>();
+export function useBreedingList(book: BreedingBook, wanted?: { part: WorkPart }): BreedingList {
+  const work = useMemo(() => breedingWork(book), [book]);
+  // Chosen once, so that the list does not jump when a part runs empty.
+  const [part, setPart] = useState(() => mostPressing(work, dayNumber(book.today)));
   const [query, setQuery] = useState('');
+  const [isUnfolded, setUnfolded] = useState(false);
   const [followed, setFollowed] = useState<typeof wanted>();
-  if (wanted !== followed) {
+  if (wanted && wanted !== followed) {
     setFollowed(wanted);
-    setPart(wanted?.part);
+    setPart(wanted.part);
   }
 
-  const work = useMemo(
-    () => matings.records && plans.records && breedingWork(herd, matings.records, plans.records, today),
-    [herd, matings.records, plans.records, today],
-  );
-  const review = useMemo(
-    () => (work?.toMate.length ? () => reviewPlan(herd, work.toMate, today) : null),
-    [herd, work, today],
-  );
-  const { result: savedPlan } = useSteps(review);
-
-  if (!work) return matings.failure ?? plans.failure ?? 'loading';
-  const current = part ?? mostPressing(work, today);
-  // Chosen once, so that the list does not jump when a part runs empty.
-  if (!part) setPart(current);
+  const all = useMemo(() => [...WORK_PARTS.flatMap((each) => work[each]), ...work.longOverdue], [work]);
   const isSearching = query.trim() !== '';
+  const found = useMemo(() => (isSearching ? search(all, query) : null), [all, isSearching, query]);
+
+  // A dam's history stays the same object until something is saved for her. The search has then done its job.
+  const [searched, setSearched] = useState({ query, found, done: 0 });
+  if (searched.found !== found) {
+    const now = new Set(found?.map(({ history }) => history));
+    const isSaved = searched.query === query && searched.found?.some(({ history }) => !now.has(history));
+    setSearched({ query, found, done: searched.done + Number(Boolean(isSaved)) });
+    if (isSaved) setQuery('');
+  }
+
   return {
-    counts: recordOf(WORK_PARTS, (each) => work[each].length),
-    part: isSearching ? null : current,
+    counts: recordOf(
+      WORK_PARTS,
+      (each) => work[each].length + (each === 'due' ? work.longOverdue.length : 0),
+    ),
+    part: found ? null : part,
     setPart(next) {
       setQuery('');
       setPart(next);
     },
     query,
     setQuery,
-    shown: isSearching ? WORK_PARTS.flatMap((each) => search(work[each], query)) : work[current],
-    savedPlan,
-    plannedDamIds: () => work.toMate.map(({ animal }) => animal.id),
-    clearPlan() {
-      const damIds = [...plans.records!.keys()];
-      void book
-        .run(unplan(damIds))
-        .then((outcome) => outcome.kind === 'failed' && toast(locale.failure(outcome)));
-    },
+    searchesDone: searched.done,
+    shown: found ?? (part === 'due' && isUnfolded ? [...work.longOverdue, ...work.due] : work[part]),
+    longOverdue: work.longOverdue.length,
+    isUnfolded,
+    setUnfolded,
   };
 }

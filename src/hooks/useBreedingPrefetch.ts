@@ -1,4 +1,4 @@
-import { carryingDamIds } from '@/selectors/breedingWork';
+import { femalesOnFarm } from '@/selectors/damHistories';
 
 import { nextPaint } from './nextPaint';
 import { useBook } from './useBook';
@@ -9,7 +9,10 @@ export function useBreedingPrefetch(): () => void {
   // The list reads again whatever fails here, and says why.
   return () =>
     void nextPaint().then(() => {
-      void book.load('matings', carryingDamIds(book.state.herd));
+      void book.load(
+        'matings',
+        femalesOnFarm(book.state.herd).map(({ animal }) => animal.id),
+      );
       void book.loadAll('plannedSires');
     });
 }

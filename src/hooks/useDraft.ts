@@ -6,6 +6,7 @@ import { recordOf } from '@/models/recordOf';
 import type { FormAction } from '@/storage/actions/action';
 
 import { useBook } from './useBook';
+import { useDoubts, type Asking } from './useDoubts';
 import { useTask } from './useTask';
 
 /** What a form's frame needs, whatever its fields. */
@@ -16,6 +17,8 @@ export interface FormControl {
   failure: Failure | null;
   /** Counts the refused saves, each of which brings the first issue into view. */
   refusals: number;
+  /** The doubt that the save is waiting on. */
+  asking: Asking | null;
   save(): void;
 }
 
@@ -35,7 +38,7 @@ export interface Form<Draft, Field extends string> extends FormControl {
 export function useDraft<Draft extends object, Field extends string>(
   createDraft: () => Draft,
   actionOf: (draft: Draft) => FormAction<FieldIssues<Field>>,
-  onDone: () => void,
+  onDone: (draft: Draft) => void,
 ): Form<Draft, Field> {
   const book = useBook();
   const [initial] = useState(createDraft);
@@ -45,9 +48,10 @@ export function useDraft<Draft extends object, Field extends string>(
   const [refusals, setRefusals] = useState(0);
   const [isDone, setDone] = useState(false);
   const { isBusy, run } = useTask();
+  const { asking, runAsking } = useDoubts();
 
   // Leaves one render later, once the guard against losing changes has stood down.
-  const leave = useEffectEvent(onDone);
+  const leave = useEffectEvent(() => onDone(draft));
   useEffect(() => {
     if (isDone) leave();
   }, [isDone]);
@@ -67,7 +71,7 @@ export function useDraft<Draft extends object, Field extends string>(
 
   const finishWith: Form<Draft, Field>['finishWith'] = (action) =>
     void run(async () => {
-      const outcome = await book.run(action);
+      const outcome = await runAsking(action);
       setIssues(outcome.kind === 'invalid' ? outcome.issues : {});
       setFailure(outcome.kind === 'failed' ? outcome : null);
       setDone(outcome.kind === 'done');
@@ -82,6 +86,7 @@ export function useDraft<Draft extends object, Field extends string>(
     hasIssues: hasIssues(issues),
     failure,
     refusals,
+    asking,
     change,
     bind: (key) => ({
       value: draft[key],

@@ -75,7 +75,7 @@ export function useFleeceEntry(shearing: Shearing, onSaved: () => void): FleeceE
       );
       return setIssues({ ...shown, tag: outcome.issues.shearDate });
     }
-    if (outcome.kind === 'invalid' || (shorn && !canReplace)) return setAsking(true);
+    if (outcome.kind !== 'done' || (shorn && !canReplace)) return setAsking(true);
     shearing.add(outcome.change!.fiberRecords!.save![0]);
     setDraft(BLANK);
     setIssues({});

@@ -24,8 +24,8 @@ export interface HerdList {
   clearFilters(): void;
   sort: Sort;
   setSort(sort: Sort): void;
-  /** The fiber records that the order needs are being read, or can't be. */
-  sorting: 'loading' | Failure | null;
+  /** The records that the order or a filter needs are being read, or can't be. */
+  reading: 'loading' | Failure | null;
   damagedRecords: number;
   hasDamagedSettings: boolean;
   /** What replaced the whole book, until the herd changes again. */
@@ -42,16 +42,21 @@ export function useHerdList(): HerdList {
   const isSearching = query.trim() !== '';
   const [sort, setSort] = useState<Sort>('tag');
   const fiber = useAllRecords('fiberRecords', needsFiber(sort));
+  const needsMatings = filters.reproStatus !== null;
+  const matings = useAllRecords('matings', needsMatings);
   const today = currentDay();
-  const filtered = useMemo(
-    () =>
-      sortHerd(
-        filterHerd(isSearching ? herd.entries : herd.members, filters, today),
-        sort,
-        fiber.records,
-        today,
-      ),
-    [herd, isSearching, filters, sort, fiber.records, today],
+  const filtered = useMemo(() => {
+    if (needsMatings && !matings.records) return [];
+    const book = { herd, matings: matings.records ?? new Map(), today };
+    return sortHerd(
+      filterHerd(isSearching ? herd.entries : herd.members, filters, book),
+      sort,
+      fiber.records,
+      today,
+    );
+  }, [herd, isSearching, filters, sort, fiber.records, needsMatings, matings.records, today]);
+  const unread = [needsFiber(sort) && fiber, needsMatings && matings].find(
+    (needed) => needed && !needed.records,
   );
   const shown = useMemo(() => search(filtered, query), [filtered, query]);
 
@@ -80,7 +85,7 @@ export function useHerdList(): HerdList {
     clearFilters,
     sort,
     setSort,
-    sorting: needsFiber(sort) && !fiber.records ? (fiber.failure ?? 'loading') : null,
+    reading: unread ? (unread.failure ?? 'loading') : null,
     damagedRecords: useBookState((state) => state.damaged.length),
     hasDamagedSettings: useBookState((state) => state.settingsEntry === 'damaged'),
     arrival: phase.kind === 'open' && herd === herdAtStart ? phase.arrival : null,

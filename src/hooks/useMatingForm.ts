@@ -1,21 +1,22 @@
 import { useState } from 'react';
 
+import { SEASON_GAP_DAYS } from '@/models/breeding/calendar';
+import type { DamHistory } from '@/models/breeding/damHistory';
 import type { MatingInput } from '@/models/breeding/matingRules';
-import { oldestFirst } from '@/models/breeding/matings';
-import { planOfDam } from '@/models/breeding/plannedSire';
-import { currentDay, daysBetween } from '@/models/dates';
+import { planOfDam, suitableSire } from '@/models/breeding/plannedSire';
+import { spansOf } from '@/models/breeding/spans';
+import { currentDay, dayNumber } from '@/models/dates';
 import { GONE, type Failure } from '@/models/failure';
 import type { Animal, Mating } from '@/models/types';
-import { usableSire } from '@/selectors/savedPlan';
-import { deleteMating, saveMating } from '@/storage/actions/breeding';
+import { saveMating } from '@/storage/actions/matings';
+import { deleteRecord } from '@/storage/actions/records';
 
 import { useHerd } from './useBook';
-import { useDamMatings } from './useDamMatings';
+import { useDamHistory } from './useDamHistory';
 import { useDraft, type Form } from './useDraft';
+import { useLastUsed } from './useLastUsed';
 import { useRecordId } from './useRecordId';
 import { useRecords } from './useRecords';
-
-const REPEAT_WITHIN_DAYS = 120;
 
 export interface MatingTarget {
   damId: string;
@@ -31,43 +32,80 @@ export interface MatingStart {
   sireId: string | null;
 }
 
+/** With the result that a note has given it, if one has. */
+function matingToEdit({ records, matings, matingOfNote }: DamHistory, matingId?: string): Mating | undefined {
+  const hasNotes = [...matingOfNote.values()].some((id) => id === matingId);
+  return (hasNotes ? matings : records).find(({ id }) => id === matingId);
+}
+
 /** What the form starts from. Once read it stays, so that the form outlives its own Save or Delete. */
 export function useMatingStart({ damId, matingId, sireId }: MatingTarget): MatingStart | Failure | 'loading' {
   const herd = useHerd();
   const dam = herd.get(damId);
-  const matings = useDamMatings(dam);
+  const { history, failure } = useDamHistory(dam);
   const plans = useRecords('plannedSires', damId);
   const [start, setStart] = useState<MatingStart>();
   if (start) return start;
-  if (!matings.records || !(plans.records ?? plans.failure)) return matings.failure ?? 'loading';
-  const stored = matings.records.find(({ id }) => id === matingId);
-  if (dam?.sex !== 'F' || (matingId !== undefined && !stored)) return GONE;
-  const today = currentDay();
+  if (dam?.sex !== 'F') return GONE;
+  if (!history || !(plans.records ?? plans.failure)) return failure ?? 'loading';
+  const stored = matingToEdit(history, matingId);
+  if (matingId !== undefined && !stored) return GONE;
+  const { today } = history;
   // Without a plan, a repeat within the season is most likely with the same sire.
-  const recent = oldestFirst(matings.records)
-    .filter(({ date }) => date && daysBetween(date, today) <= REPEAT_WITHIN_DAYS)
+  const recent = spansOf(history.matings)
+    .filter(({ last }) => dayNumber(today) - last < SEASON_GAP_DAYS)
     .pop();
-  const likelyId = planOfDam(damId, plans.records)?.sireId ?? recent?.sireId;
-  const planned = likelyId ? usableSire(herd, likelyId, today) : undefined;
-  setStart({ dam, stored, sireId: stored ? stored.sireId : (sireId ?? planned?.id ?? null) });
+  const likelyId = planOfDam(damId, plans.records, today)?.sireId ?? recent?.mating.sireId ?? null;
+  const likely = suitableSire(dam, likelyId, herd, today);
+  setStart({ dam, stored, sireId: stored ? stored.sireId : (sireId ?? likely?.id ?? null) });
   return 'loading';
 }
 
-type MatingDraft = Omit<MatingInput, 'id' | 'damId'>;
+interface MatingDraft extends Omit<MatingInput, 'id' | 'damId'> {
+  /** Said by the breeder, as against a sire not yet chosen. */
+  isSireUnknown: boolean;
+  isRange: boolean;
+}
 
-export type MatingForm = Form<MatingDraft, keyof MatingDraft> & { remove?: () => void };
+export type MatingForm = Form<MatingDraft, keyof MatingDraft> & {
+  remove?: () => void;
+  hasLastUsedDate: boolean;
+};
+
+const REQUIRED = { code: 'required' } as const;
 
 export function useMatingForm({ dam, stored, sireId }: MatingStart, onDone: () => void): MatingForm {
   const id = useRecordId(stored);
+  const [used, remember] = useLastUsed();
   const form = useDraft<MatingDraft, keyof MatingDraft>(
-    () => ({
-      sireId,
-      date: stored ? stored.date : currentDay(),
-      result: stored?.result ?? 'unchecked',
-      resultDate: stored?.resultDate ?? null,
-    }),
-    (draft) => saveMating({ ...draft, id, damId: dam.id }),
-    onDone,
+    () => {
+      const { date, lastDate } = stored ?? used.mating ?? { date: currentDay(), lastDate: null };
+      return {
+        sireId,
+        isSireUnknown: stored?.sireId === null,
+        date,
+        lastDate,
+        isRange: lastDate !== null,
+        result: stored?.result ?? 'unchecked',
+        resultDate: stored?.resultDate ?? null,
+      };
+    },
+    ({ isSireUnknown, isRange, ...draft }) =>
+      async (context) => {
+        if (draft.sireId === null && !isSireUnknown) return { kind: 'invalid', issues: { sireId: REQUIRED } };
+        if (isRange && draft.lastDate === null) return { kind: 'invalid', issues: { lastDate: REQUIRED } };
+        return saveMating({ ...draft, lastDate: isRange ? draft.lastDate : null, id, damId: dam.id })(
+          context,
+        );
+      },
+    ({ date, lastDate, isRange }) => {
+      if (!stored) remember({ mating: { date, lastDate: isRange ? lastDate : null } });
+      onDone();
+    },
   );
-  return { ...form, remove: stored && (() => form.finishWith(deleteMating(stored))) };
+  return {
+    ...form,
+    hasLastUsedDate: !stored && form.draft.date === used.mating?.date && form.draft.date !== currentDay(),
+    remove: stored && (() => form.finishWith(deleteRecord('matings', id))),
+  };
 }

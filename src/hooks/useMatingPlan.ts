@@ -1,76 +1,58 @@
-import { useMemo, useState } from 'react';
+import { useCallback, useMemo, useState } from 'react';
 
-import {
-  makePlan,
-  withPair,
-  type MatingPlan,
-  type Pair,
-  type PlanRequest,
-} from '@/models/breeding/matingPlan';
-import { savePlan } from '@/storage/actions/breeding';
+import { makePlan, type PlanRequest } from '@/models/breeding/matingPlan';
+import { fixedPairs, plannedDams, reviewPlan } from '@/selectors/savedPlan';
+import { unplan } from '@/storage/actions/plan';
 
-import { useHerd } from './useBook';
-import { useBookAction, type BookActionRunner } from './useBookAction';
-import { useAllRecords } from './useRecords';
+import { useBookAction } from './useBookAction';
+import type { PlannedBook } from './useBreedingBook';
+import { usePlanEdits, type PlanEdits } from './usePlanEdits';
 import { useSteps } from './useSteps';
 
-export interface MatingPlanner extends Pick<BookActionRunner, 'isBusy' | 'error'> {
-  /** Null before Make plan. */
+export interface NewPlan extends PlanEdits {
+  /** Null while the dams and sires are being chosen. */
   request: PlanRequest | null;
-  /** Undefined while it is being worked out. */
-  plan: MatingPlan | undefined;
   progress: number;
-  fixed: PlanRequest['fixed'];
-  make(dams: PlanRequest['dams'], sires: PlanRequest['sires']): void;
-  /** Gives a dam this sire, and keeps the pair when the rest is planned again. */
-  fix(pair: Pair): void;
-  release(damId: string): void;
-  discard(): void;
-  save(): void;
+  make(choices: Omit<PlanRequest, 'fixed'>): void;
+  backToChoices(): void;
 }
 
-export function useMatingPlan(onSaved: () => void): MatingPlanner {
-  const herd = useHerd();
-  const { records: saved, failure } = useAllRecords('plannedSires');
-  const { isBusy, error, run } = useBookAction();
+export function useNewPlan({ herd, plans, today }: PlannedBook): NewPlan {
   const [request, setRequest] = useState<PlanRequest | null>(null);
-  const [chosen, setChosen] = useState<PlanRequest['fixed']>();
-  const [edited, setEdited] = useState<MatingPlan>();
-
-  const work = useMemo(() => request && (() => makePlan(herd.pedigree, request)), [herd, request]);
-  const { result, fraction } = useSteps(work);
-  const plan = edited ?? result;
-  const savedFixed = useMemo(
-    () =>
-      new Map(
-        [...(saved?.values() ?? [])]
-          .flat()
-          .flatMap(({ damId, sireId, isFixed }) => (isFixed ? [[damId, sireId] as const] : [])),
-      ),
-    [saved],
+  const [savedFixed] = useState(() => fixedPairs(plannedDams(herd, plans, today)));
+  const { result, fraction } = useSteps(
+    useMemo(() => request && (() => makePlan(herd.pedigree, request)), [herd, request]),
   );
-  const fixed = chosen ?? savedFixed;
-
-  function start(next: PlanRequest | null): void {
-    setEdited(undefined);
-    setChosen(fixed);
-    setRequest(next);
-  }
-
+  const edits = usePlanEdits(result, savedFixed);
   return {
-    isBusy: isBusy || !(saved ?? failure),
-    error,
+    ...edits,
     request,
-    plan,
     progress: fraction,
-    fixed,
-    make: (dams, sires) => start({ dams, sires, fixed }),
-    fix(pair) {
-      setChosen(new Map(fixed).set(pair.dam.id, pair.sire.id));
-      setEdited(withPair(plan!, pair));
-    },
-    release: (damId) => setChosen(new Map([...fixed].filter(([id]) => id !== damId))),
-    discard: () => start(null),
-    save: () => run(savePlan(plan!, fixed), onSaved),
+    make: (choices) => setRequest({ ...choices, fixed: edits.fixed }),
+    backToChoices: () => setRequest(null),
+  };
+}
+
+export interface OpenedPlan extends PlanEdits {
+  relinked: ReadonlySet<string> | undefined;
+  clear(): void;
+}
+
+export function useSavedPlan({ herd, plans, today }: PlannedBook, onCleared: () => void): OpenedPlan {
+  const clearing = useBookAction();
+  const dams = useMemo(() => plannedDams(herd, plans, today), [herd, plans, today]);
+  const { result } = useSteps(
+    useCallback(() => reviewPlan(herd, dams, today), [herd, dams, today]),
+    { isUrgent: true },
+  );
+  const edits = usePlanEdits(
+    result,
+    useMemo(() => fixedPairs(dams), [dams]),
+  );
+  return {
+    ...edits,
+    error: edits.error ?? clearing.error,
+    relinked: result?.relinked,
+    clear: () => clearing.run(unplan([...plans.keys()]), onCleared),
   };
 }

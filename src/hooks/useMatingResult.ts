@@ -3,7 +3,7 @@ import { useCallback } from 'react';
 import { animalLabel } from '@/models/earTag';
 import type { MatingResult } from '@/models/enums';
 import type { Animal, Mating } from '@/models/types';
-import { setResult } from '@/storage/actions/breeding';
+import { setResult } from '@/storage/actions/matings';
 
 import { useBook } from './useBook';
 import { useLocale } from './useLocale';
@@ -21,7 +21,7 @@ export function useMatingResult(): (dam: Animal, mating: Mating, result: MatingR
         if (outcome.kind === 'failed') return toast(locale.failure(outcome));
         const undo = () =>
           book.run(outcome.undo).then((undone) => undone.kind === 'failed' && toast(locale.failure(undone)));
-        toast(`${animalLabel(dam)}: ${t.matingResult[result]}`, {
+        toast(`${animalLabel(dam)}: ${t.matingFate[result]}`, {
           label: t.action.undo,
           onPress: () => void undo(),
         });

@@ -1,11 +1,14 @@
-import { blankAnimal, type AnimalInput } from '@/models/animalRules';
+import { blankAnimal, type AnimalInput, type AnimalIssues } from '@/models/animalRules';
+import { checkEarTag, freeTag, tagOfName } from '@/models/earTag';
 import type { Breed, ParentRole } from '@/models/enums';
 import { PARENT_SEX } from '@/models/parentRules';
 import { lineOrNull, tidy } from '@/models/text';
+import { done, inSequence, type FormAction } from '@/storage/actions/action';
 import { saveAnimal } from '@/storage/actions/animals';
 
-import { useSettings } from './useBook';
+import { useHerd, useSettings } from './useBook';
 import { useDraft, type Form } from './useDraft';
+import type { NewAncestor } from './useParentage';
 import { useRecordId } from './useRecordId';
 
 interface AncestorDraft {
@@ -14,25 +17,59 @@ interface AncestorDraft {
   breed: Breed | null;
 }
 
-/** A parent known only on paper, added while choosing it. */
-export function useNewAncestor(
-  role: ParentRole,
-  start: Omit<AncestorDraft, 'name'>,
-  onAdded: (animalId: string) => void,
-): Form<AncestorDraft, keyof AnimalInput> {
+export interface AncestorTarget {
+  role: ParentRole;
+  breed: Breed | null;
+  /** What she had searched for: a tag or a name. */
+  typed?: string;
+  /** Those that the same form has added and not stored yet. */
+  others?: readonly NewAncestor[];
+  /** Stores it at once. Without this it is only checked, and left to the form. */
+  store?(ancestor: NewAncestor): FormAction<AnimalIssues>;
+  onAdded(ancestor: NewAncestor): void;
+}
+
+/** A parent known only on paper. Papers often give only a name, which then makes its tag. */
+export function useNewAncestor({
+  role,
+  breed,
+  typed = '',
+  others = [],
+  store,
+  onAdded,
+}: AncestorTarget): Form<AncestorDraft, keyof AnimalInput> {
   const { currency } = useSettings();
+  const herd = useHerd();
   const id = useRecordId(undefined);
+
+  function ancestorOf(draft: AncestorDraft): NewAncestor {
+    const name = lineOrNull(draft.name);
+    const isUsed = (tag: string) =>
+      (herd.withTag(tag)?.id ?? id) !== id || others.some(({ earTag }) => earTag === tag);
+    const earTag = tidy(draft.earTag) || freeTag(tagOfName(name ?? ''), isUsed);
+    return {
+      ...blankAnimal(currency),
+      id,
+      earTag,
+      name,
+      breed: draft.breed,
+      sex: PARENT_SEX[role],
+      isAncestorOnly: true,
+    };
+  }
+
+  const check =
+    (ancestor: NewAncestor): FormAction<AnimalIssues> =>
+    async (context) => {
+      const all = [...others.filter(({ sex }) => sex !== ancestor.sex), ancestor];
+      const outcome = await inSequence(...all.map((each) => saveAnimal(each.id, each)))(context);
+      return outcome.kind === 'done' ? done() : outcome;
+    };
+
+  const isTag = /\d/.test(typed) && !checkEarTag(typed);
   return useDraft<AncestorDraft, keyof AnimalInput>(
-    () => ({ ...start, name: '' }),
-    ({ earTag, name, breed }) =>
-      saveAnimal(id, {
-        ...blankAnimal(currency),
-        earTag: tidy(earTag),
-        name: lineOrNull(name),
-        breed,
-        sex: PARENT_SEX[role],
-        isAncestorOnly: true,
-      }),
-    () => onAdded(id),
+    () => ({ earTag: isTag ? typed : '', name: isTag ? '' : typed, breed }),
+    (draft) => (store ?? check)(ancestorOf(draft)),
+    (draft) => onAdded(ancestorOf(draft)),
   );
 }

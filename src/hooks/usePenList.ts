@@ -1,16 +1,15 @@
 import { penList } from '@/documents/sheet/penList';
-import type { Pair } from '@/models/breeding/matingPlan';
-import { currentDay } from '@/models/dates';
+import type { MatingPlan } from '@/models/breeding/matingPlan';
 import { sharePdf } from '@/platform/print';
+import type { BreedingBook } from '@/selectors/damHistories';
 
-import { useHerd, useSettings } from './useBook';
+import { useSettings } from './useBook';
 import { useLocale } from './useLocale';
 import { useSharing } from './useSharing';
 
-export function usePenList(): (pairs: readonly Pair[]) => void {
-  const herd = useHerd();
+export function usePenList(book: BreedingBook): (plan: MatingPlan) => void {
   const settings = useSettings();
   const locale = useLocale();
   const { share } = useSharing();
-  return (pairs) => share(() => sharePdf(penList(pairs, herd, { settings, locale, today: currentDay() })));
+  return (plan) => share(() => sharePdf(penList(plan, book, { settings, locale, today: book.today })));
 }

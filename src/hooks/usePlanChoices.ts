@@ -1,6 +1,6 @@
 import { useMemo, useState } from 'react';
 
-import { currentDay } from '@/models/dates';
+import type { BreedingBook } from '@/selectors/damHistories';
 import {
   fitToBreed,
   planCandidates,
@@ -9,21 +9,19 @@ import {
   type PlanChoices,
 } from '@/selectors/planChoices';
 
-import { useHerd } from './useBook';
-
 export interface PlanSetup extends PlanCandidates {
   choices: PlanChoices;
-  narrow(to: Partial<Pick<PlanChoices, 'breed' | 'color'>>): void;
+  narrow(to: Partial<Pick<PlanChoices, 'breed' | 'color' | 'mixesColors'>>): void;
   tick(animalIds: readonly string[], isTicked: boolean): void;
   setLimit(sireId: string, typed: string): void;
 }
 
-export function usePlanChoices(damIds?: readonly string[]): PlanSetup {
-  const herd = useHerd();
+export function usePlanChoices(book: BreedingBook, damIds?: readonly string[]): PlanSetup {
+  const { herd, today } = book;
   const [choices, setChoices] = useState(() => startingChoices(herd, damIds));
-  const fit = useMemo(() => fitToBreed(herd, currentDay()), [herd]);
+  const fit = useMemo(() => fitToBreed(herd, today), [herd, today]);
   return {
-    ...useMemo(() => planCandidates(fit, choices), [fit, choices]),
+    ...useMemo(() => planCandidates(fit, choices, book), [fit, choices, book]),
     choices,
     narrow: (to) => setChoices((before) => ({ ...before, ...to })),
     tick: (animalIds, isTicked) =>

@@ -1,6 +1,7 @@
+import type { AnimalInput } from '@/models/animalRules';
 import { categoryOn } from '@/models/category';
 import { recordOf } from '@/models/recordOf';
-import type { AnimalFields, CalendarDay } from '@/models/types';
+import type { Animal, CalendarDay, ReproState } from '@/models/types';
 
 import type { Locale } from './locale';
 
@@ -10,16 +11,17 @@ export interface AnimalFact {
   value: string | null;
 }
 
-export type FactName = Exclude<keyof AnimalFields, 'sireId' | 'damId' | 'valueCurrency'> | 'age';
+export type FactName = Exclude<keyof AnimalInput, 'sireId' | 'damId' | 'valueCurrency'> | 'age';
 
 /** An animal's fields in words, the same for a screen, a sheet and a preview. */
 export function animalFacts(
-  animal: AnimalFields,
+  animal: Animal,
   locale: Locale,
   today: CalendarDay,
+  repro: ReproState | null = null,
 ): Record<FactName, AnimalFact> {
   const { t, format } = locale;
-  const { birthDate, birthWeightKg, leftDate, bredDate, valueAmount } = animal;
+  const { birthDate, birthWeightKg, leftDate, valueAmount } = animal;
   const inHerd = (value: string) => (animal.isAncestorOnly ? null : value);
   const values: Record<FactName, string | null> = {
     earTag: animal.earTag,
@@ -33,8 +35,8 @@ export function animalFacts(
     status: inHerd(t.status[animal.status]),
     leftDate: leftDate && format.day(leftDate),
     category: inHerd(t.category[categoryOn(animal, today)]),
-    reproStatus: inHerd(t.reproStatus[animal.reproStatus]),
-    bredDate: bredDate && format.day(bredDate),
+    reproStatus: repro && inHerd(t.reproStatus[repro.reproStatus]),
+    bredDate: repro?.bredDate ? format.day(repro.bredDate) : null,
     valueAmount: valueAmount === null ? null : format.money(valueAmount, animal.valueCurrency),
     notes: animal.notes,
     isAncestorOnly: animal.isAncestorOnly ? t.yes : null,

@@ -1,4 +1,5 @@
 import { BREEDS, CURRENCIES, type FiberMeasure, type FleeceUnit } from '@/models/enums';
+import type { Unfitness } from '@/models/fitness';
 import type { Column } from '@/models/importColumns';
 import type { WordColumn } from '@/models/importIssues';
 import { recordOf } from '@/models/recordOf';
@@ -10,6 +11,16 @@ const UNITS = { micron: 'µm', sdMicron: 'µm', comfortFactorPct: '%', stapleLen
 /** A measure's name with its unit. */
 export function measureLabel(measure: FiberMeasure, unit: FleeceUnit, t: Messages): string {
   return `${t.measure[measure]} (${measure === 'fleeceWeightKg' ? unit : UNITS[measure]})`;
+}
+
+export function unfitnessLabel(unfitness: Unfitness, t: Messages): string {
+  const labels = {
+    ...t.status,
+    tooYoung: t.breeding.tooYoung,
+    Wether: t.category.Wether,
+    ancestorOnly: t.field.isAncestorOnly,
+  };
+  return labels[unfitness];
 }
 
 export function columnLabels({ field, measure, settings }: Messages): Record<Column, string> {

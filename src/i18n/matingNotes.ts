@@ -1,22 +1,65 @@
-import { dueDateOf } from '@/models/breeding/matings';
-import { daysBetween } from '@/models/dates';
+import { isConfirmed, type DamHistory, type MatingEdits } from '@/models/breeding/damHistory';
+import type { Span } from '@/models/breeding/spans';
+import { daysUntilDue, dueDaysOf } from '@/models/breeding/workPlaces';
+import { dayAt, dayNumber } from '@/models/dates';
 import { animalLabel } from '@/models/earTag';
-import { Herd } from '@/models/herd';
+import type { ParentRole } from '@/models/enums';
+import type { Herd } from '@/models/herd';
+import type { SireCandidate } from '@/models/issues';
+import { PARENT_FIELD } from '@/models/parentRules';
 import type { CalendarDay, Mating } from '@/models/types';
 
 import type { Locale } from './locale';
 
 /** "Mated Feb 1, 2026 with S-1 – Inti", with whichever of the two is known. */
-export function describeMating({ date, sireId }: Mating, herd: Herd, { t, format }: Locale): string {
-  const sire = herd.get(sireId);
-  return t.mating.mated(date && format.day(date), sire ? animalLabel(sire) : null);
+export function describeMating(
+  mating: Mating,
+  herd: Herd,
+  { t, format }: Locale,
+  role: ParentRole = 'sire',
+): string {
+  const { date, lastDate } = mating;
+  const mate = herd.get(mating[PARENT_FIELD[role]]);
+  const label = mate ? animalLabel(mate) : null;
+  return lastDate
+    ? t.mating.together(format.day(date!), format.day(lastDate), label)
+    : t.mating.mated(date && format.day(date), label);
 }
 
-export function describeDue(mating: Mating, today: CalendarDay, { t, format }: Locale): string {
-  const due = dueDateOf(mating);
+/** Without `today`, it leaves out how far off that is, as paper must. */
+export function describeDue(span: Span, { t, format }: Locale, today?: CalendarDay): string {
+  const due = dueDaysOf(span);
   if (due === null) return t.mating.dueUnknown;
-  const day = format.day(due);
-  return mating.result === 'pregnant'
-    ? t.mating.due(day, daysBetween(today, due))
-    : t.mating.dueIfPregnant(day);
+  const days = [...new Set([due.first, due.last])].map((day) => format.day(dayAt(day))).join(' – ');
+  if (!isConfirmed(span)) return t.mating.dueIfPregnant(days);
+  const daysLeft = today ? daysUntilDue(span, dayNumber(today)) : null;
+  return t.mating.due(days, daysLeft === 0 && due.first < due.last ? null : daysLeft);
+}
+
+/** For a plan, where a dam that may be carrying must not pass for one to mate now. */
+export function describeCarrying({ awaited, reproStatus }: DamHistory, locale: Locale): string | null {
+  const latest = awaited[awaited.length - 1];
+  return latest ? `${locale.t.reproStatus[reproStatus]} · ${describeDue(latest, locale)}` : null;
+}
+
+/** What a status that is set by hand will store, a line for each record. */
+export function describeEntry(
+  { save, remove }: MatingEdits,
+  { records }: DamHistory,
+  herd: Herd,
+  locale: Locale,
+): string[] {
+  const { mating: text, matingFate } = locale.t;
+  const lines = save.map((mating) =>
+    records.some(({ id }) => id === mating.id)
+      ? text.setsResult(describeMating(mating, herd, locale), matingFate[mating.result])
+      : text.addsNote[mating.result === 'born' || mating.result === 'empty' ? mating.result : 'mating'],
+  );
+  return lines.length === 0 && remove.length > 0 ? [text.takesNoteBack] : lines;
+}
+
+export function describeCandidate({ days, wasEmpty }: SireCandidate, { t }: Locale): string {
+  return [days.length > 0 && t.mating.daysBefore(days.join(', ')), wasEmpty && t.mating.foundEmpty]
+    .filter(Boolean)
+    .join(' · ');
 }

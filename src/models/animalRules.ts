@@ -4,8 +4,9 @@ import { checkPastDay } from './dates';
 import { checkEarTag } from './earTag';
 import type { Breed, Category, Currency, ReproStatus, Sex, Status } from './enums';
 import { checkLength, checkRange, type FieldIssues, type Issue, type Range } from './issues';
-import { checkAgainstSex } from './sexRules';
-import type { Animal, AnimalFields, CalendarDay } from './types';
+import { checkMatingAge } from './parentRules';
+import { checkAgainstSex, suitsSex } from './sexRules';
+import type { Animal, AnimalFields, CalendarDay, ReproState } from './types';
 
 export const MAX_NAME_LENGTH = 100;
 export const MAX_COLOR_LENGTH = 60;
@@ -15,11 +16,13 @@ const MAX_NOTES_LENGTH = 10_000;
 const MAX_AMOUNT = 999_999_999.99;
 
 /** An animal as the form or a spreadsheet row gives it, before the rules have passed it. */
-export interface AnimalInput extends Omit<AnimalFields, 'breed' | 'sex' | 'category'> {
+export interface AnimalInput extends Omit<AnimalFields, 'breed' | 'sex' | 'maleStatus'> {
   breed: Breed | null;
   sex: Sex | null;
-  /** Null unless chosen in this edit. */
+  /** Both are null unless chosen in this edit. */
   category: Category | null;
+  reproStatus: ReproStatus | null;
+  bredDate: CalendarDay | null;
 }
 
 export type AnimalIssues = FieldIssues<keyof AnimalInput>;
@@ -40,7 +43,7 @@ export function blankAnimal(valueCurrency: Currency): AnimalInput {
     category: null,
     sireId: null,
     damId: null,
-    reproStatus: 'NotApplicable',
+    reproStatus: null,
     bredDate: null,
     valueAmount: null,
     valueCurrency,
@@ -51,7 +54,7 @@ export function blankAnimal(valueCurrency: Currency): AnimalInput {
 
 /** The edit that changes nothing. */
 export function unchangedInput(animal: Animal): AnimalInput {
-  return { ...animal, category: null };
+  return { ...animal, category: null, reproStatus: null, bredDate: null };
 }
 
 /** Alive and on the farm. */
@@ -63,7 +66,7 @@ export function endsReproduction(status: Status): boolean {
   return status === 'Dead' || status === 'Sold';
 }
 
-export function takesBredDate(reproStatus: ReproStatus): boolean {
+export function takesBredDate(reproStatus: ReproStatus | null): boolean {
   return reproStatus === 'Bred' || reproStatus === 'Pregnant';
 }
 
@@ -71,14 +74,16 @@ function checkAmount(amount: number | null): Issue | undefined {
   return amount === null || (amount >= 0 && amount <= MAX_AMOUNT) ? undefined : { code: 'badAmount' };
 }
 
-function reproStatusOf({ status, reproStatus }: AnimalInput): ReproStatus {
-  return endsReproduction(status) ? 'NotApplicable' : reproStatus;
+export function stateOfMale({ status, maleStatus }: AnimalFields): ReproState {
+  return {
+    reproStatus: maleStatus && !endsReproduction(status) ? maleStatus : 'NotApplicable',
+    bredDate: null,
+  };
 }
 
 /** The rules that need no other animal. */
 export function checkOwnFields(input: AnimalInput, today: CalendarDay): AnimalIssues {
-  const reproStatus = reproStatusOf(input);
-  const { birthDate, sex } = input;
+  const { birthDate, sex, reproStatus } = input;
   return {
     earTag: checkEarTag(input.earTag),
     name: checkLength(input.name, MAX_NAME_LENGTH),
@@ -89,11 +94,23 @@ export function checkOwnFields(input: AnimalInput, today: CalendarDay): AnimalIs
     birthWeightKg: checkRange(input.birthWeightKg, BIRTH_WEIGHT_RANGE),
     leftDate: input.status === 'Active' ? undefined : checkPastDay(input.leftDate, today, birthDate),
     category: checkAgainstSex(input.category, sex),
-    reproStatus: checkAgainstSex(reproStatus, sex),
+    reproStatus: endsReproduction(input.status) ? undefined : checkAgainstSex(reproStatus, sex),
     bredDate: takesBredDate(reproStatus) ? checkPastDay(input.bredDate, today, birthDate) : undefined,
     valueAmount: checkAmount(input.valueAmount),
     notes: checkLength(input.notes, MAX_NOTES_LENGTH),
   };
+}
+
+/** Refuses a status that would enter a mating for a female who is too young for one. */
+export function checkStatusAge(
+  animal: Animal,
+  { reproStatus, bredDate }: ReproState,
+  today: CalendarDay,
+): AnimalIssues {
+  if (takesBredDate(reproStatus) && bredDate !== null) return { bredDate: checkMatingAge(animal, bredDate) };
+  return takesBredDate(reproStatus) || reproStatus === 'Lactating'
+    ? { reproStatus: checkMatingAge(animal, today) }
+    : {};
 }
 
 /** The record to store, with what follows from the other fields. The input must have passed `checkOwnFields`. */
@@ -103,7 +120,7 @@ export function completeAnimal(
   stored: Animal | undefined,
   today: CalendarDay,
 ): Animal {
-  const reproStatus = reproStatusOf(input);
+  const stated = input.reproStatus ?? stored?.maleStatus ?? 'NotApplicable';
   // Field by field: an interpreter takes several times as long over a spread.
   const animal: Animal = {
     id: identity.id,
@@ -116,11 +133,10 @@ export function completeAnimal(
     birthWeightKg: input.birthWeightKg,
     status: input.status,
     leftDate: input.status === 'Active' ? null : input.leftDate,
-    category: 'Cria',
+    category: null,
     sireId: input.sireId,
     damId: input.damId,
-    reproStatus,
-    bredDate: takesBredDate(reproStatus) ? input.bredDate : null,
+    maleStatus: input.sex === 'M' && stated !== 'NotApplicable' && suitsSex(stated, 'M') ? stated : null,
     valueAmount: input.valueAmount,
     valueCurrency: input.valueCurrency,
     notes: input.notes,

@@ -4,6 +4,7 @@ import { checkPastDay, isCalendarDay, isMonthsBefore, noonOf } from './dates';
 import type { Issue } from './issues';
 import type { BirthDate, CalendarDay } from './types';
 
+export const MONTHS = ['01', '02', '03', '04', '05', '06', '07', '08', '09', '10', '11', '12'];
 const YEAR_LENGTH = 4;
 const DAY_LENGTH = 10;
 
@@ -11,12 +12,16 @@ export function isExactBirth(birth: BirthDate): birth is CalendarDay {
   return birth.length === DAY_LENGTH;
 }
 
+export function hasMonth(birth: BirthDate | null): birth is BirthDate & { length: 7 | 10 } {
+  return birth !== null && birth.length > YEAR_LENGTH;
+}
+
 export function earliestDayOf(birth: BirthDate): CalendarDay {
   if (birth.length === DAY_LENGTH) return birth as CalendarDay;
   return birth.length === YEAR_LENGTH ? `${birth}-01-01` : `${birth}-01`;
 }
 
-function latestDayOf(birth: BirthDate): CalendarDay {
+export function latestDayOf(birth: BirthDate): CalendarDay {
   if (birth.length === DAY_LENGTH) return birth as CalendarDay;
   if (birth.length === YEAR_LENGTH) return `${birth}-12-31`;
   return `${birth}-${getDaysInMonth(noonOf(earliestDayOf(birth)))}`;

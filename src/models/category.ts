@@ -1,40 +1,54 @@
+import { subMonths } from 'date-fns/subMonths';
+
 import { likelyDayOf } from './birthDates';
-import { isMonthsBefore } from './dates';
+import { dayOf, dayOfMoment, isMonthsBefore, noonOf } from './dates';
 import { CATEGORIES, type Category, type Sex } from './enums';
 import { suitsSex } from './sexRules';
-import type { AnimalFields, BirthDate, CalendarDay } from './types';
+import type { Animal, CalendarDay } from './types';
 
-const TUI_FROM_MONTHS = 8;
+export const TUI_FROM_MONTHS = 8;
 /** Until then no choice can make an animal grown. */
 const CHOICE_FROM_MONTHS = 12;
 const ADULT_FROM_MONTHS = 24;
 
-/** What a category depends on, besides the choice. */
-export type Growth = Pick<AnimalFields, 'sex' | 'birthDate' | 'status' | 'leftDate'>;
+/** What a category depends on, besides the choice. `createdAt` is empty until the animal is saved. */
+export type Growth = Pick<Animal, 'sex' | 'birthDate' | 'status' | 'leftDate' | 'createdAt'>;
 
 const adult = (sex: Sex): Category => (sex === 'M' ? 'Adult Male' : 'Adult Female');
 
-function categoryAt(
-  chosen: Category,
-  sex: Sex,
-  birthDate: BirthDate | null,
-  day: CalendarDay | null,
-): Category {
-  // A birth after that day means a wrong clock, which says nothing about the age.
-  if (birthDate === null || day === null || birthDate > day || chosen === 'Wether') return chosen;
-  const born = likelyDayOf(birthDate, day);
+export const isYoung = (category: Category | null): boolean => category === 'Cria' || category === 'Tui';
+export const isRole = (category: Category | null): boolean =>
+  category === 'Herdsire' || category === 'Wether';
+
+/** With no date of birth, a young animal was at least the least age of its category when it was registered. */
+function bornBy(
+  chosen: Category | null,
+  { birthDate, createdAt }: Growth,
+  day: CalendarDay,
+): CalendarDay | null {
+  if (birthDate !== null) return likelyDayOf(birthDate, day);
+  if (!isYoung(chosen)) return null;
+  const registered = dayOfMoment(createdAt) ?? day;
+  return dayOf(
+    subMonths(noonOf(registered < day ? registered : day), chosen === 'Tui' ? TUI_FROM_MONTHS : 0),
+  );
+}
+
+function grown(chosen: Category | null, animal: Growth, today: CalendarDay): Category {
+  const { sex, birthDate, status, leftDate, createdAt } = animal;
+  // An animal stops moving up on the day that it leaves.
+  let day = status === 'Active' ? today : leftDate;
+  // A clock that is behind the birth says nothing about the age.
+  if (day !== null && birthDate !== null && birthDate > day) day = dayOfMoment(createdAt);
+  const born = day && chosen !== 'Wether' && bornBy(chosen, animal, day);
+  if (!day || !born) return chosen ?? adult(sex);
   if (isMonthsBefore(born, day, ADULT_FROM_MONTHS)) return chosen === 'Herdsire' ? chosen : adult(sex);
-  if (isMonthsBefore(born, day, CHOICE_FROM_MONTHS)) return chosen === 'Cria' ? 'Tui' : chosen;
+  if (chosen && !isYoung(chosen) && isMonthsBefore(born, day, CHOICE_FROM_MONTHS)) return chosen;
   return isMonthsBefore(born, day, TUI_FROM_MONTHS) ? 'Tui' : 'Cria';
 }
 
-/** An animal stops moving up on the day that it leaves. */
-function grown(chosen: Category, { sex, birthDate, status, leftDate }: Growth, today: CalendarDay): Category {
-  return categoryAt(chosen, sex, birthDate, status === 'Active' ? today : leftDate);
-}
-
 /** The category to show and to decide by. */
-export function categoryOn(animal: Growth & { category: Category }, today: CalendarDay): Category {
+export function categoryOn(animal: Growth & Pick<Animal, 'category'>, today: CalendarDay): Category {
   return grown(animal.category, animal, today);
 }
 
@@ -45,23 +59,24 @@ export function offeredCategories(animal: Growth, today: CalendarDay): Category[
   );
 }
 
-/** The category to store, given the breeder's choice in this edit, if any, and the animal before it. */
+/**
+ * What to store, given the breeder's choice in this edit, if any, and the animal before it. A choice that only
+ * repeats what the age gives is not stored, so that a wrong clock leaves no trace.
+ */
 export function categoryToStore(
   chosen: Category | null,
   animal: Growth,
-  stored: AnimalFields | undefined,
+  stored: Animal | undefined,
   today: CalendarDay,
-): Category {
+): Category | null {
   const { sex, birthDate, status, leftDate } = animal;
-  if (chosen) return grown(chosen, animal, today);
-  if (stored && suitsSex(stored.category, sex)) {
-    const isRole = stored.category === 'Herdsire' || stored.category === 'Wether';
-    // With no day left to work it out from, it keeps what it has reached.
-    if (birthDate === null || (status !== 'Active' && leftDate === null && stored.birthDate === birthDate)) {
-      return categoryOn(stored, today);
-    }
-    if (stored.birthDate === birthDate) return stored.category;
-    if (isRole) return grown(stored.category, animal, today);
-  }
-  return birthDate === null ? adult(sex) : categoryAt('Cria', sex, birthDate, leftDate ?? today);
+  const isAgeLost = status !== 'Active' && leftDate === null;
+  // With no day left to work it out from, it keeps what it has reached.
+  const keepsReached = isAgeLost || (birthDate === null && stored?.birthDate !== null);
+  const earlier = stored && keepsReached ? categoryOn(stored, today) : (stored?.category ?? null);
+  const holds =
+    earlier && suitsSex(earlier, sex) && (isRole(earlier) || !birthDate || birthDate === stored!.birthDate);
+  if (!chosen && holds) return earlier;
+  if (isAgeLost) return chosen ?? grown(null, { ...animal, status: 'Active' }, today);
+  return grown(chosen, animal, today) === grown(null, animal, today) ? null : chosen;
 }

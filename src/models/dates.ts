@@ -5,6 +5,7 @@ import { lightFormat } from 'date-fns/lightFormat';
 import { parseISO } from 'date-fns/parseISO';
 
 import type { Issue } from './issues';
+import { memoize } from './memoize';
 import type { BirthDate, CalendarDay } from './types';
 
 const DAY_SHAPE = /^(19|2\d)\d\d-\d\d-\d\d$/;
@@ -12,6 +13,12 @@ const DAY_OF_ANY_MONTH = /^(?:19|2\d)\d\d-(?:0[1-9]|1[0-2])-(?:0[1-9]|1\d|2[0-8]
 
 export function dayOf(moment: Date): CalendarDay {
   return lightFormat(moment, 'yyyy-MM-dd');
+}
+
+/** The day of an ISO timestamp on the phone's clock, or null if it is none. */
+export function dayOfMoment(timestamp: string): CalendarDay | null {
+  const moment = new Date(timestamp);
+  return Number.isNaN(moment.getTime()) ? null : dayOf(moment);
 }
 
 /** Noon on the phone's clock, which no daylight-saving change can move to another day. */
@@ -56,11 +63,16 @@ export function checkPastDay(
 
 const DAY_MS = 24 * 60 * 60 * 1000;
 
-// Both count in UTC, where every day is as long as the next.
+// Both count in UTC, where every day is as long as the next. A herd's records share few days, and a Date is slow.
+export const dayNumber = memoize((day: CalendarDay): number => Date.parse(day) / DAY_MS);
+export const dayAt = memoize((number: number): CalendarDay =>
+  new Date(number * DAY_MS).toISOString().slice(0, 10),
+);
+
 export function daysBetween(earlier: CalendarDay, later: CalendarDay): number {
-  return (Date.parse(later) - Date.parse(earlier)) / DAY_MS;
+  return dayNumber(later) - dayNumber(earlier);
 }
 
 export function daysAfter(day: CalendarDay, days: number): CalendarDay {
-  return new Date(Date.parse(day) + days * DAY_MS).toISOString().slice(0, 10);
+  return dayAt(dayNumber(day) + days);
 }

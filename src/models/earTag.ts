@@ -1,6 +1,6 @@
 import type { Issue } from './issues';
 import { fold } from './text';
-import type { AnimalFields } from './types';
+import type { AnimalFields, BirthDate } from './types';
 
 export const DEMO_TAG_PREFIX = 'DEMO-';
 const MAX_TAG_LENGTH = 20;
@@ -23,6 +23,37 @@ export function checkEarTag(earTag: string): Issue | undefined {
   return { code: /^-+$/.test(earTag) ? 'tagOnlyHyphens' : 'tagCharacters' };
 }
 
-export function animalLabel({ earTag, name }: Pick<AnimalFields, 'earTag' | 'name'>): string {
-  return name ? `${earTag} – ${name}` : earTag;
+/** The tag itself or, if it is used, the first free one with a number at its end. */
+export function freeTag(wanted: string, isUsed: (tag: string) => boolean): string {
+  for (let number = 1; ; number++) {
+    const tag = withEnding(wanted, number > 1 ? `-${number}` : '');
+    if (!isUsed(tag)) return tag;
+  }
+}
+
+function withEnding(start: string, ending: string): string {
+  return start.slice(0, MAX_TAG_LENGTH - ending.length) + ending;
+}
+
+/** For a cria that has no tag yet: its dam's, and the year. */
+export function provisionalTag(damTag: string, birth: BirthDate): string {
+  return withEnding(damTag, `-${birth.slice(0, 4)}`);
+}
+
+export function tagOfName(name: string): string {
+  return (name.match(/[\p{L}\d]+/gu) ?? []).join('-').slice(0, MAX_TAG_LENGTH);
+}
+
+type Named = Pick<AnimalFields, 'earTag' | 'name' | 'isAncestorOnly'>;
+
+/** Null for a paper ancestor whose tag was only made from its name. */
+export function shownTag({ earTag, name, isAncestorOnly }: Named): string | null {
+  if (!isAncestorOnly || !name) return earTag;
+  const made = tagOfName(name);
+  return earTag === made || earTag === withEnding(made, /-\d$/.exec(earTag)?.[0] ?? '') ? null : earTag;
+}
+
+export function animalLabel(animal: Named): string {
+  const tag = shownTag(animal);
+  return tag && animal.name ? `${tag} – ${animal.name}` : (tag ?? animal.name!);
 }

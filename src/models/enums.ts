@@ -20,8 +20,18 @@ export const REPRO_STATUSES = [
 ] as const;
 export type ReproStatus = (typeof REPRO_STATUSES)[number];
 
-export const MATING_RESULTS = ['unchecked', 'pregnant', 'empty', 'aborted', 'born'] as const;
+export const MATING_RESULTS = ['unchecked', 'pregnant', 'empty', 'aborted', 'stillborn', 'born'] as const;
 export type MatingResult = (typeof MATING_RESULTS)[number];
+
+/**
+ * What the whole of a dam's history makes of a mating. She goes by another mating of the season if it is `repeated`,
+ * and a birth or a loss that is not credited to it has ended it if it is `closed`.
+ */
+export const MATING_FATES = [...MATING_RESULTS, 'repeated', 'closed', 'lapsed', 'future'] as const;
+export type MatingFate = (typeof MATING_FATES)[number];
+
+export const BIRTH_OUTCOMES = ['alive', 'died', 'stillborn'] as const;
+export type BirthOutcome = (typeof BIRTH_OUTCOMES)[number];
 
 export const FLEECE_UNITS = ['kg', 'lb'] as const;
 export type FleeceUnit = (typeof FLEECE_UNITS)[number];

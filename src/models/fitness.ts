@@ -1,4 +1,4 @@
-import { categoryOn } from './category';
+import { categoryOn, isYoung } from './category';
 import type { Status } from './enums';
 import { Herd } from './herd';
 import type { Animal, CalendarDay } from './types';
@@ -11,11 +11,11 @@ export function unfitnessOf(animal: Animal, today: CalendarDay): Unfitness | nul
   if (animal.status !== 'Active') return animal.status;
   const category = categoryOn(animal, today);
   if (category === 'Wether') return category;
-  return category === 'Cria' || category === 'Tui' ? 'tooYoung' : null;
+  return isYoung(category) ? 'tooYoung' : null;
 }
 
-export function isHerdsire({ category, reproStatus }: Animal): boolean {
-  return category === 'Herdsire' || reproStatus === 'ActiveSire';
+export function isHerdsire({ category, maleStatus }: Animal): boolean {
+  return category === 'Herdsire' || maleStatus === 'ActiveSire';
 }
 
 /** The 0.00% of such an animal's offspring proves nothing. */

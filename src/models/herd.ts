@@ -1,4 +1,5 @@
 import { tagKey, tagOrder } from './earTag';
+import { addTo } from './groups';
 import { Pedigree } from './pedigree/pedigree';
 import { searchKey } from './text';
 import type { Animal } from './types';
@@ -9,6 +10,8 @@ export interface HerdEntry {
   order: string;
   searchText: string;
 }
+
+const NONE: readonly Animal[] = [];
 
 export function isMember({ animal }: HerdEntry): boolean {
   return !animal.isAncestorOnly;
@@ -38,6 +41,7 @@ export class Herd {
   private memberEntries?: readonly HerdEntry[];
   private byId?: Map<string, Animal>;
   private byTag?: Map<string, Animal>;
+  private byParent?: Map<string, Animal[]>;
 
   private constructor(
     readonly entries: readonly HerdEntry[],
@@ -73,8 +77,15 @@ export class Herd {
     return this.byTag.get(tagKey(earTag));
   }
 
-  offspringOf(id: string): Animal[] {
-    return this.animals.filter((animal) => animal.sireId === id || animal.damId === id);
+  offspringOf(id: string): readonly Animal[] {
+    if (!this.byParent) {
+      this.byParent = new Map();
+      for (const animal of this.animals) {
+        if (animal.sireId !== null) addTo(this.byParent, animal.sireId, animal);
+        if (animal.damId !== null) addTo(this.byParent, animal.damId, animal);
+      }
+    }
+    return this.byParent.get(id) ?? NONE;
   }
 
   /** The herd after a write. */

@@ -1,38 +1,29 @@
-import { checkOwnFields, endsReproduction, type AnimalInput, type AnimalIssues } from './animalRules';
+import { checkOwnFields, unchangedInput, type AnimalInput, type AnimalIssues } from './animalRules';
 import { isBirthDate } from './birthDates';
-import type { ReproState } from './breeding/matings';
-import { checkStatusEdit, isStatusEdit } from './breeding/statusEdits';
 import { animalLabel } from './earTag';
-import { PARENT_ROLES, type ParentRole, type Sex } from './enums';
+import type { ParentRole, Sex } from './enums';
 import { Herd } from './herd';
 import { newIssues, type Issue } from './issues';
-import {
-  checkParent,
-  isOldEnoughToParent,
-  PARENT_FIELD,
-  PARENT_SEX,
-  warnOfCloseBirths,
-  warnOfYoungParent,
-} from './parentRules';
-import type { Animal, AnimalFields, BirthDate, CalendarDay, Mating } from './types';
+import { checkParent, isOldEnoughToMate, isOldEnoughToParent, PARENT_FIELD, PARENT_SEX } from './parentRules';
+import type { Animal, AnimalFields, BirthDate, CalendarDay } from './types';
 
 /** What an animal's other records demand of it. */
 export interface Commitments {
   earliestRecord: CalendarDay | null;
   /** Matings, or offspring whose records are damaged. */
   isSexFixed: boolean;
-  /** Those in which it is the dam. */
-  matings: readonly Mating[];
+  /** As a dam. */
+  firstMating: CalendarDay | null;
 }
 
-export const NO_COMMITMENTS: Commitments = { earliestRecord: null, isSexFixed: false, matings: [] };
+export const NO_COMMITMENTS: Commitments = { earliestRecord: null, isSexFixed: false, firstMating: null };
 
 /** Only then does an edit need the animal's other records. */
 export function touchesRecords(
   stored: AnimalFields,
-  edited: Pick<AnimalInput, 'sex' | 'birthDate' | keyof ReproState>,
+  edited: Pick<AnimalInput, 'sex' | 'birthDate'>,
 ): boolean {
-  return stored.sex !== edited.sex || stored.birthDate !== edited.birthDate || isStatusEdit(stored, edited);
+  return stored.sex !== edited.sex || stored.birthDate !== edited.birthDate;
 }
 
 function checkLink(role: ParentRole, id: string, input: AnimalInput, herd: Herd): Issue | undefined {
@@ -65,12 +56,15 @@ export function checkBirthChange(
   stored: Animal,
   birthDate: BirthDate | null,
   offspring: readonly AnimalFields[],
-  { earliestRecord: earliest }: Commitments,
+  { earliestRecord: earliest, firstMating }: Commitments,
 ): Issue | undefined {
   if (birthDate === null || birthDate === stored.birthDate) return undefined;
   const against = offspring.filter((child) => !isOldEnoughToParent(birthDate, child.birthDate));
   if (against.length > 0) return { code: 'birthAgainstOffspring', offspring: against.map(animalLabel) };
-  return earliest !== null && earliest < birthDate ? { code: 'bornAfterRecords', earliest } : undefined;
+  if (earliest !== null && earliest < birthDate) return { code: 'bornAfterRecords', earliest };
+  return firstMating && !isOldEnoughToMate(birthDate, firstMating)
+    ? { code: 'matedTooYoung', date: firstMating }
+    : undefined;
 }
 
 /** Every rule for saving one animal, new or edited, into a herd. */
@@ -88,7 +82,7 @@ export function checkAnimal(
       damId: checkLink('dam', id, fields, herd),
     }),
     input,
-    stored,
+    stored && unchangedInput(stored),
   );
   const namesake = input.earTag === stored?.earTag ? stored : herd.withTag(input.earTag);
   if (namesake && namesake.id !== id) issues.earTag = { code: 'tagUsed' };
@@ -97,26 +91,5 @@ export function checkAnimal(
     issues.sex ??= checkSexChange(stored, input.sex, offspring, commitments);
     issues.birthDate ??= checkBirthChange(stored, input.birthDate, offspring, commitments);
   }
-  if (stored && isStatusEdit(stored, input) && !endsReproduction(input.status)) {
-    const againstMatings = checkStatusEdit(commitments.matings, input, today);
-    issues.reproStatus ??= againstMatings.reproStatus;
-    issues.bredDate ??= againstMatings.bredDate;
-  }
   return issues;
-}
-
-/** What is unlikely but possible, and so is pointed out without being refused. */
-export function warningsAbout(
-  id: string,
-  input: Pick<AnimalInput, 'sireId' | 'damId' | 'birthDate'>,
-  herd: Herd,
-  today: CalendarDay,
-): AnimalIssues {
-  const [sire, dam] = PARENT_ROLES.map((role) => herd.get(input[PARENT_FIELD[role]]));
-  const birth = input.birthDate !== null && isBirthDate(input.birthDate) ? input.birthDate : null;
-  const siblings = dam && birth ? herd.offspringOf(dam.id).filter((child) => child.id !== id) : [];
-  return {
-    sireId: sire && warnOfYoungParent(sire, today),
-    damId: dam && (warnOfYoungParent(dam, today) ?? warnOfCloseBirths(birth, siblings)),
-  };
 }

@@ -1,5 +1,5 @@
+import type { AnimalInput } from './animalRules';
 import type { FiberMeasure } from './enums';
-import type { AnimalFields } from './types';
 
 export const TEMPLATE_COLUMNS = [
   'ear_tag',
@@ -55,7 +55,7 @@ export const COLUMN_OF_FIELD = {
   valueCurrency: 'currency',
   notes: 'notes',
   isAncestorOnly: 'ancestor_only',
-} as const satisfies Record<keyof AnimalFields, Column>;
+} as const satisfies Record<keyof AnimalInput, Column>;
 
 export const COLUMN_OF_MEASURE = {
   fleeceWeightKg: 'fleece_weight',

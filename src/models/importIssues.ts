@@ -1,4 +1,4 @@
-import type { Currency } from './enums';
+import type { Currency, ReproStatus } from './enums';
 import type { Coded, IssueDetails, NoDetails } from './issues';
 import type { CalendarDay } from './types';
 
@@ -16,6 +16,8 @@ export interface CellIssueDetails {
   againstDateOrder: { order: DateOrder };
   shortYear: NoDetails;
   dateNotKept: { field: 'bredDate' | 'leftDate' };
+  statusNotKept: { shown: ReproStatus };
+  sireUndecided: NoDetails;
   unreadableDate: NoDetails;
   unreadableAmount: { decimalMark: string };
   mixedDecimalMarks: NoDetails;

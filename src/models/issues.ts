@@ -9,6 +9,17 @@ export interface Range {
   decimals: number;
 }
 
+/** Why a dam's matings do not settle who her cria's sire is. */
+export type SireDoubt = 'severalSires' | 'noMatingFits' | 'onlyYear' | 'otherSire' | 'matingFits';
+
+export interface SireCandidate {
+  /** Null for a mating whose sire was not recorded. */
+  sireId: string | null;
+  /** From each of his matings to the birth. */
+  days: number[];
+  wasEmpty: boolean;
+}
+
 /** Every way to break a rule, with the details its message needs. `i18n/` words them. */
 export interface IssueDetails {
   required: NoDetails;
@@ -30,12 +41,11 @@ export interface IssueDetails {
   noMeasure: NoDetails;
   measureTaken: NoDetails;
   matingRepeated: NoDetails;
-  afterResult: { resultDate: CalendarDay };
-  againstBirth: { resultDate: CalendarDay };
-  birthPending: { date: CalendarDay };
-  sireUndecided: NoDetails;
-  matingOpen: { date: CalendarDay };
-  beforeLaterRecord: { date: CalendarDay };
+  afterResult: { resultDate: BirthDate };
+  againstBirth: { resultDate: BirthDate };
+  badLastDay: NoDetails;
+  tooYoungToMate: NoDetails;
+  matedTooYoung: { date: CalendarDay };
   badLimit: NoDetails;
   parentGone: NoDetails;
   parentSex: { role: ParentRole; parent: string };
@@ -45,7 +55,11 @@ export interface IssueDetails {
   birthAgainstOffspring: { offspring: readonly string[] };
   sexAgainstRecords: NoDetails;
   colorListed: { color: string };
-  /** The rest are warnings, which refuse nothing. */
+  /** The rest are doubts, which are put to the breeder and refuse nothing. */
+  sireInDoubt: { doubt: SireDoubt; cria: string };
+  pregnantSinceBirth: { date: CalendarDay };
+  earlyStillbirth: { date: CalendarDay };
+  stillbirthTooClose: { date: BirthDate };
   sireAgainstMatings: NoDetails;
   bornAfterNextMating: { date: CalendarDay };
   parentUnderAge: { parent: string };

@@ -1,9 +1,11 @@
 import { canBeMonthsBefore } from './birthDates';
+import { categoryOn } from './category';
 import { animalLabel } from './earTag';
 import type { ParentRole, Sex } from './enums';
 import type { Issue } from './issues';
-import type { AnimalFields, BirthDate, CalendarDay } from './types';
+import type { Animal, AnimalFields, BirthDate, CalendarDay } from './types';
 
+const MIN_MATING_AGE_MONTHS = 10;
 const MIN_PARENT_AGE_MONTHS = 12;
 const MIN_MONTHS_BETWEEN_BIRTHS = 10;
 
@@ -26,6 +28,15 @@ export function checkParent(
   if (parent.sex !== PARENT_SEX[role]) return { code: 'parentSex', role, parent: animalLabel(parent) };
   if (isOldEnoughToParent(parent.birthDate, childBirth)) return undefined;
   return { code: 'parentTooYoung', parent: animalLabel(parent) };
+}
+
+export function isOldEnoughToMate(birth: BirthDate, day: CalendarDay): boolean {
+  return canBeMonthsBefore(birth, day, MIN_MATING_AGE_MONTHS);
+}
+
+export function checkMatingAge(dam: Animal, day: CalendarDay): Issue | undefined {
+  const isOldEnough = dam.birthDate ? isOldEnoughToMate(dam.birthDate, day) : categoryOn(dam, day) !== 'Cria';
+  return isOldEnough ? undefined : { code: 'tooYoungToMate' };
 }
 
 export function warnOfYoungParent(parent: AnimalFields, today: CalendarDay): Issue | undefined {

@@ -28,12 +28,12 @@ export interface AnimalFields {
   status: Status;
   /** When it was sold, died or was culled, if known. */
   leftDate: CalendarDay | null;
-  /** As last set. `categoryOn` gives the one to show, which follows the age. */
-  category: Category;
+  /** Only what the age can't tell. `categoryOn` gives the one to show. */
+  category: Category | null;
   sireId: string | null;
   damId: string | null;
-  reproStatus: ReproStatus;
-  bredDate: CalendarDay | null;
+  /** Null for Not applicable, and for a female, whose status `damHistory` works out. */
+  maleStatus: ReproStatus | null;
   valueAmount: number | null;
   valueCurrency: Currency;
   notes: string | null;
@@ -65,32 +65,35 @@ export interface FiberRecord extends FiberMeasures {
   isDemo: boolean;
 }
 
-export interface MatingOutcome {
-  result: MatingResult;
-  resultDate: CalendarDay | null;
+export interface ReproState {
+  reproStatus: ReproStatus;
+  bredDate: CalendarDay | null;
 }
 
-/** The sire or the date is unknown where a pregnancy or a birth was entered without its mating. */
-export interface Mating extends MatingOutcome {
+export interface Mating {
   id: string;
   damId: string;
   sireId: string | null;
+  /** Only a note can be without. */
   date: CalendarDay | null;
-  criaId: string | null;
-  /** What deleting the mating puts back. */
-  statusBefore: ReproStatus;
-  /** The plan that it carried out, which deleting it also puts back. */
-  planBefore: PlannedSire | null;
-  /** What deleting the cria puts back; null if the birth is all that was ever entered. */
-  beforeBirth: MatingOutcome | null;
+  /** For a sire left with the dams. It may be still to come. */
+  lastDate: CalendarDay | null;
+  /** Marks a note: a mating that was entered on this day as a status or a birth, and may be on record as itself too. */
+  notedDate: CalendarDay | null;
+  /** `born` is a birth whose cria is not registered. A registered cria is the only record of its birth. */
+  result: MatingResult;
+  /** A day, or only a month. */
+  resultDate: BirthDate | null;
   isDemo: boolean;
 }
 
-/** Its id is the dam's, so that she has at most one. */
+/** A dam's place in the plan. Its id is hers, so that she has at most one. */
 export interface PlannedSire {
   id: string;
   damId: string;
-  sireId: string;
+  /** Null if the plan found her none. */
+  sireId: string | null;
+  plannedDate: CalendarDay;
   /** The offspring's figure over all generations when planned, which shows up a later change of parents. */
   inbreeding: number;
   /** Chosen by the breeder, so that planning again keeps it. */

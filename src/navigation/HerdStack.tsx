@@ -8,14 +8,16 @@ import { AnimalFormScreen } from '@/screens/AnimalFormScreen';
 import { BackupScreen } from '@/screens/BackupScreen';
 import { BreedingScreen } from '@/screens/BreedingScreen';
 import { ConditionFormScreen } from '@/screens/ConditionFormScreen';
+import { CriaFormScreen } from '@/screens/CriaFormScreen';
 import { FiberFormScreen } from '@/screens/FiberFormScreen';
 import { HerdListScreen } from '@/screens/HerdListScreen';
 import { ImportScreen } from '@/screens/ImportScreen';
 import { MatingCheckScreen } from '@/screens/MatingCheckScreen';
 import { MatingFormScreen } from '@/screens/MatingFormScreen';
-import { MatingPlanScreen } from '@/screens/MatingPlanScreen';
 import { MatingResultScreen } from '@/screens/MatingResultScreen';
+import { NewPlanScreen } from '@/screens/NewPlanScreen';
 import { PedigreeScreen } from '@/screens/PedigreeScreen';
+import { SavedPlanScreen } from '@/screens/SavedPlanScreen';
 import { SettingsScreen } from '@/screens/SettingsScreen';
 import { ShearingScreen } from '@/screens/ShearingScreen';
 import { palette } from '@/theme';
@@ -40,7 +42,9 @@ export function HerdStack(): ReactElement {
         <Stack.Screen name="MatingResult" component={MatingResultScreen} />
         <Stack.Screen name="MatingForm" component={MatingFormScreen} />
         <Stack.Screen name="Breeding" component={BreedingScreen} />
-        <Stack.Screen name="MatingPlan" component={MatingPlanScreen} />
+        <Stack.Screen name="CriaForm" component={CriaFormScreen} />
+        <Stack.Screen name="NewPlan" component={NewPlanScreen} />
+        <Stack.Screen name="SavedPlan" component={SavedPlanScreen} />
         <Stack.Screen name="Shearing" component={ShearingScreen} />
         <Stack.Screen name="Import" component={ImportScreen} />
         <Stack.Screen name="Backup" component={BackupScreen} />

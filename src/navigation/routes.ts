@@ -1,8 +1,8 @@
 /** Each screen's parameters. This file imports nothing, so screens can use it without an import circle. */
 export type Routes = {
   HerdList: undefined;
-  /** With a dam, it registers her cria. */
-  AnimalForm: { animalId?: string; damId?: string };
+  AnimalForm: { animalId?: string };
+  CriaForm: { damId: string };
   AnimalDetail: { animalId: string };
   Pedigree: { animalId: string };
   FiberForm: { animalId: string; recordId?: string };
@@ -12,7 +12,8 @@ export type Routes = {
   MatingForm: { damId: string; matingId?: string; sireId?: string };
   Breeding: { part: 'toMate' } | undefined;
   /** With dams, only those start ticked. */
-  MatingPlan: { damIds: string[] } | undefined;
+  NewPlan: { damIds: string[] } | undefined;
+  SavedPlan: undefined;
   Shearing: undefined;
   Import: undefined;
   Backup: undefined;

@@ -6,6 +6,7 @@ import { Button, IconButton, TextButton } from '@/components/ui/Button';
 import { Page, PageScrollView } from '@/components/ui/Page';
 import { useAnimalDetail } from '@/hooks/useAnimalDetail';
 import { useLocale } from '@/hooks/useLocale';
+import { shownTag } from '@/models/earTag';
 import { space } from '@/theme';
 
 import { ConditionCard } from './animal-detail/ConditionCard';
@@ -31,7 +32,7 @@ export function AnimalDetailScreen({ navigation, route }: ScreenProps<'AnimalDet
 
   return (
     <Page
-      title={animal.earTag}
+      title={shownTag(animal) ?? t.detail.title}
       onBack={navigation.goBack}
       headerRight={<IconButton icon="home-outline" label={t.detail.toList} onPress={toList} />}
       footer={
@@ -59,19 +60,9 @@ export function AnimalDetailScreen({ navigation, route }: ScreenProps<'AnimalDet
           onPedigree={() => navigation.navigate('Pedigree', { animalId })}
         />
         {animal.sex === 'F' && !animal.isAncestorOnly && (
-          <DamCard
-            dam={animal}
-            onOpenMating={(matingId) => navigation.navigate('MatingForm', { damId: animalId, matingId })}
-            onRegisterCria={() => navigation.navigate('AnimalForm', { damId: animalId })}
-            onCheck={() => navigation.navigate('MatingCheck', { damId: animalId })}
-          />
+          <DamCard dam={animal} onCheck={() => navigation.navigate('MatingCheck', { damId: animalId })} />
         )}
-        {animal.sex === 'M' && !animal.isAncestorOnly && (
-          <SireCard
-            sire={animal}
-            onOpenMating={({ damId, id }) => navigation.navigate('MatingForm', { damId, matingId: id })}
-          />
-        )}
+        {animal.sex === 'M' && !animal.isAncestorOnly && <SireCard sire={animal} />}
         <FiberCard
           animalId={animalId}
           onOpen={(recordId) => navigation.navigate('FiberForm', { animalId, recordId })}

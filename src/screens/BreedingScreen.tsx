@@ -1,93 +1,106 @@
-import { useCallback, type ReactElement } from 'react';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { useIsFocused } from '@react-navigation/native';
+import { useCallback, useEffect, useRef, type ReactElement } from 'react';
+import { Keyboard, StyleSheet, View, type TextInput } from 'react-native';
 
+import { ClockNotice } from '@/components/data/ClockNotice';
 import { PendingPage } from '@/components/form/PendingPage';
-import { Button } from '@/components/ui/Button';
+import { Button, TextButton } from '@/components/ui/Button';
 import { Chip, ChipRow } from '@/components/ui/Chip';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ListHeading } from '@/components/ui/ListHeading';
 import { Page } from '@/components/ui/Page';
 import { SearchBar } from '@/components/ui/SearchBar';
 import { VirtualList } from '@/components/ui/VirtualList';
-import { useBreedingList } from '@/hooks/useBreedingList';
+import { useBreedingBook, type PlannedBook } from '@/hooks/useBreedingBook';
+import { useBreedingList, type BreedingList } from '@/hooks/useBreedingList';
 import { useLocale } from '@/hooks/useLocale';
-import { WORK_PARTS } from '@/selectors/breedingWork';
+import { WORK_PARTS } from '@/models/breeding/workPlaces';
+import { plannedDams } from '@/selectors/savedPlan';
 import { space } from '@/theme';
 
-import { SavedPlanBar } from './breeding/SavedPlanBar';
 import { WorkRow } from './breeding/WorkRow';
 import type { ScreenProps } from './screenProps';
 
-export function BreedingScreen({ navigation, route }: ScreenProps<'Breeding'>): ReactElement {
+function PartChips({ list }: { list: BreedingList }): ReactElement {
+  const { mating } = useLocale().t;
+  return (
+    <View style={styles.header}>
+      <ClockNotice />
+      <ChipRow role="radiogroup" aria-label={mating.listTitle}>
+        {WORK_PARTS.map((part) => (
+          <Chip
+            key={part}
+            role="radio"
+            label={`${mating.part[part]} ${list.counts[part]}`}
+            isSelected={part === list.part}
+            onPress={() => list.setPart(part)}
+          />
+        ))}
+      </ChipRow>
+      {list.part === 'due' && list.longOverdue > 0 && (
+        <TextButton
+          icon={list.isUnfolded ? 'chevron-up' : 'chevron-down'}
+          label={mating.longOverdue(list.longOverdue)}
+          onPress={() => list.setUnfolded(!list.isUnfolded)}
+        />
+      )}
+    </View>
+  );
+}
+
+function WorkList({
+  book,
+  navigation,
+  route,
+}: ScreenProps<'Breeding'> & { book: PlannedBook }): ReactElement {
   const { t } = useLocale();
-  const list = useBreedingList(route.params);
+  const list = useBreedingList(book, route.params);
+  const { part, shown, searchesDone } = list;
   const open = useCallback(
-    (screen: 'AnimalDetail' | 'MatingForm' | 'AnimalForm', damId: string) => {
+    (animalId: string) => {
       Keyboard.dismiss();
-      if (screen === 'AnimalDetail') navigation.navigate(screen, { animalId: damId });
-      else navigation.navigate(screen, { damId });
+      navigation.navigate('AnimalDetail', { animalId });
     },
     [navigation],
   );
-  if (list === 'loading' || 'cause' in list) return <PendingPage title={t.mating.listTitle} state={list} />;
-  const { part, counts, shown } = list;
 
+  // At the pen the next tag follows at once, so the keyboard comes back with the list.
+  const searchInput = useRef<TextInput>(null);
+  const refocused = useRef(0);
+  const isFocused = useIsFocused();
+  useEffect(() => {
+    if (!isFocused || refocused.current === searchesDone) return;
+    refocused.current = searchesDone;
+    requestAnimationFrame(() => searchInput.current?.focus());
+  }, [isFocused, searchesDone]);
+
+  const openPlan = () =>
+    navigation.navigate(plannedDams(book.herd, book.plans, book.today).length > 0 ? 'SavedPlan' : 'NewPlan');
   return (
     <Page
       title={t.mating.listTitle}
       onBack={navigation.goBack}
-      footer={
-        <Button
-          icon="clipboard-list-outline"
-          label={t.plan.title}
-          onPress={() => navigation.navigate('MatingPlan')}
-        />
-      }
+      footer={part && <Button icon="clipboard-list-outline" label={t.plan.title} onPress={openPlan} />}
     >
-      <SearchBar query={list.query} onChange={list.setQuery} />
+      <SearchBar query={list.query} onChange={list.setQuery} inputRef={searchInput} />
       <VirtualList
         data={shown}
         resetKey={`${part} ${list.query}`}
         firstScreen={4}
-        ListHeaderComponent={
-          <View style={styles.header}>
-            <ChipRow role="radiogroup" aria-label={t.mating.listTitle}>
-              {WORK_PARTS.map((each) => (
-                <Chip
-                  key={each}
-                  role="radio"
-                  label={`${t.mating.part[each]} ${counts[each]}`}
-                  isSelected={each === part}
-                  onPress={() => list.setPart(each)}
-                />
-              ))}
-            </ChipRow>
-            {part === 'toMate' && counts.toMate > 0 && (
-              <SavedPlanBar
-                list={list}
-                onPlanAgain={() => navigation.navigate('MatingPlan', { damIds: list.plannedDamIds() })}
-              />
-            )}
-          </View>
-        }
+        ListHeaderComponent={part && <PartChips list={list} />}
         renderItem={({ item, index }) => (
           <>
-            {part === null && item.part !== shown[index - 1]?.part && (
-              <ListHeading text={t.mating.part[item.part]} />
+            {part === null && item.place.part !== shown[index - 1]?.place.part && (
+              <ListHeading text={t.mating.part[item.place.part]} />
             )}
-            <WorkRow
-              item={item}
-              staleness={item.planned && list.savedPlan?.stale.get(item.animal.id)}
-              isTooClose={item.planned && list.savedPlan?.tooClose.has(item.animal.id)}
-              onOpen={open}
-            />
+            <WorkRow item={item} onOpen={open} />
           </>
         )}
         ListEmptyComponent={
           part ? (
             <EmptyState title={t.mating.nothingHere} text={t.mating.emptyPart[part]} />
           ) : (
-            <EmptyState title={t.list.noMatch} />
+            <EmptyState title={t.list.noMatch} text={t.mating.notBreeding} />
           )
         }
       />
@@ -95,4 +108,11 @@ export function BreedingScreen({ navigation, route }: ScreenProps<'Breeding'>): 
   );
 }
 
-const styles = StyleSheet.create({ header: { gap: space.sm, paddingBottom: space.sm } });
+export function BreedingScreen(props: ScreenProps<'Breeding'>): ReactElement {
+  const { t } = useLocale();
+  const book = useBreedingBook();
+  if (book === 'loading' || 'cause' in book) return <PendingPage title={t.mating.listTitle} state={book} />;
+  return <WorkList {...props} book={book} />;
+}
+
+const styles = StyleSheet.create({ header: { paddingBottom: space.sm } });

@@ -1,6 +1,7 @@
 import { useCallback, type ReactElement } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
+import { ClockNotice } from '@/components/data/ClockNotice';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Fab } from '@/components/ui/Fab';
@@ -40,6 +41,7 @@ export function HerdListScreen({ navigation }: ScreenProps<'HerdList'>): ReactEl
       {list.damagedRecords > 0 && (
         <Notice tone="caution" text={t.errors.damagedRecords(list.damagedRecords)} />
       )}
+      <ClockNotice />
       {list.hasDamagedSettings && <Notice tone="caution" text={t.errors.damagedSettings} />}
     </>
   );
@@ -69,9 +71,11 @@ export function HerdListScreen({ navigation }: ScreenProps<'HerdList'>): ReactEl
           </View>
         }
         ListEmptyComponent={
-          <EmptyState title={t.list.noMatch}>
-            <Button label={t.list.clearFilters} onPress={list.clearFilters} />
-          </EmptyState>
+          list.reading ? null : (
+            <EmptyState title={t.list.noMatch}>
+              <Button label={t.list.clearFilters} onPress={list.clearFilters} />
+            </EmptyState>
+          )
         }
       />
       <Fab icon="plus" label={t.list.addAnimal} onPress={add} />

@@ -2,14 +2,15 @@ import { useState, type ReactElement } from 'react';
 
 import { DamNotice } from '@/components/animal/DamNotice';
 import { InbreedingCard } from '@/components/animal/InbreedingCard';
-import { RiskNotice } from '@/components/animal/RiskNotice';
+import { CheckboxField } from '@/components/form/CheckboxField';
 import { ChoiceField } from '@/components/form/ChoiceField';
 import { DateField } from '@/components/form/DateField';
+import { DayOrMonthField } from '@/components/form/DayOrMonthField';
 import { Field } from '@/components/form/Field';
 import { PendingPage } from '@/components/form/PendingPage';
 import { PickerBox } from '@/components/form/PickerBox';
 import { RecordFormPage } from '@/components/form/RecordFormPage';
-import { Notice } from '@/components/ui/Notice';
+import { Button } from '@/components/ui/Button';
 import { useHerd } from '@/hooks/useBook';
 import { useLocale } from '@/hooks/useLocale';
 import { useMatingForm, useMatingStart, type MatingStart } from '@/hooks/useMatingForm';
@@ -17,24 +18,17 @@ import { useOffspringFigures } from '@/hooks/useOffspringFigures';
 import { useToast } from '@/hooks/useToast';
 import { currentDay } from '@/models/dates';
 import { animalLabel } from '@/models/earTag';
-import { MATING_RESULTS, type MatingResult, type ParentRole } from '@/models/enums';
+import { MATING_RESULTS, type ParentRole } from '@/models/enums';
 import type { Animal } from '@/models/types';
 
+import { PairWarnings } from './mating-check/PairWarnings';
 import { SirePicker } from './mating-check/SirePicker';
-import { UnfitSireNote } from './mating-check/UnfitSireNote';
 import type { ScreenProps } from './screenProps';
 
-const RESULTS = MATING_RESULTS.filter((result) => result !== 'born');
-
-function PairPreview({ dam, sire }: Record<ParentRole, Animal>): ReactElement {
+function PairFigure({ dam, sire }: Record<ParentRole, Animal>): ReactElement {
   const { t } = useLocale();
-  const figures = useOffspringFigures(sire.id, dam.id);
   return (
-    <>
-      {figures && <RiskNotice inbreeding={figures.inbreeding} />}
-      {sire.breed !== dam.breed && <Notice tone="caution" text={t.mating.otherBreed} />}
-      <InbreedingCard title={t.breeding.offspringInbreeding} figures={figures} />
-    </>
+    <InbreedingCard title={t.breeding.offspringInbreeding} figures={useOffspringFigures(sire.id, dam.id)} />
   );
 }
 
@@ -54,6 +48,11 @@ function MatingFields({
   const sire = useHerd().get(draft.sireId);
   const [isPicking, setPicking] = useState(false);
 
+  function chooseUnknown(): void {
+    setPicking(false);
+    form.change({ sireId: null, isSireUnknown: true });
+  }
+
   return (
     <RecordFormPage title={title} animal={dam} form={form}>
       {!stored && <DamNotice dam={dam} />}
@@ -61,41 +60,43 @@ function MatingFields({
         <PickerBox
           label={t.mating.sire}
           icon="gender-male"
-          value={sire ? animalLabel(sire) : null}
+          value={sire ? animalLabel(sire) : draft.isSireUnknown ? t.unknown : null}
           placeholder={t.mating.chooseSire}
           onOpen={() => setPicking(true)}
         />
-        {sire && !stored && <UnfitSireNote sire={sire} />}
-        {stored?.criaId && draft.sireId !== stored.sireId && (
-          <Notice tone="caution" text={t.mating.changesCriaSire} />
-        )}
       </Field>
-      <DateField isRequired label={t.field.bredDate} {...form.bind('date')} />
-      {stored && stored.result !== 'born' && (
-        <ChoiceField<MatingResult>
+      {sire && sire.id !== stored?.sireId && <PairWarnings dam={dam} sire={sire} />}
+      <DateField
+        isRequired
+        label={t.field.bredDate}
+        hint={form.hasLastUsedDate ? t.form.lastUsedDate : undefined}
+        {...form.bind('date')}
+      />
+      <CheckboxField label={t.mating.staysLonger} {...form.bind('isRange')} />
+      {draft.isRange && (
+        <DateField isRequired allowsFuture label={t.field.lastDate} {...form.bind('lastDate')} />
+      )}
+      {stored && (
+        <ChoiceField
           label={t.field.result}
-          choices={RESULTS}
-          labelOf={(result) => t.matingResult[result]}
+          choices={MATING_RESULTS}
+          labelOf={(result) => (result === 'born' ? t.mating.bornUnregistered : t.matingFate[result])}
           value={draft.result}
           onChange={(result) =>
             form.change({ result, resultDate: result === stored.result ? stored.resultDate : currentDay() })
           }
         />
       )}
-      {stored && !stored.criaId && draft.result !== 'unchecked' && (
-        <DateField
-          key={draft.result}
-          isRequired={draft.result === 'born'}
-          label={t.field.resultDate}
-          {...form.bind('resultDate')}
-        />
+      {draft.result !== 'unchecked' && (
+        <DayOrMonthField key={draft.result} label={t.field.resultDate} {...form.bind('resultDate')} />
       )}
-      {sire && <PairPreview dam={dam} sire={sire} />}
+      {sire && <PairFigure dam={dam} sire={sire} />}
       {isPicking && (
         <SirePicker
           dam={dam}
           onPick={({ animal }) => form.change({ sireId: animal.id })}
           onClose={() => setPicking(false)}
+          footer={<Button label={t.mating.unknownSire} onPress={chooseUnknown} />}
         />
       )}
     </RecordFormPage>

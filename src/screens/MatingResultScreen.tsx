@@ -4,7 +4,6 @@ import { AnimalGone } from '@/components/animal/AnimalGone';
 import { AnimalLink } from '@/components/animal/AnimalLink';
 import { DamNotice } from '@/components/animal/DamNotice';
 import { InbreedingCard } from '@/components/animal/InbreedingCard';
-import { RiskNotice } from '@/components/animal/RiskNotice';
 import { AppText } from '@/components/ui/AppText';
 import { Button, ButtonRow } from '@/components/ui/Button';
 import { Card, Fact } from '@/components/ui/Card';
@@ -13,11 +12,14 @@ import { Page, PageScrollView } from '@/components/ui/Page';
 import { useHerd } from '@/hooks/useBook';
 import { useLocale } from '@/hooks/useLocale';
 import { useOffspringFigures } from '@/hooks/useOffspringFigures';
+import { currentDay } from '@/models/dates';
 import { animalLabel } from '@/models/earTag';
 import { PARENT_ROLES } from '@/models/enums';
+import { unfitnessOf } from '@/models/fitness';
+import { matingRisk } from '@/models/pedigree/risk';
 import { pairingOf } from '@/selectors/pairing';
 
-import { UnfitSireNote } from './mating-check/UnfitSireNote';
+import { PairWarnings } from './mating-check/PairWarnings';
 import type { ScreenProps } from './screenProps';
 
 export function MatingResultScreen({ navigation, route }: ScreenProps<'MatingResult'>): ReactElement {
@@ -29,6 +31,10 @@ export function MatingResultScreen({ navigation, route }: ScreenProps<'MatingRes
   if ('code' in pairing) return <AnimalGone issue={pairing} onBack={navigation.goBack} />;
   const { dam, sire } = pairing;
   const commonAncestors = figures && herd.pedigree.commonAncestors(damId, sireId);
+  const isAdvised =
+    !unfitnessOf(sire, currentDay()) &&
+    sire.breed === dam.breed &&
+    !(figures && matingRisk(figures.inbreeding) === 'warning');
 
   const open = (animalId: string) => navigation.push('AnimalDetail', { animalId });
 
@@ -38,9 +44,13 @@ export function MatingResultScreen({ navigation, route }: ScreenProps<'MatingRes
       onBack={navigation.goBack}
       footer={
         <ButtonRow>
-          <Button label={t.breeding.anotherSire} onPress={navigation.goBack} />
           <Button
-            variant="primary"
+            variant={isAdvised ? 'secondary' : 'primary'}
+            label={t.breeding.anotherSire}
+            onPress={navigation.goBack}
+          />
+          <Button
+            variant={isAdvised ? 'primary' : 'secondary'}
             label={t.mating.record}
             onPress={() => navigation.navigate('MatingForm', route.params)}
           />
@@ -48,14 +58,13 @@ export function MatingResultScreen({ navigation, route }: ScreenProps<'MatingRes
       }
     >
       <PageScrollView>
-        {figures && <RiskNotice inbreeding={figures.inbreeding} />}
+        <PairWarnings dam={dam} sire={sire} />
         <DamNotice dam={dam} />
         <InbreedingCard title={t.breeding.offspringInbreeding} figures={figures} />
         <Card title={t.detail.parents}>
           {PARENT_ROLES.map((role) => (
             <AnimalLink key={role} caption={t.field[role]} animal={pairing[role]} onOpen={open} />
           ))}
-          <UnfitSireNote sire={sire} />
         </Card>
         {commonAncestors && (
           <Card title={t.breeding.commonAncestors}>

@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
 
 import { anAnimal, TODAY } from '@test/animals';
-import { aFiberRecord } from '@test/bookActions';
+import { aFiberRecord, aMating } from '@test/bookActions';
 
 import { finenessOf } from '@/models/fineness';
 import { groupBy } from '@/models/groups';
@@ -14,7 +14,7 @@ import { matchTag } from './search';
 
 const herd = Herd.of([
   anAnimal('A', { birthDate: '2020', category: 'Cria', fiberColor: 'White' }),
-  anAnimal('B', { birthDate: '2026-01-01', category: 'Cria', reproStatus: 'Open' }),
+  anAnimal('B', { birthDate: '2026-01-01', category: 'Cria' }),
   anAnimal('C'),
   anAnimal('D', { birthDate: '2020-02-01', fiberColor: 'White' }),
 ]);
@@ -42,12 +42,19 @@ test.each([
 
 test('the category filter follows the age, and filters combine', () => {
   const filtered = (filters, today = TODAY) =>
-    tagsOf(filterHerd(herd.entries, { ...NO_FILTERS, ...filters }, today));
+    tagsOf(
+      filterHerd(
+        herd.entries,
+        { ...NO_FILTERS, ...filters },
+        { herd, matings: new Map([['A', [aMating('m', 'A', null)]]]), today },
+      ),
+    );
   expect([filtered({ category: 'Cria' }), filtered({ category: 'Cria' }, '2029-06-15')]).toEqual(['B', '']);
   expect([
     filtered({ category: 'Adult Female', fiberColor: 'White' }),
     filtered({ reproStatus: 'Open' }),
-  ]).toEqual(['AD', 'B']);
+    filtered({ reproStatus: 'Bred' }),
+  ]).toEqual(['AD', 'CD', 'A']);
 });
 
 test('offspring are judged by their first record, and only the measured count', () => {

@@ -5,6 +5,7 @@ import { sortByNumber } from '@/models/groups';
 import type { HerdEntry } from '@/models/herd';
 import type { Animal, ByAnimal, CalendarDay, FiberRecord } from '@/models/types';
 
+import { reproStateOf, type BreedingBook } from './damHistories';
 import { latestMicron } from './history';
 
 export interface Filters {
@@ -29,16 +30,19 @@ export function activeFilters(filters: Filters): (keyof Filters)[] {
   return (Object.keys(filters) as (keyof Filters)[]).filter((key) => filters[key] !== null);
 }
 
+function valueOf(animal: Animal, key: keyof Filters, book: BreedingBook): string {
+  if (key === 'reproStatus') return reproStateOf(animal, book).reproStatus;
+  return key === 'category' ? categoryOn(animal, book.today) : animal[key];
+}
+
+/** Only the reproductive status needs the book's matings. */
 export function filterHerd(
   entries: readonly HerdEntry[],
   filters: Filters,
-  today: CalendarDay,
+  book: BreedingBook,
 ): readonly HerdEntry[] {
   return activeFilters(filters).reduce(
-    (left, key) =>
-      left.filter(
-        ({ animal }) => (key === 'category' ? categoryOn(animal, today) : animal[key]) === filters[key],
-      ),
+    (left, key) => left.filter(({ animal }) => valueOf(animal, key, book) === filters[key]),
     entries,
   );
 }

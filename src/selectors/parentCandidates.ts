@@ -1,4 +1,3 @@
-import { takesBredDate } from '@/models/animalRules';
 import type { ParentRole } from '@/models/enums';
 import { isHerdsire, unfitnessOf } from '@/models/fitness';
 import { Herd, type HerdEntry } from '@/models/herd';
@@ -7,7 +6,7 @@ import type { Animal, CalendarDay } from '@/models/types';
 
 /**
  * Those of the parent's sex, less the animal itself and its descendants. The likely ones come first: those named,
- * then herdsires and mated dams, then the other adults on the farm.
+ * then herdsires, then the other adults on the farm.
  */
 export function parentCandidates(
   herd: Herd,
@@ -21,7 +20,7 @@ export function parentCandidates(
   function tierOf(animal: Animal): number {
     if (named.includes(animal.id)) return 0;
     if (unfitnessOf(animal, today) !== null) return 3;
-    return isHerdsire(animal) || takesBredDate(animal.reproStatus) ? 1 : 2;
+    return isHerdsire(animal) ? 1 : 2;
   }
   for (const entry of herd.entries) {
     const { animal } = entry;

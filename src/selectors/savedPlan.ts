@@ -1,51 +1,58 @@
-import type { Pair } from '@/models/breeding/matingPlan';
-import { unfitnessOf } from '@/models/fitness';
+import type { MatingPlan, PlanRequest } from '@/models/breeding/matingPlan';
+import { planOfDam, suitableSire } from '@/models/breeding/plannedSire';
 import { groupBy } from '@/models/groups';
 import type { Herd } from '@/models/herd';
-import { asDisplayed, isAtWarningLevel } from '@/models/pedigree/risk';
+import { asDisplayed } from '@/models/pedigree/risk';
 import { asPart, type Steps } from '@/models/steps';
-import type { Animal, CalendarDay } from '@/models/types';
+import type { Animal, ByAnimal, CalendarDay, PlannedSire } from '@/models/types';
 
-import type { WorkItem } from './breedingWork';
+import { femalesOnFarm } from './damHistories';
+import { plansForDemo } from './planChoices';
 
-export type Staleness = 'sireGone' | 'relinked';
-
-export interface SavedPlan {
-  /** With today's figures, and without those whose sire is gone. */
-  pairs: Pair[];
-  /** By dam. */
-  stale: Map<string, Staleness>;
-  /** The dams whose pair is at the warning level. */
-  tooClose: Set<string>;
+export interface PlannedDam {
+  dam: Animal;
+  planned: PlannedSire;
 }
 
-/** The sire, if he can still be used. */
-export function usableSire(herd: Herd, sireId: string, today: CalendarDay): Animal | undefined {
-  const sire = herd.get(sireId);
-  return sire?.sex === 'M' && unfitnessOf(sire, today) === null ? sire : undefined;
+export interface SavedPlan extends MatingPlan {
+  /** The dams whose figure a parent link has changed since they were planned. */
+  relinked: Set<string>;
 }
 
-/** Checks each planned pair against the herd as it is now. */
-export function* reviewPlan(herd: Herd, items: readonly WorkItem[], today: CalendarDay): Steps<SavedPlan> {
-  const plan: SavedPlan = { pairs: [], stale: new Map(), tooClose: new Set() };
-  const bySire = groupBy(items, ({ planned }) => planned!.sireId);
-  yield* asPart(herd.pedigree.prepare([...bySire.keys()]), 0, 0);
-  for (const [sireId, own] of bySire) {
-    const sire = usableSire(herd, sireId, today);
+/** The dams of this season's plan that are still on the farm. */
+export function plannedDams(herd: Herd, plans: ByAnimal<PlannedSire>, today: CalendarDay): PlannedDam[] {
+  const isDemo = plansForDemo(herd, today);
+  return femalesOnFarm(herd).flatMap(({ animal: dam }) => {
+    const planned = planOfDam(dam.id, plans.get(dam.id), today);
+    return planned && dam.isDemo === isDemo ? { dam, planned } : [];
+  });
+}
+
+export function fixedPairs(dams: readonly PlannedDam[]): PlanRequest['fixed'] {
+  return new Map(
+    dams.flatMap(({ planned: { damId, sireId, isFixed } }) => (isFixed && sireId ? [[damId, sireId]] : [])),
+  );
+}
+
+/** The saved plan with today's figures. A dam whose sire no longer suits her is unplaced. */
+export function* reviewPlan(herd: Herd, dams: readonly PlannedDam[], today: CalendarDay): Steps<SavedPlan> {
+  const plan: SavedPlan = { pairs: [], unplaced: [], relinked: new Set() };
+  const bySire = groupBy(dams, ({ dam, planned }) => suitableSire(dam, planned.sireId, herd, today));
+  yield* asPart(herd.pedigree.prepare([...bySire.keys()].flatMap((sire) => sire?.id ?? [])), 0, 0);
+  for (const [sire, own] of bySire) {
     const figures =
       sire &&
       herd.pedigree.matings(
-        sireId,
-        own.map(({ animal }) => animal.id),
+        sire.id,
+        own.map(({ dam }) => dam.id),
       );
-    own.forEach(({ animal: dam, planned }, index) => {
-      if (!figures) return plan.stale.set(dam.id, 'sireGone');
-      if (asDisplayed(Math.abs(figures[index].allGenerations - planned!.inbreeding)) > 0)
-        plan.stale.set(dam.id, 'relinked');
-      if (isAtWarningLevel(figures[index].sixGenerations)) plan.tooClose.add(dam.id);
+    own.forEach(({ dam, planned }, index) => {
+      if (!figures) return plan.unplaced.push({ dam, reason: planned.sireId ? 'sireGone' : 'notYet' });
+      if (asDisplayed(Math.abs(figures[index].allGenerations - planned.inbreeding)) > 0)
+        plan.relinked.add(dam.id);
       plan.pairs.push({ dam, sire, inbreeding: figures[index] });
     });
-    yield plan.pairs.length / items.length;
+    yield plan.pairs.length / dams.length;
   }
   return plan;
 }

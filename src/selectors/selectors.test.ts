@@ -42,7 +42,7 @@ test('sires rank: usable, then too close, then unfit; own breed, herdsires and k
     male('PAPER', null, null, { isAncestorOnly: true }),
     ...[female('GD'), female('GD2'), female('D', 'FATHER', 'GD')],
     ...[male('FULL', 'FATHER', 'GD'), male('HALF', 'FATHER', 'GD2'), male('STRANGER', 'OLD', 'GD2')],
-    ...[male('BLANK'), male('BOUGHT', null, null, { reproStatus: 'ActiveSire' })],
+    ...[male('BLANK'), male('BOUGHT', null, null, { maleStatus: 'ActiveSire' })],
     male('A-SURI', 'OLD', 'GD2', { breed: 'Suri', category: 'Herdsire' }),
     ...[male('SON', 'OLD', 'D', { category: 'Tui' }), male('WETHER', null, null, { category: 'Wether' })],
   ]);

@@ -1,3 +1,4 @@
+import { colorGroupOf } from '@/models/breeding/colorGroups';
 import { isHerdsire, lacksParent, unfitnessOf, type Unfitness } from '@/models/fitness';
 import { sortByNumber } from '@/models/groups';
 import { Herd, type HerdEntry } from '@/models/herd';
@@ -5,7 +6,7 @@ import { asDisplayed, inbreedingAt, isAtWarningLevel, type Inbreeding } from '@/
 import type { Steps } from '@/models/steps';
 import type { Animal, CalendarDay } from '@/models/types';
 
-const GROUPS = ['fit', 'otherBreed', 'tooClose', 'unfit'] as const;
+const GROUPS = ['fit', 'otherColor', 'otherBreed', 'tooClose', 'unfit'] as const;
 export type SireGroup = (typeof GROUPS)[number];
 
 export interface RankedSire extends HerdEntry {
@@ -23,7 +24,8 @@ const PARENT_UNKNOWN = 100_000;
 function groupOf(sire: Animal, dam: Animal, sixGenerations: number, unfitness: Unfitness | null): SireGroup {
   if (unfitness) return 'unfit';
   if (isAtWarningLevel(sixGenerations)) return 'tooClose';
-  return sire.breed === dam.breed ? 'fit' : 'otherBreed';
+  if (sire.breed !== dam.breed) return 'otherBreed';
+  return colorGroupOf(sire) === colorGroupOf(dam) ? 'fit' : 'otherColor';
 }
 
 /** The herd's males, best first. Among the usable: herdsires, then known parents, then the lowest figure. */
@@ -41,7 +43,7 @@ export function* rankSires(herd: Herd, dam: Animal, today: CalendarDay): Steps<R
     const unfitness = unfitnessOf(animal, today);
     const isParentUnknown = lacksParent(animal, herd);
     const group = groupOf(animal, dam, inbreeding.sixGenerations, unfitness);
-    const isUsable = group === 'fit' || group === 'otherBreed';
+    const isUsable = group !== 'tooClose' && group !== 'unfit';
     const standing = isUsable
       ? (isHerdsire(animal) ? 0 : NOT_HERDSIRE) + (isParentUnknown ? PARENT_UNKNOWN : 0)
       : 0;

@@ -137,6 +137,7 @@ export class HerdBook {
       },
       today: currentDay(),
       now: new Date().toISOString(),
+      answers: {},
       createId: this.device.createId,
       readSafetyCopy: this.device.safetyCopies.read,
       read: (name, animalIds) => this.read(name, animalIds),

@@ -1,6 +1,9 @@
+import { currentDay } from '@/models/dates';
+import { failureOf } from '@/models/failure';
 import type { SqlDatabase } from '@/platform/sqlDatabase';
 
 import { FORMAT_VERSION, MIGRATIONS } from './format/migrations';
+import { replaceDamagedTables } from './replaceDamagedTables';
 import { TABLE_NAMES, type Repository, type TableName } from './repository';
 import { selectNumber, sqlNameOf } from './sqliteRepository';
 
@@ -29,11 +32,17 @@ export async function formatOf(db: SqlDatabase): Promise<DatabaseFormat> {
 /** Brings a database to today's format in one transaction, so that a kill or a full disk leaves it as it was. */
 export async function migrate(db: SqlDatabase, repository: Repository, from: number): Promise<void> {
   if (from === FORMAT_VERSION) return;
-  await repository.transaction(async () => {
-    for (const { sql, upgradeRecords } of MIGRATIONS.slice(from)) {
-      await db.execAsync(sql.join(';'));
-      if (from > 0) await upgradeRecords?.(repository);
-    }
-    await db.execAsync(`PRAGMA user_version = ${FORMAT_VERSION}`);
+  const upgrade = (repair?: () => Promise<void>) =>
+    repository.transaction(async () => {
+      await repair?.();
+      for (const { sql, upgradeRecords } of MIGRATIONS.slice(from)) {
+        await db.execAsync(sql.join(';'));
+        if (from > 0) await upgradeRecords?.(repository, currentDay());
+      }
+      await db.execAsync(`PRAGMA user_version = ${FORMAT_VERSION}`);
+    });
+  await upgrade().catch(async (error) => {
+    if (from === 0 || failureOf(error).cause !== 'damaged') throw error;
+    await upgrade(await replaceDamagedTables(db, repository));
   });
 }

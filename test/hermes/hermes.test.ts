@@ -46,6 +46,6 @@ test.runIf(build)('a herd’s year gives the same results on Hermes as on Node',
   writeFileSync(file, bundleForPhone('test/hermes/year.ts'));
   const onNode = resultsOn(process.execPath, file);
   expect(onNode.error).toBeUndefined();
-  expect(onNode.workbook).toHaveLength(163);
+  expect(onNode.workbook).toHaveLength(164);
   expect(resultsOn(`node_modules/hermes-engine-cli/${build}-bin/hermes`, '-w', file)).toEqual(onNode);
 });

@@ -11,6 +11,7 @@ import { blankAnimal } from '@/models/animalRules';
 import { makePlan } from '@/models/breeding/matingPlan';
 import { finish } from '@/models/steps';
 import { breedingWork } from '@/selectors/breedingWork';
+import { historyOf } from '@/selectors/damHistories';
 import { sortHerd, SORTS } from '@/selectors/filters';
 import { offspringFiber } from '@/selectors/history';
 import { parentCandidates } from '@/selectors/parentCandidates';
@@ -18,12 +19,14 @@ import { fitToBreed, planCandidates, startingChoices } from '@/selectors/planCho
 import { matchTag, search } from '@/selectors/search';
 import { shearingDay } from '@/selectors/shearing';
 import { rankSires } from '@/selectors/sireRanking';
-import { saveWithSireByMatings } from '@/storage/actions/animals';
+import { timelineOfDam } from '@/selectors/timeline';
+import { saveAnimal } from '@/storage/actions/animals';
 import { makeBackup } from '@/storage/actions/backup';
-import { saveMating, savePlan, setResult } from '@/storage/actions/breeding';
 import { loadDemo, removeDemo } from '@/storage/actions/demo';
 import { exportWorkbook } from '@/storage/actions/export';
 import { importRows, planWith } from '@/storage/actions/import';
+import { saveMating, setResult } from '@/storage/actions/matings';
+import { savePlan } from '@/storage/actions/plan';
 import { readBackup } from '@/storage/backup/readBackup';
 import { HISTORY_NAMES } from '@/storage/format/collections';
 import { HerdBook } from '@/storage/herdBook';
@@ -42,6 +45,7 @@ const SHEET = [
   'N° Arete;Nombre;Raza;Sexo;F. Nac.;Padre;Madre;Valor',
   'Ñ-1;Ch’aska;Huacaya;H;25/03/2021;P-1;NN;S/ 1.200,50',
   'Ñ-2;;Llama;M;2019;;;',
+  'Ñ-3;;Huacaya;M;2019;;;',
   ...CLOSED_LINE,
 ].join('\r\n');
 
@@ -61,7 +65,7 @@ function openBook() {
 
 async function must(running) {
   const outcome = await running;
-  if (outcome.kind === 'failed' || outcome.kind === 'invalid') throw new Error(JSON.stringify(outcome));
+  if (['failed', 'invalid', 'doubtful'].includes(outcome.kind)) throw new Error(JSON.stringify(outcome));
   return outcome;
 }
 
@@ -79,18 +83,23 @@ async function breed(book) {
   say('sires', tagsOf(finish(rankSires(herd, herd.withTag('L159'), clock.day))));
   say('parents', tagsOf(parentCandidates(herd, dam.id, 'sire', clock.day)));
 
-  const { chosenDams, chosenSires } = planCandidates(fitToBreed(herd, clock.day), startingChoices(herd));
+  const breeding = { herd, matings: new Map(), today: clock.day };
+  const { chosenDams, chosenSires } = planCandidates(
+    fitToBreed(herd, clock.day),
+    startingChoices(herd),
+    breeding,
+  );
   const plan = finish(makePlan(herd.pedigree, { dams: chosenDams, sires: chosenSires, fixed: new Map() }));
-  say('pen list', penList(plan.pairs, herd, { settings, locale, today: clock.day }));
+  say('pen list', penList(plan, breeding, { settings, locale, today: clock.day }));
   await must(book.run(savePlan(plan, new Map())));
 
   const { sire } = plan.pairs.find((pair) => pair.dam === dam);
-  const mating = { id: 'm', damId: dam.id, sireId: sire.id, date: clock.day };
+  const mating = { id: 'm', damId: dam.id, sireId: sire.id, date: clock.day, lastDate: null };
   await must(book.run(saveMating({ ...mating, result: 'unchecked', resultDate: null })));
   await must(book.run(setResult(mating, 'pregnant')));
   clock.day = '2028-01-09';
   const cria = { earTag: 'C-1', sex: 'F', breed: dam.breed, damId: dam.id, birthDate: clock.day };
-  await must(book.run(saveWithSireByMatings('cria', { ...blankAnimal('PEN'), ...cria })));
+  await must(book.run(saveAnimal('cria', { ...blankAnimal('PEN'), ...cria })));
 }
 
 async function lookThrough(book) {
@@ -100,11 +109,17 @@ async function lookThrough(book) {
   const today = clock.day;
   say('found', [tagsOf(search(herd.entries, 'chaska')), matchTag(herd.members, 'killa').animal.earTag]);
   for (const sort of SORTS) say(sort, tagsOf(sortHerd(herd.members, sort, fiber, today)));
-  say('work', breedingWork(herd, histories.matings.byAnimal, histories.plannedSires.byAnimal, today));
+  const breeding = { herd, matings: histories.matings.byAnimal, today };
+  say('work', breedingWork(breeding));
+  say('history', timelineOfDam(historyOf(herd.withTag('Ñ-1'), breeding)));
   say('shearing', shearingDay((await book.readShearings('2027-11-15', today)).records, '2027-11-15', 'lb'));
 
   const animal = herd.withTag('DEMO-15');
-  const records = { conditionEntries: [], openMatings: [], fiberRecords: fiber.get(animal.id) };
+  const records = {
+    conditionEntries: [],
+    history: historyOf(animal, breeding),
+    fiberRecords: fiber.get(animal.id),
+  };
   const offspring = offspringFiber(herd.offspringOf(animal.id), fiber);
   say('sheet', animalSheet({ animal, herd, offspring, settings, today, locale, ...records }));
 }

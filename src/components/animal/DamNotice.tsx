@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import { useDamHistory } from '@/hooks/useDamHistory';
 import { useLocale } from '@/hooks/useLocale';
 import { currentDay } from '@/models/dates';
 import { unfitnessOf } from '@/models/fitness';
@@ -11,7 +12,8 @@ import { Notice } from '../ui/Notice';
 export function DamNotice({ dam }: { dam: Animal }): ReactElement | null {
   const { t } = useLocale();
   const { damNotice } = t.breeding;
-  const reason = unfitnessOf(dam, currentDay()) ?? (dam.reproStatus === 'Pregnant' ? 'pregnant' : null);
+  const { history } = useDamHistory(dam);
+  const reason = unfitnessOf(dam, currentDay()) ?? (history?.reproStatus === 'Pregnant' ? 'pregnant' : null);
   if (reason === null) return null;
   const hasOwnText = reason === 'tooYoung' || reason === 'pregnant' || reason === 'ancestorOnly';
   return (

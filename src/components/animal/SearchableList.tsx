@@ -11,7 +11,8 @@ import { VirtualList } from '../ui/VirtualList';
 interface Props<Entry> {
   entries: readonly Entry[];
   renderEntry(entry: Entry, previous: Entry | undefined): ReactElement;
-  header?: ReactElement;
+  /** `found` is `entries` itself while nothing is typed. */
+  header?(found: readonly Entry[]): ReactElement | null;
   /** Shown when there are no entries at all. */
   emptyText: string;
   onQuery?(query: string): void;
@@ -40,7 +41,7 @@ export function SearchableList<Entry extends HerdEntry>({
         data={shown}
         resetKey={query}
         renderItem={({ item, index }) => renderEntry(item, shown[index - 1])}
-        ListHeaderComponent={header}
+        ListHeaderComponent={header?.(shown)}
         ListEmptyComponent={<EmptyState title={entries.length > 0 ? t.list.noMatch : emptyText} />}
       />
     </>

@@ -11,11 +11,18 @@ import { PickerBox } from './PickerBox';
 import { Button } from '../ui/Button';
 import { Dialog } from '../ui/Dialog';
 
-export function DateField({ value, onChange, startsOnYear, ...field }: DateFieldProps): ReactElement {
+export function DateField({
+  value,
+  onChange,
+  startsOnYear,
+  allowsFuture,
+  ...field
+}: DateFieldProps): ReactElement {
   const { t, format, language } = useLocale();
   // iOS's picker has no buttons and reports only a change, so a dialog holds its date until Done.
   const [wheelDate, setWheelDate] = useState<Date | null>(null);
-  const limits = () => ({ mode: 'date', maximumDate: noonOf(currentDay()) }) as const;
+  const limits = () =>
+    ({ mode: 'date', maximumDate: allowsFuture ? undefined : noonOf(currentDay()) }) as const;
 
   function open(): void {
     const start = noonOf(value ?? currentDay());

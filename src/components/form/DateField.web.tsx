@@ -1,4 +1,4 @@
-import type { CSSProperties, ReactElement, SyntheticEvent } from 'react';
+import { useEffect, useRef, type CSSProperties, type ReactElement, type SyntheticEvent } from 'react';
 
 import { currentDay } from '@/models/dates';
 import { palette, radius, size, space, textStyles } from '@/theme';
@@ -9,7 +9,20 @@ import { Field } from './Field';
 /** Stands for a half-typed date, which the browser reports as empty and the rules must refuse. */
 const UNFINISHED = '?';
 
-export function DateField({ value, onChange, startsOnYear, ...field }: DateFieldProps): ReactElement {
+export function DateField({
+  value,
+  onChange,
+  startsOnYear,
+  allowsFuture,
+  ...field
+}: DateFieldProps): ReactElement {
+  // Not a controlled value, which would wipe a date while it is half typed.
+  const element = useRef<HTMLInputElement>(null);
+  useEffect(() => {
+    const input = element.current!;
+    if (value !== UNFINISHED && input.value !== (value ?? '')) input.value = value ?? '';
+  }, [value]);
+
   function report({ currentTarget: input }: SyntheticEvent<HTMLInputElement>): void {
     const typed = input.validity.badInput ? UNFINISHED : input.value || null;
     if (typed !== value) onChange(typed);
@@ -19,8 +32,8 @@ export function DateField({ value, onChange, startsOnYear, ...field }: DateField
       <input
         type="date"
         aria-label={field.label}
-        defaultValue={value ?? ''}
-        max={currentDay()}
+        ref={element}
+        max={allowsFuture ? undefined : currentDay()}
         onChange={report}
         onBlur={report}
         style={INPUT_STYLE}

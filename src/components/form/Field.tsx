@@ -1,26 +1,23 @@
-import { createContext, useContext, useEffect, useRef, type ReactElement, type ReactNode } from 'react';
+import { createContext, useContext, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useLocale } from '@/hooks/useLocale';
 import type { Issue } from '@/models/issues';
-import { palette, space } from '@/theme';
+import { palette, size, space } from '@/theme';
 
 import { AppText } from '../ui/AppText';
-import { Notice } from '../ui/Notice';
+import { useRevealed } from '../ui/reveal';
 
-/** After each refused save, a field with an issue asks the form to scroll to it. */
-export const RevealContext = createContext<{ reveal(field: View): void; refusals: number }>({
-  reveal: () => {},
-  refusals: 0,
-});
+/** Counts a form's refused saves, after each of which a field with an issue comes into view again. */
+export const RefusalsContext = createContext(0);
 
 export interface FieldProps {
   label: string;
   isRequired?: boolean;
   hint?: string;
   issue?: Issue;
-  /** Shown unless there is an issue. It does not stop a save. */
-  warning?: Issue;
+  /** A small control on the same line, where there is room. */
+  beside?: ReactNode;
 }
 
 export function Field({
@@ -28,16 +25,12 @@ export function Field({
   isRequired,
   hint,
   issue,
-  warning,
+  beside,
   children,
 }: FieldProps & { children: ReactNode }): ReactElement {
   const locale = useLocale();
-  const { reveal, refusals } = useContext(RevealContext);
-  const frame = useRef<View>(null);
-  const hasIssue = issue !== undefined;
-  useEffect(() => {
-    if (hasIssue && frame.current) reveal(frame.current);
-  }, [hasIssue, reveal, refusals]);
+  const refusals = useContext(RefusalsContext);
+  const frame = useRevealed(issue && refusals + 1);
 
   return (
     <View ref={frame} collapsable={false} style={styles.field}>
@@ -47,13 +40,19 @@ export function Field({
         </AppText>
         {isRequired && <AppText variant="small">{locale.t.form.required}</AppText>}
       </View>
-      {children}
+      {beside ? (
+        <View style={styles.line}>
+          <View style={styles.main}>{children}</View>
+          <View style={styles.beside}>{beside}</View>
+        </View>
+      ) : (
+        children
+      )}
       {issue && (
         <AppText role="alert" aria-live="polite" color={palette.error}>
           {locale.issue(issue)}
         </AppText>
       )}
-      {!issue && warning && <Notice tone="caution" text={locale.issue(warning)} />}
       {hint && <AppText variant="small">{hint}</AppText>}
     </View>
   );
@@ -61,5 +60,8 @@ export function Field({
 
 const styles = StyleSheet.create({
   field: { gap: space.xs },
+  line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.sm },
+  main: { flexGrow: 1, flexBasis: size.halfField + space.xxl },
+  beside: { flexGrow: 1, flexBasis: size.halfButton + space.lg },
   caption: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: space.sm },
 });

@@ -6,6 +6,7 @@ import type { FieldProps } from './Field';
 export interface DateFieldProps extends FieldProps {
   /** For a date that is often years back: while empty, Android's picker opens on its list of years. */
   startsOnYear?: boolean;
+  allowsFuture?: boolean;
   value: CalendarDay | null;
   onChange(day: CalendarDay | null): void;
 }

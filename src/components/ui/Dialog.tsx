@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View, type GestureResponderEvent } from 'react-native';
+import { KeyboardAvoidingView, StyleSheet, View, type GestureResponderEvent } from 'react-native';
 import { Modal, Portal } from 'react-native-paper';
 
 import { useLocale } from '@/hooks/useLocale';
@@ -9,6 +9,7 @@ import { AppText } from './AppText';
 import { Button, ButtonRow } from './Button';
 import { useCoverScreen } from './OverlayHost';
 import { acceptPress } from './presses';
+import { RevealingScrollView } from './RevealingScrollView';
 
 interface Props {
   title: string;
@@ -35,11 +36,10 @@ export function Dialog({ title, onDismiss, dismissLabel, actions, children }: Pr
             overlayAccessibilityLabel={t.action.dismiss}
             contentContainerStyle={styles.dialog}
           >
-            <ScrollView
+            <RevealingScrollView
               role="dialog"
               aria-modal
               aria-label={title}
-              keyboardShouldPersistTaps="handled"
               contentContainerStyle={styles.content}
             >
               <AppText variant="heading" role="heading" aria-level={2}>
@@ -50,7 +50,7 @@ export function Dialog({ title, onDismiss, dismissLabel, actions, children }: Pr
                 <Button label={dismissLabel ?? t.action.cancel} onPress={onDismiss} />
                 {actions}
               </ButtonRow>
-            </ScrollView>
+            </RevealingScrollView>
           </Modal>
         </View>
       </KeyboardAvoidingView>

@@ -5,6 +5,7 @@ import { radius, space, tones, type Tone } from '@/theme';
 
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
+import { useRevealed } from './reveal';
 
 type NoticeTone = Exclude<Tone, 'plain'>;
 
@@ -15,18 +16,19 @@ const ICONS: Record<NoticeTone, IconName> = {
   muted: 'information',
 };
 
-export function Notice({
-  tone,
-  title,
-  text,
-}: {
+interface Props {
   tone: NoticeTone;
   title?: string;
   text: string;
-}): ReactElement {
+  /** It answers something that the breeder has just done, and so scrolls into view. */
+  scrollsIntoView?: boolean;
+}
+
+export function Notice({ tone, title, text, scrollsIntoView }: Props): ReactElement {
   const { color, backgroundColor } = tones[tone];
   return (
     <View
+      ref={useRevealed(scrollsIntoView && text)}
       role={tone === 'error' ? 'alert' : undefined}
       aria-live="polite"
       style={[styles.notice, { backgroundColor }]}

@@ -1,5 +1,5 @@
-import { useImperativeHandle, useRef, type ReactElement, type ReactNode, type Ref } from 'react';
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import type { ReactElement, ReactNode } from 'react';
+import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useLocale } from '@/hooks/useLocale';
@@ -7,7 +7,7 @@ import { palette, size, space } from '@/theme';
 
 import { AppText } from './AppText';
 import { IconButton } from './Button';
-import { useFocusedFieldInView } from './useFocusedFieldInView';
+import { RevealingScrollView } from './RevealingScrollView';
 
 interface PageProps {
   title: string;
@@ -49,24 +49,8 @@ export function Page({ title, onBack, headerRight, footer, children }: PageProps
   );
 }
 
-export function PageScrollView({
-  children,
-  ref,
-}: {
-  children: ReactNode;
-  ref?: Ref<ScrollView>;
-}): ReactElement {
-  const scroller = useRef<ScrollView>(null);
-  const content = useRef<View>(null);
-  useImperativeHandle(ref, () => scroller.current!, []);
-  const followField = useFocusedFieldInView(scroller, content);
-  return (
-    <ScrollView ref={scroller} keyboardShouldPersistTaps="handled" {...followField}>
-      <View ref={content} collapsable={false} style={styles.stack}>
-        {children}
-      </View>
-    </ScrollView>
-  );
+export function PageScrollView({ children }: { children: ReactNode }): ReactElement {
+  return <RevealingScrollView contentContainerStyle={styles.stack}>{children}</RevealingScrollView>;
 }
 
 const styles = StyleSheet.create({

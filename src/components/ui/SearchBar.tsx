@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, Ref } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
 
 import { useLocale } from '@/hooks/useLocale';
@@ -11,7 +11,9 @@ import { Icon } from './Icon';
 export function SearchBar({
   query,
   onChange,
+  inputRef,
 }: {
+  inputRef?: Ref<TextInput>;
   query: string;
   onChange(query: string): void;
 }): ReactElement {
@@ -20,6 +22,7 @@ export function SearchBar({
     <View style={styles.box}>
       <Icon name="magnify" color={palette.action} />
       <TextInput
+        ref={inputRef}
         role="searchbox"
         aria-label={t.action.search}
         placeholder={t.list.searchHint}

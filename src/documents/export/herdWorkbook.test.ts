@@ -9,6 +9,7 @@ import { english, importFile } from '@test/importing';
 
 import { createLocale } from '@/i18n/locale';
 import { completeAnimal } from '@/models/animalRules';
+import { noteOf } from '@/models/breeding/statusEntry';
 import { categoryOn } from '@/models/category';
 import {
   BREEDS,
@@ -19,8 +20,10 @@ import {
   REPRO_STATUSES,
   STATUSES,
 } from '@/models/enums';
+import { groupBy } from '@/models/groups';
 import { Herd } from '@/models/herd';
 import { suitsSex } from '@/models/sexRules';
+import { reproStateOf } from '@/selectors/damHistories';
 
 import { herdWorkbook } from './herdWorkbook';
 
@@ -48,10 +51,13 @@ const details = fc.record({
 });
 
 /** Without what a spreadsheet does not hold: ids, timestamps, and the currency of no value. */
-function portable(herd) {
-  return herd.animals.map(({ id, sireId, damId, createdAt, updatedAt, ...animal }) => ({
+function portable(herd, matings) {
+  const book = { herd, matings: groupBy(matings, ({ damId }) => damId), today: TODAY };
+  const reproOf = (id) => ['reproStatus', 'bredDate'].map((field) => reproStateOf(herd.get(id), book)[field]);
+  return herd.animals.map(({ id, sireId, damId, maleStatus, createdAt, updatedAt, ...animal }) => ({
     ...animal,
-    category: categoryOn(animal, TODAY),
+    category: categoryOn(herd.get(id), TODAY),
+    repro: reproOf(id),
     valueCurrency: animal.valueAmount === null ? null : animal.valueCurrency,
     parents: [sireId, damId].map((parent) => herd.get(parent)?.earTag),
   }));
@@ -66,7 +72,7 @@ test('export then import is lossless, and changes nothing in the same herd', asy
       locales,
       fc.constantFrom(...FLEECE_UNITS),
       async (linked, stream, locale, fleeceUnit) => {
-        const fiber = [];
+        const [fiber, matings] = [[], []];
         const animals = linked.map((animal, index) => {
           const { birth, grams, ...fields } = stream.next().value;
           const input = {
@@ -77,6 +83,13 @@ test('export then import is lossless, and changes nothing in the same herd', asy
           };
           if (!suitsSex(input.category, input.sex)) input.category = null;
           if (!suitsSex(input.reproStatus, input.sex)) input.reproStatus = 'NotApplicable';
+          const result = { Bred: 'unchecked', Pregnant: 'pregnant', Lactating: 'born' }[input.reproStatus];
+          if (result)
+            matings.push({
+              ...noteOf(`m${index}`, animal.id, result, TODAY),
+              date: result === 'born' ? null : input.bredDate,
+            });
+          if (result && input.category === 'Cria') input.category = null;
           fiber.push(
             aFiberRecord(`f${index}`, animal.id, {
               fleeceWeightKg: grams / 1000,
@@ -90,7 +103,7 @@ test('export then import is lossless, and changes nothing in the same herd', asy
         const herd = Herd.of(animals);
         const bytes = await herdWorkbook({
           herd,
-          records: { ...NO_RECORDS, fiberRecords: fiber },
+          records: { ...NO_RECORDS, fiberRecords: fiber, matings },
           fleeceUnit,
           today: TODAY,
           locale,
@@ -99,14 +112,14 @@ test('export then import is lossless, and changes nothing in the same herd', asy
 
         const first = await importFile(bytes);
         expect([first.problems, first.plan.questions.map(({ id }) => id)]).toEqual([[], ['sheet']]);
-        expect(portable(first.herd)).toEqual(portable(herd));
+        expect(portable(first.herd, first.matings)).toEqual(portable(herd, matings));
         const second = await importFile(bytes, { herd: first.herd, answers: fiberSheet });
         const byTag = (records, owners) =>
           new Set(records.map(({ id, animalId, ...rest }) => [owners.get(animalId).earTag, rest]));
         expect(byTag(second.fiberRecords, first.herd)).toEqual(byTag(fiber, herd));
 
         for (const answers of [{ update: 'yes' }, { update: 'yes', ...fiberSheet }]) {
-          expect(new Set((await importFile(bytes, { herd, fiber, answers })).outcomes)).toEqual(
+          expect(new Set((await importFile(bytes, { herd, fiber, matings, answers })).outcomes)).toEqual(
             new Set(['unchanged']),
           );
         }

@@ -2,20 +2,15 @@ import { MAX_ROWS } from '@/documents/table/sheet';
 import { outSheet, writeWorkbook, type OutColumn, type OutSheet } from '@/documents/table/writeWorkbook';
 import { measureLabel } from '@/i18n/labels';
 import type { Locale } from '@/i18n/locale';
+import { fatesOf, type FatedMating } from '@/models/breeding/fates';
 import { categoryOn } from '@/models/category';
 import { FIBER_MEASURES, type FleeceUnit } from '@/models/enums';
+import { groupBy } from '@/models/groups';
 import type { Herd } from '@/models/herd';
 import { compareText } from '@/models/text';
-import type {
-  Animal,
-  CalendarDay,
-  ConditionEntry,
-  FiberRecord,
-  HistoryName,
-  Mating,
-  Records,
-} from '@/models/types';
+import type { Animal, CalendarDay, ConditionEntry, FiberRecord, HistoryName, Records } from '@/models/types';
 import { exactlyFromKg } from '@/models/units';
+import { historyOf, reproStateOf, type BreedingBook } from '@/selectors/damHistories';
 
 export interface ExportSource {
   herd: Herd;
@@ -32,7 +27,7 @@ const text = <Item>(heading: string, valueOf: OutColumn<Item>['valueOf']): OutCo
 });
 
 /** Its headings and words are the app's own, which the import reads back. */
-function animalsSheet({ herd, today, locale: { t, color } }: ExportSource): OutSheet {
+function animalsSheet({ herd, today, locale: { t, color } }: ExportSource, book: BreedingBook): OutSheet {
   const { field } = t;
   const ids = herd.animals.map(({ id }) => id);
   const [six, all] = [herd.pedigree.sixGenerations(ids), herd.pedigree.allGenerations(ids)];
@@ -49,8 +44,8 @@ function animalsSheet({ herd, today, locale: { t, color } }: ExportSource): OutS
     text(field.dam, (animal) => herd.get(animal.damId)?.earTag),
     { heading: t.workbook.sixGenerations, type: 'percent', valueOf: (_, index) => six[index] },
     { heading: t.workbook.allGenerations, type: 'percent', valueOf: (_, index) => all[index] },
-    text(field.reproStatus, (animal) => t.reproStatus[animal.reproStatus]),
-    { heading: field.bredDate, type: 'day', valueOf: (animal) => animal.bredDate },
+    text(field.reproStatus, (animal) => t.reproStatus[reproStateOf(animal, book).reproStatus]),
+    { heading: field.bredDate, type: 'day', valueOf: (animal) => reproStateOf(animal, book).bredDate },
     { heading: `${field.birthWeightKg} (kg)`, type: 'number', valueOf: (animal) => animal.birthWeightKg },
     { heading: field.leftDate, type: 'day', valueOf: (animal) => animal.leftDate },
     { heading: field.valueAmount, type: 'money', valueOf: (animal) => animal.valueAmount },
@@ -88,10 +83,11 @@ export function herdWorkbook(source: ExportSource): Promise<Uint8Array> {
     (entry) => entry.animalId,
     (entry) => entry.date,
   );
+  const book = { herd, matings: groupBy(records.matings, ({ damId }) => damId), today: source.today };
   const matings = inOrder(
-    records.matings,
-    (mating) => mating.damId,
-    (mating) => mating.date ?? mating.resultDate,
+    herd.animals.flatMap((dam) => (book.matings.has(dam.id) ? fatesOf(historyOf(dam, book)) : [])),
+    ({ mating }) => mating.damId,
+    ({ mating }) => mating.date ?? mating.notedDate,
   );
 
   // A herd that can be imported again gets its fiber records in sheets that can be too.
@@ -100,7 +96,7 @@ export function herdWorkbook(source: ExportSource): Promise<Uint8Array> {
     fiber.slice(part * perSheet, (part + 1) * perSheet),
   );
   return writeWorkbook([
-    animalsSheet(source),
+    animalsSheet(source, book),
     ...fiberParts.map((part, index) =>
       outSheet<FiberRecord>(index === 0 ? t.workbook.fiber : `${t.workbook.fiber} ${index + 1}`, part, [
         text(t.field.earTag, (record) => tagOf(record.animalId)),
@@ -118,13 +114,15 @@ export function herdWorkbook(source: ExportSource): Promise<Uint8Array> {
       { heading: t.field.date, type: 'day', valueOf: (entry) => entry.date },
       { heading: t.field.score, type: 'number', valueOf: (entry) => entry.score },
     ]),
-    outSheet<Mating>(t.workbook.matings, matings, [
-      text(t.field.dam, (mating) => tagOf(mating.damId)),
-      text(t.field.sire, (mating) => tagOf(mating.sireId)),
-      { heading: t.field.bredDate, type: 'day', valueOf: (mating) => mating.date },
-      text(t.field.result, (mating) => t.matingResult[mating.result]),
-      { heading: t.field.resultDate, type: 'day', valueOf: (mating) => mating.resultDate },
-      text(t.category.Cria, (mating) => tagOf(mating.criaId)),
+    outSheet<FatedMating>(t.workbook.matings, matings, [
+      text(t.field.dam, ({ mating }) => tagOf(mating.damId)),
+      text(t.field.sire, ({ mating }) => tagOf(mating.sireId)),
+      { heading: t.field.bredDate, type: 'day', valueOf: ({ mating }) => mating.date },
+      { heading: t.field.lastDate, type: 'day', valueOf: ({ mating }) => mating.lastDate },
+      text(t.field.result, ({ mating }) => t.matingFate[mating.result]),
+      { heading: t.field.resultDate, type: 'day', valueOf: ({ mating }) => mating.resultDate },
+      text(t.workbook.fate, ({ fate }) => t.matingFate[fate]),
+      text(t.category.Cria, ({ cria }) => cria?.earTag),
     ]),
   ]);
 }

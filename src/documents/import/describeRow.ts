@@ -1,11 +1,13 @@
 import { animalFacts, type AnimalFact } from '@/i18n/animalFacts';
 import { measureLabel } from '@/i18n/labels';
 import type { Locale } from '@/i18n/locale';
+import { describeEntry } from '@/i18n/matingNotes';
+import { stateOfMale, type AnimalInput } from '@/models/animalRules';
 import { animalLabel } from '@/models/earTag';
 import { FIBER_MEASURES, type FleeceUnit, type ParentRole } from '@/models/enums';
 import { COLUMN_OF_FIELD } from '@/models/importColumns';
 import { PARENT_FIELD } from '@/models/parentRules';
-import type { Animal, AnimalFields, CalendarDay } from '@/models/types';
+import type { Animal, CalendarDay, ReproState } from '@/models/types';
 import { shownMeasure } from '@/models/units';
 
 import { readsDifferently } from './animals/applyRows';
@@ -13,7 +15,7 @@ import type { ImportRow } from './importRow';
 import type { ImportPlan } from './plan';
 import { excerpt } from './report';
 
-type Field = keyof AnimalFields;
+type Field = keyof AnimalInput;
 
 const ANIMAL_FIELDS = Object.keys(COLUMN_OF_FIELD) as Field[];
 const UNDERSTOOD: readonly Field[] = [
@@ -48,8 +50,8 @@ export function rowDescriber(
   const change = (label: string, before: string | null, after: string | null) =>
     `${label}: ${excerpt(before || '–')} → ${excerpt(after || '–')}`;
 
-  function factsOf(animal: Animal): Record<Field, AnimalFact> {
-    const facts = animalFacts(animal, locale, today);
+  function factsOf(animal: Animal, repro: ReproState = stateOfMale(animal)): Record<Field, AnimalFact> {
+    const facts = animalFacts(animal, locale, today, repro);
     const parent = (role: ParentRole) => {
       const found = planned.get(animal[PARENT_FIELD[role]]!) ?? plan.herd.get(animal[PARENT_FIELD[role]]);
       return { label: t.field[role], value: found ? animalLabel(found) : null };
@@ -76,25 +78,32 @@ export function rowDescriber(
     return [[format.day(after.shearDate), ...lines].join(' · ')];
   }
 
-  return ({ animal, stored, fiber }) => {
+  return ({ animal, stored, fiber, breeding, isSireByMatings }) => {
     if (fiber) return describeFiber(fiber);
     if (!animal) return [];
-    const after = factsOf(animal);
+    const after = factsOf(animal, breeding?.after);
+    const origin = isSireByMatings ? [t.csv.sireByMatings] : [];
     if (stored) {
-      const before = factsOf(stored);
-      return ANIMAL_FIELDS.filter(
-        (field) =>
-          readsDifferently(field, stored, animal, today) && (before[field].value ?? after[field].value),
-      ).map((field) => change(after[field].label, before[field].value, after[field].value));
+      const before = factsOf(stored, breeding?.before);
+      const differs = (field: Field) =>
+        readsDifferently(field, stored, animal, today) || before[field].value !== after[field].value;
+      return [
+        ...ANIMAL_FIELDS.filter((field) => differs(field) && (before[field].value ?? after[field].value)).map(
+          (field) => change(after[field].label, before[field].value, after[field].value),
+        ),
+        ...origin,
+        ...(breeding ? describeEntry(breeding.edits, breeding.before, plan.herd, locale) : []),
+      ];
     }
-    const shown = UNDERSTOOD.filter((field) => after[field].value && animal[field] !== 'NotApplicable');
+    if (after.reproStatus.value === t.reproStatus.NotApplicable) after.reproStatus.value = null;
     return [
-      shown
+      UNDERSTOOD.filter((field) => after[field].value)
         .map(
           (field) =>
             (LABELLED.includes(field) ? `${after[field].label}: ` : '') + excerpt(after[field].value!),
         )
         .join(' · '),
+      ...origin,
     ];
   };
 }

@@ -1,9 +1,18 @@
 import type { Sheet } from '@/documents/table/sheet';
+import type { DamHistory, MatingEdits } from '@/models/breeding/damHistory';
 import { Herd } from '@/models/herd';
 import type { Commitments } from '@/models/herdRules';
 import type { Column } from '@/models/importColumns';
 import type { ImportIssue } from '@/models/importIssues';
-import type { Animal, ByAnimal, CalendarDay, FiberRecord, Preferences } from '@/models/types';
+import type {
+  Animal,
+  ByAnimal,
+  CalendarDay,
+  FiberRecord,
+  Mating,
+  Preferences,
+  ReproState,
+} from '@/models/types';
 
 import type { Header } from './header';
 import { Questions } from './questions';
@@ -15,6 +24,7 @@ export interface ImportContext {
   today: CalendarDay;
   readCommitments(animalIds: readonly string[]): Promise<(animalId: string) => Commitments>;
   readFiber(animalIds: readonly string[]): Promise<ByAnimal<FiberRecord>>;
+  readMatings(animalIds: readonly string[]): Promise<ByAnimal<Mating>>;
 }
 
 export interface Problem {
@@ -38,8 +48,9 @@ export interface ImportRow {
   stored: Animal | undefined;
   /** The animal as the row leaves it; null if it is skipped. A new one has no real id until it is saved. */
   animal: Animal | null;
-  /** Set for an animal of the herd whose row fills that cell. */
-  hasReproStatus?: boolean;
+  /** For a female whose status or bred date the row gives: what that enters, and how she then stands. */
+  breeding?: { before: DamHistory; edits: MatingEdits; after: ReproState };
+  isSireByMatings?: boolean;
   /** For a row of fiber results. */
   fiber?: { before: FiberRecord | undefined; after: FiberRecord };
 }
@@ -68,6 +79,15 @@ const SIDE_COLUMNS: readonly Column[] = ['birth_weight', 'left_date', 'bred_date
 
 function cellOf({ sheet, header }: Reading, index: number, column: Column): string {
   return sheet.rows[index].cells[header.positions[column]!]?.trim() ?? '';
+}
+
+export function addWarning(reading: Reading, index: number, column: Column, issue: ImportIssue): void {
+  reading.rows[index].problems.push({
+    level: 'warning',
+    column,
+    value: cellOf(reading, index, column),
+    issue,
+  });
 }
 
 function leaveCellOut(reading: Reading, index: number, column: Column, issue: ImportIssue): void {

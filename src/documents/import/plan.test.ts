@@ -73,6 +73,9 @@ test('any valid herd, in any accepted form and row order, imports to the same he
           ...animal,
           ...fields,
           birthDate: parts.join('-'),
+          category: animal.sex === 'M' ? 'Adult Male' : 'Adult Female',
+          reproStatus:
+            animal.sex === 'F' && ['Active', 'Culled'].includes(fields.status) ? 'Open' : 'NotApplicable',
           valueAmount: cents === null ? null : cents / 100,
         };
       }),

@@ -1,11 +1,14 @@
+import type { MatingEdits } from '@/models/breeding/damHistory';
 import type { Animal, FiberRecord } from '@/models/types';
 
+import { NEW_NOTE } from './animals/enterStatuses';
 import type { ImportRow } from './importRow';
 import type { ImportPlan } from './plan';
 
 export interface ImportedRecords {
   animals: Animal[];
   fiberRecords: FiberRecord[];
+  matings: MatingEdits;
 }
 
 export function isWritten({ outcome }: ImportRow): boolean {
@@ -37,5 +40,19 @@ export function recordsOf(
   const fiber = new Map(
     written.flatMap(({ fiber: change }) => (change ? [[change.after.id, change.after] as const] : [])),
   );
-  return { animals, fiberRecords: [...fiber.values()].map((record) => ({ ...record, id: real(record.id) })) };
+  const edits = written.flatMap(({ breeding }) => breeding?.edits ?? []);
+  return {
+    animals,
+    fiberRecords: [...fiber.values()].map((record) => ({ ...record, id: real(record.id) })),
+    matings: {
+      save: edits
+        .flatMap(({ save }) => save)
+        .map((mating) => ({
+          ...mating,
+          id: mating.id === NEW_NOTE ? createId() : mating.id,
+          damId: real(mating.damId),
+        })),
+      remove: edits.flatMap(({ remove }) => remove),
+    },
+  };
 }

@@ -133,6 +133,6 @@ test('subheadings join their heading, and a first animal is not taken for them',
 });
 
 test('Preñada under Estado counts beside an empty reproductive status', async () => {
-  const { records } = await importFile('Arete,Raza,Sexo,Estado,Estado reproductivo\nA,Suri,H,Preñada,');
-  expect(records).toMatchObject([{ reproStatus: 'Pregnant' }]);
+  const { animals } = await importFile('Arete,Raza,Sexo,Estado,Estado reproductivo\nA,Suri,H,Preñada,');
+  expect(animals.A.reproStatus).toBe('Pregnant');
 });

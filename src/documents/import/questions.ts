@@ -20,6 +20,7 @@ interface Asked<Choice extends string> {
     | 'column'
     | 'word'
     | 'parentWord'
+    | 'criaSire'
     | 'breed'
     | 'dateOrder'
     | 'swappedDates'

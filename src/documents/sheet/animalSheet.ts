@@ -3,7 +3,10 @@ import { measureLabel } from '@/i18n/labels';
 import type { Locale } from '@/i18n/locale';
 import { describeDue, describeMating } from '@/i18n/matingNotes';
 import { describeAncestor, describeCompleteness, describeOffspring } from '@/i18n/pedigreeNotes';
-import { endsReproduction } from '@/models/animalRules';
+import { endsReproduction, stateOfMale } from '@/models/animalRules';
+import type { DamHistory } from '@/models/breeding/damHistory';
+import { isLongOverdue } from '@/models/breeding/workPlaces';
+import { dayNumber } from '@/models/dates';
 import { animalLabel } from '@/models/earTag';
 import { FIBER_MEASURES } from '@/models/enums';
 import { finenessOf } from '@/models/fineness';
@@ -11,10 +14,9 @@ import type { Herd } from '@/models/herd';
 import { decimalsToShow } from '@/models/numbers';
 import { figuresDiffer } from '@/models/pedigree/risk';
 import { recordOf } from '@/models/recordOf';
-import type { Animal, CalendarDay, ConditionEntry, FiberRecord, Mating, Preferences } from '@/models/types';
+import type { Animal, CalendarDay, ConditionEntry, FiberRecord, Preferences } from '@/models/types';
 import { shownMeasure } from '@/models/units';
 import { ancestorTree, type TreeNode } from '@/selectors/ancestorTree';
-import { isLongOverdue } from '@/selectors/breedingWork';
 import { conditionNewestFirst, fiberNewestFirst, type OffspringFiber } from '@/selectors/history';
 
 import { markup, type Html } from './html';
@@ -28,8 +30,8 @@ export interface SheetSource {
   herd: Herd;
   conditionEntries: readonly ConditionEntry[];
   fiberRecords: readonly FiberRecord[];
-  /** For a female: those that may still bring a cria. */
-  openMatings: readonly Mating[];
+  /** Undefined for a male. */
+  history: DamHistory | undefined;
   offspring: OffspringFiber;
   settings: Preferences;
   today: CalendarDay;
@@ -51,9 +53,9 @@ const SHOWN_FACTS: readonly FactName[] = [
   'bredDate',
 ];
 
-function facts({ animal, conditionEntries, today, locale }: SheetSource): Html {
+function facts({ animal, history, conditionEntries, today, locale }: SheetSource): Html {
   const { t, format } = locale;
-  const all = animalFacts(animal, locale, today);
+  const all = animalFacts(animal, locale, today, history ?? stateOfMale(animal));
   all.birthDate.value ??= BLANK;
   all.fiberColor.value ??= BLANK;
   if (endsReproduction(animal.status)) all.reproStatus.value = null;
@@ -69,13 +71,14 @@ function facts({ animal, conditionEntries, today, locale }: SheetSource): Html {
 }
 
 /** Also once she is sold, since the buyer gets the pregnancy with her. */
-function pregnancy({ animal, openMatings, herd, today, locale }: SheetSource): Html[] {
-  const current =
-    animal.status === 'Dead' ? [] : openMatings.filter((mating) => !isLongOverdue(mating, today));
-  return current.map(
-    (mating) =>
-      markup`<p class="key">${describeMating(mating, herd, locale)}. <b>${describeDue(mating, today, locale)}</b></p>`,
-  );
+function pregnancy({ animal, history, herd, today, locale }: SheetSource): Html[] {
+  const awaited = history && animal.status !== 'Dead' ? history.awaited : [];
+  return awaited
+    .filter((span) => !isLongOverdue(span, dayNumber(today)))
+    .map(
+      (span) =>
+        markup`<p class="key">${describeMating(span.mating, herd, locale)}. <b>${describeDue(span, locale)}</b></p>`,
+    );
 }
 
 function branch(node: TreeNode, locale: Locale): Html {

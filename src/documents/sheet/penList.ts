@@ -1,49 +1,69 @@
 import { datedFileName } from '@/documents/fileName';
-import { isUnproven, pairsBySire, type Pair } from '@/models/breeding/matingPlan';
+import { describeCarrying } from '@/i18n/matingNotes';
+import { isUnproven, pairsBySire, type MatingPlan, type Pair } from '@/models/breeding/matingPlan';
 import { animalLabel } from '@/models/earTag';
-import type { Herd } from '@/models/herd';
-import { matingRisk } from '@/models/pedigree/risk';
+import { figuresDiffer, matingRisk } from '@/models/pedigree/risk';
+import type { Animal } from '@/models/types';
+import { historyOf, type BreedingBook } from '@/selectors/damHistories';
 
 import { markup, type Html } from './html';
 import { printedPage, type Letterhead } from './printedPage';
 
-/** The plan as an A4 list, sire by sire, with room to write each date. */
+/** The plan as an A4 list, sire by sire and then the dams without one, with room to write each date. */
 export function penList(
-  pairs: readonly Pair[],
-  herd: Herd,
+  { pairs, unplaced }: MatingPlan,
+  book: BreedingBook,
   letterhead: Letterhead,
 ): { name: string; html: string } {
   const { locale, settings, today } = letterhead;
   const { t, format } = locale;
   const headings = [t.sex.F, t.field.fiberColor, t.breeding.inbreeding, t.field.bredDate, t.field.result];
 
-  function marksOf(pair: Pair): Html[] {
-    const risk = matingRisk(pair.inbreeding);
-    return [
-      ...(risk === 'none' ? [] : [markup` <b>${t.breeding.riskMark[risk]}</b>`]),
-      ...(isUnproven(pair, herd) ? [markup` <span class="note">${t.breeding.parentUnknown}</span>`] : []),
+  function figuresOf(pair: Pair): Html {
+    const { inbreeding } = pair;
+    const risk = matingRisk(inbreeding);
+    const notes = [
+      figuresDiffer(inbreeding) && t.breeding.allGenerationsShort(format.percent(inbreeding.allGenerations)),
+      isUnproven(pair, book.herd) && t.breeding.parentUnknown,
     ];
+    return markup`${format.percent(inbreeding.sixGenerations)} ${risk !== 'none' && markup`<b>${t.breeding.riskMark[risk]}</b>`}
+      <span class="note">${notes.filter(Boolean).join(' · ')}</span>`;
   }
-  const tables = pairsBySire(pairs).map(([sire, own]) => {
-    const rows = own.map(
-      (pair) => markup`<tr>
-        <td><b>${animalLabel(pair.dam)}</b></td><td>${locale.color(pair.dam.fiberColor)}</td>
-        <td>${format.percent(pair.inbreeding.allGenerations)}${marksOf(pair)}</td><td class="blank"></td><td class="blank"></td>
-      </tr>`,
-    );
-    // In the table's head, so that a list that runs on names its sire again.
-    return markup`<table class="data pen">
-      <thead>
-        <tr><td colspan="5"><h2>${animalLabel(sire)} · ${t.plan.dams(own.length)}</h2></td></tr>
-        <tr>${headings.map((heading) => markup`<th>${heading}</th>`)}</tr>
-      </thead>
-      <tbody>${rows}</tbody>
-    </table>`;
-  });
+
+  function rowOf(dam: Animal, figures: Html | null): Html {
+    const carrying = describeCarrying(historyOf(dam, book), locale);
+    return markup`<tr>
+      <td><b>${animalLabel(dam)}</b>${carrying && markup`<p class="note">${carrying}</p>`}</td>
+      <td>${locale.color(dam.fiberColor)}</td><td>${figures}</td><td class="blank"></td><td class="blank"></td>
+    </tr>`;
+  }
+
+  // In the table's head, so that a list that runs on names its sire again.
+  const tableOf = (title: string, rows: Html[]) => markup`<table class="data pen">
+    <thead>
+      <tr><td colspan="5"><h2>${title} · ${t.plan.dams(rows.length)}</h2></td></tr>
+      <tr>${headings.map((heading) => markup`<th>${heading}</th>`)}</tr>
+    </thead>
+    <tbody>${rows}</tbody>
+  </table>`;
+
+  const tables = [
+    ...pairsBySire(pairs).map(([sire, own]) =>
+      tableOf(
+        animalLabel(sire),
+        own.map((pair) => rowOf(pair.dam, figuresOf(pair))),
+      ),
+    ),
+    unplaced.length > 0 &&
+      tableOf(
+        t.plan.notPlaced,
+        unplaced.map(({ dam }) => rowOf(dam, null)),
+      ),
+  ];
   const name = datedFileName(t.plan.fileName, settings.farmName, today, 'pdf');
   const content = {
     title: t.plan.title,
-    subject: t.plan.dams(pairs.length),
+    subject: t.plan.dams(pairs.length + unplaced.length),
     fileName: name.replace(/\.pdf$/, ''),
     body: markup`${tables}`,
   };

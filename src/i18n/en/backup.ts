@@ -74,6 +74,7 @@ export const workbook = {
   fiber: 'Fiber',
   condition: 'Condition',
   matings: 'Matings',
+  fate: 'How it stands',
   sixGenerations: 'Inbreeding, 6 generations',
   allGenerations: 'Inbreeding, all generations',
 };

@@ -25,6 +25,7 @@ export const breeding = {
   offspringInbreeding: 'Inbreeding of the offspring',
   group: {
     fit: 'Fit to breed',
+    otherColor: 'Fit, but white with colored',
     otherBreed: 'Fit, but of the other breed',
     tooClose: 'Too closely related',
     unfit: 'Not fit to breed',

@@ -50,6 +50,7 @@ export const csv = {
       `What does "${text}" mean under ${heading}? (${inRows(rows)})`,
     parentWord: ({ heading, text, rows }: Subject) =>
       `Is "${text}" under ${heading} one animal? (${inRows(rows)})`,
+    criaSire: ({ text }: Subject) => `Who is the sire of ${text}? Its dam's matings leave a doubt.`,
     breed: ({ rows }: Subject) => `Which breed, where the file gives none? (${inRows(rows)})`,
     dateOrder: ({ heading, text, rows }: Subject) =>
       `How is ${text} read under ${heading}? (${inRows(rows)})`,
@@ -62,6 +63,7 @@ export const csv = {
   swappedDates: { right: 'Yes, it is right', swapped: 'No, swap them back' },
   parentWord: { animal: 'Yes, one animal', remark: 'No, parent unknown' },
   readInOrder: (heading: string, order: string) => `${heading} is read as: ${order}`,
+  sireByMatings: "The sire comes from its dam's mating.",
   leaveOut: 'Leave out',
   addToNotes: 'Add to notes',
   keepParents: (count: number) => `Keep missing parents as ancestors (${count})`,

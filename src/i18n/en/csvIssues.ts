@@ -28,6 +28,8 @@ const cell: Wording<CellIssueDetails> = {
     `The dates in this column are read as ${csv.dateOrder[order].toLowerCase()}, and this one can't be. ${ISO_DATE}`,
   dateNotKept: ({ field }) =>
     `This date is left out, since the animal is not ${field === 'bredDate' ? 'Bred or Pregnant' : 'Sold, Dead or Culled'}.`,
+  statusNotKept: ({ shown }) => `By her matings and crias she shows as ${terms.reproStatus[shown]}.`,
+  sireUndecided: () => "Its dam's matings leave a doubt about the sire. Choose him above.",
   shortYear: () => 'A two-digit year must fall within the last 50 years. Write all four digits.',
   unreadableDate: () => `This is not a whole date. ${ISO_DATE}`,
   unreadableAmount: ({ decimalMark }) =>

@@ -31,6 +31,8 @@ export const errors = {
   damagedRecords: (count: number) =>
     `${counted('damaged record', 'damaged records')(count)} can't be shown. Nothing was erased, and the rest of the herd is fine.`,
   damagedSettings: "Your settings can't be read, so the defaults are in use. Saving Settings replaces them.",
+  clockBehind: (today: string) =>
+    `This phone says that today is ${today}, which is before most of your records. Correct its date, or ages and pregnancies will read wrong.`,
   crashTitle: 'Something went wrong',
   crashText: 'Your saved records are safe.',
   backToHerd: 'Back to the herd',

@@ -1,6 +1,14 @@
-import type { IssueDetails } from '@/models/issues';
+import type { IssueDetails, SireDoubt } from '@/models/issues';
 
 import { firstNames, type Wording } from '../phrases';
+
+const SIRE_DOUBTS: Record<SireDoubt, string> = {
+  severalSires: 'More than one mating fits this birth date. A pregnancy lasts about 342 days.',
+  noMatingFits: 'No mating fits this birth well. A pregnancy lasts about 342 days: check the date.',
+  onlyYear: "With only a year of birth, the dam's matings can't tell.",
+  otherSire: "The dam's matings do not point to the sire that it has now.",
+  matingFits: 'This mating fits the birth of that cria, which has no sire yet.',
+};
 
 export const issues: Wording<IssueDetails> = {
   required: () => 'This is required.',
@@ -27,15 +35,19 @@ export const issues: Wording<IssueDetails> = {
   afterResult: ({ resultDate }, { day }) => `The mating must not be after its result (${day(resultDate)}).`,
   againstBirth: ({ resultDate }, { day }) =>
     `The mating must be about 342 days before its birth (${day(resultDate)}).`,
-  birthPending: ({ date }, { day }) =>
-    `Her pregnancy from ${day(date)} has no birth on record. First register the cria or the loss, on her screen.`,
-  sireUndecided: () => 'Choose the sire, or Unknown.',
+  badLastDay: () => 'The last day must be on or after the bred date, and within a year of it.',
+  tooYoungToMate: () => "She can't have been mated under 10 months of age. Check the animal and the dates.",
+  matedTooYoung: ({ date }, { day }) =>
+    `She would have been under 10 months old at her mating of ${day(date)}.`,
+  sireInDoubt: ({ doubt }) => SIRE_DOUBTS[doubt],
+  pregnantSinceBirth: ({ date }, { day }) =>
+    `The dam was noted as Pregnant on ${day(date)}, after this birth. Is she pregnant again?`,
+  earlyStillbirth: ({ date }, { day }) =>
+    `She was mated on ${day(date)}, too recently for a birth. Did she lose the cria of that mating?`,
+  stillbirthTooClose: ({ date }, { day }) =>
+    `This dam also had a stillbirth (${day(date)}). Check the dam and the dates.`,
   bornAfterNextMating: ({ date }, { day }) =>
-    `The dam was mated again on ${day(date)}, so the birth came before that. Check the date.`,
-  matingOpen: ({ date }, { day }) =>
-    `She stays Bred or Pregnant while her mating of ${day(date)} is open, even if she is nursing. If it failed, set her to Open.`,
-  beforeLaterRecord: ({ date }, { day }) =>
-    `The bred date must be after her mating or birth of ${day(date)}. To change that one, tap it on her screen.`,
+    `The dam was mated on ${day(date)}, too shortly before this birth, since a pregnancy lasts about 342 days. Check the date.`,
   badLimit: () => "Each sire's limit must be a whole number.",
   sireAgainstMatings: () => "The dam's matings point to another sire for this birth date.",
   parentGone: () => 'This animal is no longer in the herd.',

@@ -13,8 +13,8 @@ export const mating = {
   part: { toMate: 'To mate', toCheck: 'To check', due: 'Due' },
   nothingHere: 'Nothing here now',
   emptyPart: {
-    toMate: 'Make a mating plan, and its dams wait here.',
-    toCheck: 'A dam shows here 14 days after her mating, until you enter the result.',
+    toMate: 'Every adult female that is not mated shows here.',
+    toCheck: 'A dam shows here from her mating until you enter the result.',
     due: 'Pregnant dams show here, the next birth first.',
   },
   record: 'Record mating',
@@ -24,30 +24,62 @@ export const mating = {
   criaRegistered: (cria: string) => `${cria} is registered.`,
   plannedSire: 'Planned sire',
   mated: (day: string | null, mate: string | null) =>
-    (day ?? mate) ? `Mated${day ? ` ${day}` : ''}${mate ? ` with ${mate}` : ''}` : 'Mating not recorded',
-  due: (day: string, daysLeft: number) => `Due ${day}, ${fromToday(daysLeft)}`,
+    (day ?? mate) ? `Mated${day ? ` ${day}` : ''}${mate ? ` with ${mate}` : ''}` : 'Mating with no date',
+  together: (first: string, last: string, mate: string | null) =>
+    `With ${mate ?? 'unknown sires'} from ${first} to ${last}`,
+  due: (day: string, daysLeft: number | null) =>
+    `Due ${day}${daysLeft === null ? '' : `, ${fromToday(daysLeft)}`}`,
+  readyFrom: { toMate: (day: string) => `Mate from ${day}`, toCheck: (day: string) => `Check from ${day}` },
+  longOverdue: (count: number) => `Long overdue: ${count}`,
+  gave: (cria: string) => `Gave the cria ${cria}`,
+  bornUnregistered: 'Born, no cria registered',
+  more: 'More',
+  notBreeding: 'Only the females of breeding age on the farm are in this list.',
+  staysLonger: 'He stays with her for several days',
+  unknownSire: "I don't know the sire",
+  setsResult: (mating: string, result: string) => `${mating}: its result will be "${result}".`,
+  addsNote: {
+    mating: 'A mating with an unknown sire will be recorded.',
+    born: 'A birth with no cria registered will be recorded.',
+    empty: 'She will be recorded as no longer nursing.',
+  },
+  takesNoteBack: 'The status that you set before will be taken back.',
+  showsAs: (status: string) => `By her age, matings and crias she will show as ${status}.`,
+  howItWent: 'How it went',
+  outcome: { alive: 'Alive', died: 'Died', stillborn: 'Stillborn' },
+  noTagYet: 'No tag yet',
+  deathDate: 'Date of death',
+  stillbirthRecorded: (dam: string) => `Stillbirth recorded for ${dam}.`,
+  foundEmpty: 'she was found empty',
+  otherColor: 'One is white and the other colored. Colored fiber spoils a white clip.',
   dueIfPregnant: (day: string) => `If pregnant, due ${day}`,
   dueUnknown: 'Due date unknown',
   whatHappened: 'She is long past due. What happened?',
   otherBreed: 'The sire is of the other breed.',
-  changesCriaSire: "This also changes the cria's sire.",
-  closedByStatus: 'This closes her current mating: she will no longer be under To check or Due.',
   daysBefore: (counts: string) => `${counts} days before`,
-  fromMating: (when: string) => `From the dam's mating, ${when} the birth.`,
+  fromMating: (when: string) => `From the dam's mating, ${when}.`,
   sire: 'Sire',
-  unfitBirth: (when: string) =>
-    `She was mated ${when} this birth, and a pregnancy lasts about 342. Check the date.`,
-  unusualBirth:
-    'No mating fits this birth date; a pregnancy lasts about 342 days. Check the date, or choose the sire.',
+  askedOnSave: 'You will be asked when you save.',
   chooseSire: 'Choose sire',
   criaOf: (dam: string) => `Cria of ${dam}`,
-  severalSires: 'More than one sire fits this birth date. Choose one; a pregnancy lasts about 342 days.',
 };
 
 export const plan = {
   title: 'Mating plan',
   fileName: 'mating-plan',
   intro: 'Finds a sire of her own breed for each dam, with the lowest inbreeding in all and no close kin.',
+  mixColors: 'Mix colors',
+  mixColorsHint: 'Otherwise white goes with white, and colored with colored.',
+  joined: {
+    white: (breed: string) => `No white ${breed} sire is chosen, so the white dams go with colored sires.`,
+    colored: (breed: string) =>
+      `No colored ${breed} sire is chosen, so the colored dams go with white sires.`,
+  },
+  withoutDemo: 'Demo animals are left out.',
+  matedLeftOut: (count: number) => `Left out as already mated this season: ${count}.`,
+  changeChoices: 'Change dams or sires',
+  makeNew: 'New plan',
+  leaveUnplaced: 'No sire for her',
   dams,
   sires: counted('sire', 'sires'),
   onlyBreed: 'Only one breed',
@@ -65,16 +97,22 @@ export const plan = {
   placed: (placed: number, total: number) => `${placed} of ${dams(total)} placed`,
   mean: 'Mean inbreeding',
   byChance: 'By chance',
-  resultHint:
-    'Means are over all generations; by chance is with no plan. Tap a dam to fix her sire or to choose another.',
+  meanHint: (hasChance: boolean): string =>
+    hasChance
+      ? 'Means are over all generations; by chance is with no plan.'
+      : 'The mean is over all generations.',
+  tapHint: 'Tap a dam to fix her sire or to choose another.',
   unproven: (count: number) =>
     `In ${counted('pair', 'pairs')(count)} a parent is unknown, so the true figure may be higher.`,
   notPlaced: 'Not placed',
-  sireLoad: (sire: string, count: number, limit: number) => `${sire} · ${dams(count)}, limit ${limit}`,
+  sireLoad: (sire: string, count: number, limit?: number) =>
+    `${sire} · ${dams(count)}${limit === undefined ? '' : `, limit ${limit}`}`,
   unplaced: {
     noSire: (breed: string) => `No ${breed} sire is chosen. Add one.`,
     tooClose: (breed: string) => `Every sire is close kin. Add an unrelated ${breed} sire.`,
     full: (sire: string) => `The sires that suit her are full. Raise the limit of ${sire}.`,
+    sireGone: () => 'Her planned sire can no longer be used. Tap to choose another.',
+    notYet: () => 'Tap to choose her sire.',
   },
   fixed: 'Fixed',
   release: 'Let the plan choose',
@@ -84,10 +122,7 @@ export const plan = {
   saved: 'Plan saved.',
   clear: 'Clear plan',
   clearText: (count: number) => `${dams(count)} will have no planned sire. Recorded matings stay.`,
-  stale: {
-    sireGone: 'This sire can no longer be used.',
-    relinked: 'A parent link has changed since this was planned.',
-  },
-  staleCount: (count: number) => `The plan is out of date for ${dams(count)}.`,
-  theseAgain: (count: number) => `Plan again for ${dams(count)} not yet mated`,
+  sireGone: 'Her planned sire can no longer be used.',
+  relinked: 'A parent link has changed since this was planned.',
+  theseAgain: (count: number) => `Find a sire for ${dams(count)}`,
 };

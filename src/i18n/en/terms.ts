@@ -1,7 +1,7 @@
 import type {
   Category,
   FiberMeasure,
-  MatingResult,
+  MatingFate,
   NaturalColor,
   ReproStatus,
   Sex,
@@ -45,13 +45,18 @@ export const terms = {
     Lactating: 'Lactating',
     ActiveSire: 'Active sire',
   } satisfies Record<ReproStatus, string>,
-  matingResult: {
+  matingFate: {
     unchecked: 'Not checked',
     pregnant: 'Pregnant',
     empty: 'Empty',
     aborted: 'Aborted',
+    stillborn: 'Stillborn',
     born: 'Gave birth',
-  } satisfies Record<MatingResult, string>,
+    repeated: 'Mated more than once',
+    closed: 'Closed',
+    lapsed: 'No birth recorded',
+    future: 'Future date',
+  } satisfies Record<MatingFate, string>,
   color: {
     White: 'White',
     Beige: 'Beige',
@@ -85,6 +90,7 @@ export const terms = {
     resultDate: 'Date of result',
     reproStatus: 'Reproductive status',
     bredDate: 'Bred date',
+    lastDate: 'Last day with the sire',
     score: 'Body condition score',
     valueAmount: 'Value',
     notes: 'Notes',

@@ -74,6 +74,7 @@ export const workbook: Messages['workbook'] = {
   fiber: 'Fibra',
   condition: 'Condición',
   matings: 'Empadres',
+  fate: 'Cómo quedó',
   sixGenerations: 'Consanguinidad, 6 generaciones',
   allGenerations: 'Consanguinidad, todas las generaciones',
 };

@@ -26,6 +26,7 @@ export const breeding: typeof english.breeding = {
   offspringInbreeding: 'Consanguinidad de la cría',
   group: {
     fit: 'Aptos para empadre',
+    otherColor: 'Aptos, pero se cruza blanco con color',
     otherBreed: 'Aptos, pero de la otra raza',
     tooClose: 'Parientes muy cercanos',
     unfit: 'No aptos para empadre',

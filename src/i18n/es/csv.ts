@@ -41,6 +41,7 @@ export const csv: Messages['csv'] = {
     column: ({ heading, text }) => `¿Qué hay en la columna "${heading}"? Por ejemplo: ${text}`,
     word: ({ heading, text, rows }) => `¿Qué significa "${text}" en ${heading}? (${inRows(rows)})`,
     parentWord: ({ heading, text, rows }) => `¿"${text}" en ${heading} es un solo animal? (${inRows(rows)})`,
+    criaSire: ({ text }) => `¿Quién es el padre de ${text}? Los empadres de su madre dejan duda.`,
     breed: ({ rows }) => `¿De qué raza son, donde el archivo no lo dice? (${inRows(rows)})`,
     dateOrder: ({ heading, text, rows }) => `¿Cómo se lee ${text} en ${heading}? (${inRows(rows)})`,
     swappedDates: ({ heading, text, rows }) =>
@@ -52,6 +53,7 @@ export const csv: Messages['csv'] = {
   swappedDates: { right: 'Sí, es correcto', swapped: 'No, inviértalos' },
   parentWord: { animal: 'Sí, un animal', remark: 'No, no se sabe cuál' },
   readInOrder: (heading, order) => `${heading} se lee como: ${order}`,
+  sireByMatings: 'El padre sale del empadre de su madre.',
   leaveOut: 'No usar',
   addToNotes: 'Agregar a observaciones',
   keepParents: (count) => `Guardar como ancestros a los padres que faltan (${count})`,

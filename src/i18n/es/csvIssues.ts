@@ -32,6 +32,8 @@ export const csvIssues: Messages['csvIssues'] = {
       `Las fechas de esta columna se leen como ${csv.dateOrder[order].toLowerCase()}, y esta no se puede. ${ISO_DATE}`,
     dateNotKept: ({ field }) =>
       `Esta fecha no se guarda, porque el animal no figura como ${field === 'bredDate' ? 'Empadrada ni Preñada' : 'Vendido, Muerto ni Saca'}.`,
+    statusNotKept: ({ shown }) => `Por sus empadres y crías figura como ${terms.reproStatus[shown]}.`,
+    sireUndecided: () => 'Los empadres de su madre dejan duda sobre el padre. Elíjalo arriba.',
     shortYear: () => 'Un año de dos cifras debe ser de los últimos 50 años. Escriba las cuatro cifras.',
     unreadableDate: () => `No es una fecha completa. ${ISO_DATE}`,
     unreadableAmount: ({ decimalMark }) =>

@@ -37,6 +37,8 @@ export const errors: typeof english.errors = {
     `Hay ${counted('registro dañado que no se puede', 'registros dañados que no se pueden')(count)} mostrar. No se borró nada y el resto del rebaño está bien.`,
   damagedSettings:
     'No se pueden leer sus ajustes y se usan los de fábrica. Al guardar los Ajustes se reemplazan.',
+  clockBehind: (today) =>
+    `El teléfono dice que hoy es ${today}, antes de casi todos sus registros. Corrija su fecha, o las edades y las preñeces saldrán mal.`,
   crashTitle: 'Algo salió mal',
   crashText: 'Sus registros guardados están a salvo.',
   backToHerd: 'Volver al rebaño',

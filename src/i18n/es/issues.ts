@@ -1,6 +1,14 @@
 import type { issues as english } from '../en/issues';
 import { firstNames } from '../phrases';
 
+const SIRE_DOUBTS = {
+  severalSires: 'Con esta fecha de nacimiento coincide más de un empadre. La preñez dura unos 342 días.',
+  noMatingFits: 'Ningún empadre coincide bien con este parto. La preñez dura unos 342 días: revise la fecha.',
+  onlyYear: 'Con solo el año de nacimiento, los empadres de la madre no lo aclaran.',
+  otherSire: 'Los empadres de la madre no señalan al padre que tiene ahora.',
+  matingFits: 'Este empadre coincide con el nacimiento de esa cría, que aún no tiene padre.',
+};
+
 export const issues: typeof english = {
   required: () => 'Este dato es obligatorio.',
   tooLong: ({ max }) => `Use como máximo ${max} caracteres.`,
@@ -29,15 +37,18 @@ export const issues: typeof english = {
     `El empadre no puede ser posterior a su resultado (${day(resultDate)}).`,
   againstBirth: ({ resultDate }, { day }) =>
     `El empadre debe ser unos 342 días antes de su parto (${day(resultDate)}).`,
-  birthPending: ({ date }, { day }) =>
-    `Su preñez del empadre del ${day(date)} no tiene parto. Registre primero el parto o la pérdida, en su pantalla.`,
-  sireUndecided: () => 'Elija al padre, o Sin registro.',
+  badLastDay: () => 'El último día no puede ser antes del empadre ni más de un año después.',
+  tooYoungToMate: () => 'No pudo empadrarse con menos de 10 meses. Revise el animal y las fechas.',
+  matedTooYoung: ({ date }, { day }) => `Habría tenido menos de 10 meses en su empadre del ${day(date)}.`,
+  sireInDoubt: ({ doubt }) => SIRE_DOUBTS[doubt],
+  pregnantSinceBirth: ({ date }, { day }) =>
+    `La madre se anotó como Preñada el ${day(date)}, después de este parto. ¿Está preñada otra vez?`,
+  earlyStillbirth: ({ date }, { day }) =>
+    `Se empadró el ${day(date)}, hace muy poco para un parto. ¿Perdió la cría de ese empadre?`,
+  stillbirthTooClose: ({ date }, { day }) =>
+    `Esta madre también tuvo una cría que nació muerta (${day(date)}). Revise la madre y las fechas.`,
   bornAfterNextMating: ({ date }, { day }) =>
-    `La madre se volvió a empadrar el ${day(date)}, así que el parto fue antes. Revise la fecha.`,
-  matingOpen: ({ date }, { day }) =>
-    `Sigue como Empadrada o Preñada mientras esté abierto su empadre del ${day(date)}, aunque tenga cría. Si no resultó, póngala como Vacía.`,
-  beforeLaterRecord: ({ date }, { day }) =>
-    `La fecha debe ser posterior a su empadre o parto del ${day(date)}. Para corregir ese, tóquelo en su pantalla.`,
+    `La madre se empadró el ${day(date)}, muy poco antes de este parto, y la preñez dura unos 342 días. Revise la fecha.`,
   badLimit: () => 'El máximo de cada padrillo debe ser un número entero.',
   sireAgainstMatings: () => 'Según los empadres de la madre, con esta fecha el padre sería otro.',
   parentGone: () => 'Este animal ya no está en el rebaño.',

@@ -15,8 +15,8 @@ export const mating: Messages['mating'] = {
   part: { toMate: 'Por empadrar', toCheck: 'Por revisar', due: 'Por parir' },
   nothingHere: 'No hay nada por ahora',
   emptyPart: {
-    toMate: 'Haga un plan de empadre y sus hembras esperarán aquí.',
-    toCheck: 'Cada hembra aparece aquí a los 14 días del empadre, hasta que anote el resultado.',
+    toMate: 'Aquí aparece toda hembra adulta que no está empadrada.',
+    toCheck: 'Cada hembra aparece aquí desde su empadre hasta que anote el resultado.',
     due: 'Aquí aparecen las preñadas, con el parto más próximo primero.',
   },
   record: 'Registrar empadre',
@@ -26,26 +26,42 @@ export const mating: Messages['mating'] = {
   criaRegistered: (cria) => `Se registró la cría ${cria}.`,
   plannedSire: 'Padrillo asignado',
   mated: (day, mate) =>
-    (day ?? mate)
-      ? `Empadre${day ? ` del ${day}` : ''}${mate ? ` con ${mate}` : ''}`
-      : 'Empadre sin registrar',
-  due: (day, daysLeft) => `Parto: ${day}, ${fromToday(daysLeft)}`,
+    (day ?? mate) ? `Empadre${day ? ` del ${day}` : ''}${mate ? ` con ${mate}` : ''}` : 'Empadre sin fecha',
+  together: (first, last, mate) => `Con ${mate ?? 'padrillos sin registro'} del ${first} al ${last}`,
+  due: (day, daysLeft) => `Parto: ${day}${daysLeft === null ? '' : `, ${fromToday(daysLeft)}`}`,
+  readyFrom: { toMate: (day) => `Empadrar desde el ${day}`, toCheck: (day) => `Revisar desde el ${day}` },
+  longOverdue: (count) => `Muy atrasadas: ${count}`,
+  gave: (cria) => `Dio la cría ${cria}`,
+  bornUnregistered: 'Parió, sin cría registrada',
+  more: 'Más',
+  notBreeding: 'En esta lista solo están las hembras del rebaño en edad de empadre.',
+  staysLonger: 'Se queda varios días con ella',
+  unknownSire: 'No sé qué padrillo',
+  setsResult: (mating, result) => `${mating}: su resultado será "${result}".`,
+  addsNote: {
+    mating: 'Se anotará un empadre sin padrillo conocido.',
+    born: 'Se anotará un parto sin cría registrada.',
+    empty: 'Se anotará que ya no da de mamar.',
+  },
+  takesNoteBack: 'Se quitará el estado que anotó antes.',
+  showsAs: (status) => `Por su edad, sus empadres y sus crías figurará como ${status}.`,
+  howItWent: 'Cómo salió',
+  outcome: { alive: 'Viva', died: 'Murió', stillborn: 'Nació muerta' },
+  noTagYet: 'Aún sin arete',
+  deathDate: 'Fecha de muerte',
+  stillbirthRecorded: (dam) => `Se anotó que la cría de ${dam} nació muerta.`,
+  foundEmpty: 'salió vacía',
+  otherColor: 'Se cruza blanco con color. La fibra de color malogra un lote blanco.',
   dueIfPregnant: (day) => `Si está preñada, parto: ${day}`,
   dueUnknown: 'No se sabe la fecha del parto',
   whatHappened: 'Ya pasó mucho de su fecha. ¿Qué ocurrió?',
   otherBreed: 'El padrillo es de la otra raza.',
-  changesCriaSire: 'También cambia el padre de la cría.',
-  closedByStatus: 'Con esto se cierra su empadre actual: ya no estará en Por revisar ni en Por parir.',
   daysBefore: (counts) => `${counts} días antes`,
-  fromMating: (when) => `Según el empadre de la madre, ${when} del parto.`,
+  fromMating: (when) => `Según el empadre, ${when}.`,
   sire: 'Padrillo',
-  unfitBirth: (when) => `Se empadró ${when} de este parto, y la preñez dura unos 342. Revise la fecha.`,
-  unusualBirth:
-    'Ningún empadre coincide con esta fecha; la preñez dura unos 342 días. Revise la fecha o elija al padre.',
+  askedOnSave: 'Se le preguntará al guardar.',
   chooseSire: 'Elegir padrillo',
   criaOf: (dam) => `Cría de ${dam}`,
-  severalSires:
-    'Con esta fecha de nacimiento puede ser más de un padre. Elija uno; la preñez dura unos 342 días.',
 };
 
 export const plan: Messages['plan'] = {
@@ -53,6 +69,18 @@ export const plan: Messages['plan'] = {
   fileName: 'plan-de-empadre',
   intro:
     'Busca para cada hembra un padrillo de su raza, con la menor consanguinidad en total y sin parientes cercanos.',
+  mixColors: 'Mezclar colores',
+  mixColorsHint: 'Si no, blanco va con blanco y color con color.',
+  joined: {
+    white: (breed) => `No eligió ningún padrillo ${breed} blanco, así que las blancas van con los de color.`,
+    colored: (breed) =>
+      `No eligió ningún padrillo ${breed} de color, así que las de color van con los blancos.`,
+  },
+  withoutDemo: 'Los animales de ejemplo no entran.',
+  matedLeftOut: (count) => `No entran por estar ya empadradas esta campaña: ${count}.`,
+  changeChoices: 'Cambiar hembras o padrillos',
+  makeNew: 'Nuevo plan',
+  leaveUnplaced: 'Dejarla sin padrillo',
   dams,
   sires: counted('padrillo', 'padrillos'),
   onlyBreed: 'Solo una raza',
@@ -70,16 +98,22 @@ export const plan: Messages['plan'] = {
   placed: (placed, total) => `${placed} de ${dams(total)} con padrillo`,
   mean: 'Consanguinidad media',
   byChance: 'Al azar',
-  resultHint:
-    'Las medias abarcan todas las generaciones; al azar es sin plan. Toque una hembra para fijar su padrillo o elegir otro.',
+  meanHint: (hasChance) =>
+    hasChance
+      ? 'Las medias abarcan todas las generaciones; al azar es sin plan.'
+      : 'La media abarca todas las generaciones.',
+  tapHint: 'Toque una hembra para fijar su padrillo o elegir otro.',
   unproven: (count) =>
     `En ${counted('pareja', 'parejas')(count)} falta un padre o una madre, y la cifra real puede ser mayor.`,
   notPlaced: 'Sin padrillo',
-  sireLoad: (sire, count, limit) => `${sire} · ${dams(count)}, máximo ${limit}`,
+  sireLoad: (sire, count, limit) =>
+    `${sire} · ${dams(count)}${limit === undefined ? '' : `, máximo ${limit}`}`,
   unplaced: {
     noSire: (breed) => `No eligió ningún padrillo ${breed}. Agregue uno.`,
     tooClose: (breed) => `Todos los padrillos son parientes cercanos. Agregue un ${breed} que no lo sea.`,
     full: (sire) => `Los padrillos que le sirven están completos. Suba el máximo de ${sire}.`,
+    sireGone: () => 'Su padrillo ya no se puede usar. Toque para elegir otro.',
+    notYet: () => 'Toque para elegir su padrillo.',
   },
   fixed: 'Fijada',
   release: 'Que elija el plan',
@@ -89,10 +123,7 @@ export const plan: Messages['plan'] = {
   saved: 'Plan guardado.',
   clear: 'Borrar plan',
   clearText: (count) => `Se quita el padrillo asignado a ${dams(count)}. Los empadres registrados se quedan.`,
-  stale: {
-    sireGone: 'Este padrillo ya no se puede usar.',
-    relinked: 'Cambió un padre o una madre después de hacer el plan.',
-  },
-  staleCount: (count) => `El plan quedó desactualizado para ${dams(count)}.`,
-  theseAgain: (count) => `Rehacerlo para ${dams(count)} por empadrar`,
+  sireGone: 'Su padrillo asignado ya no se puede usar.',
+  relinked: 'Cambió un padre o una madre después de hacer el plan.',
+  theseAgain: (count) => `Buscar padrillo para ${dams(count)}`,
 };

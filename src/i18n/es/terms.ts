@@ -35,12 +35,17 @@ export const terms: typeof english = {
     Lactating: 'Con cría',
     ActiveSire: 'En servicio',
   },
-  matingResult: {
+  matingFate: {
     unchecked: 'Sin revisar',
     pregnant: 'Preñada',
     empty: 'Vacía',
     aborted: 'Abortó',
+    stillborn: 'Nació muerta',
     born: 'Parió',
+    repeated: 'Hubo otro empadre',
+    closed: 'Cerrado',
+    lapsed: 'Sin parto registrado',
+    future: 'Fecha futura',
   },
   color: {
     White: 'Blanco',
@@ -75,6 +80,7 @@ export const terms: typeof english = {
     resultDate: 'Fecha del resultado',
     reproStatus: 'Estado reproductivo',
     bredDate: 'Fecha de empadre',
+    lastDate: 'Último día con el padrillo',
     score: 'Puntaje de condición corporal',
     valueAmount: 'Valor',
     notes: 'Observaciones',

@@ -1,96 +1,77 @@
-// What a dam's matings say about the sire of her cria.
-
-import { isExactBirth } from '@/models/birthDates';
-import { daysBetween, isCalendarDay } from '@/models/dates';
+// What a dam's matings say about the sire of her cria, for the forms and the import alike.
+import { hasMonth, isBirthDate } from '@/models/birthDates';
 import { groupBy } from '@/models/groups';
-import type { Issue } from '@/models/issues';
-import type { Animal, AnimalFields, BirthDate, Mating } from '@/models/types';
+import type { SireCandidate, SireDoubt } from '@/models/issues';
+import type { BirthDate, Mating } from '@/models/types';
 
-import { isUsualFor, openAtBirth, withoutBirth } from './births';
-import { oldestFirst } from './matings';
-
-export interface SireCandidate {
-  /** Null for a mating whose sire was not recorded. */
-  sireId: string | null;
-  /** From each of his matings to the birth. */
-  days: number[];
-}
+import { canLeadTo, daysOfDate, likelyGestation, POSSIBLE_GESTATION, USUAL_GESTATION } from './calendar';
+import type { DamFacts } from './damFacts';
+import { afterBirths, afterLosses, spansOf } from './spans';
 
 export interface SireEvidence {
   candidates: SireCandidate[];
-  /** No mating fits a pregnancy of the usual length, so these are of the open ones that the birth would end. */
-  isUnusual: boolean;
-}
-
-export function sireEvidence(matings: readonly Mating[], birth: BirthDate | null): SireEvidence {
-  if (birth === null || !isExactBirth(birth) || !isCalendarDay(birth))
-    return { candidates: [], isUnusual: false };
-  const usual = oldestFirst(matings).filter((mating) => isUsualFor(mating, birth));
-  const isUnusual = usual.length === 0;
-  const bySire = groupBy(isUnusual ? openAtBirth(matings, birth) : usual, ({ sireId }) => sireId);
-  const candidates = [...bySire].map(([sireId, own]) => ({
-    sireId,
-    days: own.map(({ date }) => daysBetween(date!, birth)),
-  }));
-  return { candidates, isUnusual };
-}
-
-/** The only sire that may be filled in unasked. */
-export function certainSire({ candidates, isUnusual }: SireEvidence): string | null {
-  return candidates.length === 1 && !isUnusual ? candidates[0].sireId : null;
-}
-
-export function isDoubtful(evidence: SireEvidence): boolean {
-  return certainSire(evidence) === null && evidence.candidates.some(({ sireId }) => sireId !== null);
-}
-
-type Origin = Pick<AnimalFields, 'sireId' | 'damId' | 'birthDate'>;
-
-/** Whether a sire that the breeder has not chosen depends on the matings: for a saved animal, only with a new dam or birth. */
-export function followsMatings(edited: Origin, stored: Origin | undefined): boolean {
-  return !stored || stored.birthDate !== edited.birthDate || stored.damId !== edited.damId;
-}
-
-export interface SireFinding {
-  evidence: SireEvidence;
+  /** The only sire that may be filled in unasked. */
   sireId: string | null;
-  /** The breeder has to name the sire, or say that he is not known. */
-  needsChoice: boolean;
+  /** Why the breeder has to say who he is. */
+  doubt?: SireDoubt;
+}
+
+export const NO_EVIDENCE: SireEvidence = { candidates: [], sireId: null };
+
+const isLostForCertain = ({ result }: Mating) => result === 'aborted' || result === 'stillborn';
+
+export function sireEvidence({ matings, births }: DamFacts, birth: BirthDate | null): SireEvidence {
+  if (birth === null || !isBirthDate(birth)) return NO_EVIDENCE;
+  const born = daysOfDate(birth);
+  const earlierBirths = births.filter(({ last }) => born.last - last >= POSSIBLE_GESTATION.min);
+  const spans = spansOf(matings);
+  const [unlost, foundEmpty] = [undefined, isLostForCertain].map((counts) =>
+    afterBirths(afterLosses(spans, counts), earlierBirths),
+  );
+  const tiers = [
+    { fitting: unlost.filter((span) => canLeadTo(span, born, USUAL_GESTATION)), doubt: undefined },
+    { fitting: foundEmpty.filter((span) => canLeadTo(span, born)), doubt: 'noMatingFits' },
+  ] as const;
+  const { fitting, doubt: weakness } = tiers.find((tier) => tier.fitting.length > 0) ?? tiers[0];
+
+  const candidates = [...groupBy(fitting, ({ mating }) => mating.sireId)].map(([sireId, own]) => ({
+    sireId,
+    days: own.flatMap((span) => (span.mating.date && hasMonth(birth) ? likelyGestation(span, born) : [])),
+    wasEmpty: !unlost.some((span) => span.mating.sireId === sireId && canLeadTo(span, born)),
+  }));
+  if (candidates.every(({ sireId }) => sireId === null)) return { candidates, sireId: null };
+  const doubt = hasMonth(birth)
+    ? (weakness ?? (candidates.length > 1 ? 'severalSires' : undefined))
+    : 'onlyYear';
+  return { candidates, sireId: doubt ? null : candidates[0].sireId, doubt };
+}
+
+export function namesSire({ candidates }: SireEvidence, sireId: string | null): boolean {
+  return candidates.some((candidate) => candidate.sireId === sireId);
+}
+
+/** Whether the matings that fit the birth leave no room for this sire. */
+export function rulesOut(evidence: SireEvidence, sireId: string | null): boolean {
+  const fits = evidence.sireId !== null || evidence.doubt === 'severalSires';
+  return fits && sireId !== null && !namesSire(evidence, sireId) && !namesSire(evidence, null);
 }
 
 /**
- * The sire by the matings, among those of the dam as edited and as stored. A sire that did not come from them stays.
- * One that did goes with another dam or another day of birth, unless that leads to him too.
+ * For an animal that has a sire already, and whose birth or matings have changed. He stays, and is asked about if he
+ * is not the only one that they point to, or if they pointed to him before and now point to nobody.
  */
-export function sireByMatings(
-  edited: Origin,
-  stored: Animal | undefined,
-  matings: readonly Mating[],
-): SireFinding {
-  const reopened = stored ? withoutBirth(matings, stored.id) : matings;
-  const evidenceFor = ({ damId, birthDate }: Origin) =>
-    sireEvidence(
-      reopened.filter((mating) => mating.damId === damId),
-      birthDate,
-    );
-  const evidence = evidenceFor(edited);
-
-  const isSameDam = stored?.damId === edited.damId;
-  const isBreedersOwn =
-    stored && edited.sireId !== certainSire(evidenceFor(stored)) && (isSameDam || edited.sireId !== null);
-  const hasNoDay = edited.birthDate === null || !isExactBirth(edited.birthDate);
-  const stays = !followsMatings(edited, stored) || isBreedersOwn || (isSameDam && hasNoDay);
-  return stays
-    ? { evidence, sireId: edited.sireId, needsChoice: false }
-    : { evidence, sireId: certainSire(evidence), needsChoice: isDoubtful(evidence) };
-}
-
-export function warnOfOtherSire(
-  { candidates, isUnusual }: SireEvidence,
+export function withPresentSire(
+  evidence: SireEvidence,
   sireId: string | null,
-): Issue | undefined {
-  const isOther = candidates.every((candidate) => candidate.sireId !== null && candidate.sireId !== sireId);
-  return sireId !== null && candidates.length > 0 && !isUnusual && isOther
-    ? { code: 'sireAgainstMatings' }
-    : undefined;
+  before = NO_EVIDENCE,
+): SireEvidence {
+  if (sireId === null) return evidence;
+  const { candidates } = evidence;
+  const isNamed = namesSire(evidence, sireId);
+  const hasNewRival = candidates.some((other) => other.sireId !== sireId && !namesSire(before, other.sireId));
+  const isUnsettled = hasNewRival && (isNamed || candidates.some((other) => other.sireId !== null));
+  if (!isUnsettled && (isNamed || !namesSire(before, sireId))) return { candidates, sireId };
+  return isNamed
+    ? { candidates, sireId, doubt: 'severalSires' }
+    : { candidates: [...candidates, { sireId, days: [], wasEmpty: false }], sireId, doubt: 'otherSire' };
 }

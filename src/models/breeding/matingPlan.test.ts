@@ -90,7 +90,11 @@ test('a fixed pair uses up its sire’s room, and each unplaced dam has her reas
     female('KIN', 'S'),
     female('SURI', null, null, { breed: 'Suri' }),
   ]);
-  const { chosenDams: dams, chosenSires } = planCandidates(fitToBreed(herd, TODAY), startingChoices(herd));
+  const { chosenDams: dams, chosenSires } = planCandidates(fitToBreed(herd, TODAY), startingChoices(herd), {
+    herd,
+    matings: new Map(),
+    today: TODAY,
+  });
   expect(chosenSires).toMatchObject([{ limit: 3 }]);
   const plan = finish(
     makePlan(herd.pedigree, { dams, sires: [{ ...chosenSires[0], limit: 1 }], fixed: new Map([['B', 'S']]) }),

@@ -1,5 +1,4 @@
 import { tagOrder } from '@/models/earTag';
-import { BREEDS } from '@/models/enums';
 import { lacksParent } from '@/models/fitness';
 import { groupBy } from '@/models/groups';
 import type { Herd } from '@/models/herd';
@@ -11,6 +10,7 @@ import { compareText } from '@/models/text';
 import type { Animal } from '@/models/types';
 
 import { assignDams, UNPLACED } from './assign';
+import { planGroups } from './planGroups';
 
 /** Past this a cheap phone would run out of memory. */
 export const MAX_PAIRS = 1_000_000;
@@ -21,6 +21,7 @@ export interface PlanRequest {
   sires: readonly { animal: Animal; limit: number }[];
   /** The sire's id by the dam's, for the pairs that the breeder has chosen. */
   fixed: ReadonlyMap<string, string>;
+  mixesColors: boolean;
 }
 
 export interface Pair {
@@ -31,7 +32,8 @@ export interface Pair {
 
 export interface UnplacedDam {
   dam: Animal;
-  reason: 'noSire' | 'tooClose' | 'full';
+  /** The last two are a saved plan's. */
+  reason: 'noSire' | 'tooClose' | 'full' | 'sireGone' | 'notYet';
   /** Her best sire, if all hers are full. */
   sire?: Animal;
 }
@@ -39,8 +41,8 @@ export interface UnplacedDam {
 export interface MatingPlan {
   pairs: Pair[];
   unplaced: UnplacedDam[];
-  /** The mean over all pairs within a breed. Like the plan's own mean, it is over all generations. */
-  byChance: number;
+  /** Of a new plan: the mean over all pairs within a group. Like the plan's own mean, it is over all generations. */
+  byChance?: number;
 }
 
 export function meanInbreeding(pairs: readonly Pair[]): number {
@@ -51,14 +53,14 @@ export function isUnproven({ dam, sire }: Pair, herd: Herd): boolean {
   return lacksParent(dam, herd) || lacksParent(sire, herd);
 }
 
-export function isTooLarge({ dams, sires }: Omit<PlanRequest, 'fixed'>): boolean {
+export function isTooLarge({ dams, sires }: Pick<PlanRequest, 'dams' | 'sires'>): boolean {
   return sires.length > MAX_SIRES || dams.length * sires.length > MAX_PAIRS;
 }
 
-function* planBreed(
+function* planGroup(
   pedigree: Pedigree,
   { dams, sires, fixed }: PlanRequest,
-): Steps<Omit<MatingPlan, 'byChance'> & { total: number }> {
+): Steps<MatingPlan & { total: number }> {
   const damIds = dams.map(({ id }) => id);
   const costs = dams.map(() => new Float64Array(sires.length));
   const figures: Figures[] = [];
@@ -103,20 +105,30 @@ function* planBreed(
   return { pairs, unplaced, total };
 }
 
-/** Within each breed and under the warning level, it places as many dams as can be, with the lowest total inbreeding. */
-export function* makePlan(pedigree: Pedigree, { dams, sires, fixed }: PlanRequest): Steps<MatingPlan> {
-  let plan: Omit<MatingPlan, 'byChance'> = { pairs: [], unplaced: [] };
+/** Within each group and under the warning level, it places as many dams as can be, with the lowest total inbreeding. */
+export function* makePlan(pedigree: Pedigree, whole: PlanRequest): Steps<MatingPlan> {
+  const { dams, sires, fixed, mixesColors } = whole;
+  const groups = planGroups(
+    dams,
+    sires.map(({ animal }) => animal),
+    mixesColors,
+  );
+  // A pair that the breeder has fixed may cross the colors.
+  const fixedIn = ({ id, breed }: Animal) =>
+    fixed.has(id) &&
+    groups.find((group) => group.breed === breed && group.sires.some((sire) => sire.id === fixed.get(id)));
+  let plan: MatingPlan = { pairs: [], unplaced: [] };
   let total = 0;
   let possiblePairs = 0;
-  for (const breed of BREEDS) {
+  for (const group of groups) {
     const request = {
-      dams: dams.filter((dam) => dam.breed === breed),
-      sires: sires.filter(({ animal }) => animal.breed === breed),
-      fixed,
+      ...whole,
+      dams: groups.flatMap((own) => own.dams.filter((dam) => (fixedIn(dam) || own) === group)),
+      sires: sires.filter(({ animal }) => group.sires.includes(animal)),
     };
     const planned = plan.pairs.length + plan.unplaced.length;
     const part = yield* asPart(
-      planBreed(pedigree, request),
+      planGroup(pedigree, request),
       planned / (dams.length || 1),
       request.dams.length / (dams.length || 1),
     );
@@ -127,10 +139,13 @@ export function* makePlan(pedigree: Pedigree, { dams, sires, fixed }: PlanReques
   return { ...plan, byChance: total / (possiblePairs || 1) };
 }
 
-/** The plan with one dam given this sire, and the rest as it is. */
-export function withPair(plan: MatingPlan, pair: Pair): MatingPlan {
-  const isOther = ({ dam }: { dam: Animal }) => dam.id !== pair.dam.id;
-  return { ...plan, pairs: [...plan.pairs.filter(isOther), pair], unplaced: plan.unplaced.filter(isOther) };
+/** The plan with one dam given this sire or none, and the rest as it is. */
+export function withPlace(plan: MatingPlan, place: Pair | UnplacedDam): MatingPlan {
+  const isOther = ({ dam }: { dam: Animal }) => dam.id !== place.dam.id;
+  const [pairs, unplaced] = [plan.pairs.filter(isOther), plan.unplaced.filter(isOther)];
+  return 'reason' in place
+    ? { ...plan, pairs, unplaced: [...unplaced, place] }
+    : { ...plan, pairs: [...pairs, place], unplaced };
 }
 
 /** Sires and their dams, both in tag order. */

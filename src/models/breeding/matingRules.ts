@@ -1,37 +1,55 @@
-import { checkPastDay } from '@/models/dates';
+import { earliestDayOf, latestDayOf } from '@/models/birthDates';
+import { checkPastDay, daysBetween, isCalendarDay } from '@/models/dates';
 import type { Herd } from '@/models/herd';
-import type { FieldIssues } from '@/models/issues';
-import { checkParent } from '@/models/parentRules';
+import type { FieldIssues, Issue } from '@/models/issues';
+import { checkMatingAge, checkParent } from '@/models/parentRules';
 import { checkRecordDate } from '@/models/recordRules';
-import type { Animal, CalendarDay, Mating } from '@/models/types';
+import type { Mating } from '@/models/types';
 
-import { isPossibleGestation } from './matings';
+import { POSSIBLE_GESTATION } from './calendar';
+import type { DamHistory } from './damHistory';
 
-export type MatingInput = Pick<Mating, 'id' | 'damId' | 'sireId' | 'date' | 'result' | 'resultDate'>;
-export type MatingIssues = FieldIssues<'sireId' | 'date' | 'result' | 'resultDate'>;
+/** A sire who stays longer is entered again for the next year. */
+const MAX_DAYS_TOGETHER = 366;
 
-export function checkMating(
-  mating: MatingInput,
-  dam: Animal,
-  others: readonly Mating[],
-  herd: Herd,
-  today: CalendarDay,
-): MatingIssues {
-  const { sireId, date, result, resultDate } = mating;
+export type MatingInput = Omit<Mating, 'notedDate' | 'isDemo'>;
+export type MatingIssues = FieldIssues<'sireId' | 'date' | 'lastDate' | 'result' | 'resultDate'>;
+
+function checkLastDate({ date, lastDate }: Mating): Issue | undefined {
+  if (lastDate === null || date === null) return undefined;
+  if (!isCalendarDay(lastDate)) return { code: 'notADate' };
+  const days = daysBetween(date, lastDate);
+  return days < 0 || days > MAX_DAYS_TOGETHER ? { code: 'badLastDay' } : undefined;
+}
+
+function checkAgainstResult({ date, result, resultDate }: Mating): Issue | undefined {
+  if (date === null || resultDate === null) return undefined;
+  const days = daysBetween(date, latestDayOf(resultDate));
+  if (days < 0) return { code: 'afterResult', resultDate };
+  return result === 'born' && days < POSSIBLE_GESTATION.min
+    ? { code: 'againstBirth', resultDate }
+    : undefined;
+}
+
+export function checkMating(mating: Mating, { dam, records, today }: DamHistory, herd: Herd): MatingIssues {
+  const { id, sireId, date, lastDate, notedDate, resultDate } = mating;
   const sire = herd.get(sireId);
-  const isRepeated = others.some(
-    (other) => other.id !== mating.id && other.sireId === sireId && other.date === date,
+  const isRepeated = records.some(
+    (other) => other.id !== id && other.sireId === sireId && other.date === date,
   );
-  const isAfterResult = date !== null && resultDate !== null && result !== 'unchecked' && resultDate < date;
-  const isTooFarFromBirth = result === 'born' && date && resultDate && !isPossibleGestation(date, resultDate);
+  const resultIssue =
+    resultDate === null ? undefined : checkPastDay(earliestDayOf(resultDate), today, dam.birthDate);
+  const needsDate = date !== null || notedDate === null || sireId !== null || lastDate !== null;
   return {
-    sireId: sire ? checkParent('sire', sire, null) : { code: sireId === null ? 'required' : 'parentGone' },
-    date:
-      checkRecordDate(date ?? '', dam, today) ??
-      checkPastDay(date, today, sire?.birthDate) ??
-      (isRepeated ? { code: 'matingRepeated' } : undefined) ??
-      (isAfterResult ? { code: 'afterResult', resultDate } : undefined) ??
-      (isTooFarFromBirth ? { code: 'againstBirth', resultDate } : undefined),
-    resultDate: result === 'unchecked' ? undefined : checkPastDay(resultDate, today, dam.birthDate),
+    sireId: sire ? checkParent('sire', sire, null) : sireId === null ? undefined : { code: 'parentGone' },
+    date: needsDate
+      ? (checkRecordDate(date ?? '', dam, today) ??
+        checkMatingAge(dam, date!) ??
+        checkPastDay(date, today, sire?.birthDate) ??
+        (isRepeated ? { code: 'matingRepeated' } : undefined) ??
+        (resultIssue ? undefined : checkAgainstResult(mating)))
+      : undefined,
+    lastDate: checkLastDate(mating),
+    resultDate: resultIssue,
   };
 }

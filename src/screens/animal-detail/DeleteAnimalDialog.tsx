@@ -7,7 +7,6 @@ import { Notice } from '@/components/ui/Notice';
 import type { AnimalDetail } from '@/hooks/useAnimalDetail';
 import { useAnimalRemoval } from '@/hooks/useAnimalRemoval';
 import { useLocale } from '@/hooks/useLocale';
-import { takesBredDate } from '@/models/animalRules';
 import { animalLabel } from '@/models/earTag';
 
 const INSTEAD = ['Dead', 'Sold'] as const;
@@ -34,7 +33,6 @@ export function DeleteAnimalDialog({
     return (
       <Dialog title={t.detail.blockedTitle} dismissLabel={t.action.close} onDismiss={onClose}>
         <AppText>{statuses.length > 0 ? `${reason} ${t.detail.instead}` : reason}</AppText>
-        {takesBredDate(animal.reproStatus) && <Notice tone="caution" text={t.form.endsPregnancy} />}
         {failure}
         {statuses.map((status) => (
           <Button

@@ -5,40 +5,34 @@ import { AppText } from '@/components/ui/AppText';
 import { Card, Fact } from '@/components/ui/Card';
 import { Notice } from '@/components/ui/Notice';
 import { useLocale } from '@/hooks/useLocale';
-import { useRecords } from '@/hooks/useRecords';
-import { MATING_RESULTS } from '@/models/enums';
+import { useSireTimeline } from '@/hooks/useSireTimeline';
+import { stateOfMale } from '@/models/animalRules';
+import { MATING_FATES } from '@/models/enums';
 import { groupBy } from '@/models/groups';
-import type { Animal, Mating } from '@/models/types';
+import type { Animal } from '@/models/types';
 
-import { MatingHistory } from './MatingHistory';
+import { Timeline } from './Timeline';
 
 /** A male's matings and how they turned out. */
-export function SireCard({
-  sire,
-  onOpenMating,
-}: {
-  sire: Animal;
-  onOpenMating(mating: Mating): void;
-}): ReactElement {
+export function SireCard({ sire }: { sire: Animal }): ReactElement {
   const locale = useLocale();
   const { t } = locale;
-  const { records = [], failure } = useRecords('matings', sire.id);
-  const matings = records.filter(({ sireId }) => sireId === sire.id);
-  const byResult = groupBy(matings, ({ result }) => result);
-  const tally = MATING_RESULTS.flatMap((result) =>
-    byResult.has(result) ? `${t.matingResult[result]}: ${byResult.get(result)!.length}` : [],
+  const { records: matings = [], failure } = useSireTimeline(sire);
+  const byFate = groupBy(matings, ({ fate }) => fate);
+  const tally = MATING_FATES.flatMap((fate) =>
+    byFate.has(fate) ? `${t.matingFate[fate]}: ${byFate.get(fate)!.length}` : [],
   );
   return (
     <Card title={t.detail.reproduction}>
       {failure && <Notice tone="error" text={locale.failure(failure, 'read')} />}
-      <Fact label={t.field.reproStatus} value={t.reproStatus[sire.reproStatus]} />
+      <Fact label={t.field.reproStatus} value={t.reproStatus[stateOfMale(sire).reproStatus]} />
       {matings.length > 0 && (
         <View>
           <AppText variant="strong">{t.records.matings(matings.length)}</AppText>
           <AppText>{tally.join(' · ')}</AppText>
         </View>
       )}
-      <MatingHistory matings={matings} mate="dam" onOpen={onOpenMating} />
+      <Timeline entries={matings} mate="dam" />
     </Card>
   );
 }

@@ -6,19 +6,17 @@ import { ChoiceField } from '@/components/form/ChoiceField';
 import { DateField } from '@/components/form/DateField';
 import { TextField } from '@/components/form/TextField';
 import { useLocale } from '@/hooks/useLocale';
-import { isBirthDate, isExactBirth } from '@/models/birthDates';
+import { isBirthDate, isExactBirth, MONTHS } from '@/models/birthDates';
 import type { Issue } from '@/models/issues';
 import type { BirthDate, CalendarDay } from '@/models/types';
 import { space } from '@/theme';
 
-const MONTHS = ['01', '02', '03', '04', '05', '06', '07', '08', '09', '10', '11', '12'];
 /** Stands for a year that is not four digits yet, which the rules must refuse. */
 const UNFINISHED = '?';
 
 interface Props {
   value: BirthDate | null;
   issue?: Issue;
-  warning?: Issue;
   onChange(birth: BirthDate | null): void;
 }
 
@@ -38,7 +36,7 @@ function birthOf({ year, month }: YearAndMonth): BirthDate | null {
 }
 
 /** A day or, for a breeder who does not know it, a year with or without its month. */
-export function BirthDateField({ value, issue, warning, onChange }: Props): ReactElement {
+export function BirthDateField({ value, issue, onChange }: Props): ReactElement {
   const { t, format } = useLocale();
   // Both forms are kept, so that ticking the box by mistake loses nothing.
   const [day, setDay] = useState(value !== null && isExactBirth(value) ? value : null);
@@ -82,14 +80,7 @@ export function BirthDateField({ value, issue, warning, onChange }: Props): Reac
           />
         </>
       ) : (
-        <DateField
-          startsOnYear
-          label={t.field.birthDate}
-          value={day}
-          issue={issue}
-          warning={warning}
-          onChange={changeDay}
-        />
+        <DateField startsOnYear label={t.field.birthDate} value={day} issue={issue} onChange={changeDay} />
       )}
       <CheckboxField label={t.form.dayUnknown} value={isApproximate} onChange={switchForm} />
     </View>

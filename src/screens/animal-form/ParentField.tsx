@@ -1,28 +1,45 @@
 import { useState, type ReactElement } from 'react';
 
+import { AncestorDialog } from '@/components/animal/AncestorDialog';
 import { AnimalPicker } from '@/components/animal/AnimalPicker';
 import { Field } from '@/components/form/Field';
 import { PickerBox } from '@/components/form/PickerBox';
-import type { AnimalForm } from '@/hooks/useAnimalForm';
 import { useLocale } from '@/hooks/useLocale';
+import type { Parentage } from '@/hooks/useParentage';
+import type { Locale } from '@/i18n/locale';
+import { describeCandidate } from '@/i18n/matingNotes';
+import type { SireEvidence } from '@/models/breeding/criaSire';
 import { animalLabel } from '@/models/earTag';
-import type { ParentRole } from '@/models/enums';
-import { PARENT_FIELD } from '@/models/parentRules';
+import type { Breed, ParentRole } from '@/models/enums';
+import type { Issue } from '@/models/issues';
 
-import { AncestorDialog } from './AncestorDialog';
-import { LikelySires } from './LikelySires';
+interface Props {
+  role: ParentRole;
+  parentage: Parentage;
+  breed: Breed | null;
+  issue: Issue | undefined;
+}
 
-export function ParentField({ role, form }: { role: ParentRole; form: AnimalForm }): ReactElement {
-  const { t } = useLocale();
+function describeEvidence({ candidates, sireId, doubt }: SireEvidence, locale: Locale): string | undefined {
+  if (doubt) return locale.t.mating.askedOnSave;
+  const source = candidates.find(
+    (candidate) => sireId && candidate.sireId === sireId && candidate.days.length > 0,
+  );
+  return source && locale.t.mating.fromMating(describeCandidate(source, locale));
+}
+
+export function ParentField({ role, parentage, breed, issue }: Props): ReactElement {
+  const locale = useLocale();
+  const { t } = locale;
   const [isPicking, setPicking] = useState(false);
-  const [ancestorTag, setAncestorTag] = useState<string | null>(null);
-  const parent = form.parent(role);
-  const setParent = (id: string | null) => form.setParent(role, id);
+  const [searchedFor, setSearchedFor] = useState<string | null>(null);
+  const { evidence, setParent } = parentage;
+  const parent = parentage.parent(role);
   return (
     <Field
       label={t.field[role]}
-      issue={form.issues[PARENT_FIELD[role]]}
-      warning={form.warnings[PARENT_FIELD[role]]}
+      issue={issue}
+      hint={role === 'sire' && evidence ? describeEvidence(evidence, locale) : undefined}
     >
       <PickerBox
         label={t.field[role]}
@@ -30,26 +47,26 @@ export function ParentField({ role, form }: { role: ParentRole; form: AnimalForm
         value={parent === 'damaged' ? t.form.damagedParent : parent && animalLabel(parent)}
         placeholder={t.form.chooseParent[role]}
         onOpen={() => setPicking(true)}
-        onClear={() => setParent(null)}
+        onClear={() => setParent(role, null)}
       />
-      {role === 'sire' && <LikelySires form={form} />}
       {isPicking && (
         <AnimalPicker
           title={t.form.chooseParent[role]}
-          entries={form.candidates(role)}
+          entries={parentage.candidates(role)}
           emptyText={t.form.noCandidates[role]}
-          onPick={setParent}
+          onPick={(id) => setParent(role, id)}
           onClose={() => setPicking(false)}
-          addition={{ label: t.form.addAncestor, onPress: setAncestorTag }}
+          addition={{ label: t.form.addAncestor, onPress: setSearchedFor }}
         />
       )}
-      {ancestorTag !== null && (
+      {searchedFor !== null && (
         <AncestorDialog
           role={role}
-          earTag={ancestorTag}
-          breed={form.input.breed}
-          onAdded={setParent}
-          onClose={() => setAncestorTag(null)}
+          breed={breed}
+          typed={searchedFor}
+          others={parentage.newAncestors}
+          onAdded={(ancestor) => setParent(role, ancestor)}
+          onClose={() => setSearchedFor(null)}
         />
       )}
     </Field>

@@ -2,10 +2,8 @@ import type { ReactElement } from 'react';
 
 import { ChoiceField } from '@/components/form/ChoiceField';
 import { DateField } from '@/components/form/DateField';
-import { Notice } from '@/components/ui/Notice';
 import type { AnimalForm } from '@/hooks/useAnimalForm';
 import { useLocale } from '@/hooks/useLocale';
-import { endsReproduction, takesBredDate } from '@/models/animalRules';
 import { STATUSES } from '@/models/enums';
 
 import { ReproductionFields } from './ReproductionFields';
@@ -14,7 +12,6 @@ import { ReproductionFields } from './ReproductionFields';
 export function StandingFields({ form }: { form: AnimalForm }): ReactElement {
   const { t } = useLocale();
   const { input, bind } = form;
-  const endsPregnancy = endsReproduction(input.status) && takesBredDate(input.reproStatus);
   return (
     <>
       <ChoiceField
@@ -23,7 +20,6 @@ export function StandingFields({ form }: { form: AnimalForm }): ReactElement {
         labelOf={(status) => t.status[status]}
         {...bind('status')}
       />
-      {endsPregnancy && <Notice tone="caution" text={t.form.endsPregnancy} />}
       {input.status !== 'Active' && <DateField label={t.field.leftDate} {...bind('leftDate')} />}
       <ChoiceField
         label={t.field.category}

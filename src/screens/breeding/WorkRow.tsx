@@ -1,67 +1,40 @@
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { ResultButtons } from '@/components/animal/ResultButtons';
 import { AppText } from '@/components/ui/AppText';
-import { Button } from '@/components/ui/Button';
-import { Notice } from '@/components/ui/Notice';
 import { Tappable } from '@/components/ui/Tappable';
-import { useHerd } from '@/hooks/useBook';
+import { WrapRow } from '@/components/ui/WrapRow';
 import { useLocale } from '@/hooks/useLocale';
-import { describeDue, describeMating } from '@/i18n/matingNotes';
-import { currentDay } from '@/models/dates';
 import { animalLabel } from '@/models/earTag';
-import { WARNING_LEVEL } from '@/models/pedigree/risk';
-import { isLongOverdue, type WorkItem } from '@/selectors/breedingWork';
-import type { Staleness } from '@/selectors/savedPlan';
+import type { WorkItem } from '@/selectors/breedingWork';
 import { faintShadow, palette, radius, space } from '@/theme';
+
+import { AwaitedLines, PlannedSireLine } from './DamOutlook';
+import { NextStep } from './NextStep';
 
 interface Props {
   item: WorkItem;
-  staleness: Staleness | undefined;
-  isTooClose: boolean | undefined;
-  onOpen(screen: 'AnimalDetail' | 'MatingForm' | 'AnimalForm', damId: string): void;
+  onOpen(damId: string): void;
 }
 
 /** One dam, and the next step for her. */
-export const WorkRow = memo(function WorkRow({ item, staleness, isTooClose, onOpen }: Props): ReactElement {
-  const locale = useLocale();
-  const { t } = locale;
-  const herd = useHerd();
-  const today = currentDay();
-  const { animal: dam, part, mating, planned } = item;
-  const sire = herd.get(planned?.sireId ?? null);
-  const isOverdue = part === 'due' && isLongOverdue(mating!, today);
-
+export const WorkRow = memo(function WorkRow({ item: { history, place }, onOpen }: Props): ReactElement {
+  const { t } = useLocale();
+  const { dam } = history;
   return (
     <View testID="work-row" style={styles.row}>
-      <Tappable onPress={() => onOpen('AnimalDetail', dam.id)}>
-        <AppText variant="title">{animalLabel(dam)}</AppText>
-        {sire && <AppText>{`${t.mating.plannedSire}: ${animalLabel(sire)}`}</AppText>}
-        {mating && <AppText variant="small">{describeMating(mating, herd, locale)}</AppText>}
-        {mating && (
-          <AppText variant={part === 'due' ? 'strong' : 'small'}>
-            {describeDue(mating, today, locale)}
-          </AppText>
+      <Tappable onPress={() => onOpen(dam.id)}>
+        <WrapRow>
+          <AppText variant="title">{animalLabel(dam)}</AppText>
+          <AppText variant="small">{t.reproStatus[history.reproStatus]}</AppText>
+        </WrapRow>
+        {place.span ? (
+          <AwaitedLines spans={[place.span]} history={history} />
+        ) : (
+          <PlannedSireLine history={history} />
         )}
       </Tappable>
-      {isTooClose && (
-        <Notice tone="error" text={t.breeding.risk.warning(locale.format.percent(WARNING_LEVEL))} />
-      )}
-      {staleness && <Notice tone="caution" text={t.plan.stale[staleness]} />}
-      {isOverdue && <Notice tone="caution" text={t.mating.whatHappened} />}
-      {part === 'toMate' && (
-        <Button variant="primary" label={t.mating.record} onPress={() => onOpen('MatingForm', dam.id)} />
-      )}
-      {part === 'toCheck' && <ResultButtons dam={dam} mating={mating!} results={['pregnant', 'empty']} />}
-      {part === 'due' && (
-        <Button
-          variant="primary"
-          label={t.mating.registerCria}
-          onPress={() => onOpen('AnimalForm', dam.id)}
-        />
-      )}
-      {isOverdue && <ResultButtons dam={dam} mating={mating!} results={['aborted', 'empty']} />}
+      <NextStep history={history} place={place} />
     </View>
   );
 });

@@ -16,7 +16,7 @@ import { FilterPage } from './FilterPage';
 export function ListControls({ list }: { list: HerdList }): ReactElement {
   const { t, failure } = useLocale();
   const [isChoosing, setChoosing] = useState(false);
-  const { filters, sort, sorting } = list;
+  const { filters, sort, reading } = list;
   // With no rows left, the empty list has that button itself.
   const canClear = activeFilters(filters).length > 0 && list.shown.length > 0;
   const Opener = canClear ? IconButton : TextButton;
@@ -28,14 +28,14 @@ export function ListControls({ list }: { list: HerdList }): ReactElement {
           <AppText variant="label" color={palette.secondaryText} aria-live="polite">
             {t.list.count(list.matching, list.total)}
           </AppText>
-          {sort !== 'tag' && (
-            <AppText variant="small">{sorting === 'loading' ? t.list.sorting : t.list.sort[sort]}</AppText>
+          {(sort !== 'tag' || reading === 'loading') && (
+            <AppText variant="small">{reading === 'loading' ? t.list.sorting : t.list.sort[sort]}</AppText>
           )}
         </View>
         {canClear && <TextButton label={t.list.clearFilters} onPress={list.clearFilters} />}
         <Opener icon="tune" label={t.list.filterAndSort} onPress={() => setChoosing(true)} />
       </View>
-      {sorting && sorting !== 'loading' && <Notice tone="error" text={failure(sorting, 'read')} />}
+      {reading && reading !== 'loading' && <Notice tone="error" text={failure(reading, 'read')} />}
       {isChoosing && <FilterPage list={list} onClose={() => setChoosing(false)} />}
     </View>
   );

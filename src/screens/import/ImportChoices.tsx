@@ -61,7 +61,8 @@ export function ImportChoices({ plan, totals, onAnswer }: Props): ReactElement {
           {...option(UPDATE)}
         />
       )}
-      {plan.questions.filter(({ kind }) => kind !== 'column').map(field)}
+      {plan.questions.filter(({ kind }) => kind !== 'column' && kind !== 'criaSire').map(field)}
+      <ShortList items={plan.questions.filter(({ kind }) => kind === 'criaSire')} renderItem={field} />
       <ShortList items={columns} renderItem={field} />
       <LastUndoNotice />
       {plan.ignoredColumns.length > 0 && (

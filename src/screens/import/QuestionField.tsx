@@ -24,6 +24,7 @@ interface Props {
 
 function choiceLabels({ kind, column }: Question, t: Messages): Record<string, string | undefined> {
   if (kind === 'word') return { ...wordLabels(t)[column as WordColumn], [LEAVE_OUT]: t.csv.leaveOut };
+  if (kind === 'criaSire') return Object.assign(Object.create(null), { [LEAVE_OUT]: t.unknown });
   if (kind === 'column') return { ...columnLabels(t), notes: t.csv.addToNotes, [LEAVE_OUT]: t.csv.leaveOut };
   if (kind === 'dateOrder' || kind === 'swappedDates' || kind === 'parentWord') return t.csv[kind];
   return kind === 'importKind' ? t.csv.kind : Object.create(null);

@@ -38,12 +38,12 @@ export function SireList({ dam, among, onChoose }: Props): ReactElement {
     <SearchableList
       entries={sires}
       emptyText={t.form.noCandidates.sire}
-      header={
+      header={() => (
         <View style={styles.header}>
           <DamNotice dam={dam} />
           <AppText>{t.breeding.chooseSire(animalLabel(dam))}</AppText>
         </View>
-      }
+      )}
       renderEntry={(sire, previous) => (
         <>
           {sire.group !== previous?.group && (

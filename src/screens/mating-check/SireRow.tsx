@@ -5,10 +5,9 @@ import { PairMarks } from '@/components/animal/PairMarks';
 import { Badge } from '@/components/ui/Badge';
 import { useLatestMicron } from '@/hooks/useLatestMicron';
 import { useLocale } from '@/hooks/useLocale';
+import { unfitnessLabel } from '@/i18n/labels';
 import { isHerdsire } from '@/models/fitness';
 import type { RankedSire } from '@/selectors/sireRanking';
-
-import { UnfitBadge } from './UnfitBadge';
 
 export function SireRow({
   sire,
@@ -24,7 +23,7 @@ export function SireRow({
   const marks = (
     <>
       <PairMarks inbreeding={inbreeding} isParentUnknown={sire.isParentUnknown} />
-      {sire.unfitness && <UnfitBadge unfitness={sire.unfitness} />}
+      {sire.unfitness && <Badge label={unfitnessLabel(sire.unfitness, t)} />}
       {!sire.unfitness && isHerdsire(animal) && <Badge label={t.category.Herdsire} tone="plain" />}
     </>
   );

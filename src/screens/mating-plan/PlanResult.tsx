@@ -1,4 +1,4 @@
-import { useMemo, useState, type ReactElement } from 'react';
+import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
 
 import { AnimalRow } from '@/components/animal/AnimalRow';
 import { PairMarks } from '@/components/animal/PairMarks';
@@ -8,101 +8,90 @@ import { Badge } from '@/components/ui/Badge';
 import { Button, ButtonRow } from '@/components/ui/Button';
 import { Card, Fact } from '@/components/ui/Card';
 import { ListHeading } from '@/components/ui/ListHeading';
-import { useHerd } from '@/hooks/useBook';
 import { useLocale } from '@/hooks/useLocale';
-import type { MatingPlanner } from '@/hooks/useMatingPlan';
 import { usePenList } from '@/hooks/usePenList';
-import type { Messages } from '@/i18n/en';
-import {
-  isUnproven,
-  meanInbreeding,
-  pairsBySire,
-  type MatingPlan,
-  type Pair,
-  type PlanRequest,
-  type UnplacedDam,
-} from '@/models/breeding/matingPlan';
+import type { PlanEdits } from '@/hooks/usePlanEdits';
+import { describeCarrying } from '@/i18n/matingNotes';
+import { isUnproven, meanInbreeding, type MatingPlan, type PlanRequest } from '@/models/breeding/matingPlan';
 import { animalLabel } from '@/models/earTag';
-import type { Herd, HerdEntry } from '@/models/herd';
+import type { Animal } from '@/models/types';
 import { SirePicker } from '@/screens/mating-check/SirePicker';
+import { historyOf, type BreedingBook } from '@/selectors/damHistories';
+import { fitToBreed } from '@/selectors/planChoices';
 import { palette } from '@/theme';
 
-type Line = HerdEntry & { heading: string } & ({ pair: Pair } | { unplaced: UnplacedDam });
+import { planLines, type PlanLine } from './planLines';
 
-function linesOf(plan: MatingPlan, request: PlanRequest, herd: Herd, t: Messages): Line[] {
-  const entries = new Map(herd.entries.map((entry) => [entry.animal.id, entry]));
-  const limits = new Map(request.sires.map(({ animal, limit }) => [animal.id, limit]));
-  return [
-    ...plan.unplaced.map((unplaced) => ({
-      ...entries.get(unplaced.dam.id)!,
-      heading: t.plan.notPlaced,
-      unplaced,
-    })),
-    ...pairsBySire(plan.pairs).flatMap(([sire, pairs]) => {
-      const heading = t.plan.sireLoad(animalLabel(sire), pairs.length, limits.get(sire.id)!);
-      return pairs.map((pair) => ({ ...entries.get(pair.dam.id)!, heading, pair }));
-    }),
-  ];
+interface Props {
+  plan: MatingPlan;
+  edits: PlanEdits;
+  book: BreedingBook;
+  /** A new plan's. In a saved one a dam can be given any fit sire of her breed. */
+  sires?: PlanRequest['sires'];
+  relinked?: ReadonlySet<string>;
+  notes?: ReactNode;
+  /** Buttons for the plan as a whole. */
+  children: ReactNode;
 }
 
-export function PlanResult({
-  planner,
-  plan,
-  request,
-}: {
-  planner: MatingPlanner;
-  plan: MatingPlan;
-  request: PlanRequest;
-}): ReactElement {
-  const { t, format } = useLocale();
-  const herd = useHerd();
-  const printPenList = usePenList();
+export function PlanResult({ plan, edits, book, sires, relinked, notes, children }: Props): ReactElement {
+  const locale = useLocale();
+  const { t, format } = locale;
+  const { herd } = book;
+  const printPenList = usePenList(book);
   const [movingId, setMovingId] = useState<string | null>(null);
-  const lines = useMemo(() => linesOf(plan, request, herd, t), [plan, request, herd, t]);
+  const lines = useMemo(() => planLines(plan, sires, herd, t), [plan, sires, herd, t]);
   const moving = herd.get(movingId);
-  const isFixed = ({ dam, sire }: Pair) => planner.fixed.get(dam.id) === sire.id;
-  const unproven = plan.pairs.filter((pair) => isUnproven(pair, herd)).length;
+  const { pairs, byChance } = plan;
+  const unproven = pairs.filter((pair) => isUnproven(pair, herd)).length;
 
-  function marksOf(line: Line): ReactElement {
-    if ('unplaced' in line) {
-      const { reason, sire, dam } = line.unplaced;
-      return (
-        <AppText variant="small" color={palette.error}>
-          {t.plan.unplaced[reason](sire ? animalLabel(sire) : dam.breed)}
-        </AppText>
-      );
-    }
+  function marksOf({ place }: PlanLine): ReactElement {
+    const { dam, sire } = place;
+    const carrying = describeCarrying(historyOf(dam, book), locale);
     return (
       <>
-        <PairMarks inbreeding={line.pair.inbreeding} isParentUnknown={isUnproven(line.pair, herd)} />
-        {isFixed(line.pair) && <Badge label={t.plan.fixed} tone="good" />}
+        {'reason' in place ? (
+          <AppText variant="small" color={palette.error}>
+            {t.plan.unplaced[place.reason](sire ? animalLabel(sire) : dam.breed)}
+          </AppText>
+        ) : (
+          <PairMarks inbreeding={place.inbreeding} isParentUnknown={isUnproven(place, herd)} />
+        )}
+        {sire && edits.fixed.get(dam.id) === sire.id && <Badge label={t.plan.fixed} tone="good" />}
+        {carrying && <Badge label={carrying} tone="caution" />}
+        {relinked?.has(dam.id) && <Badge label={t.plan.relinked} tone="caution" />}
       </>
     );
   }
 
-  function release(damId: string): void {
-    setMovingId(null);
-    planner.release(damId);
+  function siresFor({ breed }: Animal): Set<string> {
+    return new Set(
+      (sires ?? fitToBreed(herd, book.today)).flatMap(({ animal }) =>
+        animal.breed === breed ? animal.id : [],
+      ),
+    );
   }
 
+  const closingWith = (edit: (dam: Animal) => void) => () => {
+    setMovingId(null);
+    edit(moving!);
+  };
+
   const header = (
-    <Card title={t.plan.placed(plan.pairs.length, request.dams.length)}>
-      {plan.pairs.length > 0 && (
-        <Fact label={t.plan.mean} value={format.percent(meanInbreeding(plan.pairs))} />
+    <Card title={t.plan.placed(pairs.length, lines.length)}>
+      {notes}
+      {pairs.length > 0 && <Fact label={t.plan.mean} value={format.percent(meanInbreeding(pairs))} />}
+      {pairs.length > 0 && byChance !== undefined && (
+        <Fact label={t.plan.byChance} value={format.percent(byChance)} />
       )}
-      {plan.pairs.length > 0 && <Fact label={t.plan.byChance} value={format.percent(plan.byChance)} />}
       <AppText variant="small">
-        {[t.plan.resultHint, unproven > 0 && t.plan.unproven(unproven)].filter(Boolean).join(' ')}
+        {[t.plan.meanHint(byChance !== undefined), t.plan.tapHint, unproven > 0 && t.plan.unproven(unproven)]
+          .filter(Boolean)
+          .join(' ')}
       </AppText>
       <ButtonRow>
-        <Button
-          label={t.plan.penList}
-          onPress={() => printPenList(plan.pairs)}
-          disabled={plan.pairs.length === 0}
-        />
-        {planner.fixed !== request.fixed && (
-          <Button label={t.plan.again} onPress={() => planner.make(request.dams, request.sires)} />
-        )}
+        <Button label={t.plan.penList} onPress={() => printPenList(plan)} />
+        {children}
       </ButtonRow>
     </Card>
   );
@@ -112,28 +101,34 @@ export function PlanResult({
       <SearchableList
         entries={lines}
         emptyText={t.plan.noDams}
-        header={header}
+        header={(found) => (found === lines ? header : null)}
         renderEntry={(line, previous) => (
           <>
             {line.heading !== previous?.heading && (
-              <ListHeading text={line.heading} isWarning={'unplaced' in line} />
+              <ListHeading text={line.heading} isWarning={'reason' in line.place} />
             )}
-            <AnimalRow animal={line.animal} marks={marksOf(line)} onPress={setMovingId} />
+            <AnimalRow
+              animal={line.animal}
+              details={locale.color(line.animal.fiberColor)}
+              marks={marksOf(line)}
+              onPress={setMovingId}
+            />
           </>
         )}
       />
       {moving && (
         <SirePicker
           dam={moving}
-          among={
-            new Set(request.sires.flatMap(({ animal }) => (animal.breed === moving.breed ? animal.id : [])))
-          }
-          onPick={({ animal: sire, inbreeding }) => planner.fix({ dam: moving, sire, inbreeding })}
+          among={siresFor(moving)}
+          onPick={({ animal: sire, inbreeding }) => edits.fix({ dam: moving, sire, inbreeding })}
           onClose={() => setMovingId(null)}
           footer={
-            planner.fixed.has(moving.id) && (
-              <Button label={t.plan.release} onPress={() => release(moving.id)} />
-            )
+            <ButtonRow>
+              {edits.fixed.has(moving.id) && (
+                <Button label={t.plan.release} onPress={closingWith(edits.release)} />
+              )}
+              <Button label={t.plan.leaveUnplaced} onPress={closingWith(edits.unplace)} />
+            </ButtonRow>
           }
         />
       )}

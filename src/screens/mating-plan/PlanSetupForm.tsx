@@ -1,5 +1,6 @@
 import { useState, type ReactElement } from 'react';
 
+import { CheckboxField } from '@/components/form/CheckboxField';
 import { ChoiceField } from '@/components/form/ChoiceField';
 import { TextField } from '@/components/form/TextField';
 import { AppText } from '@/components/ui/AppText';
@@ -11,10 +12,12 @@ import { useLocale } from '@/hooks/useLocale';
 import type { PlanSetup } from '@/hooks/usePlanChoices';
 import { animalLabel } from '@/models/earTag';
 import { BREEDS, type ParentRole } from '@/models/enums';
+import type { BreedingBook } from '@/selectors/damHistories';
 
 import { Checklist } from './Checklist';
+import { PlanNotes } from './PlanNotes';
 
-export function PlanSetupForm({ setup }: { setup: PlanSetup }): ReactElement {
+export function PlanSetupForm({ setup, book }: { setup: PlanSetup; book: BreedingBook }): ReactElement {
   const { t, color } = useLocale();
   const { choices, chosenDams, chosenSires, narrow } = setup;
   const [choosing, setChoosing] = useState<ParentRole | null>(null);
@@ -23,6 +26,13 @@ export function PlanSetupForm({ setup }: { setup: PlanSetup }): ReactElement {
   return (
     <PageScrollView>
       <AppText>{t.plan.intro}</AppText>
+      <CheckboxField
+        label={t.plan.mixColors}
+        hint={t.plan.mixColorsHint}
+        value={choices.mixesColors}
+        onChange={(mixesColors) => narrow({ mixesColors })}
+      />
+      <PlanNotes setup={setup} book={book} />
       <Card title={t.plan.dams(chosenDams.length)}>
         <ChoiceField
           label={t.plan.onlyBreed}
@@ -58,7 +68,9 @@ export function PlanSetupForm({ setup }: { setup: PlanSetup }): ReactElement {
           items={chosenSires.map((sire) => ({ ...sire, id: sire.animal.id }))}
           renderItem={({ id, animal, limit }) => (
             <TextField
-              label={t.plan.limitOf(`${animalLabel(animal)} (${animal.breed})`)}
+              label={t.plan.limitOf(
+                `${animalLabel(animal)} (${[animal.breed, color(animal.fiberColor)].filter(Boolean).join(', ')})`,
+              )}
               keyboard="digits"
               value={choices.limits.get(id) ?? String(limit)}
               issue={Number.isNaN(limit) ? { code: 'badLimit' } : undefined}
@@ -72,6 +84,7 @@ export function PlanSetupForm({ setup }: { setup: PlanSetup }): ReactElement {
           title={t.plan.choose.dam}
           entries={setup.dams}
           chosen={chosenDams}
+          book={book}
           onTick={setup.tick}
           onClose={close}
         />
@@ -80,7 +93,8 @@ export function PlanSetupForm({ setup }: { setup: PlanSetup }): ReactElement {
         <Checklist
           title={t.plan.choose.sire}
           entries={setup.males}
-          chosen={chosenSires.map(({ animal }) => animal)}
+          chosen={setup.tickedMales}
+          book={book}
           onTick={setup.tick}
           onClose={close}
         />

@@ -1,3 +1,4 @@
+import type { DoubtAnswers, Doubtful } from '@/models/doubts';
 import type { Failure } from '@/models/failure';
 import { Herd } from '@/models/herd';
 import { memoize } from '@/models/memoize';
@@ -16,6 +17,8 @@ export interface ActionContext {
   damaged: readonly DamagedRow[];
   today: CalendarDay;
   now: string;
+  /** What the breeder has said to the doubts of this save. */
+  answers: DoubtAnswers;
   createId(): string;
   readSafetyCopy(name: string): Promise<Uint8Array>;
   /** Holds at least the records of these animals or, without any ids, of all. One query at most. */
@@ -37,7 +40,8 @@ export type BookAction<Outcome extends { kind: string } = Done> = (
   context: ActionContext,
 ) => Promise<Outcome>;
 
-export type FormAction<Issues> = BookAction<Done | Invalid<Issues> | Failure>;
+export type Refusal<Issues> = Invalid<Issues> | Doubtful | Failure;
+export type FormAction<Issues> = BookAction<Done | Refusal<Issues>>;
 
 export function done(change: Change = {}): Done {
   return { kind: 'done', change };
@@ -58,12 +62,13 @@ export async function readFor<Name extends HistoryName>(
 /** The book as it would be after a change that is not written yet. */
 function contextAfter(context: ActionContext, change: Change): ActionContext {
   const herd = memoize<void, Herd>(() => herdAfter(context.herd, change));
-  const { status, damaged, today, now, createId, readSafetyCopy } = context;
+  const { status, damaged, today, now, answers, createId, readSafetyCopy } = context;
   return {
     status,
     damaged,
     today,
     now,
+    answers,
     createId,
     readSafetyCopy,
     // Only if an action asks, since most that follow an edit find nothing to do.
@@ -78,10 +83,17 @@ function contextAfter(context: ActionContext, change: Change): ActionContext {
   };
 }
 
+export function withAnswers<Outcome extends { kind: string }>(
+  action: BookAction<Outcome>,
+  answers: DoubtAnswers,
+): BookAction<Outcome> {
+  return (context) => action(Object.assign(contextAfter(context, {}), { answers }));
+}
+
 /** Actions as one: each sees what those before it changed, the first refusal ends it, and one transaction writes it. */
-export function inSequence<Refusal extends { kind: string } = never>(
-  ...actions: BookAction<Done | Refusal>[]
-): BookAction<Done | Refusal> {
+export function inSequence<Refused extends { kind: string } = never>(
+  ...actions: BookAction<Done | Refused>[]
+): BookAction<Done | Refused> {
   return async (start) => {
     let context = start;
     let change: Change = {};

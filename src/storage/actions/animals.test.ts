@@ -90,14 +90,56 @@ describe('category', () => {
   });
 });
 
+test('a parent under a year old and births too close are asked about, and not refused', async () => {
+  setClock('2026-06-15');
+  const { book } = await launch();
+  await add(book, 'Y', { sex: 'M', birthDate: '2025-07-01' });
+  await add(book, 'D');
+  await add(book, 'C', { damId: 'D', birthDate: '2022-01-10' });
+  async function doubtsAbout(fields) {
+    const { kind, asked } = await add(book, 'NEW', fields);
+    await book.run(deleteAnimal('NEW'));
+    return [kind, ...asked.map(({ issue }) => issue.code)];
+  }
+  expect(await doubtsAbout({ sireId: 'Y' })).toEqual(['done', 'parentUnderAge']);
+  expect(await doubtsAbout({ damId: 'D', birthDate: '2022-11-09' })).toEqual(['done', 'birthsTooClose']);
+  expect(await doubtsAbout({ damId: 'D', birthDate: '2022-11-10' })).toEqual(['done']);
+  expect(await doubtsAbout({ damId: 'D', birthDate: '2022' })).toEqual(['done']);
+});
+
 describe('a wrong clock', () => {
+  test.each([null, 'Adult Female', 'Tui'])(
+    'at 2035 makes no young animal an adult for good, with %s chosen',
+    async (category) => {
+      setClock('2035-01-01');
+      const { book } = await launch();
+      await add(book, 'A', { birthDate: '2025-10-01', category });
+      expect(categoryOn(book.state.herd.get('A'), '2027-01-06')).toBe('Tui');
+    },
+  );
+
+  test('is not needed for a cria with no date of birth to grow up', async () => {
+    setClock('2027-01-06');
+    const { book } = await launch();
+    await add(book, 'A', { category: 'Cria' });
+    const days = ['2027-09-05', '2027-09-06', '2030-01-06'];
+    expect(days.map((day) => categoryOn(book.state.herd.get('A'), day))).toEqual([
+      'Cria',
+      'Tui',
+      'Adult Female',
+    ]);
+  });
+
   test('at 2010, only changed dates are checked', async () => {
     const { book } = await launch();
     await add(book, 'A', { birthDate: '2018-02-01', reproStatus: 'Bred', bredDate: '2026-02-01' });
     await book.run(saveFiberRecord(aFiberRecord('f', 'A')));
     setClock('2010-01-01');
     expect((await edit(book, 'A', { name: 'Killa' })).kind).toBe('done');
-    expect(book.state.herd.get('A')).toMatchObject({ name: 'Killa', category: 'Adult Female' });
+    expect([book.state.herd.get('A').name, categoryOn(book.state.herd.get('A'), currentDay())]).toEqual([
+      'Killa',
+      'Adult Female',
+    ]);
     expect((await book.run(saveFiberRecord(aFiberRecord('f', 'A', { micron: 20 })))).kind).toBe('done');
     expect((await edit(book, 'A', { birthDate: '2018-02-02' })).issues.birthDate.code).toBe('futureDate');
   });

@@ -1,35 +1,98 @@
-import { completeAnimal, unchangedInput, type AnimalInput, type AnimalIssues } from '@/models/animalRules';
-import { followsMatings, sireByMatings } from '@/models/breeding/criaSire';
-import { matingsOfDam } from '@/models/breeding/matings';
+import {
+  answeredSire,
+  birthDoubts,
+  isOtherBirth,
+  parentDoubts,
+  PREGNANT_AGAIN,
+  sireByMatings,
+  sireDoubt,
+  type DamHistories,
+} from '@/models/animalDoubts';
+import {
+  checkStatusAge,
+  completeAnimal,
+  unchangedInput,
+  type AnimalInput,
+  type AnimalIssues,
+} from '@/models/animalRules';
+import { pregnancyNotedAfter } from '@/models/breeding/birthDoubts';
+import { enterStatus } from '@/models/breeding/statusEntry';
+import { firstUnanswered, NO } from '@/models/doubts';
 import { DEMO_TAG_PREFIX } from '@/models/earTag';
 import type { Status } from '@/models/enums';
 import { GONE } from '@/models/failure';
 import { checkAnimal, NO_COMMITMENTS, touchesRecords } from '@/models/herdRules';
 import { hasIssues } from '@/models/issues';
-import type { Mating } from '@/models/types';
 
-import { done, inSequence, readFor, type FormAction } from './action';
+import { done, inSequence, type ActionContext, type FormAction } from './action';
 import { readCommitments } from './commitments';
-import { followBirths, followStatusEdits } from './followEdits';
+import { readHistory } from './readHistory';
 
-/** Adds or edits an animal. */
-export function saveAnimal(id: string, input: AnimalInput): FormAction<AnimalIssues> {
+/** An edit that leaves the parents and the birth alone reads no record, so a damaged page of those can't stop it. */
+async function readDams(context: ActionContext, id: string, input: AnimalInput): Promise<DamHistories> {
+  const { herd } = context;
+  const stored = herd.get(id);
+  if (!isOtherBirth(input, stored) && input.sireId === stored!.sireId) return [undefined, undefined];
+  const historyOf = (damId: string | null) => readHistory(context, herd.get(damId), id);
+  return [await historyOf(input.damId), await historyOf(stored?.damId ?? null)];
+}
+
+function saveFields(id: string, input: AnimalInput, isSireChosen: boolean): FormAction<AnimalIssues> {
   return async (context) => {
-    const { herd, today, now } = context;
+    const { herd, today, now, answers } = context;
     const stored = herd.get(id);
-    // Other edits read no record, so a damaged page of those can't stop them.
+    const histories = await readDams(context, id, input);
+    const evidence = isSireChosen
+      ? { candidates: [], sireId: input.sireId }
+      : sireByMatings(input, stored, histories);
+    const answered = answeredSire(id, answers);
+    const withSire = { ...input, sireId: answered === undefined ? evidence.sireId : answered };
+
     const needsRecords = stored && touchesRecords(stored, input);
     const commitments = needsRecords ? (await readCommitments(context, [id]))(id) : NO_COMMITMENTS;
-    const issues = checkAnimal(id, input, context, commitments);
+    const issues = checkAnimal(id, withSire, context, commitments);
     if (hasIssues(issues)) return { kind: 'invalid', issues };
 
     // A demo animal given a tag of the breeder's own is theirs, and must outlive the demo data.
     const isDemo = Boolean(stored?.isDemo) && input.earTag.toUpperCase().startsWith(DEMO_TAG_PREFIX);
     const identity = { id, isDemo, createdAt: stored?.createdAt ?? now, updatedAt: now };
-    const edit = { before: stored, after: completeAnimal(input, identity, stored, today) };
-    const save = async () => done({ animals: { save: [edit.after] } });
-    return inSequence(save, followStatusEdits([edit]), followBirths([edit], { isNews: true }))(context);
+    const animal = completeAnimal(withSire, identity, stored, today);
+
+    const ofDam = isOtherBirth(animal, stored) ? histories[0] : undefined;
+    const doubts = [
+      ...(ofDam ? birthDoubts(animal, ofDam) : []),
+      sireDoubt(animal, evidence),
+      ...parentDoubts(animal, histories[0], context),
+    ];
+    const outdated = answers[PREGNANT_AGAIN] === NO && ofDam && pregnancyNotedAfter(ofDam, animal.birthDate);
+    return (
+      firstUnanswered(doubts, answers) ??
+      done({
+        animals: { save: [animal] },
+        matings: { save: outdated ? [{ ...outdated, result: 'born', resultDate: animal.birthDate }] : [] },
+      })
+    );
   };
+}
+
+function saveStatus(id: string, { reproStatus, bredDate }: AnimalInput): FormAction<AnimalIssues> {
+  return async (context) => {
+    const history = reproStatus && (await readHistory(context, context.herd.get(id)));
+    if (!history) return done();
+    const matings = enterStatus(history, { reproStatus, bredDate }, context.createId());
+    const issues =
+      matings.save.length > 0 ? checkStatusAge(history.dam, { reproStatus, bredDate }, context.today) : {};
+    return hasIssues(issues) ? { kind: 'invalid', issues } : done({ matings });
+  };
+}
+
+/** Adds or edits an animal. Unless the breeder has chosen its sire, the dam's matings may name him. */
+export function saveAnimal(
+  id: string,
+  input: AnimalInput,
+  { isSireChosen = false } = {},
+): FormAction<AnimalIssues> {
+  return inSequence(saveFields(id, input, isSireChosen), saveStatus(id, input));
 }
 
 /** Marks an animal as gone from the farm, today unless it had left already. */
@@ -39,27 +102,5 @@ export function markAsLeft(id: string, status: Status): FormAction<AnimalIssues>
     if (!animal) return GONE;
     const leftDate = animal.status === 'Active' ? context.today : animal.leftDate;
     return saveAnimal(id, { ...unchangedInput(animal), status, leftDate })(context);
-  };
-}
-
-/** For a form in which the breeder has not chosen the sire herself. */
-export function saveWithSireByMatings(id: string, input: AnimalInput): FormAction<AnimalIssues> {
-  return async (context) => {
-    const { herd, today } = context;
-    const stored = herd.get(id);
-    if (!followsMatings(input, stored)) return saveAnimal(id, input)(context);
-    async function matingsOf(damId: string | null): Promise<Mating[]> {
-      const dam = herd.get(damId);
-      return dam ? matingsOfDam(dam, await readFor(context, 'matings', dam.id), today) : [];
-    }
-    const matings = [
-      ...(await matingsOf(input.damId)),
-      ...(stored && stored.damId !== input.damId ? await matingsOf(stored.damId) : []),
-    ];
-    const { sireId, needsChoice } = sireByMatings(input, stored, matings);
-    const outcome = await saveAnimal(id, { ...input, sireId })(context);
-    if (!needsChoice || outcome.kind === 'failed') return outcome;
-    const others = outcome.kind === 'invalid' ? outcome.issues : {};
-    return { kind: 'invalid', issues: { ...others, sireId: { code: 'sireUndecided' } } };
   };
 }

@@ -23,17 +23,15 @@ export async function readCommitments(
 ): Promise<(animalId: string) => Commitments> {
   async function datesIn<Name extends HistoryName>(name: Name) {
     const byAnimal = await read(name, animalIds);
-    return (id: string) =>
-      (byAnimal.get(id) ?? []).flatMap((record) => HISTORIES[name].dateOf(record, id) ?? []);
+    return (id: string) => (byAnimal.get(id) ?? []).flatMap((record) => HISTORIES[name].dateOf(record) ?? []);
   }
   const finders: ((id: string) => CalendarDay[])[] = [];
   for (const name of HISTORY_NAMES) finders.push(await datesIn(name));
   const matings = await read('matings', animalIds);
   return (id) => ({
     earliestRecord: finders.flatMap((datesOf) => datesOf(id)).sort()[0] ?? null,
-    matings: (matings.get(id) ?? []).filter(({ damId }) => damId === id),
-    isSexFixed:
-      Boolean(matings.get(id)?.some(({ criaId }) => criaId !== id)) ||
-      isNamedByDamaged(damaged, 'animals', id),
+    firstMating:
+      (matings.get(id) ?? []).flatMap(({ damId, date }) => (damId === id && date) || []).sort()[0] ?? null,
+    isSexFixed: Boolean(matings.get(id)?.length) || isNamedByDamaged(damaged, 'animals', id),
   });
 }

@@ -4,9 +4,8 @@ import type { Answers } from '@/documents/import/questions';
 import type { Sheet } from '@/documents/table/sheet';
 import type { Change } from '@/storage/change';
 
-import { done, inSequence, type BookAction, type Done } from './action';
+import { done, type BookAction, type Done } from './action';
 import { readCommitments } from './commitments';
-import { followBirths, followStatusEdits, type AnimalEdit } from './followEdits';
 
 export function planWith(
   sheets: readonly Sheet[],
@@ -20,16 +19,8 @@ export function planWith(
       today: context.today,
       readCommitments: (animalIds) => readCommitments(context, animalIds),
       readFiber: (animalIds) => context.read('fiberRecords', animalIds),
+      readMatings: (animalIds) => context.read('matings', animalIds),
     }),
-  });
-}
-
-/** Only a dam that was in the herd has matings to close, and what the file itself says of her stands. */
-function birthsToFollow(edits: readonly AnimalEdit[], { herd, rows }: ImportPlan): AnimalEdit[] {
-  const isStated = new Set(rows.filter((row) => row.animal && row.hasReproStatus).map((row) => row.stored));
-  return edits.filter(({ before, after }) => {
-    const dam = herd.get(after!.damId);
-    return before !== undefined || (dam !== undefined && !isStated.has(dam));
   });
 }
 
@@ -40,13 +31,14 @@ export function importRows(previewed: ImportPlan): BookAction<Done & { plan: Imp
     const { plan } = isCurrent
       ? { plan: previewed }
       : await planWith(previewed.sheets, previewed.answers)(context);
-    const { animals, fiberRecords } = recordsOf(plan, context.createId, context.now);
+    const { animals, fiberRecords, matings } = recordsOf(plan, context.createId, context.now);
     const countsAs = animals.length + fiberRecords.length;
-    const change: Change = { animals: { save: animals }, fiberRecords: { save: fiberRecords }, countsAs };
-    if (countsAs === 0) return { ...done(change), plan };
-    const write = async () => done({ ...change, undoable: 'import' });
-    const edits = animals.map((after) => ({ before: context.herd.get(after.id), after }));
-    const births = followBirths(birthsToFollow(edits, plan), { isNews: false });
-    return { ...(await inSequence(write, followStatusEdits(edits), births)(context)), plan };
+    const change: Change = {
+      animals: { save: animals },
+      fiberRecords: { save: fiberRecords },
+      matings,
+      countsAs,
+    };
+    return { ...done(countsAs === 0 ? change : { ...change, undoable: 'import' }), plan };
   };
 }

@@ -11,6 +11,7 @@ import {
   type FiberInput,
   type FiberIssues,
 } from '@/models/recordRules';
+import type { HistoryName } from '@/models/types';
 
 import { done, readFor, type BookAction, type FormAction } from './action';
 
@@ -73,6 +74,6 @@ export function saveFiberRecord(input: FiberInput, { canReplace = false } = {}):
   };
 }
 
-export function deleteRecord(name: 'conditionEntries' | 'fiberRecords', id: string): BookAction {
+export function deleteRecord(name: HistoryName, id: string): BookAction {
   return async () => done({ [name]: { remove: [id] } });
 }

@@ -1,39 +1,38 @@
 import type { AnimalIssues } from '@/models/animalRules';
-import type { HistoryName, Records } from '@/models/types';
+import { recordOf } from '@/models/recordOf';
 
 import type { Change } from '../change';
-import { done, inSequence, type ActionContext, type BookAction, type Done, type Invalid } from './action';
+import { done, readFor, type ActionContext, type BookAction, type Done, type Invalid } from './action';
 import { isNamedByDamaged } from './commitments';
-import { followBirths } from './followEdits';
 import { HISTORIES, HISTORY_NAMES, linkedId, linksOf } from '../format/collections';
 import type { DamagedRow } from '../format/rows';
 
 export type DeletionBlock = 'offspring' | 'damagedOffspring' | 'matings';
 
-/** The records that name one of these animals in a field with that rule. */
-async function linkedRecords<Name extends HistoryName>(
-  { read }: ActionContext,
-  name: Name,
-  animalIds: readonly string[],
-  rule: 'cascade' | 'restrict',
-): Promise<Records[Name][]> {
-  const fields = linksOf(name).filter(([, onDelete]) => onDelete === rule);
-  if (fields.length === 0) return [];
-  const byAnimal = await read(name, animalIds);
-  return animalIds.flatMap((id) =>
-    (byAnimal.get(id) ?? []).filter((record) => fields.some(([field]) => linkedId(record, field) === id)),
-  );
-}
-
-/** Removes animals together with the records that belong to them, damaged ones included. */
+/** Removes animals with the records that belong to them, damaged ones included. Other records no longer name them. */
 export function removeAnimals(animalIds: readonly string[]): BookAction {
   return async (context) => {
+    const gone = new Set<string | null>(animalIds);
     const change: Change = { animals: { remove: animalIds } };
     for (const name of HISTORY_NAMES) {
-      const records = await linkedRecords(context, name, animalIds, 'cascade');
-      const isOwned = ({ collection, json }: DamagedRow) =>
-        collection === name && animalIds.some((id) => json.includes(`"${HISTORIES[name].owner}":"${id}"`));
-      change[name] = { remove: [...records, ...context.damaged.filter(isOwned)].map(({ id }) => id) };
+      const { owner, links } = HISTORIES[name];
+      const byAnimal = await context.read(name, animalIds);
+      const records = animalIds.flatMap((id) => byAnimal.get(id) ?? []);
+      const isOwned = (record: object) => gone.has(linkedId(record, owner));
+      const isOwnedRow = ({ collection, json }: DamagedRow) =>
+        collection === name && animalIds.some((id) => json.includes(`"${owner}":"${id}"`));
+      const unlinked = (record: object) => ({
+        ...record,
+        ...recordOf(
+          Object.keys(links).filter((field) => gone.has(linkedId(record, field))),
+          () => null,
+        ),
+      });
+      const edits = {
+        save: records.filter((record) => !isOwned(record)).map(unlinked),
+        remove: [...records.filter(isOwned), ...context.damaged.filter(isOwnedRow)].map(({ id }) => id),
+      };
+      Object.assign(change, { [name]: edits });
     }
     return done(change);
   };
@@ -43,7 +42,10 @@ async function deletionBlockOf(context: ActionContext, id: string): Promise<Dele
   if (context.herd.offspringOf(id).length > 0) return 'offspring';
   if (isNamedByDamaged(context.damaged, 'animals', id)) return 'damagedOffspring';
   for (const name of HISTORY_NAMES) {
-    if ((await linkedRecords(context, name, [id], 'restrict')).length > 0) return 'matings';
+    for (const [field, onDelete] of linksOf(name)) {
+      const records = onDelete === 'restrict' ? await readFor(context, name, id) : [];
+      if (records.some((record) => linkedId(record, field) === id)) return 'matings';
+    }
   }
   return null;
 }
@@ -53,8 +55,6 @@ export function deleteAnimal(
 ): BookAction<Done | (Invalid<AnimalIssues> & { block: DeletionBlock })> {
   return async (context) => {
     const block = await deletionBlockOf(context, id);
-    if (block) return { kind: 'invalid', issues: {}, block };
-    const edit = { before: context.herd.get(id), after: undefined };
-    return inSequence(removeAnimals([id]), followBirths([edit], { isNews: false }))(context);
+    return block ? { kind: 'invalid', issues: {}, block } : removeAnimals([id])(context);
   };
 }

@@ -86,9 +86,13 @@ test.each([
 test('an earlier format goes through the migrations', async () => {
   const { animals, settings } = JSON.parse(readFileSync('test/fixtures/format-1/contents.json', 'utf8'));
   const backup = await read(animals, { format: 1, settings });
-  expect(backup.records.animals).toEqual(
-    animals.map((animal) => ({ ...animal, birthWeightKg: null, leftDate: null, isAncestorOnly: false })),
-  );
+  expect(backup.records).toMatchObject({
+    animals: animals.map(({ reproStatus, bredDate, category, ...animal }) => ({
+      ...animal,
+      isAncestorOnly: false,
+    })),
+    matings: [{ date: '2026-02-10', result: 'pregnant' }],
+  });
   expect(backup.settings).toEqual({ ...DEFAULT_SETTINGS, ...settings });
 });
 

@@ -3,6 +3,7 @@ import * as v from 'valibot';
 import { unpackBackup } from '@/documents/backup/backupFile';
 import { fromColumns } from '@/documents/backup/columns';
 import type { BackupRefusal } from '@/models/backupRefusal';
+import { currentDay, dayOfMoment } from '@/models/dates';
 import { recordOf } from '@/models/recordOf';
 import type { CollectionName } from '@/models/types';
 import { COLLECTION_NAMES, COLLECTIONS } from '@/storage/format/collections';
@@ -28,11 +29,12 @@ const CONTENTS = v.object({
 type Unchecked = Record<CollectionName, unknown[]>;
 
 /** Through the same migrations as a database of that format. */
-async function upgraded(records: Unchecked, format: number): Promise<Unchecked> {
+async function upgraded(records: Unchecked, format: number, madeAt: string): Promise<Unchecked> {
   const tables = createMemoryRepository();
   for (const name of COLLECTION_NAMES)
     await tables[name].save((records[name] as { id: string }[]).map(rowOf));
-  for (const { upgradeRecords } of MIGRATIONS.slice(format)) await upgradeRecords?.(tables);
+  for (const { upgradeRecords } of MIGRATIONS.slice(format))
+    await upgradeRecords?.(tables, dayOfMoment(madeAt) ?? currentDay());
   const result = { ...records };
   for (const name of COLLECTION_NAMES)
     result[name] = (await tables[name].list()).map(({ json }) => parseJson(json));
@@ -49,7 +51,7 @@ export async function readBackup(bytes: Uint8Array): Promise<Backup | BackupRefu
   if (!format || !contents) return 'unsound';
 
   const stored: Unchecked = recordOf(COLLECTION_NAMES, (name) => fromColumns(contents.records[name] ?? {}));
-  const current = format < FORMAT_VERSION ? await upgraded(stored, format) : stored;
+  const current = format < FORMAT_VERSION ? await upgraded(stored, format, contents.madeAt) : stored;
   const checked = recordOf(COLLECTION_NAMES, (name) =>
     conform(v.array<v.GenericSchema>(COLLECTIONS[name].schema), current[name]),
   );

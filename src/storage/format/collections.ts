@@ -11,7 +11,7 @@ import {
   PLANNED_SIRE_SCHEMA,
 } from './schemas';
 
-/** What deleting an animal does to a record that names it: takes it along, is refused, or leaves it to an action. */
+/** What deleting an animal does to a record that names it: takes it along, is refused, or empties that field. */
 type OnDelete = 'cascade' | 'restrict' | 'unlink';
 
 interface Collection<Item> {
@@ -26,7 +26,7 @@ interface History<Item> extends Collection<Item> {
   /** The fields that name other animals. */
   links: { [Field in keyof Item]?: OnDelete };
   /** No animal that the record names can have been born after this day. */
-  dateOf(record: Item, animalId: string): CalendarDay | null;
+  dateOf(record: Item): CalendarDay | null;
 }
 
 /** Each field in `owner` and `links` needs an index, which its migration creates. */
@@ -49,14 +49,14 @@ export const HISTORIES: { [Name in HistoryName]: History<Records[Name]> } = {
     table: 'matings',
     schema: MATING_SCHEMA,
     owner: 'damId',
-    links: { sireId: 'restrict', criaId: 'unlink' },
-    dateOf: (mating, animalId) => (animalId === mating.criaId ? null : (mating.date ?? mating.resultDate)),
+    links: { sireId: 'restrict' },
+    dateOf: (mating) => mating.date ?? mating.notedDate,
   },
   plannedSires: {
     table: 'planned_sires',
     schema: PLANNED_SIRE_SCHEMA,
     owner: 'damId',
-    links: { sireId: 'cascade' },
+    links: { sireId: 'unlink' },
     dateOf: () => null,
   },
 };

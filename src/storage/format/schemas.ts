@@ -35,11 +35,10 @@ export const ANIMAL_SCHEMA = v.strictObject({
   birthWeightKg: orNull(v.number()),
   status: v.picklist(STATUSES),
   leftDate: orNull(day),
-  category: v.picklist(CATEGORIES),
+  category: orNull(v.picklist(CATEGORIES)),
   sireId: orNull(text),
   damId: orNull(text),
-  reproStatus: v.picklist(REPRO_STATUSES),
-  bredDate: orNull(day),
+  maleStatus: orNull(v.picklist(REPRO_STATUSES)),
   valueAmount: orNull(v.number()),
   valueCurrency: v.picklist(CURRENCIES),
   notes: orNull(text),
@@ -68,26 +67,27 @@ export const FIBER_RECORD_SCHEMA = v.strictObject({
 export const PLANNED_SIRE_SCHEMA = v.strictObject({
   id: text,
   damId: text,
-  sireId: text,
+  sireId: orNull(text),
+  plannedDate: day,
   inbreeding: v.number(),
   isFixed: v.boolean(),
   isDemo: v.boolean(),
 });
 
-const outcome = { result: v.picklist(MATING_RESULTS), resultDate: orNull(day) };
-
-export const MATING_SCHEMA = v.strictObject({
-  id: text,
-  damId: text,
-  sireId: orNull(text),
-  date: orNull(day),
-  ...outcome,
-  criaId: orNull(text),
-  statusBefore: v.picklist(REPRO_STATUSES),
-  planBefore: orNull(PLANNED_SIRE_SCHEMA),
-  beforeBirth: orNull(v.strictObject(outcome)),
-  isDemo: v.boolean(),
-});
+export const MATING_SCHEMA = v.pipe(
+  v.strictObject({
+    id: text,
+    damId: text,
+    sireId: orNull(text),
+    date: orNull(day),
+    lastDate: orNull(day),
+    notedDate: orNull(day),
+    result: v.picklist(MATING_RESULTS),
+    resultDate: orNull(birthDate),
+    isDemo: v.boolean(),
+  }),
+  v.check(({ date, notedDate }) => date !== null || notedDate !== null),
+);
 
 export const SETTINGS_SCHEMA: v.GenericSchema<unknown, Settings> = v.object({
   farmName: orNull(text),

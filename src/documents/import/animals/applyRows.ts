@@ -10,6 +10,7 @@ import {
   blankAnimal,
   checkOwnFields,
   completeAnimal,
+  stateOfMale,
   unchangedInput,
   type AnimalIdentity,
   type AnimalInput,
@@ -19,7 +20,7 @@ import { categoryOn } from '@/models/category';
 import type { Breed, Category } from '@/models/enums';
 import { COLUMN_OF_FIELD } from '@/models/importColumns';
 import { hasIssues, newIssues } from '@/models/issues';
-import type { Animal, AnimalFields, CalendarDay } from '@/models/types';
+import type { Animal, CalendarDay } from '@/models/types';
 
 import type { FieldValues, OwnField } from './readFields';
 
@@ -33,13 +34,15 @@ export const draftIdentity = (id: string): AnimalIdentity => ({
   updatedAt: '',
 });
 
-/** On screen, which for the category is not always the stored value. */
+/** On screen, which is not always the stored value. A female's status is no part of her record. */
 export function readsDifferently(
-  field: keyof AnimalFields,
+  field: keyof AnimalInput,
   before: Animal,
   after: Animal,
   today: CalendarDay,
 ): boolean {
+  if (field === 'reproStatus' || field === 'bredDate')
+    return stateOfMale(before)[field] !== stateOfMale(after)[field];
   return field === 'category'
     ? categoryOn(before, today) !== categoryOn(after, today)
     : before[field] !== after[field];
@@ -66,7 +69,8 @@ function editOf(
   for (let i = 0; i < fields.length; i++) {
     const column = fields[i];
     const value = column[1][index];
-    if (value === null || value === stored[column[0]]) continue;
+    if (value === null || value === (stored as Partial<AnimalInput>)[column[0]]) continue;
+    if (column[0] === 'category' && value === categoryOn(stored, context.today)) continue;
     ((input ??= unchangedInput(stored)) as Record<OwnField, unknown>)[column[0]] = value;
     differing.push(column[0]);
   }
@@ -117,17 +121,14 @@ export function applyRows(reading: Reading, byField: FieldValues, defaultBreed: 
       stored,
       today,
     ));
-    if (input.bredDate === animal.bredDate && input.leftDate === animal.leftDate) return;
-    for (const field of ['bredDate', 'leftDate'] as const) {
-      const value = input[field];
-      if (value === null || value === animal[field] || value === stored?.[field]) continue;
-      row.problems.push({
-        level: 'warning',
-        column: COLUMN_OF_FIELD[field],
-        value,
-        issue: { code: 'dateNotKept', field },
-      });
-    }
+    const { leftDate: value } = input;
+    if (value === null || value === animal.leftDate || value === stored?.leftDate) return;
+    row.problems.push({
+      level: 'warning',
+      column: 'left_date',
+      value,
+      issue: { code: 'dateNotKept', field: 'leftDate' },
+    });
   }
 
   function add(row: ImportRow, index: number): void {
@@ -143,10 +144,9 @@ export function applyRows(reading: Reading, byField: FieldValues, defaultBreed: 
 
   function update(row: ImportRow, index: number, stored: Animal): void {
     if (hasError(row)) return;
-    row.hasReproStatus = Boolean(byField.reproStatus?.[index]);
     const edit = editOf(stored, fields, byField, index, context);
     if (!edit) return void (row.animal = stored);
-    const issues = newIssues(check, edit.input, stored);
+    const issues = newIssues(check, edit.input, unchangedInput(stored));
     if (hasIssues(issues)) return reportIssues(reading, index, issues);
     complete(row, edit.input);
     // The rules may override a cell, as the age does a category.

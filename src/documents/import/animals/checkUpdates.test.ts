@@ -35,7 +35,9 @@ test('only filled cells change, and the preview has old and new', async () => {
     'arete,nombre,nacimiento,valor,estado\ns,,2018,90,vendido\nD,,,,',
     { herd, answers },
   );
-  expect(records).toEqual([{ ...herd.get('S'), status: 'Sold', updatedAt: expect.any(String) }]);
+  expect(records).toEqual([
+    { ...herd.get('S'), status: 'Sold', category: 'Adult Male', updatedAt: expect.any(String) },
+  ]);
   expect(totalsOf(plan)).toMatchObject({ updated: 1, unchanged: 1, skipped: 0 });
   expect(rowDescriber(plan, english, 'kg', TODAY)(plan.rows[0])).toEqual(['Status: Active → Sold']);
 });
@@ -121,8 +123,11 @@ test('a paper ancestor’s own row brings it into the herd, but a row of parents
 });
 
 test('a reproductive word under Estado is an active animal in that state', async () => {
-  const { records } = await importFile('arete,raza,sexo,estado\nA,Suri,H,Preñada\nB,Suri,H,Vendida');
-  expect(records).toMatchObject([{ status: 'Active', reproStatus: 'Pregnant' }, { status: 'Sold' }]);
+  const { animals } = await importFile('arete,raza,sexo,estado\nA,Suri,H,Preñada\nB,Suri,H,Vendida');
+  expect(Object.values(animals)).toMatchObject([
+    { status: 'Active', reproStatus: 'Pregnant' },
+    { status: 'Sold' },
+  ]);
 });
 
 test.each(['-', 'S/N', 'NN', 'sin dato', '#REF!'])('%s replaces no name and no note', async (mark) => {

@@ -1,6 +1,4 @@
 import { addError, type ImportRow, type Reading } from '@/documents/import/importRow';
-import { endsReproduction, type AnimalIssues } from '@/models/animalRules';
-import { checkStatusEdit, isStatusEdit } from '@/models/breeding/statusEdits';
 import { PARENT_ROLES } from '@/models/enums';
 import { addTo } from '@/models/groups';
 import {
@@ -25,16 +23,7 @@ export async function skipAgainstRecords(reading: Reading): Promise<void> {
   if (ids.length === 0) return;
   const commitmentsOf = await context.readCommitments(ids);
   rows.forEach((row, index) => {
-    if (!needsRecords(row)) return;
-    const { animal, stored } = row;
-    const commitments = commitmentsOf(stored!.id);
-    skipIfAgainst(reading, index, [], commitments);
-    const { reproStatus, bredDate } =
-      isStatusEdit(stored!, animal!) && !endsReproduction(animal!.status)
-        ? checkStatusEdit(commitments.matings, animal!, context.today)
-        : ({} as AnimalIssues);
-    if (reproStatus) addError(reading, index, 'repro_status', reproStatus);
-    if (bredDate) addError(reading, index, 'bred_date', bredDate);
+    if (needsRecords(row)) skipIfAgainst(reading, index, [], commitmentsOf(row.stored!.id));
   });
 }
 

@@ -8,10 +8,12 @@ import type { Animal } from '@/models/types';
 import { applyRows } from './applyRows';
 import { skipAgainstKin, skipAgainstRecords } from './checkUpdates';
 import { claimTags, type TagClaim } from './claimTags';
+import { enterStatuses, skipTooYoung } from './enterStatuses';
 import { linkParents } from './linkParents';
 import { missingParents } from './missingParents';
 import { readNamedParents, type NamedParents } from './namedParents';
 import { readFields } from './readFields';
+import { nameSiresByMatings } from './siresByMatings';
 
 /**
  * Counts what an update would do and, unless it is chosen, takes the herd's own animals out of the import. The links
@@ -79,6 +81,8 @@ export async function planAnimals(reading: Reading, intoNotes: readonly number[]
   const fields = readFields(reading, intoNotes);
   skipShiftedRows(reading);
   applyRows(reading, fields, breed);
+  skipTooYoung(reading, fields);
+  await enterStatuses(reading, fields, (row) => row.stored !== undefined);
 
   const claims = claimTags(reading);
   const parents = readNamedParents(reading, claims);
@@ -89,6 +93,9 @@ export async function planAnimals(reading: Reading, intoNotes: readonly number[]
   const missing = missingParents(reading, parents);
   do linkParents({ reading, parents, missing });
   while (skipAgainstKin(reading));
+  await nameSiresByMatings(reading, parents);
+  // Only now do the new dams have their crias, which a status of Lactating may stand for.
+  await enterStatuses(reading, fields, (row) => row.stored === undefined);
 
   for (const row of rows) {
     const { animal, stored } = row;

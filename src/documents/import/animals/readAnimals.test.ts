@@ -23,7 +23,7 @@ describe('words', () => {
     [
       'reproStatus',
       ['vacia', 'Servida', 'gestante', 'con cría', 'N/A'],
-      ['Open', 'Bred', 'Pregnant', 'Lactating', 'NotApplicable'],
+      ['Open', 'Bred', 'Pregnant', 'Lactating', 'Open'],
     ],
     ['fiberColor', ['BLANCA', 'cafe', 'white', 'Api  claro'], ['White', 'Brown', 'White', 'Api claro']],
     ['fiberColor', ['N/A', '?'], ['', '']],

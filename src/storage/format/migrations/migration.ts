@@ -1,5 +1,7 @@
+import type { CalendarDay } from '@/models/types';
+
 import type { Tables } from '../../repository';
-import type { Row } from '../rows';
+import { rowOf, type Row } from '../rows';
 import { parseJson } from '../schemas';
 
 export type StoredObject = Record<string, unknown>;
@@ -8,14 +10,19 @@ export type StoredObject = Record<string, unknown>;
 export interface Migration {
   /** Only for a database: a backup has no tables. */
   sql: readonly string[];
-  upgradeRecords?(tables: Tables): Promise<void>;
+  /** `today` is the day of the upgrade, or the day that the backup was made. */
+  upgradeRecords?(tables: Tables, today: CalendarDay): Promise<void>;
   upgradeSettings?(settings: StoredObject): StoredObject;
 }
 
-/** Adds fields to the rows that hold an object. Any other row is damaged, and stays as it is. */
-export function withFields(rows: readonly Row[], fields: StoredObject): Row[] {
+/** The records in these rows. Any other row is damaged, and stays as it is. */
+export function objectsIn<Item extends { id: string }>(rows: readonly Row[]): Item[] {
   return rows.flatMap(({ id, json }) => {
-    const record = parseJson(json);
-    return record && typeof record === 'object' ? { id, json: JSON.stringify({ ...record, ...fields }) } : [];
+    const record = parseJson(json) as Item | undefined;
+    return record && record.id === id ? [record] : [];
   });
+}
+
+export function withFields(rows: readonly Row[], fields: StoredObject): Row[] {
+  return objectsIn(rows).map((record) => rowOf({ ...record, ...fields }));
 }

@@ -3,15 +3,18 @@ import { cpSync, readFileSync } from 'node:fs';
 import { expect, test } from 'vitest';
 
 import { anAnimal } from '@test/animals';
-import { recordsFor, restoreFile } from '@test/bookActions';
+import { aMating, recordsFor, restoreFile } from '@test/bookActions';
+import { breedingBook } from '@test/breedingYear';
 import { bytesIn, damagePage, folderDevice, launch, storedRecords } from '@test/folderDevice';
 import { openNodeSqlite } from '@test/nodeSqlite';
 
+import { categoryOn } from '@/models/category';
+import { currentDay } from '@/models/dates';
 import { DEFAULT_SETTINGS } from '@/models/settings';
 import { compareText } from '@/models/text';
+import { reproStateOf } from '@/selectors/damHistories';
 import { makeBackup } from '@/storage/actions/backup';
 import { isBackupOverdue } from '@/storage/backup/reminder';
-import { COLLECTION_NAMES } from '@/storage/format/collections';
 
 import { Session } from '../../session';
 import { readRows, rowOf } from '../rows';
@@ -28,10 +31,22 @@ async function phoneInFormat1(sql = '') {
   return device;
 }
 
+/** The animals with the fields of formats 1 and 2, as the screens show them on that day. */
+async function asShownOn(book, today) {
+  const breeding = { ...(await breedingBook(book)), today };
+  return breeding.herd.animals.map((animal) => {
+    const { maleStatus, ...fields } = animal;
+    const { reproStatus, bredDate } = reproStateOf(animal, breeding);
+    return { ...fields, category: categoryOn(animal, today), reproStatus, bredDate };
+  });
+}
+
 async function expectWhole(root) {
   const { book } = await launch(root);
   const added = { birthWeightKg: null, leftDate: null, isAncestorOnly: false };
-  expect(book.state.herd.animals).toEqual(sample.animals.map((animal) => ({ ...animal, ...added })));
+  expect(await asShownOn(book, '2027-01-06')).toEqual(
+    sample.animals.map((animal) => ({ ...animal, ...added })),
+  );
   for (const [id, { conditionEntries, fiberRecords }] of Object.entries(sample.histories)) {
     expect(await recordsFor(book, 'fiberRecords', id)).toEqual(fiberRecords);
     expect(await recordsFor(book, 'conditionEntries', id)).toEqual(
@@ -60,7 +75,12 @@ test('the samples of format 2, a database and a backup, open whole', async () =>
 
   for (const { book } of [await launch(device.root), restored]) {
     const { backup } = await book.preview(makeBackup);
-    for (const name of COLLECTION_NAMES) {
+    expect(new Set(await asShownOn(book, '2027-01-06'))).toEqual(new Set(records.animals));
+    expect(backup.records.matings).toEqual([aMating('m-1', 'Ñ-2', 'S-1', { date: '2026-01-20' })]);
+    expect(backup.records.plannedSires[0].plannedDate).toBe(
+      book === restored.book ? '2027-01-06' : currentDay(),
+    );
+    for (const name of ['conditionEntries', 'fiberRecords', 'plannedSires']) {
       expect([...backup.records[name]].sort((a, b) => compareText(a.id, b.id))).toMatchObject(records[name]);
     }
     expect(book.state).toMatchObject({ settings, damaged: [] });

@@ -7,22 +7,17 @@ import { Button } from '@/components/ui/Button';
 import { Dialog } from '@/components/ui/Dialog';
 import { Notice } from '@/components/ui/Notice';
 import { useLocale } from '@/hooks/useLocale';
-import { useNewAncestor } from '@/hooks/useNewAncestor';
-import { BREEDS, type Breed, type ParentRole } from '@/models/enums';
+import { useNewAncestor, type AncestorTarget } from '@/hooks/useNewAncestor';
+import { BREEDS } from '@/models/enums';
 
-interface Props {
-  role: ParentRole;
-  earTag: string;
-  breed: Breed | null;
-  onAdded(animalId: string): void;
-  onClose(): void;
-}
-
-export function AncestorDialog({ role, earTag, breed, onAdded, onClose }: Props): ReactElement {
+export function AncestorDialog({ onClose, ...target }: AncestorTarget & { onClose(): void }): ReactElement {
   const { t, failure } = useLocale();
-  const form = useNewAncestor(role, { earTag, breed }, (animalId) => {
-    onClose();
-    onAdded(animalId);
+  const form = useNewAncestor({
+    ...target,
+    onAdded(ancestor) {
+      onClose();
+      target.onAdded(ancestor);
+    },
   });
   return (
     <Dialog
@@ -31,8 +26,13 @@ export function AncestorDialog({ role, earTag, breed, onAdded, onClose }: Props)
       actions={<Button variant="primary" label={t.action.save} onPress={form.save} disabled={form.isBusy} />}
     >
       <AppText variant="small">{t.form.ancestorHint}</AppText>
-      <DialogTextField isRequired label={t.field.earTag} keyboard="code" {...form.bind('earTag')} />
       <DialogTextField label={t.field.name} keyboard="name" {...form.bind('name')} />
+      <DialogTextField
+        label={t.field.earTag}
+        hint={t.form.tagFromName}
+        keyboard="code"
+        {...form.bind('earTag')}
+      />
       <ChoiceField
         isRequired
         label={t.field.breed}

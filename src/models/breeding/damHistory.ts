@@ -1,0 +1,124 @@
+import { endsReproduction, isOnFarm } from '@/models/animalRules';
+import { categoryOn, isYoung, TUI_FROM_MONTHS } from '@/models/category';
+import { dayAt, dayNumber, isMonthsBefore } from '@/models/dates';
+import type { ReproStatus } from '@/models/enums';
+import { groupBy } from '@/models/groups';
+import type { Animal, CalendarDay, Mating, ReproState } from '@/models/types';
+
+import { CHECK_AFTER_DAYS, dayOfResult } from './calendar';
+import { damFacts, type DamFacts } from './damFacts';
+import { openSpans, type Span } from './spans';
+
+/** All that a female's matings and offspring say about her on one day. None of it is stored. */
+export interface DamHistory extends DamFacts, ReproState {
+  dam: Animal;
+  today: CalendarDay;
+  /** Her own matings, as they are stored. */
+  records: readonly Mating[];
+  offspring: readonly Animal[];
+  /** Every span that may still bring a cria. */
+  open: Span[];
+  /** Of those, the ones that she is checked or due by. The latest comes last. */
+  awaited: Span[];
+  isNursing: boolean;
+}
+
+export const isConfirmed = ({ mating }: Span): boolean => mating.result === 'pregnant';
+
+/** A season goes by its pregnancy, or else by its latest mating. A mating too late for that check needs its own. */
+function leadsOf(season: Span[]): Span[] {
+  const latest = season[season.length - 1];
+  const confirmed = season
+    .filter(isConfirmed)
+    .sort((a, b) => dayOfResult(a.mating) - dayOfResult(b.mating))
+    .pop();
+  if (!confirmed) return [latest];
+  return !isConfirmed(latest) && latest.first + CHECK_AFTER_DAYS > dayOfResult(confirmed.mating)
+    ? [confirmed, latest]
+    : [confirmed];
+}
+
+/** Her birth of the last months whose cria is not registered, and the later note of Open that ends its nursing. */
+export function unregisteredNursing(
+  { matings }: DamFacts,
+  today: CalendarDay,
+): { birth?: Mating; weaning?: Mating } {
+  const birth = matings.find(
+    (mating) =>
+      mating.result === 'born' && !isMonthsBefore(dayAt(dayOfResult(mating)), today, TUI_FROM_MONTHS),
+  );
+  const isWeaning = (note: Mating) =>
+    note.date === null && note.result === 'empty' && dayOfResult(note) >= dayOfResult(birth!);
+  return { birth, weaning: birth && matings.find(isWeaning) };
+}
+
+function isNursing(facts: DamFacts, offspring: readonly Animal[], today: CalendarDay): boolean {
+  const isAtFoot = (cria: Animal) =>
+    isOnFarm(cria) && (cria.birthDate ?? '') <= today && categoryOn(cria, today) === 'Cria';
+  const { birth, weaning } = unregisteredNursing(facts, today);
+  return (birth !== undefined && !weaning) || offspring.some(isAtFoot);
+}
+
+function statusOf({
+  dam,
+  today,
+  matings,
+  offspring,
+  awaited,
+  isNursing,
+}: Omit<DamHistory, keyof ReproState>): ReproStatus {
+  if (endsReproduction(dam.status)) return 'NotApplicable';
+  if (awaited.length > 0) return isConfirmed(awaited[awaited.length - 1]) ? 'Pregnant' : 'Bred';
+  if (isNursing) return 'Lactating';
+  const hasBred = matings.length + offspring.length > 0;
+  return dam.isAncestorOnly || (!hasBred && isYoung(categoryOn(dam, today))) ? 'NotApplicable' : 'Open';
+}
+
+/** `named` are the matings that name her. One who was taken for a male can be named as a sire too. */
+export function damHistory(
+  dam: Animal,
+  named: readonly Mating[],
+  offspring: readonly Animal[],
+  today: CalendarDay,
+): DamHistory {
+  const records = named.filter(({ damId }) => damId === dam.id);
+  const facts = damFacts(records, offspring, today);
+  const open = openSpans(facts.matings, facts.births, dayNumber(today));
+  const awaited = [...groupBy(open, ({ birthFrom }) => birthFrom).values()]
+    .flatMap(leadsOf)
+    .sort((a, b) => a.last - b.last);
+  const history = {
+    ...facts,
+    dam,
+    today,
+    records,
+    offspring,
+    open,
+    awaited,
+    isNursing: isNursing(facts, offspring, today),
+  };
+  const reproStatus = statusOf(history);
+  const latest = reproStatus === 'NotApplicable' ? undefined : awaited[awaited.length - 1];
+  return { ...history, reproStatus, bredDate: latest?.mating.date ?? null };
+}
+
+export interface MatingEdits {
+  save: Mating[];
+  remove: string[];
+}
+
+/** A mating is saved with the result that its notes gave it, and so they go. What she changes is her own. */
+export function editsOf({ matingOfNote }: DamHistory, save: Mating[], remove: string[] = []): MatingEdits {
+  const notes = [...matingOfNote].flatMap(([noteId, id]) =>
+    save.some((saved) => saved.id === id) ? noteId : [],
+  );
+  return { save: save.map((mating) => ({ ...mating, isDemo: false })), remove: [...remove, ...notes] };
+}
+
+export function historyAfter(
+  { dam, records, offspring, today }: DamHistory,
+  { save, remove }: MatingEdits,
+): DamHistory {
+  const gone = [...remove, ...save.map(({ id }) => id)];
+  return damHistory(dam, [...records.filter(({ id }) => !gone.includes(id)), ...save], offspring, today);
+}

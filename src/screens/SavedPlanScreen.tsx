@@ -1,0 +1,70 @@
+import { useState, type ReactElement } from 'react';
+
+import { PendingPage } from '@/components/form/PendingPage';
+import { AppText } from '@/components/ui/AppText';
+import { Button } from '@/components/ui/Button';
+import { Dialog } from '@/components/ui/Dialog';
+import { useBreedingBook, type PlannedBook } from '@/hooks/useBreedingBook';
+import { useLocale } from '@/hooks/useLocale';
+import { useSavedPlan } from '@/hooks/useMatingPlan';
+
+import { PlanPage } from './mating-plan/PlanPage';
+import { PlanResult } from './mating-plan/PlanResult';
+import type { ScreenProps } from './screenProps';
+
+function SavedPlan({ book, navigation }: ScreenProps<'SavedPlan'> & { book: PlannedBook }): ReactElement {
+  const { t } = useLocale();
+  const saved = useSavedPlan(book, navigation.goBack);
+  const [isClearing, setClearing] = useState(false);
+  const { plan, hasUnsavedChanges } = saved;
+  const damIds = plan?.unplaced.map(({ dam }) => dam.id) ?? [];
+
+  function clear(): void {
+    setClearing(false);
+    saved.clear();
+  }
+  const footer = hasUnsavedChanges && (
+    <Button
+      variant="primary"
+      label={t.plan.save}
+      onPress={() => saved.save({ isEdit: true })}
+      disabled={saved.isBusy}
+    />
+  );
+  return (
+    <PlanPage edits={saved} footer={footer}>
+      {plan && (
+        <PlanResult plan={plan} edits={saved} book={book} relinked={saved.relinked}>
+          {!hasUnsavedChanges && (
+            <>
+              <Button label={t.plan.makeNew} onPress={() => navigation.navigate('NewPlan')} />
+              {damIds.length > 0 && (
+                <Button
+                  label={t.plan.theseAgain(damIds.length)}
+                  onPress={() => navigation.navigate('NewPlan', { damIds })}
+                />
+              )}
+              <Button variant="danger" label={t.plan.clear} onPress={() => setClearing(true)} />
+            </>
+          )}
+        </PlanResult>
+      )}
+      {isClearing && plan && (
+        <Dialog
+          title={t.plan.clear}
+          onDismiss={() => setClearing(false)}
+          actions={<Button variant="destructive" label={t.plan.clear} onPress={clear} />}
+        >
+          <AppText>{t.plan.clearText(plan.pairs.length)}</AppText>
+        </Dialog>
+      )}
+    </PlanPage>
+  );
+}
+
+export function SavedPlanScreen(props: ScreenProps<'SavedPlan'>): ReactElement {
+  const { t } = useLocale();
+  const book = useBreedingBook();
+  if (book === 'loading' || 'cause' in book) return <PendingPage title={t.plan.title} state={book} />;
+  return <SavedPlan {...props} book={book} />;
+}

@@ -1,0 +1,37 @@
+import { isOnFarm, stateOfMale } from '@/models/animalRules';
+import { damHistory, type DamHistory } from '@/models/breeding/damHistory';
+import type { Herd, HerdEntry } from '@/models/herd';
+import type { Animal, ByAnimal, CalendarDay, Mating, ReproState } from '@/models/types';
+
+/** Enough to give any dam's history. `matings` must hold those of each dam that is asked about. */
+export interface BreedingBook {
+  herd: Herd;
+  matings: ByAnimal<Mating>;
+  today: CalendarDay;
+}
+
+const NONE: readonly Mating[] = [];
+/** So that a list of all dams works out again only those whose facts a save has changed. */
+const worked = new WeakMap<Animal, { named: readonly Mating[]; history: DamHistory }>();
+
+export function historyOf(dam: Animal, { herd, matings, today }: BreedingBook): DamHistory {
+  const named = matings.get(dam.id) ?? NONE;
+  const offspring = herd.offspringOf(dam.id);
+  const known = worked.get(dam);
+  if (known?.named === named && known.history.today === today) {
+    const before = known.history.offspring;
+    if (before.length === offspring.length && before.every((cria, index) => cria === offspring[index]))
+      return known.history;
+  }
+  const history = damHistory(dam, named, offspring, today);
+  worked.set(dam, { named, history });
+  return history;
+}
+
+export function reproStateOf(animal: Animal, book: BreedingBook): ReproState {
+  return animal.sex === 'F' ? historyOf(animal, book) : stateOfMale(animal);
+}
+
+export function femalesOnFarm({ members }: Herd): HerdEntry[] {
+  return members.filter(({ animal }) => animal.sex === 'F' && isOnFarm(animal));
+}

@@ -1,0 +1,44 @@
+import type { SqlDatabase } from '@/platform/sqlDatabase';
+
+import { HISTORIES, HISTORY_NAMES } from './format/collections';
+import type { Repository } from './repository';
+import { salvage } from './salvage';
+
+/**
+ * A table with a damaged page can't be upgraded, or even dropped. So it is renamed, and what can be read goes into a
+ * new one. SQLite writes no more in a transaction that has met damage, so this reads now and returns the writing.
+ */
+export async function replaceDamagedTables(
+  db: SqlDatabase,
+  repository: Repository,
+): Promise<() => Promise<void>> {
+  const animalIds = (await repository.animals.list()).map(({ id }) => id);
+  const steps: (() => Promise<void>)[] = [];
+  for (const name of HISTORY_NAMES) {
+    const { table, owner } = HISTORIES[name];
+    const parts = await db.getAllAsync<{ name: string; sql: string }>(
+      'SELECT name, sql FROM sqlite_master WHERE tbl_name = ? AND sql IS NOT NULL ORDER BY type DESC',
+      [table],
+    );
+    const unreadable = new Set<string>();
+    const rows = parts.length > 0 ? await salvage(repository[name].list, animalIds, unreadable) : [];
+    if (unreadable.size === 0) continue;
+    const sql = [
+      ...parts.slice(1).map((index) => `DROP INDEX ${index.name}`),
+      `ALTER TABLE ${table} RENAME TO damaged_${table}_${Date.now()}`,
+      ...parts.map((part) => part.sql),
+    ];
+    // These count as damaged records, so that the loss is not passed over in silence.
+    const marks = [...unreadable].map((id) => ({
+      id: `unreadable ${id}`,
+      json: JSON.stringify({ [owner]: id }),
+    }));
+    steps.push(
+      () => db.execAsync(sql.join(';')),
+      () => repository[name].save([...rows, ...marks]),
+    );
+  }
+  return async () => {
+    for (const step of steps) await step();
+  };
+}
