@@ -58,8 +58,7 @@ export function describeEntry(
   return lines.length === 0 && remove.length > 0 ? [text.takesNoteBack] : lines;
 }
 
-export function describeCandidate({ days, wasEmpty }: SireCandidate, { t }: Locale): string {
-  return [days.length > 0 && t.mating.daysBefore(days.join(', ')), wasEmpty && t.mating.foundEmpty]
-    .filter(Boolean)
-    .join(' · ');
+export function describeCandidate({ dates, days, wasEmpty }: SireCandidate, { t, format }: Locale): string {
+  const when = days.length > 0 ? t.mating.daysBefore(days.join(', ')) : dates.map(format.day).join('; ');
+  return [when, wasEmpty && t.mating.foundEmpty].filter(Boolean).join(' · ');
 }

@@ -15,7 +15,9 @@ export type SireDoubt = 'severalSires' | 'noMatingFits' | 'onlyYear' | 'otherSir
 export interface SireCandidate {
   /** Null for a mating whose sire was not recorded. */
   sireId: string | null;
-  /** From each of his matings to the birth. */
+  /** Of his matings. */
+  dates: CalendarDay[];
+  /** From each of those to the birth, where both are one day. */
   days: number[];
   wasEmpty: boolean;
 }

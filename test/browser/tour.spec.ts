@@ -10,10 +10,10 @@ const AXE = readFileSync('node_modules/axe-core/axe.min.js', 'utf8');
 const TOAST_FADE_MS = 600;
 const LONG_TAG = 'WM-2024-0000000001-W';
 const LONG_NAME = 'Ñusta Sumaq Tika de la Cordillera Vilcanota';
-const SHEET = `Arete;Nombre;Raza;Sexo;Padre;Madre;Corral
-${LONG_TAG};${LONG_NAME};Suri;H;DEMO-16;DEMO-15;1
-P-1;;Llama;M;;;1
-P-2;Sumaq;Suri;H;P-1;V-9;2`;
+const SHEET = `Arete;Nombre;Raza;Sexo;Padre;Madre;Categoría;Corral
+${LONG_TAG};${LONG_NAME};Suri;H;DEMO-16;DEMO-15;Tui;1
+P-1;;Llama;M;;;Tui;1
+P-2;Sumaq;Suri;H;P-1;V-9;Tui;2`;
 
 const wordsOf = (messages) =>
   typeof messages === 'object'
@@ -142,33 +142,51 @@ for (const [tag, width, textScale] of [
       await app.tap(t.action.back);
 
       await app.menu(t.mating.listTitle);
-      await see('breeding-due', t.mating.whatHappened);
-      await app.button(t.mating.registerCria).last().click();
+      await see('breeding-due', t.mating.longOverdue(1));
+      await app.tap(t.mating.more);
+      await see('breeding-more', t.matingFate.aborted);
+      await app.tapInDialog(t.mating.registerCria);
       await see('register-cria', t.mating.fromMating(t.mating.daysBefore('335')));
+      await app.button(new RegExp(`^${t.field.fiberColor}`)).click();
+      await see('register-cria-color', t.form.otherColorName);
+      await app.radio(t.color.White).click();
+      await app.radio(t.mating.outcome.died).click();
+      await app.chip(t.form.dayUnknown).click();
+      await see('register-cria-died', t.mating.deathDate);
+      await app.button(new RegExp(`^${t.field.birthDate}`)).click();
+      await see('register-cria-month', t.form.chooseMonth);
+      await app.tapInDialog(t.action.cancel);
       await app.tap(t.action.cancel);
+      await app.tapInDialog(t.form.discard);
+      await app.tap(t.mating.longOverdue(1));
+      await see('breeding-overdue', t.mating.whatHappened);
       await app.button(t.mating.registerCria).first().click();
-      await app.field(t.field.earTag).fill('C-1');
+      await app.tap(t.mating.noTagYet);
       await app.radio(t.sex.F).click();
       await app.tap(t.action.save);
-      await expect(app.text(t.mating.unusualBirth)).toBeInViewport();
-      await see('register-cria-sire', t.issues.sireUndecided());
+      await see('register-cria-sire', t.mating.daysBefore('400'));
+      await app.tapInDialog(t.form.goBack);
       await app.tap(t.action.cancel);
       await app.tapInDialog(t.form.discard);
       await app.radio(`${t.mating.part.toCheck} 1`).click();
-      await see('breeding-check', t.matingResult.empty);
-      await app.tap(t.matingResult.pregnant);
+      await see('breeding-check', t.matingFate.empty);
+      await app.tap(t.matingFate.pregnant);
       await page.waitForTimeout(TOAST_FADE_MS);
       await see('breeding-empty', t.mating.emptyPart.toCheck);
       await app.tap(t.action.undo);
-      await app.radio(`${t.mating.part.toMate} 3`).click();
-      await see('breeding-mate', t.plan.penList);
+      await app.radio(new RegExp(t.mating.part.toMate)).click();
+      await see('breeding-mate', t.mating.record);
+      await app.button(t.mating.record).first().click();
+      await app.chip(t.mating.staysLonger).click();
+      await see('mating-form', t.breeding.offspringInbreeding);
+      await app.chip(t.mating.staysLonger).click();
+      await app.tap(t.action.cancel);
+      await app.tap(t.plan.title);
+      await see('saved-plan', t.plan.placed(3, 3));
       await app.tap(t.plan.clear);
       await see('clear-plan', t.plan.clearText(3));
       await app.tapInDialog(t.action.cancel);
-      await app.button(t.mating.record).first().click();
-      await see('mating-form', t.breeding.offspringInbreeding);
-      await app.tap(t.action.cancel);
-      await app.tap(t.plan.title);
+      await app.tap(t.plan.makeNew);
       await see('plan', t.plan.intro);
       await app.tap(t.plan.choose.sire);
       await see('plan-sires', t.plan.none);
@@ -176,7 +194,7 @@ for (const [tag, width, textScale] of [
       await app.tap(t.plan.make);
       await see('plan-result', t.plan.byChance);
       writeFileSync(`${folder}/pen-list.pdf`, (await app.printed(t.plan.penList)).pdf);
-      for (let step = 0; step < 3; step++) await app.tap(t.action.back);
+      for (let step = 0; step < 4; step++) await app.tap(t.action.back);
 
       await app.menu(t.csv.title);
       await see('import', t.csv.intro);
@@ -218,8 +236,8 @@ for (const [tag, width, textScale] of [
       writeFileSync(`${folder}/sheet-sire.pdf`, (await app.printed(t.detail.print)).pdf);
       await app.tap(t.detail.toList);
       await app.open('DEMO-11');
-      await see('detail-pregnant', t.matingResult.aborted);
-      await app.tapRow(new RegExp(`^${t.matingResult.pregnant}`));
+      await see('detail-pregnant', t.mating.registerCria);
+      await app.tapRow(new RegExp(`^${t.matingFate.pregnant}`));
       await see('mating-edit', t.field.resultDate);
       await app.tap(t.action.cancel);
       await app.tap(t.detail.toList);
@@ -234,7 +252,7 @@ for (const [tag, width, textScale] of [
       await see('delete-blocked', t.detail.blockedTitle);
       await app.tapInDialog(t.action.close);
       await app.tap(t.breeding.matingCheck);
-      await see('mating', t.breeding.group.fit);
+      await see('mating', t.breeding.group.otherColor);
       await app.open('Rumi');
       await see('mating-result', t.breeding.commonAncestors);
       await app.tap(t.breeding.anotherSire);
@@ -282,11 +300,11 @@ for (const [tag, width, textScale] of [
       await app.tap(t.list.clearText);
       await see('reminder', t.backup.later);
       await app.menu(t.mating.listTitle);
-      await app.radio(`${t.mating.part.toMate} 3`).click();
-      await see('plan-stale', t.plan.staleCount(1));
-      await app.tap(t.plan.theseAgain(3));
-      await expect(app.text(t.plan.dams(3))).toBeVisible();
-      for (let step = 0; step < 2; step++) await app.tap(t.action.back);
+      await app.tap(t.plan.title);
+      await see('plan-stale', t.plan.placed(2, 3));
+      await app.tap(t.plan.theseAgain(1));
+      await expect(app.text(t.plan.dams(1))).toBeVisible();
+      for (let step = 0; step < 3; step++) await app.tap(t.action.back);
 
       await app.menu(t.backup.title);
       await see('backup', t.backup.never);

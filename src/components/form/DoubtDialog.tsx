@@ -8,6 +8,7 @@ import { useHerd } from '@/hooks/useBook';
 import type { Asking } from '@/hooks/useDoubts';
 import { useLocale } from '@/hooks/useLocale';
 import { describeCandidate } from '@/i18n/matingNotes';
+import { withoutMatings } from '@/models/breeding/criaSire';
 import { NO, UNKNOWN_SIRE, YES, type Doubt } from '@/models/doubts';
 import { animalLabel } from '@/models/earTag';
 
@@ -21,11 +22,7 @@ function SireChoices({
   const locale = useLocale();
   const herd = useHerd();
   const known = doubt.candidates.filter(({ sireId }) => herd.get(sireId));
-  const unknown = doubt.candidates.find(({ sireId }) => sireId === null) ?? {
-    sireId: null,
-    days: [],
-    wasEmpty: false,
-  };
+  const unknown = doubt.candidates.find(({ sireId }) => sireId === null) ?? withoutMatings(null);
   return [...known, unknown].map((candidate) => {
     const sire = herd.get(candidate.sireId);
     const notes = [
@@ -33,7 +30,7 @@ function SireChoices({
       sire?.id === doubt.presentSireId && locale.t.form.presentSire,
     ].filter(Boolean);
     return (
-      <LinkRow key={candidate.sireId} onPress={() => answer(candidate.sireId ?? UNKNOWN_SIRE)}>
+      <LinkRow isOutlined key={candidate.sireId} onPress={() => answer(candidate.sireId ?? UNKNOWN_SIRE)}>
         <AppText variant="title">{sire ? animalLabel(sire) : locale.t.unknown}</AppText>
         {notes.length > 0 && <AppText variant="small">{notes.join(' · ')}</AppText>}
       </LinkRow>

@@ -9,13 +9,15 @@ import { Tappable } from './Tappable';
 interface Props {
   onPress(): void;
   icon?: IconName;
+  /** For a dialog, whose ground is the row's own. */
+  isOutlined?: boolean;
   children: ReactNode;
 }
 
 /** A line within a card that opens something. */
-export function LinkRow({ onPress, icon = 'chevron-right', children }: Props): ReactElement {
+export function LinkRow({ onPress, icon = 'chevron-right', isOutlined, children }: Props): ReactElement {
   return (
-    <Tappable onPress={onPress} style={styles.row}>
+    <Tappable onPress={onPress} style={[styles.row, isOutlined && styles.outline]}>
       <View style={styles.content}>{children}</View>
       <Icon name={icon} color={palette.action} />
     </Tappable>
@@ -32,5 +34,6 @@ const styles = StyleSheet.create({
     borderRadius: radius.field,
     backgroundColor: palette.page,
   },
+  outline: { borderWidth: 1, borderColor: palette.border },
   content: { flex: 1 },
 });

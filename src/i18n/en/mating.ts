@@ -110,6 +110,8 @@ export const plan = {
   unplaced: {
     noSire: (breed: string) => `No ${breed} sire is chosen. Add one.`,
     tooClose: (breed: string) => `Every sire is close kin. Add an unrelated ${breed} sire.`,
+    tooCloseInColor: (breed: string) =>
+      `Every sire of her color is close kin. Add an unrelated ${breed} sire, or mix colors.`,
     full: (sire: string) => `The sires that suit her are full. Raise the limit of ${sire}.`,
     sireGone: () => 'Her planned sire can no longer be used. Tap to choose another.',
     notYet: () => 'Tap to choose her sire.',

@@ -111,6 +111,8 @@ export const plan: Messages['plan'] = {
   unplaced: {
     noSire: (breed) => `No eligió ningún padrillo ${breed}. Agregue uno.`,
     tooClose: (breed) => `Todos los padrillos son parientes cercanos. Agregue un ${breed} que no lo sea.`,
+    tooCloseInColor: (breed) =>
+      `Los padrillos de su color son parientes cercanos. Agregue un ${breed} que no lo sea, o mezcle colores.`,
     full: (sire) => `Los padrillos que le sirven están completos. Suba el máximo de ${sire}.`,
     sireGone: () => 'Su padrillo ya no se puede usar. Toque para elegir otro.',
     notYet: () => 'Toque para elegir su padrillo.',

@@ -1,10 +1,10 @@
 // What a dam's matings say about the sire of her cria, for the forms and the import alike.
-import { hasMonth, isBirthDate } from '@/models/birthDates';
+import { hasMonth, isBirthDate, isExactBirth } from '@/models/birthDates';
 import { groupBy } from '@/models/groups';
 import type { SireCandidate, SireDoubt } from '@/models/issues';
 import type { BirthDate, Mating } from '@/models/types';
 
-import { canLeadTo, daysOfDate, likelyGestation, POSSIBLE_GESTATION, USUAL_GESTATION } from './calendar';
+import { canLeadTo, daysOfDate, POSSIBLE_GESTATION, USUAL_GESTATION } from './calendar';
 import type { DamFacts } from './damFacts';
 import { afterBirths, afterLosses, spansOf } from './spans';
 
@@ -17,6 +17,13 @@ export interface SireEvidence {
 }
 
 export const NO_EVIDENCE: SireEvidence = { candidates: [], sireId: null };
+
+export const withoutMatings = (sireId: string | null): SireCandidate => ({
+  sireId,
+  dates: [],
+  days: [],
+  wasEmpty: false,
+});
 
 const isLostForCertain = ({ result }: Mating) => result === 'aborted' || result === 'stillborn';
 
@@ -36,7 +43,10 @@ export function sireEvidence({ matings, births }: DamFacts, birth: BirthDate | n
 
   const candidates = [...groupBy(fitting, ({ mating }) => mating.sireId)].map(([sireId, own]) => ({
     sireId,
-    days: own.flatMap((span) => (span.mating.date && hasMonth(birth) ? likelyGestation(span, born) : [])),
+    dates: own.flatMap(({ mating }) => mating.date ?? []),
+    days: own.flatMap(({ mating, first }) =>
+      mating.date && !mating.lastDate && isExactBirth(birth) ? born.first - first : [],
+    ),
     wasEmpty: !unlost.some((span) => span.mating.sireId === sireId && canLeadTo(span, born)),
   }));
   if (candidates.every(({ sireId }) => sireId === null)) return { candidates, sireId: null };
@@ -73,5 +83,5 @@ export function withPresentSire(
   if (!isUnsettled && (isNamed || !namesSire(before, sireId))) return { candidates, sireId };
   return isNamed
     ? { candidates, sireId, doubt: 'severalSires' }
-    : { candidates: [...candidates, { sireId, days: [], wasEmpty: false }], sireId, doubt: 'otherSire' };
+    : { candidates: [...candidates, withoutMatings(sireId)], sireId, doubt: 'otherSire' };
 }

@@ -33,7 +33,7 @@ export interface Pair {
 export interface UnplacedDam {
   dam: Animal;
   /** The last two are a saved plan's. */
-  reason: 'noSire' | 'tooClose' | 'full' | 'sireGone' | 'notYet';
+  reason: 'noSire' | 'tooClose' | 'tooCloseInColor' | 'full' | 'sireGone' | 'notYet';
   /** Her best sire, if all hers are full. */
   sire?: Animal;
 }
@@ -60,6 +60,7 @@ export function isTooLarge({ dams, sires }: Pick<PlanRequest, 'dams' | 'sires'>)
 function* planGroup(
   pedigree: Pedigree,
   { dams, sires, fixed }: PlanRequest,
+  hasOtherColor: boolean,
 ): Steps<MatingPlan & { total: number }> {
   const damIds = dams.map(({ id }) => id);
   const costs = dams.map(() => new Float64Array(sires.length));
@@ -99,7 +100,8 @@ function* planGroup(
     if (sire !== UNPLACED)
       return pairs.push({ dam, sire: sires[sire].animal, inbreeding: inbreedingAt(figures[sire], index) });
     const lowest = Math.min(...costs[index]);
-    if (lowest === Infinity) return unplaced.push({ dam, reason: sires.length > 0 ? 'tooClose' : 'noSire' });
+    const tooClose = hasOtherColor ? 'tooCloseInColor' : 'tooClose';
+    if (lowest === Infinity) return unplaced.push({ dam, reason: sires.length > 0 ? tooClose : 'noSire' });
     unplaced.push({ dam, reason: 'full', sire: sires[costs[index].indexOf(lowest)].animal });
   });
   return { pairs, unplaced, total };
@@ -128,7 +130,11 @@ export function* makePlan(pedigree: Pedigree, whole: PlanRequest): Steps<MatingP
     };
     const planned = plan.pairs.length + plan.unplaced.length;
     const part = yield* asPart(
-      planGroup(pedigree, request),
+      planGroup(
+        pedigree,
+        request,
+        sires.filter(({ animal }) => animal.breed === group.breed).length > request.sires.length,
+      ),
       planned / (dams.length || 1),
       request.dams.length / (dams.length || 1),
     );

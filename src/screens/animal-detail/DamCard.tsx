@@ -8,7 +8,7 @@ import { useDamHistory } from '@/hooks/useDamHistory';
 import { useLocale } from '@/hooks/useLocale';
 import { isOnFarm } from '@/models/animalRules';
 import type { DamHistory } from '@/models/breeding/damHistory';
-import { placesOf, type WorkPlace } from '@/models/breeding/workPlaces';
+import { isMatedThisSeason, placesOf, type WorkPlace } from '@/models/breeding/workPlaces';
 import { checkMatingAge } from '@/models/parentRules';
 import type { Animal } from '@/models/types';
 import { AwaitedLines, PlannedSireLine } from '@/screens/breeding/DamOutlook';
@@ -36,7 +36,7 @@ export function DamCard({ dam, onCheck }: { dam: Animal; onCheck(): void }): Rea
       {history && (
         <View>
           <Fact label={t.field.reproStatus} value={t.reproStatus[history.reproStatus]} />
-          {place && <PlannedSireLine history={history} />}
+          {place && !isMatedThisSeason(history) && <PlannedSireLine history={history} />}
           {place && <AwaitedLines spans={history.awaited} history={history} />}
         </View>
       )}
