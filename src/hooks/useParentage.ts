@@ -1,6 +1,6 @@
 import { sireByMatings, type Origin } from '@/models/animalDoubts';
 import type { AnimalInput, AnimalIssues } from '@/models/animalRules';
-import type { SireEvidence } from '@/models/breeding/criaSire';
+import { sireEvidence, type SireEvidence } from '@/models/breeding/criaSire';
 import { currentDay } from '@/models/dates';
 import { PARENT_ROLES, type ParentRole } from '@/models/enums';
 import type { HerdEntry } from '@/models/herd';
@@ -54,8 +54,7 @@ export function useParentage(
   const herd = useHerd();
   const { history } = useDamHistory(herd.get(draft.damId), id);
   const { history: earlier } = useDamHistory(herd.get(stored?.damId ?? null), id);
-  const byMatings = sireByMatings(draft, stored, [history, earlier]);
-  const evidence = draft.isSireChosen ? undefined : byMatings;
+  const evidence = draft.isSireChosen ? undefined : sireByMatings(draft, stored, [history, earlier]);
   const idOf = (role: ParentRole) =>
     role === 'sire' && evidence ? evidence.sireId : draft[PARENT_FIELD[role]];
   const newAncestorAs = (role: ParentRole) =>
@@ -72,7 +71,7 @@ export function useParentage(
         id,
         role,
         currentDay(),
-        byMatings.candidates.map(({ sireId }) => sireId),
+        (history ? sireEvidence(history, draft.birthDate).candidates : []).map(({ sireId }) => sireId),
       ),
     setParent(role, parent) {
       const added = typeof parent === 'object' ? parent : null;
