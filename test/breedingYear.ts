@@ -49,13 +49,13 @@ export async function breedingBook(book) {
   };
 }
 
-export async function screensOf(book, damId = 'D') {
-  const breeding = await breedingBook(book);
-  const history = historyOf(breeding.herd.get(damId), breeding);
+export async function screensOf(book, matings) {
+  const breeding = { ...(await breedingBook(book)), ...(matings && { matings }) };
+  const history = historyOf(breeding.herd.get('D'), breeding);
   const work = breedingWork(breeding);
   const list = [...WORK_PARTS, 'longOverdue'].flatMap((part) =>
     work[part]
-      .filter(({ animal }) => animal.id === damId)
+      .filter(({ animal }) => animal.id === 'D')
       .map(({ place: { span, readyOn } }) => {
         const from = readyOn - START / DAY_MS;
         const waits = part.startsWith('to') && day(from) > breeding.today;

@@ -1,22 +1,27 @@
 import { useMemo } from 'react';
 
-import { currentDay } from '@/models/dates';
+import { BEARS_ON_TODAY_DAYS } from '@/models/breeding/calendar';
+import { currentDay, daysAfter } from '@/models/dates';
 import type { Failure } from '@/models/failure';
-import type { ByAnimal, PlannedSire } from '@/models/types';
-import { femalesOnFarm, type BreedingBook } from '@/selectors/damHistories';
+import type { ByAnimal, Mating, PlannedSire } from '@/models/types';
+import type { BreedingBook } from '@/selectors/damHistories';
 
 import { useHerd } from './useBook';
-import { useAllRecords, useRecordsOf } from './useRecords';
+import { useAllRecords, useMatingsSince, type Loadable } from './useRecords';
 
 export interface PlannedBook extends BreedingBook {
   plans: ByAnimal<PlannedSire>;
 }
 
-/** With the plan, and the matings of every female on the farm. */
+/** Enough to say how each dam stands today, though not for her whole history. */
+export function useCurrentMatings(isNeeded = true): Loadable<ByAnimal<Mating>> {
+  return useMatingsSince(daysAfter(currentDay(), -BEARS_ON_TODAY_DAYS), isNeeded);
+}
+
+/** With the plan and the current matings. */
 export function useBreedingBook(): PlannedBook | Failure | 'loading' {
   const herd = useHerd();
-  const damIds = useMemo(() => femalesOnFarm(herd).map(({ animal }) => animal.id), [herd]);
-  const { records: matings, failure } = useRecordsOf('matings', damIds);
+  const { records: matings, failure } = useCurrentMatings();
   const { records: plans, failure: planFailure } = useAllRecords('plannedSires');
   const today = currentDay();
   const book = useMemo(

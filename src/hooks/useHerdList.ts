@@ -8,6 +8,7 @@ import { search } from '@/selectors/search';
 import type { Arrival } from '@/storage/session';
 
 import { useBookState, useHerd } from './useBook';
+import { useCurrentMatings } from './useBreedingBook';
 import { useAllRecords } from './useRecords';
 import { useSession } from './useSession';
 
@@ -43,7 +44,7 @@ export function useHerdList(): HerdList {
   const [sort, setSort] = useState<Sort>('tag');
   const fiber = useAllRecords('fiberRecords', needsFiber(sort));
   const needsMatings = filters.reproStatus !== null;
-  const matings = useAllRecords('matings', needsMatings);
+  const matings = useCurrentMatings(needsMatings);
   const today = currentDay();
   const filtered = useMemo(() => {
     if (needsMatings && !matings.records) return [];

@@ -1,7 +1,7 @@
 import { useCallback, useEffect, useMemo, useState } from 'react';
 
 import type { Failure } from '@/models/failure';
-import type { ByAnimal, HistoryName, Records } from '@/models/types';
+import type { ByAnimal, CalendarDay, HistoryName, Mating, Records } from '@/models/types';
 import type { Done } from '@/storage/actions/action';
 import { cachedRecords, type Cached } from '@/storage/historyCache';
 
@@ -48,6 +48,16 @@ export function useRecordsOf<Name extends HistoryName>(
   if (isRead && !wasRead) setWasRead(true);
   const load = useCallback(() => book.load(name, animalIds), [book, name, animalIds]);
   return { records: isRead || wasRead ? cached.byAnimal : undefined, failure: useLoading(!isRead, load) };
+}
+
+/** Every dam's matings from that day on. */
+export function useMatingsSince(since: CalendarDay, isNeeded = true): Loadable<ByAnimal<Mating>> {
+  const book = useBook();
+  const records = useBookState(({ recentMatings: read }) =>
+    isNeeded && read && read.since <= since ? read.byAnimal : undefined,
+  );
+  const load = useCallback(() => book.loadMatingsSince(since), [book, since]);
+  return { records, failure: useLoading(isNeeded && records === undefined, load) };
 }
 
 /** A whole collection, read only once it is needed. */

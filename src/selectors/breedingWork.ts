@@ -23,13 +23,13 @@ export type BreedingWork = Record<WorkPart | 'longOverdue', WorkItem[]>;
 export function breedingWork(book: BreedingBook): BreedingWork {
   const today = dayNumber(book.today);
   const work: BreedingWork = { toMate: [], toCheck: [], due: [], longOverdue: [] };
-  for (const { animal, order, searchText } of femalesOnFarm(book.herd)) {
+  femalesOnFarm(book.herd).forEach(({ animal, order, searchText }) => {
     const history = historyOf(animal, book);
-    for (const place of placesOf(history)) {
+    placesOf(history).forEach((place) => {
       const isFolded = place.span && isLongOverdue(place.span, today);
       work[isFolded ? 'longOverdue' : place.part].push({ animal, order, searchText, history, place });
-    }
-  }
+    });
+  });
   const readyOn = ({ place }: WorkItem) => place.readyOn;
   const nearness = ({ place }: WorkItem) => Math.abs(daysUntilDue(place.span!, today));
   return {

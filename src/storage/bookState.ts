@@ -1,13 +1,13 @@
 import { failureOf } from '@/models/failure';
 import { Herd } from '@/models/herd';
 import { DEFAULT_SETTINGS } from '@/models/settings';
-import type { Settings } from '@/models/types';
+import type { CalendarDay, Mating, Settings } from '@/models/types';
 
 import { herdAfter, type Change } from './change';
 import { firstStatus, readBookStatus, type BookStatus } from './format/bookStatus';
 import { HISTORY_NAMES } from './format/collections';
 import { readRows, type DamagedRow } from './format/rows';
-import { cacheAfter, NOTHING_CACHED, type HistoryCache } from './historyCache';
+import { afterEdits, cacheAfter, NOTHING_CACHED, type Cached, type HistoryCache } from './historyCache';
 import type { Repository } from './repository';
 import type { SettingsEntry } from './settingsEntry';
 
@@ -16,6 +16,8 @@ export interface BookState {
   settings: Settings;
   status: BookStatus;
   histories: HistoryCache;
+  /** Every dam's from that day on, which is all that a list of dams needs. Null until one does. */
+  recentMatings: (Cached<Mating> & { since: CalendarDay }) | null;
   /** Those met so far. */
   damaged: readonly DamagedRow[];
   /** The defaults apply unless `stored`. */
@@ -55,6 +57,7 @@ export async function readBookState(repository: Repository, entry: SettingsEntry
     settings: typeof settings === 'string' ? DEFAULT_SETTINGS : settings,
     status,
     histories: NOTHING_CACHED,
+    recentMatings: null,
     damaged: [...damaged, ...ownerless.flat()],
     settingsEntry: typeof settings === 'string' ? settings : 'stored',
   };
@@ -62,15 +65,23 @@ export async function readBookState(repository: Repository, entry: SettingsEntry
 
 export function stateAfter(state: BookState, change: Change, status: BookStatus): BookState {
   if (change.replacesAll) {
-    const emptied = { ...state, ...change.replacesAll, herd: Herd.empty, histories: NOTHING_CACHED };
+    const emptied = {
+      ...state,
+      ...change.replacesAll,
+      herd: Herd.empty,
+      histories: NOTHING_CACHED,
+      recentMatings: null,
+    };
     return stateAfter(emptied, { ...change, replacesAll: undefined }, status);
   }
+  const recent = state.recentMatings;
   const isRemoved = ({ collection, id }: DamagedRow) => change[collection]?.remove?.includes(id);
   return {
     herd: herdAfter(state.herd, change),
     settings: change.settings ?? state.settings,
     status,
     histories: cacheAfter(state.histories, change),
+    recentMatings: recent && { ...recent, ...afterEdits('matings', recent, change.matings) },
     damaged: state.damaged.some(isRemoved) ? state.damaged.filter((row) => !isRemoved(row)) : state.damaged,
     settingsEntry: change.settings ? 'stored' : state.settingsEntry,
   };

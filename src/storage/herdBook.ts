@@ -12,9 +12,11 @@ import { statusAfter, writeRecords, type Change } from './change';
 import type { Device } from './device';
 import { writeBookStatus } from './format/bookStatus';
 import { readRows } from './format/rows';
-import { afterReading, type Cached } from './historyCache';
+import { afterReading, NOTHING_CACHED, type Cached } from './historyCache';
 import { countRecords, type Repository } from './repository';
 import { settingsEntry, type SettingsEntry } from './settingsEntry';
+
+const LAST_DAY = '9999-12-31';
 
 /** The open herd book: its records in memory, and the one queue through which storage is reached. */
 export class HerdBook {
@@ -86,6 +88,20 @@ export class HerdBook {
 
   loadAll(name: HistoryName): Promise<Done | Failure> {
     return this.enqueue(() => this.read(name).then(() => done()));
+  }
+
+  loadMatingsSince(since: CalendarDay): Promise<Done | Failure> {
+    return this.enqueue(async () => {
+      const lists = await Promise.all(
+        ['date', 'notedDate'].map((field) => this.repository.matings.listBetween(field, since, LAST_DAY)),
+      );
+      const { records, damaged } = readRows('matings', [
+        ...new Map(lists.flat().map((row) => [row.id, row])).values(),
+      ]);
+      const recentMatings = { ...afterReading('matings', NOTHING_CACHED.matings, records), since };
+      this.store.setState((state) => ({ recentMatings, damaged: withDamaged(state.damaged, damaged) }));
+      return done();
+    });
   }
 
   /** The fiber records of these days, in the order first saved. They are not kept in the state. */

@@ -23,9 +23,16 @@ function createTable(db: SqlDatabase, name: TableName): Table {
   const links = linkFieldsOf(name).map(linkSql);
   const namesAnimal = links.map((link) => `${link} IN (SELECT value FROM json_each(?))`).join(' OR ');
 
-  // The plus keeps SQLite from scanning the whole table just to save a sort.
-  const selectWhere = (condition: string, values: string[]) =>
-    db.getAllAsync<Row>(`SELECT id, json FROM ${table} WHERE ${condition} ORDER BY +rowid`, values);
+  // The rows come back as one JSON value, in a fraction of the time of a call for each. The plus keeps SQLite from
+  // scanning the whole table just to save a sort.
+  async function selectWhere(condition: string, values: string[]): Promise<Row[]> {
+    const [{ packed }] = await db.getAllAsync<{ packed: string }>(
+      `SELECT json_group_array(json_object('id', CAST(id AS TEXT), 'json', CAST(json AS TEXT))) AS packed
+       FROM (SELECT id, json FROM ${table} WHERE ${condition} ORDER BY +rowid)`,
+      values,
+    );
+    return JSON.parse(packed);
+  }
 
   // A list crosses to SQLite as one JSON value: a call for each row would dominate an import.
   async function runOnEach(sql: string, items: readonly unknown[]): Promise<void> {

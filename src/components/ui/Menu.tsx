@@ -21,22 +21,16 @@ export interface MenuItem {
 interface Props {
   label: string;
   items: readonly MenuItem[];
-  onOpen(): void;
 }
 
 /** A three-dot button, named by `label`, that opens a list of actions. */
-export function Menu({ label, items, onOpen }: Props): ReactElement {
+export function Menu({ label, items }: Props): ReactElement {
   const [isOpen, setOpen] = useState(false);
   const close = useCallback(() => setOpen(false), []);
 
-  function open(): void {
-    setOpen(true);
-    onOpen();
-  }
-
   return (
     <View>
-      <IconButton icon="dots-vertical" label={label} onPress={open} />
+      <IconButton icon="dots-vertical" label={label} onPress={() => setOpen(true)} />
       {isOpen && <OpenMenu items={items} onClose={close} />}
     </View>
   );

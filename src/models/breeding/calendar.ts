@@ -12,6 +12,12 @@ export const POSSIBLE_GESTATION = { min: 270, max: 420 };
 /** Matings closer together than this are one season's. */
 export const SEASON_GAP_DAYS = 180;
 
+/**
+ * An older mating has no bearing on how a dam stands today: one can be open for 420 days, a birth can end it through
+ * a season that began 270 days before, and that season can have a gap.
+ */
+export const BEARS_ON_TODAY_DAYS = POSSIBLE_GESTATION.max + POSSIBLE_GESTATION.min + SEASON_GAP_DAYS;
+
 /** How old a mating must be before it can have each result. */
 const KNOWN_AFTER_DAYS: Record<MatingResult, number> = {
   unchecked: 0,

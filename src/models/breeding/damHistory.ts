@@ -59,15 +59,7 @@ function isNursing(facts: DamFacts, offspring: readonly Animal[], today: Calenda
   return (birth !== undefined && !weaning) || offspring.some(isAtFoot);
 }
 
-function statusOf({
-  dam,
-  today,
-  matings,
-  offspring,
-  awaited,
-  isNursing,
-}: Omit<DamHistory, keyof ReproState>): ReproStatus {
-  if (endsReproduction(dam.status)) return 'NotApplicable';
+function statusOf({ dam, today, matings, offspring, awaited, isNursing }: DamHistory): ReproStatus {
   if (awaited.length > 0) return isConfirmed(awaited[awaited.length - 1]) ? 'Pregnant' : 'Bred';
   if (isNursing) return 'Lactating';
   const hasBred = matings.length + offspring.length > 0;
@@ -84,11 +76,13 @@ export function damHistory(
   const records = named.filter(({ damId }) => damId === dam.id);
   const facts = damFacts(records, offspring, today);
   const open = openSpans(facts.matings, facts.births, dayNumber(today));
-  const awaited = [...groupBy(open, ({ birthFrom }) => birthFrom).values()]
-    .flatMap(leadsOf)
-    .sort((a, b) => a.last - b.last);
-  const history = {
-    ...facts,
+  const seasons = open.length > 1 ? [...groupBy(open, ({ birthFrom }) => birthFrom).values()] : undefined;
+  const awaited = seasons?.flatMap(leadsOf).sort((a, b) => a.last - b.last) ?? open;
+  // Field by field: an interpreter takes several times as long over a spread.
+  const history: DamHistory = {
+    matings: facts.matings,
+    births: facts.births,
+    matingOfNote: facts.matingOfNote,
     dam,
     today,
     records,
@@ -96,10 +90,13 @@ export function damHistory(
     open,
     awaited,
     isNursing: isNursing(facts, offspring, today),
+    reproStatus: 'NotApplicable',
+    bredDate: null,
   };
-  const reproStatus = statusOf(history);
-  const latest = reproStatus === 'NotApplicable' ? undefined : awaited[awaited.length - 1];
-  return { ...history, reproStatus, bredDate: latest?.mating.date ?? null };
+  if (endsReproduction(dam.status)) return history;
+  history.reproStatus = statusOf(history);
+  history.bredDate = awaited[awaited.length - 1]?.mating.date ?? null;
+  return history;
 }
 
 export interface MatingEdits {

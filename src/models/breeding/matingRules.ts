@@ -6,7 +6,7 @@ import { checkMatingAge, checkParent } from '@/models/parentRules';
 import { checkRecordDate } from '@/models/recordRules';
 import type { Mating } from '@/models/types';
 
-import { POSSIBLE_GESTATION } from './calendar';
+import { canLeadTo, daysOfDate, daysOfMating } from './calendar';
 import type { DamHistory } from './damHistory';
 
 /** A sire who stays longer is entered again for the next year. */
@@ -22,13 +22,12 @@ function checkLastDate({ date, lastDate }: Mating): Issue | undefined {
   return days < 0 || days > MAX_DAYS_TOGETHER ? { code: 'badLastDay' } : undefined;
 }
 
-function checkAgainstResult({ date, result, resultDate }: Mating): Issue | undefined {
+function checkAgainstResult(mating: Mating): Issue | undefined {
+  const { date, result, resultDate } = mating;
   if (date === null || resultDate === null) return undefined;
-  const days = daysBetween(date, latestDayOf(resultDate));
-  if (days < 0) return { code: 'afterResult', resultDate };
-  return result === 'born' && days < POSSIBLE_GESTATION.min
-    ? { code: 'againstBirth', resultDate }
-    : undefined;
+  if (latestDayOf(resultDate) < date) return { code: 'afterResult', resultDate };
+  const isAgainstBirth = result === 'born' && !canLeadTo(daysOfMating(mating), daysOfDate(resultDate));
+  return isAgainstBirth ? { code: 'againstBirth', resultDate } : undefined;
 }
 
 export function checkMating(mating: Mating, { dam, records, today }: DamHistory, herd: Herd): MatingIssues {

@@ -95,6 +95,7 @@ export const hasLapsed = ({ last }: Days, today: number): boolean => today - las
 
 /** The latest comes last. */
 export function openSpans(matings: readonly Mating[], births: readonly Birth[], today: number): Span[] {
+  if (matings.length === 0) return [];
   const current = afterLosses(spansOf(matings)).filter((span) => !hasLapsed(span, today));
   return afterBirths(current, births).sort((a, b) => a.last - b.last);
 }

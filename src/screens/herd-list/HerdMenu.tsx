@@ -2,20 +2,17 @@ import { useState, type ReactElement } from 'react';
 
 import { DemoDialog } from '@/components/data/DemoDialog';
 import { Menu } from '@/components/ui/Menu';
-import { useBreedingPrefetch } from '@/hooks/useBreedingPrefetch';
 import { useLocale } from '@/hooks/useLocale';
 
 type MenuScreen = 'Breeding' | 'Shearing' | 'Import' | 'Backup' | 'Settings';
 
 export function HerdMenu({ onOpen }: { onOpen(screen: MenuScreen): void }): ReactElement {
   const { t } = useLocale();
-  const prefetchBreeding = useBreedingPrefetch();
   const [isOfferingDemo, setOfferingDemo] = useState(false);
   return (
     <>
       <Menu
         label={t.list.menu}
-        onOpen={prefetchBreeding}
         items={[
           { icon: 'gender-male-female', label: t.mating.listTitle, onPress: () => onOpen('Breeding') },
           { icon: 'content-cut', label: t.shearing.title, onPress: () => onOpen('Shearing') },

@@ -3,6 +3,7 @@ import { groupBy } from '@/models/groups';
 import type { CalendarDay } from '@/models/types';
 
 import { rowOf } from '../rows';
+import { createIndexSql } from '../tableSql';
 import { objectsIn, withFields, type Migration } from './migration';
 
 // Format 2 had a female's status and bred date on her own record too, and a birth on its mating too.
@@ -88,7 +89,11 @@ function typedResult(
 }
 
 export const format3: Migration = {
-  sql: ['DROP INDEX matings_cria'],
+  sql: [
+    'DROP INDEX matings_cria',
+    createIndexSql('matings', 'date', 'date'),
+    createIndexSql('matings', 'noted', 'notedDate'),
+  ],
 
   async upgradeRecords(tables, today) {
     const animals = objectsIn<OldAnimal>(await tables.animals.list());
