@@ -2,7 +2,6 @@ import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
 import { Inter_400Regular } from '@expo-google-fonts/inter/400Regular';
 import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
 import { Lora_600SemiBold } from '@expo-google-fonts/lora/600SemiBold';
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import { randomUUID } from 'expo-crypto';
 import { useFonts } from 'expo-font';
 import { useLocales } from 'expo-localization';
@@ -20,6 +19,7 @@ import { SessionGate } from '@/navigation/SessionGate';
 import { database } from '@/platform/database';
 import { eraseMarker } from '@/platform/eraseMarker';
 import { files } from '@/platform/files';
+import { keyValues } from '@/platform/keyValues';
 import { safetyCopies } from '@/platform/safetyCopies';
 import { setAside } from '@/platform/setAside';
 import { Session } from '@/storage/session';
@@ -40,7 +40,7 @@ export function App(): ReactElement | null {
         database,
         setAside,
         safetyCopies,
-        keyValues: AsyncStorage,
+        keyValues,
         files,
         eraseMarker,
         createId: randomUUID,

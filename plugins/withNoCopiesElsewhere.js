@@ -1,13 +1,33 @@
-// Keeps the herd book on the phone: no network in Android releases, and no iCloud backup of the database.
+// Keeps the herd book on the phone: on Android no network in releases and no transfer, on iOS no iCloud backup.
 const { mkdirSync, writeFileSync } = require('node:fs');
-const { join } = require('node:path');
+const { dirname, join } = require('node:path');
 
-const { withAppDelegate, withDangerousMod } = require('expo/config-plugins');
+const {
+  AndroidConfig,
+  withAndroidManifest,
+  withAppDelegate,
+  withDangerousMod,
+} = require('expo/config-plugins');
 
 // Only in the release manifest: a debug build loads its JavaScript over the network.
 const RELEASE_MANIFEST = `<manifest xmlns:android="http://schemas.android.com/apk/res/android" xmlns:tools="http://schemas.android.com/tools">
   <uses-permission android:name="android.permission.INTERNET" tools:node="remove"/>
 </manifest>
+`;
+
+// From Android 12 on, allowBackup=false no longer stops a phone-to-phone transfer.
+const EXCLUDE_ALL = ['root', 'file', 'database', 'sharedpref', 'external']
+  .map((domain) => `    <exclude domain="${domain}" path="."/>`)
+  .join('\n');
+const EXTRACTION_RULES = `<?xml version="1.0" encoding="utf-8"?>
+<data-extraction-rules>
+  <cloud-backup>
+${EXCLUDE_ALL}
+  </cloud-backup>
+  <device-transfer>
+${EXCLUDE_ALL}
+  </device-transfer>
+</data-extraction-rules>
 `;
 
 const LAUNCH_START = /didFinishLaunchingWithOptions launchOptions:[^{]*\{\n/;
@@ -20,16 +40,30 @@ const EXCLUDE_FROM_BACKUP = `    var herdFolder = FileManager.default.urls(for: 
 
 `;
 
-function withOfflineRelease(config) {
+function withAndroidFile(config, path, content) {
   return withDangerousMod(config, [
     'android',
     (mod) => {
-      const folder = join(mod.modRequest.platformProjectRoot, 'app/src/release');
-      mkdirSync(folder, { recursive: true });
-      writeFileSync(join(folder, 'AndroidManifest.xml'), RELEASE_MANIFEST);
+      const file = join(mod.modRequest.platformProjectRoot, 'app/src', path);
+      mkdirSync(dirname(file), { recursive: true });
+      writeFileSync(file, content);
       return mod;
     },
   ]);
+}
+
+const withOfflineRelease = (config) =>
+  withAndroidFile(config, 'release/AndroidManifest.xml', RELEASE_MANIFEST);
+
+function withoutTransfer(config) {
+  return withAndroidManifest(
+    withAndroidFile(config, 'main/res/xml/no_copies.xml', EXTRACTION_RULES),
+    (mod) => {
+      const application = AndroidConfig.Manifest.getMainApplicationOrThrow(mod.modResults);
+      application.$['android:dataExtractionRules'] = '@xml/no_copies';
+      return mod;
+    },
+  );
 }
 
 function withoutCloudBackup(config) {
@@ -42,4 +76,4 @@ function withoutCloudBackup(config) {
   });
 }
 
-module.exports = (config) => withoutCloudBackup(withOfflineRelease(config));
+module.exports = (config) => withoutCloudBackup(withoutTransfer(withOfflineRelease(config)));

@@ -33,8 +33,13 @@ beforeAll(() => {
   });
 }, 120_000);
 
-test('Android has cloud backup off', () => {
-  expect(generated('android/app/src/main/AndroidManifest.xml')).toContain('android:allowBackup="false"');
+test('Android has cloud backup and phone-to-phone transfer off', () => {
+  const manifest = generated('android/app/src/main/AndroidManifest.xml');
+  expect(manifest).toContain('android:allowBackup="false"');
+  const [, rules] = /android:dataExtractionRules="@(xml\/\w+)"/.exec(manifest);
+  expect(generated(`android/app/src/main/res/${rules}.xml`)).toMatch(
+    /<device-transfer>[^]*<exclude domain="file"[^]*<exclude domain="database"/,
+  );
 });
 
 test('an Android release removes every permission that the app or a library asks for', () => {

@@ -17,5 +17,7 @@ const { warnings } = await generateSW({
   inlineWorkboxRuntime: true,
   sourcemap: false,
   clientsClaim: true,
+  // A link from a chat comes with a query, and must open offline too.
+  ignoreURLParametersMatching: [/.*/],
 });
 if (warnings.length > 0) throw new Error(warnings.join('\n'));

@@ -6,6 +6,7 @@ import { saveAnimal } from '@/storage/actions/animals';
 import { makeBackup } from '@/storage/actions/backup';
 import { importRows, planWith } from '@/storage/actions/import';
 import { setTodaysScore } from '@/storage/actions/records';
+import { prepareRestore, prepareUndoRestore } from '@/storage/actions/restore';
 import { savePreferences } from '@/storage/actions/settings';
 import { readBackup } from '@/storage/backup/readBackup';
 import { cachedRecords } from '@/storage/historyCache';
@@ -54,8 +55,8 @@ export async function planOf(book, content, answers = {}) {
   return (await book.preview(planWith(sheets, answers))).plan;
 }
 
-export const importText = async (book, content, answers) =>
-  book.run(importRows(await planOf(book, content, answers)));
+export const importText = async (book, content, answers, importId = book.createId()) =>
+  book.run(importRows(await planOf(book, content, answers), importId));
 
 export const csvOf = (prefix, count) =>
   ['ear_tag,breed,sex', ...Array.from({ length: count }, (_, i) => `${prefix}-${i},Suri,F`)].join('\n');
@@ -92,4 +93,12 @@ export async function backUp(book) {
   return bytes;
 }
 
-export const restoreFile = async (session, bytes) => session.restore(await readBackup(bytes));
+export async function restoreFile(session, bytes) {
+  const backup = await readBackup(bytes);
+  return session.restore((await session.phase.book?.preview(prepareRestore(backup))) ?? { backup });
+}
+
+export async function undoRestore(session) {
+  const prepared = await session.phase.book.preview(prepareUndoRestore);
+  return prepared.kind === 'prepared' ? session.restore(prepared) : prepared;
+}

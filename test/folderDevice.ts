@@ -57,7 +57,7 @@ export function folderDevice(root = freshFolder()) {
     databaseFile: join(database.path, 'herd.db'),
     before: () => {},
     createId: randomUUID,
-    files,
+    files: { ...files, removeOld: async () => {} },
     database: {
       ...database,
       open: step(

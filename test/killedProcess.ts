@@ -3,8 +3,9 @@ import { writeSync } from 'node:fs';
 
 import { makeBackup } from '@/storage/actions/backup';
 import { loadDemo, removeDemo } from '@/storage/actions/demo';
+import { takeBackStored } from '@/storage/undo/storedUndo';
 
-import { add, csvOf, importText, restoreFile, setPreferences } from './bookActions';
+import { add, csvOf, importText, restoreFile, setPreferences, undoRestore } from './bookActions';
 import { launch } from './folderDevice';
 
 async function work() {
@@ -20,7 +21,9 @@ async function work() {
     },
     (book) => setPreferences(book, { farmName: 'Fundo' }),
     () => restoreFile(session, bytes),
-    () => session.undo(),
+    () => undoRestore(session),
+    (book) => importText(book, csvOf('J', 1000)),
+    (book) => book.run(takeBackStored),
     () => session.deleteAll(),
   ];
   for (let done = 0; done < 600; done++) {

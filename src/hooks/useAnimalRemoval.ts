@@ -11,7 +11,7 @@ import { useBookAction, type BookActionRunner } from './useBookAction';
 import { useLocale } from './useLocale';
 import { useToast } from './useToast';
 
-export interface AnimalRemoval extends Pick<BookActionRunner, 'isBusy' | 'error'> {
+export interface AnimalRemoval extends Pick<BookActionRunner, 'isBusy' | 'error' | 'asking'> {
   /** Undefined until the animal's records have been looked at. */
   block: DeletionBlock | null | undefined;
   remove(): void;
@@ -27,7 +27,7 @@ export function useAnimalRemoval(
   const book = useBook();
   const toast = useToast();
   const { t } = useLocale();
-  const { isBusy, error, run } = useBookAction();
+  const { isBusy, error, asking, run } = useBookAction();
   const [block, setBlock] = useState<AnimalRemoval['block']>();
   useEffect(() => {
     void book
@@ -38,6 +38,7 @@ export function useAnimalRemoval(
   return {
     isBusy,
     error,
+    asking,
     block,
     remove: () =>
       run(deleteAnimal(animal.id), () => {

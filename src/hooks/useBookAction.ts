@@ -4,42 +4,42 @@ import type { Locale } from '@/i18n/locale';
 import type { FieldIssues } from '@/models/issues';
 import type { BookAction, Done, Refusal } from '@/storage/actions/action';
 
-import { useBook } from './useBook';
+import { useDoubts, type Asking } from './useDoubts';
 import { useLocale } from './useLocale';
 import { useTask } from './useTask';
 
-type Outcome = Done | Refusal<FieldIssues<string>>;
+type Refused = Refusal<FieldIssues<string>>;
 
 export interface BookActionRunner {
   isBusy: boolean;
   /** Why the last action changed nothing. */
   error: string | null;
-  run(action: BookAction<Outcome>, onDone?: () => void): void;
+  asking: Asking | null;
+  run<Result extends Done>(action: BookAction<Result | Refused>, onDone?: (result: Result) => void): void;
 }
 
 /** Runs an action that has no form to show its issues in. */
 export function useBookAction(): BookActionRunner {
-  const book = useBook();
   const locale = useLocale();
   const { isBusy, run } = useTask();
+  const { asking, runAsking } = useDoubts();
   const [error, setError] = useState<string | null>(null);
   return {
     isBusy,
     error,
+    asking,
     run: (action, onDone) =>
       void run(async () => {
-        const outcome = await book.run(action);
+        const outcome = await runAsking(action);
         setError(errorOf(outcome, locale));
-        if (outcome.kind === 'done') onDone?.();
+        if (outcome.kind === 'done') onDone?.(outcome);
       }),
   };
 }
 
-export function errorOf(outcome: Outcome, locale: Locale): string | null {
-  if (outcome.kind === 'done') return null;
+export function errorOf(outcome: Done | Refused, locale: Locale): string | null {
   if (outcome.kind === 'failed') return locale.failure(outcome);
-  const issues = (
-    outcome.kind === 'doubtful' ? [outcome.doubt.issue] : Object.values(outcome.issues)
-  ).flatMap((issue) => (issue ? locale.issue(issue) : []));
+  if (outcome.kind !== 'invalid') return null;
+  const issues = Object.values(outcome.issues).flatMap((issue) => (issue ? locale.issue(issue) : []));
   return [locale.t.errors.attempt.save, ...issues].join(' ');
 }

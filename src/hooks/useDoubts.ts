@@ -14,6 +14,8 @@ export interface Asking {
 
 export interface DoubtRunner {
   asking: Asking | null;
+  /** Gives no answer if the breeder goes back. */
+  ask(doubt: Doubt): Promise<string | void>;
   /** Runs the action again with each answer. It ends as doubtful only if the breeder goes back. */
   runAsking<Outcome extends { kind: string }>(action: BookAction<Outcome>): Promise<Outcome | Failure>;
 }
@@ -22,6 +24,11 @@ export function useDoubts(): DoubtRunner {
   const book = useBook();
   const [asking, setAsking] = useState<Asking | null>(null);
 
+  const ask = (doubt: Doubt) =>
+    new Promise<string | void>((settle) =>
+      setAsking({ doubt, answer: settle, dismiss: () => settle() }),
+    ).finally(() => setAsking(null));
+
   async function runAsking<Outcome extends { kind: string }>(
     action: BookAction<Outcome>,
     answers: DoubtAnswers = {},
@@ -29,11 +36,8 @@ export function useDoubts(): DoubtRunner {
     const outcome = await book.run(withAnswers(action, answers));
     if (outcome.kind !== 'doubtful') return outcome;
     const { doubt } = outcome as Outcome & Doubtful;
-    const value = await new Promise<string | void>((settle) =>
-      setAsking({ doubt, answer: settle, dismiss: () => settle() }),
-    );
-    setAsking(null);
+    const value = await ask(doubt);
     return value ? runAsking(action, { ...answers, [doubt.key]: value }) : outcome;
   }
-  return { asking, runAsking };
+  return { asking, ask, runAsking };
 }

@@ -1,15 +1,20 @@
 import { useMemo, useState } from 'react';
 
+import { currentDay } from '@/models/dates';
+import { YES } from '@/models/doubts';
 import { FIBER_MEASURES, type FiberMeasure } from '@/models/enums';
 import type { Failure } from '@/models/failure';
 import type { FieldIssues, Issue } from '@/models/issues';
 import { recordOf } from '@/models/recordOf';
 import { parseMeasure } from '@/models/recordRules';
-import type { FiberRecord } from '@/models/types';
+import type { CalendarDay, FiberRecord } from '@/models/types';
 import { matchTag, type TagMatch } from '@/selectors/search';
 import { saveFiberRecord } from '@/storage/actions/records';
+import { isSameRecord, undoable } from '@/storage/undo/inverse';
 
 import { useBook, useHerd, useSettings } from './useBook';
+import { useDoubts, type Asking } from './useDoubts';
+import type { FleeceUndo } from './useFleeceUndo';
 import type { Shearing } from './useShearingDay';
 import { useTask } from './useTask';
 
@@ -20,39 +25,47 @@ export interface FleeceEntry extends TagMatch {
   bind(field: EntryField): { value: string; issue?: Issue; onChange(text: string): void };
   /** That animal's fleece of this season, if it has one. */
   shorn: FiberRecord | undefined;
+  /** The last entry, for as long as it stands. */
+  saved: FiberRecord | undefined;
   hasText: boolean;
   failure: Failure | null;
-
-  /** Saving would replace a figure or shear the animal twice, and waits for an answer. */
-  isAsking: boolean;
+  asking: Asking | null;
   save(): void;
-  replace(): void;
-  keep(): void;
 }
 
-export function useFleeceEntry(shearing: Shearing, onSaved: () => void): FleeceEntry {
+export function useFleeceEntry(shearing: Shearing, { enter }: FleeceUndo, onSaved: () => void): FleeceEntry {
   const book = useBook();
   const herd = useHerd();
   const { fleeceUnit } = useSettings();
   const { run } = useTask();
+  const { asking, ask, runAsking } = useDoubts();
   const [draft, setDraft] = useState(BLANK);
   const [issues, setIssues] = useState<FieldIssues<EntryField>>({});
   const [failure, setFailure] = useState<Failure | null>(null);
-  const [isAsking, setAsking] = useState(false);
+  const [saved, setSaved] = useState<FiberRecord>();
   const { animal, offers } = useMemo(() => matchTag(herd.members, draft.tag), [herd, draft.tag]);
-  const shorn = animal && shearing.fleeceOf(animal.id);
 
   function tagIssue(): Issue | undefined {
     if (draft.tag.trim() === '') return { code: 'required' };
     return animal ? undefined : { code: offers.length > 0 ? 'tagAmbiguous' : 'tagUnknown' };
   }
 
-  async function save(canReplace: boolean): Promise<void> {
+  async function settleDay(): Promise<CalendarDay | null> {
+    const today = currentDay();
+    const doubt = shearing.newDayDoubt(today);
+    if (!doubt) return shearing.day;
+    const answer = await ask(doubt);
+    if (!answer) return null;
+    const day = answer === YES ? today : shearing.day;
+    shearing.setDay(day);
+    return day;
+  }
+
+  async function save(): Promise<void> {
     const typed: Partial<Record<FiberMeasure, string>> = draft;
     const measures = recordOf(FIBER_MEASURES, (measure) =>
       parseMeasure(typed[measure] ?? '', measure, fleeceUnit),
     );
-    setAsking(false);
     setFailure(null);
     if (!animal || measures.fleeceWeightKg === null) {
       return setIssues({
@@ -60,23 +73,14 @@ export function useFleeceEntry(shearing: Shearing, onSaved: () => void): FleeceE
         fleeceWeightKg: measures.fleeceWeightKg === null ? { code: 'required' } : undefined,
       });
     }
-    const action = saveFiberRecord(
-      { id: book.createId(), animalId: animal.id, shearDate: shearing.day ?? '', ...measures },
-      { canReplace },
-    );
-    const outcome = await (shorn && !canReplace ? book.preview(action) : book.run(action));
-    if (outcome.kind === 'failed') return setFailure(outcome);
-    if (
-      outcome.kind === 'invalid' &&
-      Object.values(outcome.issues).some((issue) => issue && issue.code !== 'measureTaken')
-    ) {
-      const shown = recordOf(FIBER_MEASURES, (measure) =>
-        outcome.issues[measure]?.code === 'measureTaken' ? undefined : outcome.issues[measure],
-      );
-      return setIssues({ ...shown, tag: outcome.issues.shearDate });
-    }
-    if (outcome.kind !== 'done' || (shorn && !canReplace)) return setAsking(true);
-    shearing.add(outcome.change!.fiberRecords!.save![0]);
+    const shearDate = await settleDay();
+    if (!shearDate) return;
+    const action = saveFiberRecord({ id: book.createId(), animalId: animal.id, shearDate, ...measures });
+    const outcome = await enter(() => runAsking(undoable(action)));
+    if (outcome.kind === 'failed') setFailure(outcome);
+    if (outcome.kind === 'invalid') setIssues({ ...outcome.issues, tag: outcome.issues.shearDate });
+    if (outcome.kind !== 'done') return;
+    setSaved(outcome.change!.fiberRecords!.save![0]);
     setDraft(BLANK);
     setIssues({});
     onSaved();
@@ -93,12 +97,11 @@ export function useFleeceEntry(shearing: Shearing, onSaved: () => void): FleeceE
     }),
     animal,
     offers,
-    shorn,
+    shorn: animal && shearing.fleeceOf(animal.id),
+    saved: saved && shearing.fleeces.find((record) => isSameRecord(record, saved)),
     hasText: Object.values(draft).some(Boolean),
     failure,
-    isAsking,
-    save: () => shearing.isReady && void run(() => save(false)),
-    replace: () => void run(() => save(true)),
-    keep: () => setAsking(false),
+    asking,
+    save: () => shearing.isReady && void run(save),
   };
 }

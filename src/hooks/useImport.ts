@@ -10,7 +10,7 @@ import { pickFile } from '@/platform/filePicker';
 import { importRows, planWith } from '@/storage/actions/import';
 
 import { nextPaint } from './nextPaint';
-import { useBook } from './useBook';
+import { useBook, useBookState } from './useBook';
 import { useLocale } from './useLocale';
 import { useTask } from './useTask';
 
@@ -24,6 +24,8 @@ export interface Import {
   /** The step in progress. */
   step: 'reading' | 'checking' | 'saving' | null;
   message: { text: string; isError: boolean } | null;
+  /** A sheet of this file has changed the book. */
+  isUndoable: boolean;
   pick(): void;
   /** Present only after a file has failed as UTF-8. */
   readAsWindows?: () => void;
@@ -41,6 +43,7 @@ export function useImport(): Import {
   const [step, setStep] = useState<Import['step']>(null);
   const [message, setMessage] = useState<Import['message']>(null);
   const [undecoded, setUndecoded] = useState<PickedFile | null>(null);
+  const [importId, setImportId] = useState('');
 
   function refuse(text: string, isError = true): void {
     setStage({ kind: 'start' });
@@ -62,6 +65,7 @@ export function useImport(): Import {
 
   async function read(file: PickedFile, encoding: Encoding): Promise<void> {
     await begin('checking');
+    setImportId(book.createId());
     const sheets = await readImportFile(file.bytes, encoding, book.state.settings.currency);
     if (!('code' in sheets)) return preview(sheets, {}, file.name);
     if (sheets.code !== 'notUtf8') return refuse(locale.refusal(sheets));
@@ -91,7 +95,7 @@ export function useImport(): Import {
   async function commit(): Promise<void> {
     if (stage.kind !== 'preview') return;
     await begin('saving');
-    const result = await book.run(importRows(stage.plan));
+    const result = await book.run(importRows(stage.plan, importId));
     if (result.kind === 'done') setStage({ ...stage, kind: 'summary', plan: result.plan });
     else setMessage({ text: locale.failure(result), isError: true });
   }
@@ -102,6 +106,7 @@ export function useImport(): Import {
     stage,
     step: isBusy ? step : null,
     message,
+    isUndoable: useBookState((state) => state.status.undo?.id) === importId,
     pick: () => start(pick),
     readAsWindows: undecoded ? () => start(() => read(undecoded, 'windows-1252')) : undefined,
     answer: (id, value) => start(() => answer(id, value)),

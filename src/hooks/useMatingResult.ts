@@ -4,29 +4,25 @@ import { animalLabel } from '@/models/earTag';
 import type { MatingResult } from '@/models/enums';
 import type { Animal, Mating } from '@/models/types';
 import { setResult } from '@/storage/actions/matings';
+import { undoable } from '@/storage/undo/inverse';
 
 import { useBook } from './useBook';
 import { useLocale } from './useLocale';
 import { useToast } from './useToast';
+import { useUndoOffer } from './useUndoOffer';
 
 /** Sets a mating's result in one tap, and offers to undo it. */
 export function useMatingResult(): (dam: Animal, mating: Mating, result: MatingResult) => void {
   const book = useBook();
   const toast = useToast();
   const locale = useLocale();
+  const offerUndo = useUndoOffer();
   return useCallback(
-    (dam, mating, result) => {
-      const { t } = locale;
-      void book.run(setResult(mating, result)).then((outcome) => {
-        if (outcome.kind === 'failed') return toast(locale.failure(outcome));
-        const undo = () =>
-          book.run(outcome.undo).then((undone) => undone.kind === 'failed' && toast(locale.failure(undone)));
-        toast(`${animalLabel(dam)}: ${t.matingFate[result]}`, {
-          label: t.action.undo,
-          onPress: () => void undo(),
-        });
-      });
+    async (dam, mating, result) => {
+      const outcome = await book.run(undoable(setResult(mating, result)));
+      if (outcome.kind === 'failed') toast(locale.failure(outcome));
+      else offerUndo(`${animalLabel(dam)}: ${locale.t.matingFate[result]}`, outcome.undo);
     },
-    [book, toast, locale],
+    [book, toast, locale, offerUndo],
   );
 }

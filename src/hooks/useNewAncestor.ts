@@ -24,8 +24,7 @@ export interface AncestorTarget {
   typed?: string;
   /** Those that the same form has added and not stored yet. */
   others?: readonly NewAncestor[];
-  /** Stores it at once. Without this it is only checked, and left to the form. */
-  store?(ancestor: NewAncestor): FormAction<AnimalIssues>;
+  /** It has been checked, and is stored with its offspring. */
   onAdded(ancestor: NewAncestor): void;
 }
 
@@ -35,7 +34,6 @@ export function useNewAncestor({
   breed,
   typed = '',
   others = [],
-  store,
   onAdded,
 }: AncestorTarget): Form<AncestorDraft, keyof AnimalInput> {
   const { currency } = useSettings();
@@ -69,7 +67,7 @@ export function useNewAncestor({
   const isTag = /\d/.test(typed) && !checkEarTag(typed);
   return useDraft<AncestorDraft, keyof AnimalInput>(
     () => ({ earTag: isTag ? typed : '', name: isTag ? '' : typed, breed }),
-    (draft) => (store ?? check)(ancestorOf(draft)),
+    (draft) => check(ancestorOf(draft)),
     (draft) => onAdded(ancestorOf(draft)),
   );
 }

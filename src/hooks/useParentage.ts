@@ -37,7 +37,7 @@ export interface Parentage {
 export function saveWithParents(
   id: string,
   input: AnimalInput,
-  { isSireChosen, newAncestors }: ParentsDraft,
+  { isSireChosen, newAncestors }: Pick<ParentsDraft, 'isSireChosen' | 'newAncestors'>,
 ): FormAction<AnimalIssues> {
   return inSequence(
     ...newAncestors.map((ancestor) => saveAnimal(ancestor.id, ancestor)),

@@ -8,7 +8,7 @@ export { isBeyondRetry, type Phase };
 
 export const SessionContext = createContext<Session | null>(null);
 
-export interface SessionControl extends Pick<Session, 'restore' | 'undo'> {
+export interface SessionControl extends Pick<Session, 'restore'> {
   phase: Phase;
   retry(): void;
   deleteAll(): void;
@@ -20,7 +20,6 @@ export function useSession(): SessionControl {
     phase: useStore(session.store),
     retry: () => void session.start(),
     deleteAll: () => void session.deleteAll(),
-    restore: (backup) => session.restore(backup),
-    undo: () => session.undo(),
+    restore: (replacement) => session.restore(replacement),
   };
 }

@@ -46,7 +46,7 @@ export function createLocale(phoneTag: string, { regionCode, decimalSeparator }:
   const issues = { ...t.issues, ...t.csvIssues.cell };
 
   function word<Details, Code extends keyof Details>(table: Wording<Details>, coded: { code: Code }): string {
-    return table[coded.code](coded as Details[Code], { day: format.birth, number: format.number, color });
+    return table[coded.code](coded as Details[Code], { ...format, day: format.birth, color });
   }
 
   return {

@@ -1,9 +1,11 @@
+import type { FleeceUnit } from '@/models/enums';
 import type { BirthDate } from '@/models/types';
 
 /** How the phone's locale writes a value. */
 interface Show {
   day(date: BirthDate): string;
   number(value: number): string;
+  weight(value: number, unit: FleeceUnit): string;
   color(stored: string): string;
 }
 

@@ -85,7 +85,7 @@ export function checkAnimal(
     stored && unchangedInput(stored),
   );
   const namesake = input.earTag === stored?.earTag ? stored : herd.withTag(input.earTag);
-  if (namesake && namesake.id !== id) issues.earTag = { code: 'tagUsed' };
+  if (namesake && namesake.id !== id) issues.earTag = { code: 'tagUsed', animal: animalLabel(namesake) };
   if (stored && (input.sex !== stored.sex || input.birthDate !== stored.birthDate)) {
     const offspring = herd.offspringOf(id);
     issues.sex ??= checkSexChange(stored, input.sex, offspring, commitments);

@@ -1,4 +1,4 @@
-import type { ParentRole, Sex } from './enums';
+import type { FleeceUnit, ParentRole, Sex } from './enums';
 import type { BirthDate, CalendarDay } from './types';
 
 export type NoDetails = object;
@@ -28,7 +28,7 @@ export interface IssueDetails {
   tooLong: { max: number };
   tagCharacters: NoDetails;
   tagOnlyHyphens: NoDetails;
-  tagUsed: NoDetails;
+  tagUsed: { animal: string };
   tagUnknown: NoDetails;
   tagAmbiguous: NoDetails;
   notADate: NoDetails;
@@ -41,7 +41,6 @@ export interface IssueDetails {
   badScore: NoDetails;
   outOfRange: Range;
   noMeasure: NoDetails;
-  measureTaken: NoDetails;
   matingRepeated: NoDetails;
   afterResult: { resultDate: BirthDate };
   againstBirth: { resultDate: BirthDate };
@@ -62,6 +61,14 @@ export interface IssueDetails {
   pregnantSinceBirth: { date: CalendarDay };
   earlyStillbirth: { date: CalendarDay };
   stillbirthTooClose: { date: BirthDate };
+  bornAfterDeath: { child: string; parent: string; date: CalendarDay };
+  ancestorTooYoung: { ancestor: string; descendant: string };
+  replacesWeight: { weight: number; unit: FleeceUnit };
+  replacesMeasures: NoDetails;
+  shornNearby: { weight: number; unit: FleeceUnit; date: CalendarDay };
+  shornAfterLeaving: { date: CalendarDay | null };
+  weightOfNothing: NoDetails;
+  newDay: { today: CalendarDay; chosen: CalendarDay };
   sireAgainstMatings: NoDetails;
   bornAfterNextMating: { date: CalendarDay };
   parentUnderAge: { parent: string };

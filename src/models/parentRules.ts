@@ -6,7 +6,7 @@ import type { Issue } from './issues';
 import type { Animal, AnimalFields, BirthDate, CalendarDay } from './types';
 
 const MIN_MATING_AGE_MONTHS = 10;
-const MIN_PARENT_AGE_MONTHS = 12;
+export const MIN_PARENT_AGE_MONTHS = 12;
 const MIN_MONTHS_BETWEEN_BIRTHS = 10;
 
 export const PARENT_SEX: Record<ParentRole, Sex> = { sire: 'M', dam: 'F' };

@@ -1,10 +1,13 @@
-import { checkPastDay } from './dates';
+import { checkPastDay, daysBetween } from './dates';
 import { CONDITION_SCORES, FIBER_MEASURES, type FiberMeasure, type FleeceUnit } from './enums';
 import { checkRange, type FieldIssues, type Issue, type Range } from './issues';
 import { parseDecimal } from './numbers';
 import { recordOf } from './recordOf';
 import type { Animal, CalendarDay, ConditionEntry, FiberMeasures, FiberRecord } from './types';
 import { KG_IN, toKg, WEIGHT_DECIMALS } from './units';
+
+/** A shearing can run over several days, and no alpaca is shorn twice in this many. */
+export const SHEARING_SEASON_DAYS = 90;
 
 export const FIBER_RANGES: Record<FiberMeasure, Range> = {
   fleeceWeightKg: { min: 0, max: 10, decimals: 3 },
@@ -63,6 +66,31 @@ export function checkFiberRecord(
   if (FIBER_MEASURES.every((measure) => record[measure] === null))
     issues.fleeceWeightKg = { code: 'noMeasure' };
   return issues;
+}
+
+/** About the figures and the date that this record brings, compared with what was stored. */
+export function warnOfFleece(
+  record: FiberInput,
+  stored: FiberRecord | undefined,
+  { status, leftDate }: Animal,
+): Issue[] {
+  const hasLeft =
+    status !== 'Active' && record.shearDate > (leftDate ?? '') && record.shearDate !== stored?.shearDate;
+  const weighsNothing = record.fleeceWeightKg === 0 && stored?.fleeceWeightKg !== 0;
+  return [
+    ...(hasLeft ? [{ code: 'shornAfterLeaving', date: leftDate } as const] : []),
+    ...(weighsNothing ? [{ code: 'weightOfNothing' } as const] : []),
+  ];
+}
+
+/** The weighed fleece that is nearest to this day, before or after it, within the season. */
+export function fleeceOfSeason(records: readonly FiberRecord[], day: CalendarDay): FiberRecord | undefined {
+  const gap = ({ shearDate }: FiberRecord) => Math.abs(daysBetween(shearDate, day));
+  return records
+    .filter(
+      (record) => record.fleeceWeightKg !== null && !record.isDemo && gap(record) <= SHEARING_SEASON_DAYS,
+    )
+    .sort((a, b) => gap(a) - gap(b))[0];
 }
 
 /** The measures that would take the place of a different one. */

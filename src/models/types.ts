@@ -5,6 +5,7 @@ import type {
   FiberMeasure,
   FleeceUnit,
   MatingResult,
+  ParentRole,
   ReproStatus,
   Sex,
   Status,
@@ -117,6 +118,33 @@ export type RecordCounts = Record<CollectionName, number>;
 
 /** Records under the id of each animal that they name, in the order first saved. */
 export type ByAnimal<Item> = ReadonlyMap<string, readonly Item[]>;
+
+/** What one book has that another lacks. */
+export interface Lacking {
+  /** With all their records. */
+  animals: Animal[];
+  /** In both, with other details. */
+  edited: Animal[];
+  /** Of the animals that are in both. */
+  records: number;
+}
+
+/** What ties one of the breeder's own animals to a demo animal. */
+export interface DemoLink {
+  id: string;
+  kind: ParentRole | 'mating' | 'plan';
+  animal: Animal;
+  demo: Animal;
+}
+
+export interface DemoLosses {
+  animals: number;
+  /** Those that she entered for demo animals. */
+  ownRecords: number;
+  /** Those of a demo animal that she has made her own. */
+  inventedRecords: number;
+  links: DemoLink[];
+}
 
 export interface Preferences {
   farmName: string | null;

@@ -1,7 +1,9 @@
-const KEY = 'alpaca-herd-records/delete-all-pending';
+import { siteFolder } from './siteFolder.web';
+
+const marker = siteFolder('delete-all-pending');
 
 export const eraseMarker = {
-  create: async (): Promise<void> => localStorage.setItem(KEY, ''),
-  destroy: async (): Promise<void> => localStorage.removeItem(KEY),
-  exists: async (): Promise<boolean> => localStorage.getItem(KEY) !== null,
+  create: async (): Promise<void> => void (await marker.create()),
+  destroy: marker.remove,
+  exists: marker.exists,
 };

@@ -5,6 +5,9 @@ const OUTBOX = 'Outbox';
 /** expo-document-picker and expo-print choose the other two names. */
 const CACHE_FOLDERS = [OUTBOX, 'DocumentPicker', 'Print'];
 
+/** Android often ends the app behind a share sheet, and Bluetooth may still be sending when it starts again. */
+const IN_USE_MS = 10 * 60 * 1000;
+
 let eraseCount = 0;
 
 /** For work that ends in a file: tells whether Delete all has run since this call. */
@@ -41,6 +44,13 @@ export const files = {
     eraseCount++;
     // An entry that won't go must not shield the others; `exists` tells whether any is left.
     await Promise.allSettled([...cacheFolders(), ...inboxContents()].map(async (entry) => entry.delete()));
+  },
+  /** They may hold animals that have since been deleted. */
+  async removeOld(): Promise<void> {
+    const entries = [...cacheFolders().flatMap((folder) => folder.list()), ...inboxContents()];
+    const isOld = (entry: Directory | File) =>
+      Math.abs(Date.now() - (entry.info().modificationTime ?? 0)) > IN_USE_MS;
+    await Promise.allSettled(entries.map(async (entry) => isOld(entry) && entry.delete()));
   },
   exists: async (): Promise<boolean> =>
     cacheFolders().some((folder) => folder.list().length > 0) || inboxContents().length > 0,

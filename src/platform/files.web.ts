@@ -10,5 +10,6 @@ export const files = {
     releases.forEach((release) => release());
     releases.clear();
   },
+  async removeOld(): Promise<void> {},
   exists: async (): Promise<boolean> => releases.size > 0,
 };

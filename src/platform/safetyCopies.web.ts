@@ -3,11 +3,7 @@ import { siteFolder } from './siteFolder.web';
 const folder = siteFolder('safety-copies');
 
 export const safetyCopies = {
-  async write(name: string, bytes: Uint8Array): Promise<void> {
-    const file = await (await (await folder.create()).getFileHandle(name, { create: true })).createWritable();
-    await file.write(bytes as BufferSource);
-    await file.close();
-  },
+  write: folder.write,
   async read(name: string): Promise<Uint8Array> {
     const file = await (await (await folder.create()).getFileHandle(name)).getFile();
     return new Uint8Array(await file.arrayBuffer());

@@ -3,14 +3,18 @@ type Handle = FileSystemFileHandle & { move(folder: FileSystemDirectoryHandle, n
 
 export interface SiteFolder {
   create(): Promise<FileSystemDirectoryHandle>;
+  exists(): Promise<boolean>;
   /** Empty if the folder is absent. */
   list(): Promise<Handle[]>;
+  /** Whole or not at all, though a new file is empty until then. */
+  write(name: string, content: string | Uint8Array): Promise<void>;
   remove(): Promise<void>;
 }
 
-/** A folder in the site's private file system. */
+/** A folder in the site's private file system. Unlike `localStorage`, what it has acknowledged outlives a kill. */
 export function siteFolder(name: string): SiteFolder {
   const root = () => navigator.storage.getDirectory();
+  const create = async () => (await root()).getDirectoryHandle(name, { create: true });
 
   // Creating the folder just to look in it would fail on a full disk.
   async function find(): Promise<FileSystemDirectoryHandle | undefined> {
@@ -20,12 +24,18 @@ export function siteFolder(name: string): SiteFolder {
   }
 
   return {
-    create: async () => (await root()).getDirectoryHandle(name, { create: true }),
+    create,
+    exists: async () => (await find()) !== undefined,
     async list() {
       const found: Handle[] = [];
       for await (const entry of (await find())?.values() ?? [])
         if (entry.kind === 'file') found.push(entry as Handle);
       return found;
+    },
+    async write(fileName, content) {
+      const file = await (await (await create()).getFileHandle(fileName, { create: true })).createWritable();
+      await file.write(content as string | BufferSource);
+      await file.close();
     },
     async remove() {
       if (await find()) await (await root()).removeEntry(name, { recursive: true });

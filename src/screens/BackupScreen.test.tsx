@@ -1,8 +1,8 @@
-import { writeFileSync } from 'node:fs';
+import { utimesSync, writeFileSync } from 'node:fs';
 
 import { Platform } from 'react-native';
 
-import { bytesIn } from '@test/folderDevice';
+import { bytesIn, filesIn } from '@test/folderDevice';
 import {
   addAnimal,
   importCsv,
@@ -14,6 +14,7 @@ import {
   start,
   tap,
   type,
+  waitFor,
 } from '@test/phone/drive';
 
 import { currentDay } from '@/models/dates';
@@ -22,12 +23,32 @@ import { readBackup } from '@/storage/backup/readBackup';
 async function saveBackup() {
   await menu('Backup');
   await tap('Save backup');
-  await sees(/was made/);
+  await tap('Yes, it was sent');
+  await sees('Backup saved.');
   await tap('Back');
   return Buffer.from(phone.shared.at(-1).bytes);
 }
 
-test('a restore warns of newer changes, and can be undone after a restart', async () => {
+test('a shared backup counts only once it was sent, and its cached file goes at a later start', async () => {
+  await start();
+  await menu('Backup');
+  await tap('Save backup');
+  await tap('No');
+  await sees(/No backup was counted/);
+  await tap('Save backup');
+  await sees('Was the backup sent?');
+  await restart();
+  await menu('Backup');
+  await sees('No backup has been made.');
+
+  const cached = () => filesIn(`${phone.root}/Caches`);
+  const anHourAgo = new Date(Date.now() - 36e5);
+  utimesSync(`${phone.root}/Caches/${cached()[0]}`, anHourAgo, anHourAgo);
+  await restart();
+  await waitFor(() => expect(cached()).toEqual([]));
+});
+
+test('a restore names what the file lacks, and can be undone after a restart', async () => {
   await start();
   await importCsv('ear_tag,breed,sex\nA-1,Suri,F');
   await tap('Done');
@@ -39,7 +60,7 @@ test('a restore warns of newer changes, and can be undone after a restart', asyn
   await sees('1 change since.');
   phone.toPick = bytes;
   await tap('Restore backup');
-  await sees('This phone has changes that the backup does not hold.');
+  await sees('1 animal and its records are not in this backup: A-2.');
   await sees('2 animals');
   await tap('Restore');
   await sees('Backup restored');
@@ -49,10 +70,10 @@ test('a restore warns of newer changes, and can be undone after a restart', asyn
   await restart();
   await menu('Backup');
   await tap('Restore backup');
-  await sees(/before your last restore have 1 change in no backup/);
+  await sees(/are only in the safety copy: A-2\. This restore replaces/);
   await tap('Cancel');
   await tap('Undo restore');
-  await sees('You will lose 1 change made since then.');
+  await sees('1 animal and its records are not in the safety copy: A-3.');
   await tap('Undo');
   await sees('A-2');
   expect(screen.queryByText('A-3')).toBeNull();
@@ -130,4 +151,10 @@ test('only Android saves to a folder, and counts that as a backup once it reads 
   await sees(/was saved and read back/);
   await sees('No changes since.');
   expect(await readBackup([...phone.ownFiles.values()][0])).toMatchObject({ unreadable: 0 });
+  await tap('Save to a folder');
+  await sees(/ \(1\)\.zip was saved/);
+  phone.cardSpace = 50;
+  phone.failAt(/delete own/);
+  await tap('Save to a folder');
+  await sees(/storage did not respond/);
 });

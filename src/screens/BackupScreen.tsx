@@ -3,7 +3,8 @@ import { View } from 'react-native';
 
 import { BackupProgress } from '@/components/data/BackupProgress';
 import { RestoreButton } from '@/components/data/RestoreButton';
-import { UndoButton } from '@/components/data/UndoButton';
+import { SafetyCopyCard } from '@/components/data/SafetyCopyCard';
+import { UndoImportButton } from '@/components/data/UndoImportButton';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
@@ -54,9 +55,10 @@ export function BackupScreen({ navigation }: ScreenProps<'Backup'>): ReactElemen
         </Card>
         <Card title={backup.bringBackTitle}>
           <AppText>{backup.bringBack}</AppText>
-          <RestoreButton />
-          <UndoButton />
+          <RestoreButton source="file" />
+          <UndoImportButton />
         </Card>
+        <SafetyCopyCard />
         <Card title={t.workbook.title}>
           <AppText>{t.workbook.about}</AppText>
           <Button

@@ -16,13 +16,14 @@ export function BookClosedScreen({ phase }: { phase: Exclude<Phase, { kind: 'ope
   const retryButton = <Button variant="primary" icon="refresh" label={t.action.retry} onPress={retry} />;
 
   if (phase.kind === 'blocked') {
+    const detail = phase.reason === 'unexpected' ? t.errors.technical(phase.detail ?? '') : '';
     return (
       <MessagePage title={t.errors.title} text={t.errors.reason[phase.reason]}>
-        {phase.reason === 'unexpected' && <Notice tone="muted" text={phase.detail ?? ''} />}
+        {detail !== '' && <Notice tone="muted" text={detail} />}
         {retryButton}
         {isBeyondRetry(phase.reason) && (
           <>
-            <RestoreButton />
+            <RestoreButton source="file" />
             <DeleteAllButton />
           </>
         )}

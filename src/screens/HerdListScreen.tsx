@@ -18,6 +18,7 @@ import { EmptyHerd } from './herd-list/EmptyHerd';
 import { HerdMenu } from './herd-list/HerdMenu';
 import { HerdRow } from './herd-list/HerdRow';
 import { ListControls } from './herd-list/ListControls';
+import { UpdateOffer } from './herd-list/UpdateOffer';
 import type { ScreenProps } from './screenProps';
 
 export function HerdListScreen({ navigation }: ScreenProps<'HerdList'>): ReactElement {
@@ -43,6 +44,7 @@ export function HerdListScreen({ navigation }: ScreenProps<'HerdList'>): ReactEl
       )}
       <ClockNotice />
       {list.hasDamagedSettings && <Notice tone="caution" text={t.errors.damagedSettings} />}
+      <UpdateOffer />
     </>
   );
 

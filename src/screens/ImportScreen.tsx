@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { UndoButton } from '@/components/data/UndoButton';
+import { UndoImportButton } from '@/components/data/UndoImportButton';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
@@ -18,12 +18,12 @@ import type { ScreenProps } from './screenProps';
 
 export function ImportScreen({ navigation }: ScreenProps<'Import'>): ReactElement {
   const { t } = useLocale();
-  const { stage, step, message, pick, readAsWindows, answer, commit } = useImport();
+  const { stage, step, message, isUndoable, pick, readAsWindows, answer, commit } = useImport();
   const { downloadTemplate, downloadErrors } = useImportDownloads();
   const isBusy = step !== null;
   const status = (
     <>
-      {message && <Notice tone={message.isError ? 'error' : 'muted'} text={message.text} />}
+      {message && <Notice scrollsIntoView tone={message.isError ? 'error' : 'muted'} text={message.text} />}
       {step && <Working label={t.csv.step[step]} />}
     </>
   );
@@ -46,6 +46,7 @@ export function ImportScreen({ navigation }: ScreenProps<'Import'>): ReactElemen
           {readAsWindows && <Button variant="primary" label={t.csv.readAsWindows} onPress={readAsWindows} />}
           {pickButton}
           <Button icon="download" label={t.csv.downloadTemplate} onPress={downloadTemplate} />
+          <UndoImportButton onUndone={navigation.popToTop} />
           <ImportHelp />
         </PageScrollView>
       </Page>
@@ -80,7 +81,7 @@ export function ImportScreen({ navigation }: ScreenProps<'Import'>): ReactElemen
         {!isPreview && nextSheet && (
           <Button label={t.csv.nextSheet(nextSheet)} onPress={() => answer(SHEET, nextSheet)} />
         )}
-        {!isPreview && writes && <UndoButton />}
+        {!isPreview && isUndoable && <UndoImportButton onUndone={navigation.popToTop} />}
         {pickButton}
       </PlanList>
     </Page>

@@ -2,10 +2,15 @@ import { useRef, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { AnimalGone } from '@/components/animal/AnimalGone';
+import { ParentPicker } from '@/components/animal/ParentPicker';
+import { DoubtDialog } from '@/components/form/DoubtDialog';
 import { AppText } from '@/components/ui/AppText';
+import { Notice } from '@/components/ui/Notice';
 import { Page } from '@/components/ui/Page';
 import { useAncestorTree } from '@/hooks/useAncestorTree';
 import { useLocale } from '@/hooks/useLocale';
+import { useMissingParent } from '@/hooks/useMissingParent';
+import type { Animal } from '@/models/types';
 import { knownAncestors, type TreeNode } from '@/selectors/ancestorTree';
 import { space } from '@/theme';
 
@@ -22,6 +27,7 @@ export function PedigreeScreen({ navigation, route }: ScreenProps<'Pedigree'>): 
   const tree = useAncestorTree(route.params.animalId);
   const scroller = useRef<ScrollView>(null);
   const earlierTop = useRef(0);
+  const { gap, asking, error, open, close, fill } = useMissingParent();
   if (!tree) return <AnimalGone onBack={navigation.goBack} />;
 
   const ancestors = knownAncestors(tree.parents);
@@ -30,25 +36,39 @@ export function PedigreeScreen({ navigation, route }: ScreenProps<'Pedigree'>): 
       animal ? { animal, parents, relation: t.pedigree.grandparent[parent.role][role] } : [],
     ),
   );
-  const box = ({ animal }: TreeNode, relation: string, spokenRelation = relation) => (
+  const box = (
+    { animal, role }: TreeNode,
+    child: Animal | undefined,
+    relation: string,
+    spokenRelation = relation,
+  ) => (
     <AncestorBox
       animal={animal}
       relation={relation}
       spokenRelation={spokenRelation}
       places={ancestors.filter((ancestor) => ancestor === animal).length}
       onOpen={(animalId) => navigation.push('AnimalDetail', { animalId })}
+      onAdd={child && (() => open(child, role))}
     />
   );
 
   return (
-    <Page title={t.pedigree.title} onBack={navigation.goBack}>
+    <Page
+      title={t.pedigree.title}
+      onBack={navigation.goBack}
+      footer={error && <Notice tone="error" text={error} />}
+    >
       <ScrollView ref={scroller} contentContainerStyle={styles.page}>
         <Descendant animal={tree.subject} />
         <TwoGenerations
           generation={1}
           parents={tree.parents}
           renderBox={(node, child) =>
-            box(node, child ? t.pedigree.grandparent[child.role][node.role] : t.field[node.role])
+            box(
+              node,
+              child ? child.animal : tree.subject,
+              child ? t.pedigree.grandparent[child.role][node.role] : t.field[node.role],
+            )
           }
         />
         {grandparents.length > 0 && (
@@ -72,13 +92,28 @@ export function PedigreeScreen({ navigation, route }: ScreenProps<'Pedigree'>): 
                 parents={parents}
                 renderBox={(node, child) => {
                   const childTag = child ? (child.animal?.earTag ?? t.unknown) : animal.earTag;
-                  return box(node, t.field[node.role], t.pedigree.parentOf(t.field[node.role], childTag));
+                  return box(
+                    node,
+                    child ? child.animal : animal,
+                    t.field[node.role],
+                    t.pedigree.parentOf(t.field[node.role], childTag),
+                  );
                 }}
               />
             </View>
           ))}
         </View>
       </ScrollView>
+      {gap && (
+        <ParentPicker
+          role={gap.role}
+          breed={gap.child.breed}
+          entries={gap.entries}
+          onPick={(parent) => fill(gap, parent)}
+          onClose={close}
+        />
+      )}
+      <DoubtDialog asking={asking} />
     </Page>
   );
 }

@@ -3,19 +3,18 @@ import { StyleSheet, View, type TextInput } from 'react-native';
 
 import { DateField } from '@/components/form/DateField';
 import { DiscardGuard } from '@/components/form/DiscardGuard';
+import { DoubtDialog } from '@/components/form/DoubtDialog';
 import { TextField } from '@/components/form/TextField';
-import { AppText } from '@/components/ui/AppText';
 import { Button, TextButton } from '@/components/ui/Button';
-import { Dialog } from '@/components/ui/Dialog';
 import { Notice } from '@/components/ui/Notice';
 import { Page, PageScrollView } from '@/components/ui/Page';
 import { useSettings } from '@/hooks/useBook';
 import { useFleeceEntry } from '@/hooks/useFleeceEntry';
+import { useFleeceUndo } from '@/hooks/useFleeceUndo';
 import { useLocale } from '@/hooks/useLocale';
 import { useShearingDay } from '@/hooks/useShearingDay';
 import { measureLabel } from '@/i18n/labels';
 import { animalLabel } from '@/models/earTag';
-import { fromKg } from '@/models/units';
 import { space } from '@/theme';
 
 import type { ScreenProps } from './screenProps';
@@ -25,24 +24,23 @@ import { MatchedAnimal } from './shearing/MatchedAnimal';
 const LESSER_MEASURES = ['micron', 'stapleLengthMm'] as const;
 
 export function ShearingScreen({ navigation }: ScreenProps<'Shearing'>): ReactElement {
-  const { t, format, failure } = useLocale();
+  const { t, failure } = useLocale();
   const { fleeceUnit } = useSettings();
   const tagInput = useRef<TextInput>(null);
   const weightInput = useRef<TextInput>(null);
   const shearing = useShearingDay();
+  const undo = useFleeceUndo();
   // After the next drawing, when a dialog that held the focus has gone.
-  const entry = useFleeceEntry(shearing, () => requestAnimationFrame(() => tagInput.current?.focus()));
+  const entry = useFleeceEntry(shearing, undo, () => requestAnimationFrame(() => tagInput.current?.focus()));
   const [showsMore, setShowsMore] = useState(false);
-  const { shorn, animal } = entry;
-  const isOtherDay = shorn !== undefined && shorn.shearDate !== shearing.day;
-  const shornWeight = shorn && format.weight(fromKg(shorn.fleeceWeightKg!, fleeceUnit), fleeceUnit);
-
   function choose(earTag: string): void {
     entry.bind('tag').onChange(earTag);
     requestAnimationFrame(() => weightInput.current?.focus());
   }
 
-  const error = entry.failure ? failure(entry.failure) : shearing.error;
+  const error = entry.failure
+    ? failure(entry.failure)
+    : shearing.failure && failure(shearing.failure, 'read');
   const footer = (
     <>
       {error && <Notice tone="error" text={error} />}
@@ -95,26 +93,16 @@ export function ShearingScreen({ navigation }: ScreenProps<'Shearing'>): ReactEl
             <TextButton icon="plus" label={t.shearing.more} onPress={() => setShowsMore(true)} />
           )}
         </View>
-        {shearing.isReady && <DaySummary shearing={shearing} onChoose={choose} />}
+        {shearing.isReady && (
+          <DaySummary
+            shearing={shearing}
+            undo={undo}
+            onChoose={choose}
+            onOpen={({ animalId, id }) => navigation.navigate('FiberForm', { animalId, recordId: id })}
+          />
+        )}
       </PageScrollView>
-      {entry.isAsking && animal && (
-        <Dialog
-          title={animalLabel(animal)}
-          onDismiss={entry.keep}
-          actions={
-            <Button
-              variant="primary"
-              label={isOtherDay ? t.shearing.saveAnyway : t.shearing.replace}
-              onPress={entry.replace}
-            />
-          }
-        >
-          {isOtherDay && <AppText>{t.shearing.shornOn(shornWeight!, format.day(shorn.shearDate))}</AppText>}
-          {!isOtherDay && (
-            <AppText>{shornWeight ? t.shearing.replaceWeight(shornWeight) : t.shearing.replaceOther}</AppText>
-          )}
-        </Dialog>
-      )}
+      <DoubtDialog asking={entry.asking} about={entry.animal && animalLabel(entry.animal)} />
       <DiscardGuard hasChanges={entry.hasText} />
     </Page>
   );

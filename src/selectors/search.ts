@@ -39,6 +39,17 @@ const partsOf = (text: string) =>
     part.replace(/^0+(?=\d)/, ''),
   );
 
+/** A-040 for A-40. They are different tags, so it is only offered. */
+function withOtherZeros(entries: readonly HerdEntry[], typed: string): HerdEntry[] {
+  if (!/\d/.test(typed)) return [];
+  const tag = new RegExp(
+    `^${partsOf(typed)
+      .map((part) => part.replace(/^\d/, '0*$&'))
+      .join('')} `,
+  );
+  return entries.filter((entry) => tag.test(entry.searchText));
+}
+
 /** A tag typed in full wins. Part of a number or a word is no match: B-14 may be unregistered, and not AB-1145. */
 export function matchTag(entries: readonly HerdEntry[], typed: string): TagMatch {
   const found = searchKey(typed).trim() === '' ? [] : search(entries, typed);
@@ -50,5 +61,6 @@ export function matchTag(entries: readonly HerdEntry[], typed: string): TagMatch
   const known = ({ animal }: HerdEntry) =>
     partsOf(/\d/.test(typed) ? animalLabel(animal) : (animal.name ?? ''));
   const isSure = offers.length === 1 && partsOf(typed).every((part) => known(offers[0]).includes(part));
-  return isSure ? { animal: offers[0].animal, offers: [] } : { offers };
+  if (isSure) return { animal: offers[0].animal, offers: [] };
+  return { offers: [...new Set([...withOtherZeros(entries, typed), ...offers])] };
 }

@@ -5,9 +5,6 @@ import { Herd, type HerdEntry } from '@/models/herd';
 import type { CalendarDay, FiberRecord } from '@/models/types';
 import { fromKg, roundTo, WEIGHT_DECIMALS } from '@/models/units';
 
-/** A shearing can run over several days, and no alpaca is shorn twice in this many. */
-export const SEASON_DAYS = 90;
-
 export interface ShearingDay {
   /** The day's weighed fleeces, the last first. */
   fleeces: FiberRecord[];
@@ -16,7 +13,7 @@ export interface ShearingDay {
   mean: number;
 }
 
-/** `records` are those of the season up to this day, in the order entered. */
+/** `records` are those of the season around this day, in the order entered. */
 export function shearingDay(
   records: readonly FiberRecord[],
   day: CalendarDay,

@@ -1,7 +1,7 @@
 import { failureOf } from '@/models/failure';
 import { Herd } from '@/models/herd';
 import { DEFAULT_SETTINGS } from '@/models/settings';
-import type { CalendarDay, Mating, Settings } from '@/models/types';
+import type { CalendarDay, FiberRecord, Mating, Settings } from '@/models/types';
 
 import { herdAfter, type Change } from './change';
 import { firstStatus, readBookStatus, type BookStatus } from './format/bookStatus';
@@ -18,6 +18,8 @@ export interface BookState {
   histories: HistoryCache;
   /** Every dam's from that day on, which is all that a list of dams needs. Null until one does. */
   recentMatings: (Cached<Mating> & { since: CalendarDay }) | null;
+  /** The fiber records of the days that the shearing last asked for, in the order entered. */
+  shearings: { first: CalendarDay; last: CalendarDay; records: readonly FiberRecord[] } | null;
   /** Those met so far. */
   damaged: readonly DamagedRow[];
   /** The defaults apply unless `stored`. */
@@ -58,9 +60,18 @@ export async function readBookState(repository: Repository, entry: SettingsEntry
     status,
     histories: NOTHING_CACHED,
     recentMatings: null,
+    shearings: null,
     damaged: [...damaged, ...ownerless.flat()],
     settingsEntry: typeof settings === 'string' ? settings : 'stored',
   };
+}
+
+function shearingsAfter({ shearings }: BookState, { fiberRecords }: Change): BookState['shearings'] {
+  if (!shearings || !fiberRecords) return shearings;
+  const { save = [], remove = [] } = fiberRecords;
+  const edited = new Set([...remove, ...save.map(({ id }) => id)]);
+  const saved = save.filter(({ shearDate }) => shearDate >= shearings.first && shearDate <= shearings.last);
+  return { ...shearings, records: [...shearings.records.filter(({ id }) => !edited.has(id)), ...saved] };
 }
 
 export function stateAfter(state: BookState, change: Change, status: BookStatus): BookState {
@@ -71,6 +82,7 @@ export function stateAfter(state: BookState, change: Change, status: BookStatus)
       herd: Herd.empty,
       histories: NOTHING_CACHED,
       recentMatings: null,
+      shearings: null,
     };
     return stateAfter(emptied, { ...change, replacesAll: undefined }, status);
   }
@@ -82,6 +94,7 @@ export function stateAfter(state: BookState, change: Change, status: BookStatus)
     status,
     histories: cacheAfter(state.histories, change),
     recentMatings: recent && { ...recent, ...afterEdits('matings', recent, change.matings) },
+    shearings: shearingsAfter(state, change),
     damaged: state.damaged.some(isRemoved) ? state.damaged.filter((row) => !isRemoved(row)) : state.damaged,
     settingsEntry: change.settings ? 'stored' : state.settingsEntry,
   };

@@ -2,10 +2,12 @@ import { Herd } from '@/models/herd';
 import { recordOf } from '@/models/recordOf';
 import type { CollectionName, Records, Settings } from '@/models/types';
 
-import type { BookStatus, SafetyCopy, UndoReason } from './format/bookStatus';
+import type { BookStatus, SafetyCopy } from './format/bookStatus';
 import { COLLECTION_NAMES } from './format/collections';
 import { rowOf, type DamagedRow } from './format/rows';
+import { writeUndoRow } from './format/undoRow';
 import type { Tables } from './repository';
+import type { Undo } from './undo/inverse';
 
 export interface Edits<Item> {
   save?: readonly Item[];
@@ -17,12 +19,12 @@ export interface Edits<Item> {
 export type Change = { [Name in CollectionName]?: Edits<Records[Name]> } & {
   settings?: Settings;
   status?: Partial<BookStatus>;
-  /** How many of the breeder's own changes this is. One unless given, or none if it only saves demo records. */
+  /** What it adds to the changes that no backup holds. Unless given, one for each of her own animals that it touches. */
   countsAs?: number;
-  /** Every stored record goes, and these damaged rows are stored along with the saved ones. */
+  /** A safety copy is made, every stored record goes, and these damaged rows are stored along with the saved ones. */
   replacesAll?: { damaged: readonly DamagedRow[] };
-  /** A safety copy is made first. */
-  undoable?: UndoReason;
+  /** Null drops the one that is stored. */
+  storedUndo?: Undo | null;
 };
 
 function mergeEdits(
@@ -54,16 +56,11 @@ export async function writeRecords(tables: Tables, change: Change): Promise<void
     await tables[name].remove(change[name]?.remove ?? []);
     await tables[name].save(change[name]?.save?.map(rowOf) ?? []);
   }
+  if (change.storedUndo !== undefined) await writeUndoRow(tables, change.storedUndo);
 }
 
 export function herdAfter(herd: Herd, { animals: { save = [], remove = [] } = {} }: Change): Herd {
   return save.length + remove.length > 0 ? herd.changed(save, remove) : herd;
-}
-
-function isBreedersOwn(change: Change): boolean {
-  const isOwn = ({ save = [], remove = [] }: Edits<{ isDemo: boolean }> = {}) =>
-    remove.length > 0 || save.some((record) => !record.isDemo);
-  return change.settings !== undefined || COLLECTION_NAMES.some((name) => isOwn(change[name]));
 }
 
 /** `newCopy` is the safety copy that was made for this change. */
@@ -73,19 +70,14 @@ export function statusAfter(
   now: string,
   newCopy?: SafetyCopy,
 ): BookStatus {
-  const count = change.countsAs ?? Number(isBreedersOwn(change));
-  const { unsaved, safetyCopy } = before;
+  const { countsAs = 0 } = change;
+  const changes = Math.max(0, before.unsaved.changes + countsAs);
+  const remindFrom = changes > 0 ? (before.unsaved.remindFrom ?? { at: now, changes: 0 }) : null;
   return {
+    ...before,
     pendingSettings: change.settings ?? before.pendingSettings,
-    unsaved:
-      count === 0
-        ? unsaved
-        : {
-            changes: unsaved.changes + count,
-            lastAt: now,
-            remindFrom: unsaved.remindFrom ?? { at: now, changes: 0 },
-          },
-    safetyCopy: newCopy ?? (safetyCopy && { ...safetyCopy, laterChanges: safetyCopy.laterChanges + count }),
+    unsaved: countsAs === 0 ? before.unsaved : { changes, lastAt: now, remindFrom },
     ...change.status,
+    ...(newCopy && { safetyCopy: newCopy }),
   };
 }

@@ -25,7 +25,8 @@ export interface Device {
   setAside: Erasable & { take(): Promise<void>; putBack(): Promise<void> };
   safetyCopies: SafetyCopies;
   keyValues: KeyValueStore;
-  files: Erasable;
+  /** Made for sharing, or copied for reading. */
+  files: Erasable & { removeOld(): Promise<void> };
   /** Exists from the moment Delete all is confirmed until it has been checked. */
   eraseMarker: Erasable & { create(): Promise<void> };
   createId(): string;

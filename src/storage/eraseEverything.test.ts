@@ -173,7 +173,7 @@ test('a save or import in flight cannot bring data back', async () => {
   let erasing;
   app.device.before = (name) => void (name.startsWith('INSERT') && (erasing ??= app.session.deleteAll()));
   const results = await Promise.all([
-    app.book.run(importRows(plan)),
+    app.book.run(importRows(plan, 'import')),
     add(app.book, 'ZQTAG-2'),
     setPreferences(app.book, { farmName: 'ZQFARM' }),
   ]);

@@ -99,7 +99,7 @@ test('a double tap saves once', async () => {
   const { book, device } = await launch();
   const plan = await planOf(book, csvOf('I', 3));
   const twice = (action) => Promise.all([action(), action()]);
-  await twice(() => book.run(importRows(plan)));
+  await twice(() => book.run(importRows(plan, 'import')));
   await twice(() => add(book, 'A', {}, 3));
   await twice(() => book.run(saveFiberRecord(aFiberRecord('f', 'A'))));
   expect(storedCounts(device)).toEqual([4, 1, 1, 0, 0]);
@@ -146,7 +146,7 @@ describe('reading records', () => {
     expect(getAll).toHaveBeenCalledTimes(HISTORY_NAMES.length);
     for (const [sql, values] of getAll.mock.calls) {
       const steps = device.sql.raw.prepare(`EXPLAIN QUERY PLAN ${sql}`).all(values);
-      expect(steps.filter(({ detail }) => /^SCAN (?!json_each)/.test(detail))).toEqual([]);
+      expect(steps.filter(({ detail }) => /^SCAN (?!json_each|\(subquery)/.test(detail))).toEqual([]);
     }
   });
 

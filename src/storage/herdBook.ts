@@ -3,7 +3,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { currentDay } from '@/models/dates';
 import { failureOf, type Failure } from '@/models/failure';
-import type { ByAnimal, CalendarDay, FiberRecord, HistoryName, RecordCounts, Records } from '@/models/types';
+import type { ByAnimal, CalendarDay, HistoryName, RecordCounts, Records } from '@/models/types';
 
 import { done, isDone, type ActionContext, type BookAction, type Done } from './actions/action';
 import { writeSafetyCopy } from './backup/safetyCopy';
@@ -12,9 +12,13 @@ import { statusAfter, writeRecords, type Change } from './change';
 import type { Device } from './device';
 import { writeBookStatus } from './format/bookStatus';
 import { readRows } from './format/rows';
+import { readUndoRow } from './format/undoRow';
 import { afterReading, NOTHING_CACHED, type Cached } from './historyCache';
 import { countRecords, type Repository } from './repository';
 import { settingsEntry, type SettingsEntry } from './settingsEntry';
+import { mirrorSettings } from './settingsMirror';
+import { countOf } from './undo/inverse';
+import { canUndo, forgetDeleted, WITHOUT_STORED_UNDO } from './undo/storedUndo';
 
 const LAST_DAY = '9999-12-31';
 
@@ -43,8 +47,10 @@ export class HerdBook {
       device,
       createStore(() => state),
     );
-    await book.storeSettings();
+    await mirrorSettings(book.store, entry, repository);
     await book.dropOldCopies();
+    if (state.status.undo && !canUndo(state.status, new Date().toISOString()))
+      await book.run(async () => done(WITHOUT_STORED_UNDO));
     return book;
   }
 
@@ -104,14 +110,11 @@ export class HerdBook {
     });
   }
 
-  /** The fiber records of these days, in the order first saved. They are not kept in the state. */
-  readShearings(
-    first: CalendarDay,
-    last: CalendarDay,
-  ): Promise<{ kind: 'read'; records: FiberRecord[] } | Failure> {
+  loadShearings(first: CalendarDay, last: CalendarDay): Promise<Done | Failure> {
     return this.enqueue(async () => {
       const rows = await this.repository.fiberRecords.listBetween('shearDate', first, last);
-      return { kind: 'read', records: readRows('fiberRecords', rows).records };
+      this.store.setState({ shearings: { first, last, records: readRows('fiberRecords', rows).records } });
+      return done();
     });
   }
 
@@ -156,6 +159,11 @@ export class HerdBook {
       answers: {},
       createId: this.device.createId,
       readSafetyCopy: this.device.safetyCopies.read,
+      readStoredUndo: () => readUndoRow(this.repository),
+      find: async (name, ids) =>
+        name === 'animals'
+          ? ids.flatMap((id) => this.state.herd.get(id) ?? [])
+          : readRows(name, await this.repository[name].get(ids)).records,
       read: (name, animalIds) => this.read(name, animalIds),
     };
   }
@@ -177,11 +185,16 @@ export class HerdBook {
   }
 
   /** Writes in one transaction, and only then shows the change. */
-  private async commit(change: Change): Promise<void> {
+  private async commit(asked: Change): Promise<void> {
     const { repository, device } = this;
     const context = this.context();
+    const change = {
+      ...asked,
+      ...(await forgetDeleted(context, asked)),
+      countsAs: await countOf(context, asked),
+    };
     try {
-      const copy = change.undoable && (await writeSafetyCopy(context, device.safetyCopies, change.undoable));
+      const copy = change.replacesAll && (await writeSafetyCopy(context, device.safetyCopies));
       const status = statusAfter(context.status, change, context.now, copy);
       const next = stateAfter(this.state, change, status);
       await repository.transaction(async () => {
@@ -189,36 +202,14 @@ export class HerdBook {
         await writeBookStatus(repository, status);
       });
       this.store.setState(next);
-      await this.storeSettings();
+      await mirrorSettings(this.store, this.settingsEntry, repository);
     } finally {
-      if (change.undoable ?? change.replacesAll) await this.dropOldCopies();
+      if (change.replacesAll ?? change.status?.safetyCopy === null) await this.dropOldCopies();
     }
   }
 
   /** What fails to go now goes at the next start. */
   private dropOldCopies(): Promise<void> {
     return this.device.safetyCopies.removeAllBut(this.state.status.safetyCopy?.name).catch(() => {});
-  }
-
-  /**
-   * The settings' own store can't join a transaction, so it follows each one, and catches up at the next start.
-   * It is also written once there are animals: an entry beside a blank database shows that records have gone missing.
-   */
-  private async storeSettings(): Promise<void> {
-    const { herd, status, settingsEntry } = this.state;
-    const isFlagStale = this.state.settings.demoLoaded !== herd.hasDemo;
-    if (isFlagStale)
-      this.store.setState(({ settings }) => ({ settings: { ...settings, demoLoaded: herd.hasDemo } }));
-    const isDue =
-      isFlagStale || status.pendingSettings || (settingsEntry === 'absent' && herd.animals.length > 0);
-    if (!isDue || settingsEntry === 'damaged') return;
-    try {
-      await this.settingsEntry.write(this.state.settings);
-      const caughtUp = { ...status, pendingSettings: null };
-      if (status.pendingSettings) await writeBookStatus(this.repository, caughtUp);
-      this.store.setState({ status: caughtUp, settingsEntry: 'stored' });
-    } catch {
-      // Nothing is lost: the database has the settings, and the flag follows from the herd.
-    }
   }
 }

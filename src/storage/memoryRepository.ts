@@ -23,7 +23,7 @@ export function createMemoryRepository(): Repository {
       listBetween: async (field, first, last) =>
         rows().filter((row) => (link(row, field) ?? '') >= first && link(row, field)! <= last),
       listOwnerless: async () => rows().filter((row) => link(row, fields[0]) === null),
-      get: async (id) => tables[name].get(id),
+      get: async (ids) => ids.flatMap((id) => tables[name].get(id) ?? []),
       count: async () => tables[name].size,
       save: async (saved) => saved.forEach((row) => tables[name].set(row.id, row)),
       remove: async (ids) => ids.forEach((id) => tables[name].delete(id)),

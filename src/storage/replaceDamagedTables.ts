@@ -1,8 +1,8 @@
 import type { SqlDatabase } from '@/platform/sqlDatabase';
 
-import { HISTORIES, HISTORY_NAMES } from './format/collections';
-import type { Repository } from './repository';
+import { linkFieldsOf, TABLE_NAMES, type Repository } from './repository';
 import { salvage } from './salvage';
+import { sqlNameOf } from './sqliteRepository';
 
 /**
  * A table with a damaged page can't be upgraded, or even dropped. So it is renamed, and what can be read goes into a
@@ -14,15 +14,16 @@ export async function replaceDamagedTables(
 ): Promise<() => Promise<void>> {
   const animalIds = (await repository.animals.list()).map(({ id }) => id);
   const steps: (() => Promise<void>)[] = [];
-  for (const name of HISTORY_NAMES) {
-    const { table, owner } = HISTORIES[name];
+  for (const name of TABLE_NAMES.filter((each) => each !== 'animals')) {
+    const table = sqlNameOf(name);
+    const [owner] = linkFieldsOf(name);
     const parts = await db.getAllAsync<{ name: string; sql: string }>(
       'SELECT name, sql FROM sqlite_master WHERE tbl_name = ? AND sql IS NOT NULL ORDER BY type DESC',
       [table],
     );
     const unreadable = new Set<string>();
-    const rows = parts.length > 0 ? await salvage(repository[name].list, animalIds, unreadable) : [];
-    if (unreadable.size === 0) continue;
+    if (parts.length === 0 || (await repository[name].list().then(Boolean, () => false))) continue;
+    const rows = owner ? await salvage(repository[name].list, animalIds, unreadable) : [];
     const sql = [
       ...parts.slice(1).map((index) => `DROP INDEX ${index.name}`),
       `ALTER TABLE ${table} RENAME TO damaged_${table}_${Date.now()}`,

@@ -14,7 +14,8 @@ export interface Table {
   listBetween(field: string, first: CalendarDay, last: CalendarDay): Promise<Row[]>;
   /** The rows that name no owner, which only damage causes. */
   listOwnerless(): Promise<Row[]>;
-  get(id: string): Promise<Row | undefined>;
+  /** Those of these rows that exist. */
+  get(ids: readonly string[]): Promise<Row[]>;
   count(): Promise<number>;
   save(rows: readonly Row[]): Promise<void>;
   remove(ids: readonly string[]): Promise<void>;

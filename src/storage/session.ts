@@ -4,8 +4,7 @@ import type { DataPlace } from '@/models/enums';
 import { failureOf, GONE, type Failure } from '@/models/failure';
 
 import { done, type Done } from './actions/action';
-import { restoreChange, undoReplacement } from './actions/backup';
-import type { Backup } from './backup/backup';
+import { replacingChange, type Replacement } from './actions/restore';
 import { rebuildDatabase } from './backup/rebuild';
 import type { Change } from './change';
 import type { Device } from './device';
@@ -22,6 +21,9 @@ export type Phase =
   | { kind: 'open'; book: HerdBook; arrival: Arrival | null; era: number }
   | Blocked
   | { kind: 'eraseUnfinished'; left: DataPlace[] };
+
+const canBeReplaced = (phase: Phase) =>
+  phase.kind === 'open' || (phase.kind === 'blocked' && isBeyondRetry(phase.reason));
 
 /** The life of the app's data from launch: open, blocked, or being deleted. Only an open phase holds any. */
 export class Session {
@@ -44,31 +46,29 @@ export class Session {
     this.enter({ kind: 'opening' });
     const isErasePending = await this.device.eraseMarker.exists().catch(blockedBy);
     if (typeof isErasePending !== 'boolean') return this.enter(isErasePending);
-    return isErasePending ? this.erase() : this.open(null);
+    if (isErasePending) return this.erase();
+    await this.open(null);
+    await this.device.files.removeOld().catch(() => {});
   }
 
   async deleteAll(): Promise<void> {
     const { phase } = this;
-    if (this.isReplacing) return;
-    if (phase.kind === 'open') return this.erase(phase.book);
-    if (phase.kind === 'blocked' && isBeyondRetry(phase.reason)) return this.erase();
+    if (this.isReplacing || !canBeReplaced(phase)) return;
+    // Before the screens are taken down, which would hold the marker up for long enough for a kill to come between.
+    this.isReplacing = true;
+    const book = phase.kind === 'open' ? phase.book : undefined;
+    void book?.stop();
+    await this.device.eraseMarker.create().catch(() => {});
+    this.isReplacing = false;
+    return this.erase(book);
   }
 
   /** Replaces everything, whole or not at all. Also serves where the database is damaged or missing. */
-  restore(backup: Backup): Promise<Done | Failure> {
-    return this.replace(restoreChange(backup), 'restored');
-  }
-
-  /** Goes back to the book as it was before the last restore or import. */
-  async undo(): Promise<Done | Failure> {
-    const prepared = this.phase.kind === 'open' ? await this.phase.book.preview(undoReplacement) : GONE;
-    return prepared.kind === 'done' ? this.replace(prepared.change!, 'undone') : prepared;
-  }
-
-  private async replace(change: Change, arrival: Arrival): Promise<Done | Failure> {
+  async restore(replacement: Replacement): Promise<Done | Failure> {
     const { phase } = this;
-    const canReplace = phase.kind === 'open' || (phase.kind === 'blocked' && isBeyondRetry(phase.reason));
-    if (this.isReplacing || !canReplace) return GONE;
+    const change = replacingChange(replacement);
+    const arrival = replacement.copy ? 'undone' : 'restored';
+    if (this.isReplacing || !canBeReplaced(phase)) return GONE;
     this.isReplacing = true;
     try {
       if (phase.kind !== 'open') return await this.rebuild(change, arrival);

@@ -48,7 +48,8 @@ function createTable(db: SqlDatabase, name: TableName): Table {
         : db.getAllAsync<Row>(`SELECT id, json FROM ${table} ORDER BY rowid`, []),
     listBetween: (field, first, last) => selectWhere(`${linkSql(field)} BETWEEN ? AND ?`, [first, last]),
     listOwnerless: () => selectWhere(`${links[0]} IS NULL`, []),
-    get: async (id) => (await selectWhere('id = ?', [id]))[0],
+    get: async (ids) =>
+      ids.length > 0 ? selectWhere('id IN (SELECT value FROM json_each(?))', [JSON.stringify(ids)]) : [],
     count: () => selectNumber(db, `SELECT count(*) FROM ${table}`),
     save: (rows) =>
       runOnEach(

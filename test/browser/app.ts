@@ -80,6 +80,7 @@ export function drive(page) {
     async backUp() {
       await app.menu('Backup');
       const [download] = await Promise.all([page.waitForEvent('download'), app.tap('Save backup')]);
+      await app.tap('Yes, it was sent');
       await expect(app.text('No changes since.')).toBeVisible();
       await app.tap('Back');
       return readFileSync(await download.path());

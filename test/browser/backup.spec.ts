@@ -14,9 +14,9 @@ async function installedApp(browser, folder) {
   await once(server, 'listening');
   const url = `http://127.0.0.1:${server.address().port}/`;
   const context = await browser.newContext({ serviceWorkers: 'allow' });
-  async function open() {
+  async function open(query = '') {
     const page = await context.newPage();
-    await page.goto(url);
+    await page.goto(url + query);
     await page.waitForFunction(() => navigator.serviceWorker.controller);
     return { page, app: drive(page) };
   }
@@ -69,11 +69,13 @@ test('a backup moves the herd to a fresh profile, which then opens with the serv
 
   await fresh.page.close();
   site.stop();
-  const offline = await site.open();
+  const offline = await site.open('?from=whatsapp');
   expect(await whatShows(offline.app, offline.page)).toEqual(expected);
 });
 
-test('an update waits while a form is open, and then keeps the herd', async ({ browser }, info) => {
+test('an update waits while a form is open, is then offered, and keeps the herd', async ({
+  browser,
+}, info) => {
   const folder = info.outputPath('site');
   const site = await installedApp(browser, folder);
   const { app, page } = await site.open();
@@ -91,15 +93,10 @@ test('an update waits while a form is open, and then keeps the herd', async ({ b
   await expect(app.field('Ear tag')).toHaveValue('A-2');
   await app.tap('Save');
   await app.home();
-  await page.close();
-
-  await expect(async () => {
-    const next = await site.open();
-    await expect(next.app.rows()).toHaveCount(2);
-    const isUpdated = await next.page.locator('meta[name=updated]').count();
-    await next.page.close();
-    expect(isUpdated).toBe(1);
-  }).toPass();
+  await expect(page.locator('meta[name=updated]')).toHaveCount(0);
+  await app.tap('Update to the new version');
+  await expect(page.locator('meta[name=updated]')).toHaveCount(1);
+  await expect(app.rows()).toHaveCount(2);
   site.stop();
 });
 
@@ -143,5 +140,10 @@ test('the reminder comes after a week, can be put off, and goes with a backup', 
   await reopenOn('2030-01-09');
   await expect(reminder).toBeVisible();
   expect((await app.download('Save backup')).name).toBe('backup-2030-01-09.zip');
+  await app.tap('No');
+  await expect(reminder).toBeVisible();
+  await app.download('Save backup');
+  await app.tap('Yes, it was sent');
+  await expect(app.text('Backup saved.')).toBeVisible();
   await expect(reminder).toBeHidden();
 });

@@ -157,3 +157,14 @@ test('a caution in the mating check shows the figure behind it', async ({ app })
   await app.field('Search').fill('S7');
   await expect(app.rows()).toHaveText([/0\.00%Caution25\.00% over all generations/]);
 });
+
+test('a chosen category outlasts a change of the birth, and a used tag names its animal', async ({ app }) => {
+  await app.add({ tag: 'A-1', name: 'Sisa' });
+  await app.tap('Add animal');
+  await app.fillAnimal({ tag: 'a-1', sex: 'Male' });
+  await app.radio('Wether').click();
+  await app.field('Date of birth').fill('2020-02-01');
+  await expect(app.radio('Wether')).toBeChecked();
+  await app.tap('Save');
+  await expect(app.text('It belongs to A-1 – Sisa.')).toBeInViewport();
+});

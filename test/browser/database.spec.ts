@@ -1,7 +1,7 @@
 import { chromium } from '@playwright/test';
 
 import { drive, expect, test } from './app';
-import { leaveApp, readPool, writePool } from './pool';
+import { leaveApp, markDeleteAll, readPool, writePool } from './pool';
 
 const HEADER_BYTES = 4096;
 const WORKER = '**/worker-*.js';
@@ -23,7 +23,9 @@ async function savedDatabase(app, page) {
 /** Back to a site that has never been opened, but for this pool. */
 async function resetTo(page, files) {
   await leaveApp(page);
-  await page.evaluate(() => localStorage.clear());
+  await page.evaluate(async () =>
+    (await navigator.storage.getDirectory()).removeEntry('entries', { recursive: true }).catch(() => {}),
+  );
   await writePool(page, files);
 }
 
@@ -201,7 +203,7 @@ test('an unfinished Delete all empties the pool even if the worker can’t load'
   context,
 }) => {
   await app.add({ tag: 'ZQTAG' });
-  await page.evaluate(() => localStorage.setItem('alpaca-herd-records/delete-all-pending', ''));
+  await markDeleteAll(page);
   await context.route(WORKER, (route) => route.abort());
   await page.reload();
   await expectRefusal(app, /did not load/, { offersDeleteAll: false });

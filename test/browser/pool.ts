@@ -33,3 +33,10 @@ export async function writePool(page, files) {
     }, entries),
   ).toPass();
 }
+
+/** As if the app had been killed just after Delete all began. */
+export function markDeleteAll(page) {
+  return page.evaluate(async () => {
+    await (await navigator.storage.getDirectory()).getDirectoryHandle('delete-all-pending', { create: true });
+  });
+}

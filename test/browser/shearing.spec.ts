@@ -65,7 +65,7 @@ test('nothing is guessed or replaced unasked, and Undo goes back', async ({ app,
   await app.importCsv(csvOf('A', 3));
   await app.menu('Shearing');
   await shear(app, 'A', 2);
-  await expect(app.text(/only part of a tag/)).toBeVisible();
+  await expect(app.text(/No tag is exactly this/)).toBeVisible();
   await shear(app, 'Z', 2);
   await expect(app.text('No animal in the herd has this ear tag.')).toBeVisible();
   await shear(app, 'A-1', 25);
@@ -94,4 +94,62 @@ test('nothing is guessed or replaced unasked, and Undo goes back', async ({ app,
   await expect(app.button('Still to shear: 2')).toBeVisible();
   await shear(app, 'A-2', 3);
   await expect(app.dialog()).toContainText('It already gave 2 kg on Nov 15, 2026');
+});
+
+test('Undo outlasts the screen, takes the whole entry, and Put back makes no second fleece', async ({
+  app,
+  page,
+}) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await app.importCsv('ear_tag,breed,sex\nA-040,Suri,F\nA-2,Suri,F');
+  await app.menu('Shearing');
+  await app.field('Ear tag').fill('A-40');
+  await expect(app.button('A-040')).toBeVisible();
+  await shear(app, 'A-040', 2.5);
+  await expect(app.text(/^Saved A-040, 2.5\skg/)).toBeInViewport({ ratio: 1 });
+  await shear(app, 'A-040', 3);
+  await app.tapInDialog('Replace');
+  await app.tap('Micron and staple length');
+  await app.field('Micron (µm)').fill('19');
+  await shear(app, 'A-2', 5);
+  await expect(app.text(/^Saved A-2, 5\skg/)).toBeInViewport({ ratio: 1 });
+  await app.tap('Back');
+
+  await app.menu('Shearing');
+  await app.tap('Undo: A-040');
+  await expect(page.getByTestId('fleece')).toHaveText([/A-040: 2.5\skg/, /A-2: 5\skg/]);
+  await app.tap('Undo: A-2');
+  await shear(app, 'A-2', 6);
+  await app.tap('Put back');
+  await expect(app.text(/A-2 has been changed or used since/)).toBeVisible();
+  await app.tap('Back');
+  const { records } = await readBackup(await app.backUp());
+  expect(records.fiberRecords).toMatchObject([{ fleeceWeightKg: 2.5 }, { fleeceWeightKg: 6, micron: null }]);
+});
+
+test('a new day, a later fleece, an animal that has left and a weight of 0 are asked about', async ({
+  app,
+  page,
+}) => {
+  await page.clock.setFixedTime(new Date(`${DAY}T18:00`));
+  await app.importCsv('ear_tag,breed,sex,status\nA-1,Suri,F,\nA-2,Suri,F,Sold');
+  await app.menu('Shearing');
+  await expect(app.field('Shear date')).toHaveValue(DAY);
+  await page.clock.setFixedTime(new Date('2027-11-16T07:00'));
+  await shear(app, 'A-1', 2);
+  await expect(app.dialog()).toContainText('A new day has begun');
+  await app.tapInDialog('Yes');
+  await expect(app.text('1 fleece')).toBeVisible();
+  await expect(app.field('Shear date')).toHaveValue('2027-11-16');
+
+  await app.field('Shear date').fill(DAY);
+  await shear(app, 'A-1', 2);
+  await expect(app.dialog()).toContainText('It already gave 2 kg on Nov 16, 2027');
+  await app.tapInDialog('Go back');
+  await shear(app, 'A-2', 0);
+  for (const question of ['has left the farm', 'The fleece weighs 0']) {
+    await expect(app.dialog()).toContainText(question);
+    await app.tapInDialog('Save anyway');
+  }
+  await expect(page.getByTestId('fleece')).toHaveText([/A-2: 0\skg/]);
 });

@@ -1,4 +1,5 @@
 import { drive, expect, test } from './app';
+import { markDeleteAll } from './pool';
 
 const MARKERS = ['TAG', 'NAME', 'NOTE', 'COLOR', 'FARM', 'LISTED', 'IMPORTED'].map((kind) => `ZQ${kind}`);
 const MARKED_RECORDS = ['2011-11-11', '2012-12-12'];
@@ -52,7 +53,7 @@ test('Delete all leaves no marker in the browser’s storage or on the page', as
 
 test('a Delete all that was cut short finishes at the next start', async ({ app, page }) => {
   await app.add({ tag: 'ZQTAG' });
-  await page.evaluate(() => localStorage.setItem('alpaca-herd-records/delete-all-pending', ''));
+  await markDeleteAll(page);
   await page.reload();
   await expect(app.text('All data deleted')).toBeVisible();
   expect(await app.storedBytes()).not.toContain('ZQTAG');

@@ -309,14 +309,16 @@ for (const [tag, width, textScale] of [
       await app.menu(t.backup.title);
       await see('backup', t.backup.never);
       const [download] = await Promise.all([page.waitForEvent('download'), app.tap(t.backup.save)]);
+      await see('backup-shared', t.backup.wasItSent);
+      await app.tap(t.backup.itWasSent);
       await see('backup-made', t.backup.changesSince(0));
-      await app.pick(readFileSync(await download.path()), t.backup.restore, 'backup.zip');
-      await see('restore', t.backup.restoreTitle);
-      await app.tapInDialog(t.backup.confirm);
+      await app.pick(readFileSync(await download.path()), t.backup.from.file.start, 'backup.zip');
+      await see('restore', t.backup.from.file.title);
+      await app.tapInDialog(t.backup.from.file.confirm);
       await see('restored', t.backup.restored);
       await app.menu(t.backup.title);
-      await app.tap(t.backup.undo.restore);
-      await see('undo', t.backup.undoLosesNothing);
+      await app.tap(t.backup.from.copy.start);
+      await see('undo', t.backup.from.copy.holds);
       await app.tapInDialog(t.action.cancel);
       await app.tap(t.action.back);
 

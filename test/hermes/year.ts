@@ -71,7 +71,7 @@ async function must(running) {
 
 async function importInto(book, bytes, answers = {}) {
   const { plan } = await must(book.preview(planWith(await readImportFile(bytes, 'utf-8', 'PEN'), answers)));
-  await must(book.run(importRows(plan)));
+  await must(book.run(importRows(plan, 'import')));
   return plan;
 }
 
@@ -112,7 +112,8 @@ async function lookThrough(book) {
   const breeding = { herd, matings: histories.matings.byAnimal, today };
   say('work', breedingWork(breeding));
   say('history', timelineOfDam(historyOf(herd.withTag('Ñ-1'), breeding)));
-  say('shearing', shearingDay((await book.readShearings('2027-11-15', today)).records, '2027-11-15', 'lb'));
+  await book.loadShearings('2027-11-15', today);
+  say('shearing', shearingDay(book.state.shearings.records, '2027-11-15', 'lb'));
 
   const animal = herd.withTag('DEMO-15');
   const records = {

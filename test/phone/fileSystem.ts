@@ -12,6 +12,14 @@ class OwnFile {
   constructor(uri) {
     this.uri = uri;
   }
+  get name() {
+    return basename(this.uri);
+  }
+  /** As a folder. Android numbers a name that is taken. */
+  createFile(name) {
+    const file = new OwnFile(`${this.uri}/${name}`);
+    return file.exists ? this.createFile(name.replace('.zip', ' (1).zip')) : file;
+  }
   get exists() {
     return phone.ownFiles.has(this.uri);
   }
@@ -24,6 +32,7 @@ class OwnFile {
   }
 
   delete() {
+    phone.before('delete own');
     phone.ownFiles.delete(this.uri);
   }
 }
@@ -41,6 +50,9 @@ class Entry {
   }
   get exists() {
     return fs.existsSync(this.path);
+  }
+  info() {
+    return { modificationTime: fs.statSync(this.path).mtimeMs };
   }
   get parentDirectory() {
     return new Directory({ path: dirname(this.path) });
@@ -83,11 +95,6 @@ export class File extends Entry {
 }
 
 export class Directory extends Entry {
-  static async pickDirectoryAsync() {
-    if (phone.cardSpace === null)
-      throw Object.assign(new Error('Cancelled'), { code: 'ERR_PICKER_CANCELLED' });
-    return { createFile: (name) => new OwnFile(`content://card/${name}`) };
-  }
   create({ idempotent = false } = {}) {
     if (!(idempotent && this.exists)) fs.mkdirSync(this.path);
   }

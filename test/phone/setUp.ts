@@ -55,6 +55,12 @@ const mockNative = {
     // Not enumerable, so that a test of a text file can compare the whole record.
     phone.shared.push(Object.defineProperty(file, 'bytes', { value: new Uint8Array(content) }));
   },
+  StorageAccessFramework: {
+    requestDirectoryPermissionsAsync: async () => ({
+      granted: phone.cardSpace !== null,
+      directoryUri: 'content://card',
+    }),
+  },
   useLocales: () => [
     { languageTag: phone.language, regionCode: phone.regionCode, decimalSeparator: phone.decimalSeparator },
   ],
@@ -66,6 +72,7 @@ jest.mock('expo-print', () => mockNative);
 jest.mock('expo-sharing', () => mockNative);
 jest.mock('expo-localization', () => mockNative);
 jest.mock('expo-file-system', () => jest.requireActual('./fileSystem'));
+jest.mock('expo-file-system/legacy', () => mockNative);
 jest.mock('expo-crypto', () => jest.requireActual('node:crypto'));
 // The picker's Android half asks for its native modules as it loads.
 for (const name of ['DatePicker', 'TimePicker', 'MaterialDatePicker', 'MaterialTimePicker'])

@@ -40,7 +40,7 @@ export function AncestorDialog({ onClose, ...target }: AncestorTarget & { onClos
         labelOf={String}
         {...form.bind('breed')}
       />
-      {form.failure && <Notice tone="error" text={failure(form.failure)} />}
+      {form.failure && <Notice scrollsIntoView tone="error" text={failure(form.failure)} />}
     </Dialog>
   );
 }

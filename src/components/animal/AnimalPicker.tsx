@@ -21,10 +21,6 @@ interface Props {
 export function AnimalPicker({ title, entries, emptyText, onPick, onClose, addition }: Props): ReactElement {
   const query = useRef('');
 
-  function add(): void {
-    onClose();
-    addition?.onPress(query.current.trim());
-  }
   function pick(animalId: string): void {
     onClose();
     onPick(animalId);
@@ -33,7 +29,11 @@ export function AnimalPicker({ title, entries, emptyText, onPick, onClose, addit
     <ModalPage
       title={title}
       onClose={onClose}
-      footer={addition && <Button icon="plus" label={addition.label} onPress={add} />}
+      footer={
+        addition && (
+          <Button icon="plus" label={addition.label} onPress={() => addition.onPress(query.current.trim())} />
+        )
+      }
     >
       <SearchableList
         entries={entries}

@@ -1,11 +1,32 @@
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
+import { Button, ButtonRow } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
+import { useRevealed } from '@/components/ui/reveal';
 import { Working } from '@/components/ui/Working';
 import { useLocale } from '@/hooks/useLocale';
 import type { SaveBackup } from '@/hooks/useSaveBackup';
+import { space } from '@/theme';
 
-export function BackupProgress({ saving: { isBusy, report } }: { saving: SaveBackup }): ReactElement | null {
-  const { backup } = useLocale().t;
-  return isBusy ? <Working label={backup.making} /> : report && <Notice {...report} />;
+export function BackupProgress({
+  saving: { isBusy, report, shared },
+}: {
+  saving: SaveBackup;
+}): ReactElement | null {
+  const { t } = useLocale();
+  const question = useRevealed(!isBusy && shared);
+  if (isBusy) return <Working label={t.backup.making} />;
+  if (!shared) return report && <Notice scrollsIntoView {...report} />;
+  return (
+    <View ref={question} collapsable={false} style={styles.question}>
+      <Notice tone="caution" title={t.backup.wasItSent} text={t.backup.countsOnceSent(shared.name)} />
+      <ButtonRow>
+        <Button label={t.no} onPress={() => shared.answer(false)} />
+        <Button variant="primary" label={t.backup.itWasSent} onPress={() => shared.answer(true)} />
+      </ButtonRow>
+    </View>
+  );
 }
+
+const styles = StyleSheet.create({ question: { gap: space.sm } });

@@ -1,5 +1,4 @@
 import { useState, type ReactElement } from 'react';
-import { View } from 'react-native';
 
 import { DialogTextField } from '@/components/form/DialogTextField';
 import { useLocale } from '@/hooks/useLocale';
@@ -11,6 +10,7 @@ import { palette } from '@/theme';
 
 import { BackupOffer } from './BackupOffer';
 import { AppText } from '../ui/AppText';
+import { BulletList } from '../ui/BulletList';
 import { Button } from '../ui/Button';
 import { Dialog } from '../ui/Dialog';
 
@@ -39,12 +39,7 @@ function DeleteAllDialog({ onClose }: { onClose(): void }): ReactElement {
         />
       }
     >
-      <View>
-        <AppText>{erase.willGo}</AppText>
-        {[...records, erase.theRest].map((line) => (
-          <AppText key={line} variant="strong">{`• ${line}`}</AppText>
-        ))}
-      </View>
+      <BulletList heading={erase.willGo} lines={[...records, erase.theRest]} />
       <AppText variant="strong" color={palette.error}>
         {erase.final}
       </AppText>

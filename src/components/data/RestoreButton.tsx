@@ -4,20 +4,25 @@ import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { Working } from '@/components/ui/Working';
 import { useLocale } from '@/hooks/useLocale';
-import { useRestore } from '@/hooks/useRestore';
+import { useRestore, type RestoreSource } from '@/hooks/useRestore';
 
 import { RestoreDialog } from './RestoreDialog';
 
-export function RestoreButton(): ReactElement {
+export function RestoreButton({ source }: { source: RestoreSource }): ReactElement {
   const { backup } = useLocale().t;
-  const restore = useRestore();
+  const restore = useRestore(source);
   const { isBusy, message, preview } = restore;
   return (
     <>
-      <Button icon="backup-restore" label={backup.restore} onPress={restore.pick} disabled={isBusy} />
+      <Button
+        icon={source === 'file' ? 'backup-restore' : 'undo'}
+        label={backup.from[source].start}
+        onPress={restore.start}
+        disabled={isBusy}
+      />
       {isBusy && !preview && <Working label={backup.checking} />}
-      {message && <Notice tone={message.isError ? 'error' : 'muted'} text={message.text} />}
-      {preview && <RestoreDialog preview={preview} restore={restore} />}
+      {message && <Notice scrollsIntoView tone={message.isError ? 'error' : 'muted'} text={message.text} />}
+      {preview && <RestoreDialog source={source} preview={preview} restore={restore} />}
     </>
   );
 }

@@ -7,79 +7,66 @@ import { Dialog } from '@/components/ui/Dialog';
 import { Notice } from '@/components/ui/Notice';
 import { Working } from '@/components/ui/Working';
 import { useLocale } from '@/hooks/useLocale';
-import { useRecordCounts } from '@/hooks/useRecordCounts';
-import type { BookSummary, Restore, RestorePreview } from '@/hooks/useRestore';
-import { describeDamage } from '@/i18n/backupNotes';
+import type { BookSummary, Restore, RestorePreview, RestoreSource } from '@/hooks/useRestore';
+import { describeDamage, describeLacking } from '@/i18n/backupNotes';
 import { describeCounts } from '@/i18n/recordCounts';
 import { palette, radius, size, space } from '@/theme';
 
-import { LastUndoNotice } from './LastUndoNotice';
-
-function Summary({
-  title,
-  when,
-  farmName,
-  counts,
-}: BookSummary & { title: string; when: string | null }): ReactElement {
-  const { t } = useLocale();
+function Summary({ title, when, farmName, counts }: BookSummary & { title: string }): ReactElement {
+  const { t, format } = useLocale();
   return (
     <View style={styles.summary}>
       <AppText variant="label" color={palette.action}>
         {title}
       </AppText>
       {farmName && <AppText variant="strong">{farmName}</AppText>}
-      {when && <AppText variant="small">{when}</AppText>}
-      {counts &&
-        describeCounts(counts, t).map((line) => (
-          <AppText key={line} variant="small" color={palette.text}>
-            {line}
-          </AppText>
-        ))}
+      {when && <AppText variant="small">{format.moment(when)}</AppText>}
+      {(counts.animals > 0 ? describeCounts(counts, t) : [t.records.animals(0)]).map((line) => (
+        <AppText key={line} variant="small" color={palette.text}>
+          {line}
+        </AppText>
+      ))}
     </View>
   );
 }
 
-export function RestoreDialog({
-  preview,
-  restore,
-}: {
+interface Props {
+  source: RestoreSource;
   preview: RestorePreview;
   restore: Restore;
-}): ReactElement {
-  const { t, format } = useLocale();
+}
+
+/** What would go comes first, where a small screen shows it. */
+export function RestoreDialog({ source, preview, restore }: Props): ReactElement {
+  const { t } = useLocale();
   const { backup } = t;
   const { phone } = preview;
-  const phoneCounts = useRecordCounts();
+  const words = backup.from[source];
+  const lacking = describeLacking(phone?.lacking, source, t);
+  const onlyInCopy = describeLacking(phone?.onlyInCopy, 'onlyInCopy', t);
   return (
     <Dialog
-      title={backup.restoreTitle}
+      title={words.title}
       onDismiss={restore.cancel}
       actions={
         <Button
-          variant={phone?.hasNewerChanges ? 'destructive' : 'primary'}
-          label={backup.confirm}
+          variant={(lacking ?? onlyInCopy) ? 'destructive' : 'primary'}
+          label={words.confirm}
           onPress={restore.confirm}
           disabled={restore.isBusy}
         />
       }
     >
+      {lacking && <Notice tone="caution" text={lacking} />}
+      {onlyInCopy && <Notice tone="caution" text={`${onlyInCopy} ${backup.copyGoes}`} />}
       <View style={styles.summaries}>
-        <Summary {...preview} title={backup.inFile} when={format.moment(preview.madeAt)} />
-        {phone && (
-          <Summary
-            title={backup.onPhone}
-            farmName={phone.farmName}
-            when={phone.lastChangeAt && format.moment(phone.lastChangeAt)}
-            counts={phoneCounts}
-          />
-        )}
+        <Summary {...preview} title={words.holds} />
+        {phone && <Summary {...phone} title={backup.onPhone} />}
       </View>
-      {phone?.hasNewerChanges && <Notice tone="caution" text={backup.newerChanges} />}
-      {phone && <LastUndoNotice />}
       {describeDamage(preview, t).map((note) => (
         <Notice key={note} tone="caution" text={note} />
       ))}
-      <AppText>{phone ? backup.replaces : backup.replacesDamaged}</AppText>
+      <AppText>{phone ? backup.replaces(phone.isKept) : backup.replacesDamaged}</AppText>
       {restore.isBusy && <Working label={backup.restoring} />}
     </Dialog>
   );

@@ -39,19 +39,32 @@ function SireChoices({
 }
 
 /** Puts a save's doubt to the breeder. Nothing is saved until she has answered. */
-export function DoubtDialog({ asking }: { asking: Asking | null }): ReactElement | null {
+export function DoubtDialog({
+  asking,
+  about,
+}: {
+  asking: Asking | null;
+  about?: string;
+}): ReactElement | null {
   const { t, issue } = useLocale();
   if (!asking) return null;
   const { doubt, answer, dismiss } = asking;
+  const replaces = doubt.issue.code === 'replacesWeight' || doubt.issue.code === 'replacesMeasures';
   return (
     <Dialog
       key={doubt.key}
-      title={doubt.issue.code === 'sireInDoubt' ? t.form.whoIsSire(doubt.issue.cria) : t.form.doubtTitle}
+      title={
+        doubt.issue.code === 'sireInDoubt' ? t.form.whoIsSire(doubt.issue.cria) : (about ?? t.form.doubtTitle)
+      }
       dismissLabel={t.form.goBack}
       onDismiss={dismiss}
       actions={
         doubt.asks === 'toGoOn' && (
-          <Button variant="primary" label={t.form.saveAnyway} onPress={() => answer(YES)} />
+          <Button
+            variant="primary"
+            label={replaces ? t.shearing.replace : t.form.saveAnyway}
+            onPress={() => answer(YES)}
+          />
         )
       }
     >

@@ -53,6 +53,9 @@ export function Field({
           {locale.issue(issue)}
         </AppText>
       )}
+      {issue?.code === 'tagUsed' && (
+        <AppText color={palette.error}>{locale.t.form.tagOf(issue.animal)}</AppText>
+      )}
       {hint && <AppText variant="small">{hint}</AppText>}
     </View>
   );

@@ -33,6 +33,8 @@ export function TextField({ value, onChange, onSubmit, inputRef, keyboard, ...fi
         onChangeText={onChange}
         ref={inputRef}
         onSubmitEditing={onSubmit}
+        // The number pads of iOS have no Enter key, and get one above them only if its type is named.
+        returnKeyType={onSubmit && 'next'}
         // Not submitBehavior, which the web build ignores.
         blurOnSubmit={onSubmit && false}
         error={Boolean(field.issue)}

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { Snackbar } from 'react-native-paper';
 import { useStore } from 'zustand';
 
@@ -13,7 +13,7 @@ const BASE_MS = 2000;
 const BASE_WITH_ACTION_MS = 8000;
 const MS_PER_CHARACTER = 60;
 
-export function ToastBar(): ReactElement | null {
+function CurrentToast(): ReactElement | null {
   const { current, dismiss } = useToastControl();
   const toast = useStore(current);
   if (!toast) return null;
@@ -52,7 +52,19 @@ export function ToastBar(): ReactElement | null {
   );
 }
 
+/** Always mounted, since it learns of the keyboard only by seeing it open. */
+export function ToastBar(): ReactElement {
+  return (
+    <KeyboardAvoidingView behavior="padding" style={[StyleSheet.absoluteFill, styles.layer]}>
+      <View style={styles.layer}>
+        <CurrentToast />
+      </View>
+    </KeyboardAvoidingView>
+  );
+}
+
 const styles = StyleSheet.create({
+  layer: { flex: 1, pointerEvents: 'box-none' },
   aboveButtons: { bottom: size.fab + space.lg },
   letsTapsThrough: { pointerEvents: 'none' },
   bar: { borderRadius: radius.field },

@@ -9,6 +9,9 @@ import { historyOf, type BreedingBook } from '@/selectors/damHistories';
 import { markup, type Html } from './html';
 import { printedPage, type Letterhead } from './printedPage';
 
+/** Two fit a page. WebKit does not repeat a table's head, so no table may run on to the next. */
+const ROWS_PER_TABLE = 10;
+
 /** The plan as an A4 list, sire by sire and then the dams without one, with room to write each date. */
 export function penList(
   { pairs, unplaced }: MatingPlan,
@@ -38,27 +41,29 @@ export function penList(
     </tr>`;
   }
 
-  // In the table's head, so that a list that runs on names its sire again.
-  const tableOf = (title: string, rows: Html[]) => markup`<table class="data pen">
-    <thead>
-      <tr><td colspan="5"><h2>${title} · ${t.plan.dams(rows.length)}</h2></td></tr>
-      <tr>${headings.map((heading) => markup`<th>${heading}</th>`)}</tr>
-    </thead>
-    <tbody>${rows}</tbody>
-  </table>`;
+  const tablesOf = (title: string, rows: Html[]) =>
+    Array.from(
+      { length: Math.ceil(rows.length / ROWS_PER_TABLE) },
+      (_, index) => markup`<div class="pen">
+      <h2>${title} · ${index === 0 ? t.plan.dams(rows.length) : t.plan.continued}</h2>
+      <table class="data">
+        <thead><tr>${headings.map((heading) => markup`<th>${heading}</th>`)}</tr></thead>
+        <tbody>${rows.slice(index * ROWS_PER_TABLE, (index + 1) * ROWS_PER_TABLE)}</tbody>
+      </table>
+    </div>`,
+    );
 
   const tables = [
-    ...pairsBySire(pairs).map(([sire, own]) =>
-      tableOf(
+    ...pairsBySire(pairs).flatMap(([sire, own]) =>
+      tablesOf(
         animalLabel(sire),
         own.map((pair) => rowOf(pair.dam, figuresOf(pair))),
       ),
     ),
-    unplaced.length > 0 &&
-      tableOf(
-        t.plan.notPlaced,
-        unplaced.map(({ dam }) => rowOf(dam, null)),
-      ),
+    ...tablesOf(
+      t.plan.notPlaced,
+      unplaced.map(({ dam }) => rowOf(dam, null)),
+    ),
   ];
   const name = datedFileName(t.plan.fileName, settings.farmName, today, 'pdf');
   const content = {

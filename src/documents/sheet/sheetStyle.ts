@@ -62,7 +62,6 @@ td { padding: 0; font-size: 13px; }
   .pen { break-inside: avoid; }
   .pen th, .pen td { text-align: left; }
   .pen tbody td { height: 30px; border-bottom: ${LINE}; }
-  .pen thead td { border: 0; }
   .pen td:first-child { white-space: normal; }
   .pen th:first-child { width: 26%; }
   .pen th:nth-child(2) { width: 15%; }

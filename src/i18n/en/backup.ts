@@ -27,7 +27,11 @@ export const backup = {
   saveFirst: 'Save backup first',
   toFolder: 'Save to a folder',
   making: 'Making the backup…',
-  shared: (name: string) => `${name} was made. Check that it arrived somewhere other than this phone.`,
+  wasItSent: 'Was the backup sent?',
+  countsOnceSent: (name: string) => `${name} counts only once it is somewhere other than this phone.`,
+  itWasSent: 'Yes, it was sent',
+  sent: 'Backup saved.',
+  notSent: 'No backup was counted. Try again when you can send it.',
   savedToFolder: (name: string) =>
     `${name} was saved and read back. Unless that folder is on a card, copy it off this phone too.`,
   advice:
@@ -42,24 +46,41 @@ export const backup = {
   later: 'Later',
   bringBackTitle: 'Bring a copy back',
   bringBack: 'On a new phone, or to go back to an earlier day. You will see what the file holds first.',
-  restore: 'Restore backup',
+  from: {
+    file: {
+      start: 'Restore backup',
+      title: 'Restore this backup?',
+      holds: 'In the backup',
+      confirm: 'Restore',
+    },
+    copy: { start: 'Undo restore', title: 'Undo restore', holds: 'In the safety copy', confirm: 'Undo' },
+  },
   checking: 'Checking the backup…',
-  restoreTitle: 'Restore this backup?',
-  inFile: 'In the backup',
   onPhone: 'On this phone',
-  endsUndo: (count: number) =>
-    `The records from before your last restore have ${changes(count)} in no backup. If you go on, Undo restore can no longer bring them back.`,
-  newerChanges: 'This phone has changes that the backup does not hold.',
-  replaces: 'The backup replaces all records and settings on this phone. You can undo this under Backup.',
+  lacking: {
+    animals: counted('animal and its records', 'animals and their records'),
+    edited: counted("animal's details", "animals' details"),
+    records: counted('record', 'records'),
+    and: ', and ',
+  },
+  lacks: {
+    file: (what: string, isOne: boolean) => `${what} ${isOne ? 'is' : 'are'} not in this backup`,
+    copy: (what: string, isOne: boolean) => `${what} ${isOne ? 'is' : 'are'} not in the safety copy`,
+    onlyInCopy: (what: string, isOne: boolean) => `${what} ${isOne ? 'is' : 'are'} only in the safety copy`,
+  },
+  copyGoes: 'This restore replaces that copy for good.',
+  replaces: (canBeUndone: boolean) =>
+    `This replaces all records and settings on this phone.${canBeUndone ? ' You can undo it under Backup.' : ''}`,
   replacesDamaged: 'The backup takes the place of the herd book that can not be opened.',
-  confirm: 'Restore',
   restoring: 'Restoring…',
   restored: 'Backup restored',
-  undo: { restore: 'Undo restore', import: 'Undo import' },
-  undoText: (moment: string) => `The herd book goes back to how it was on ${moment}.`,
-  undoLoses: (count: number) => `You will lose ${changes(count)} made since then.`,
-  undoLosesNothing: 'You have changed nothing else since then.',
   undone: 'The herd book is back as it was',
+  copyTitle: 'Safety copy',
+  aboutCopy: (moment: string) =>
+    `This phone keeps the herd book that was last replaced, as it was on ${moment}`,
+  deleteCopy: 'Delete the safety copy',
+  deleteCopyText: 'You will no longer be able to undo the restore. Your present records stay as they are.',
+  copyDeleted: 'Safety copy deleted',
   refusal,
 };
 

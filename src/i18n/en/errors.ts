@@ -28,6 +28,8 @@ export const errors = {
     gone: () => 'The animal or the record no longer exists.',
     unexpected: (detail: string) => `The app met an error (${detail}).`,
   },
+  /** The system's own words, which are English. */
+  technical: (detail: string) => detail,
   damagedRecords: (count: number) =>
     `${counted('damaged record', 'damaged records')(count)} can't be shown. Nothing was erased, and the rest of the herd is fine.`,
   damagedSettings: "Your settings can't be read, so the defaults are in use. Saving Settings replaces them.",

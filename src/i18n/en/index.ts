@@ -11,6 +11,7 @@ import { pedigree } from './pedigree';
 import { demo, settings } from './settings';
 import { shearing } from './shearing';
 import { terms } from './terms';
+import { undo } from './undo';
 
 export const english = {
   ...terms,
@@ -22,6 +23,7 @@ export const english = {
   mating,
   plan,
   shearing,
+  undo,
   list,
   form,
   detail,

@@ -17,7 +17,7 @@ export const issues: Wording<IssueDetails> = {
   tagOnlyHyphens: () => 'Use at least one letter or digit.',
   tagUsed: () => 'Ear tag already used',
   tagUnknown: () => 'No animal in the herd has this ear tag.',
-  tagAmbiguous: () => 'This is only part of a tag. Type it whole, or tap the animal.',
+  tagAmbiguous: () => 'No tag is exactly this. Type it whole, or tap the animal.',
   notADate: () => 'There is no such date. Check the day, month and year.',
   futureDate: () => 'The date must not be in the future.',
   beforeBirth: ({ birthDate }, { day }) => `The date must not be before the birth (${day(birthDate)}).`,
@@ -30,7 +30,20 @@ export const issues: Wording<IssueDetails> = {
   outOfRange: ({ min, max, decimals }, { number }) =>
     `Use a number from ${number(min)} to ${number(max)}, with up to ${decimals} decimals.`,
   noMeasure: () => 'Fill in at least one measure.',
-  measureTaken: () => 'The record of that date has another figure here. Open that record to change it.',
+  replacesWeight: ({ weight, unit }, show) =>
+    `It has a fleece of ${show.weight(weight, unit)} on this date. Replace that with what you typed?`,
+  replacesMeasures: () => 'Its record of this date has other figures. Replace them with what you typed?',
+  shornNearby: ({ weight, unit, date }, show) =>
+    `It already gave ${show.weight(weight, unit)} on ${show.day(date)}. Check the ear tag and the date.`,
+  shornAfterLeaving: ({ date }, { day }) =>
+    `This animal ${date ? `left the farm on ${day(date)}` : 'has left the farm'}. Check the ear tag and the date.`,
+  weightOfNothing: () => 'The fleece weighs 0. Check the weight.',
+  newDay: ({ today, chosen }, { day }) =>
+    `A new day has begun, and the date still says ${day(chosen)}. Change it to today, ${day(today)}?`,
+  bornAfterDeath: ({ child, parent, date }, { day }) =>
+    `${parent} died on ${day(date)}, too early to be a parent of ${child}. Check the animals and the dates.`,
+  ancestorTooYoung: ({ ancestor, descendant }) =>
+    `${ancestor} was born too late to be an ancestor of ${descendant}. Check the animals and the dates.`,
   matingRepeated: () => 'A mating with this sire on this date is already recorded.',
   afterResult: ({ resultDate }, { day }) => `The mating must not be after its result (${day(resultDate)}).`,
   againstBirth: ({ resultDate }, { day }) =>

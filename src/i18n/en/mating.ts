@@ -104,6 +104,7 @@ export const plan = {
   tapHint: 'Tap a dam to fix her sire or to choose another.',
   unproven: (count: number) =>
     `In ${counted('pair', 'pairs')(count)} a parent is unknown, so the true figure may be higher.`,
+  continued: 'continued',
   notPlaced: 'Not placed',
   sireLoad: (sire: string, count: number, limit?: number) =>
     `${sire} · ${dams(count)}${limit === undefined ? '' : `, limit ${limit}`}`,

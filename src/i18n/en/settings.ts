@@ -31,7 +31,18 @@ export const demo = {
   removeTitle: 'Remove demo data?',
   removeText: (count: number) =>
     `This removes ${counted('demo animal', 'demo animals')(count)} with their records, matings and plans. Your own animals stay.`,
-  losesLinks: (count: number) => `${count} of your animals will lose the link to a demo parent.`,
+  ownRecords: (count: number) =>
+    `With them you lose ${counted('record', 'records')(count)} that you entered for demo animals.`,
+  inventedRecords: (count: number) =>
+    `The demo animals that you made your own lose ${counted('invented record', 'invented records')(count)}.`,
+  cutsLinks: (count: number) =>
+    `This cuts ${counted('link', 'links')(count)} between your animals and demo animals:`,
+  link: {
+    sire: (animal: string, demo: string) => `${animal} loses its sire, ${demo}`,
+    dam: (animal: string, demo: string) => `${animal} loses its dam, ${demo}`,
+    mating: (animal: string, demo: string) => `The mating of ${animal} with ${demo}`,
+    plan: (animal: string, demo: string) => `The planned mating of ${animal} with ${demo}`,
+  },
   confirm: 'Remove',
   removed: 'Demo data removed.',
 };

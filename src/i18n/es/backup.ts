@@ -17,7 +17,11 @@ export const backup: Messages['backup'] = {
   saveFirst: 'Guardar una copia antes',
   toFolder: 'Guardar en una carpeta',
   making: 'Preparando la copia…',
-  shared: (name) => `Se creó ${name}. Revise que haya llegado a un lugar fuera de este teléfono.`,
+  wasItSent: '¿Se envió la copia?',
+  countsOnceSent: (name) => `${name} solo vale si ya está fuera de este teléfono.`,
+  itWasSent: 'Sí, se envió',
+  sent: 'Copia guardada.',
+  notSent: 'No se contó como copia. Intente otra vez cuando pueda enviarla.',
   savedToFolder: (name) =>
     `Se guardó y comprobó ${name}. Si la carpeta no está en una tarjeta, cópielo también fuera del teléfono.`,
   advice:
@@ -31,25 +35,46 @@ export const backup: Messages['backup'] = {
   later: 'Después',
   bringBackTitle: 'Recupere una copia',
   bringBack: 'En un teléfono nuevo, o para volver a un día anterior. Primero verá qué contiene el archivo.',
-  restore: 'Restaurar copia',
+  from: {
+    file: {
+      start: 'Restaurar copia',
+      title: '¿Restaurar esta copia?',
+      holds: 'En la copia',
+      confirm: 'Restaurar',
+    },
+    copy: {
+      start: 'Deshacer restauración',
+      title: 'Deshacer restauración',
+      holds: 'En la reserva',
+      confirm: 'Deshacer',
+    },
+  },
   checking: 'Revisando la copia…',
-  restoreTitle: '¿Restaurar esta copia?',
-  inFile: 'En la copia',
   onPhone: 'En este teléfono',
-  endsUndo: (count) =>
-    `Los registros de antes de su última restauración tienen ${changes(count)} sin copia. Si continúa, ya no podrá recuperarlos con Deshacer restauración.`,
-  newerChanges: 'Este teléfono tiene cambios que no están en la copia.',
-  replaces:
-    'La copia reemplaza todos los registros y ajustes de este teléfono. Puede deshacerlo en Copia de seguridad.',
+  lacking: {
+    animals: counted('animal con sus registros', 'animales con sus registros'),
+    edited: (count) => `los cambios de ${counted('animal', 'animales')(count)}`,
+    records: counted('registro', 'registros'),
+    and: ' y ',
+  },
+  lacks: {
+    file: (what) => `Este teléfono tiene ${what} que esta copia no tiene`,
+    copy: (what) => `Este teléfono tiene ${what} que la reserva no tiene`,
+    onlyInCopy: (what) => `Solo la copia de reserva tiene ${what}`,
+  },
+  copyGoes: 'Al restaurar, esa reserva se reemplaza para siempre.',
+  replaces: (canBeUndone) =>
+    `Se reemplazan todos los registros y ajustes de este teléfono.${canBeUndone ? ' Puede deshacerlo en Copia de seguridad.' : ''}`,
   replacesDamaged: 'La copia reemplaza a los registros que no se pueden abrir.',
-  confirm: 'Restaurar',
   restoring: 'Restaurando…',
   restored: 'Copia restaurada',
-  undo: { restore: 'Deshacer restauración', import: 'Deshacer importación' },
-  undoText: (moment) => `Los registros quedarán como estaban en esta fecha: ${moment}`,
-  undoLoses: (count) => `Perderá ${counted('cambio hecho', 'cambios hechos')(count)} desde entonces.`,
-  undoLosesNothing: 'No ha cambiado nada más desde entonces.',
   undone: 'Los registros quedaron como estaban',
+  copyTitle: 'Copia de reserva',
+  aboutCopy: (moment) =>
+    `Este teléfono guarda los últimos registros que se reemplazaron, de esta fecha: ${moment}`,
+  deleteCopy: 'Borrar la reserva',
+  deleteCopyText: 'Ya no podrá deshacer la restauración. Sus registros actuales quedan como están.',
+  copyDeleted: 'Se borró la copia de reserva',
   refusal: {
     cut: () => `Esta copia está incompleta: se cortó en el camino. Envíela o cópiela otra vez. ${UNCHANGED}`,
     altered: () => `Esta copia se modificó o se dañó después de crearla. Use otra. ${UNCHANGED}`,

@@ -31,8 +31,9 @@ export const errors: typeof english.errors = {
     damaged: () =>
       'Una parte de la base de datos está dañada. Guarde una copia y restáurela para tener una sana.',
     gone: () => 'El animal o el registro ya no existe.',
-    unexpected: (detail) => `La aplicación tuvo un error (${detail}).`,
+    unexpected: () => 'La aplicación tuvo un error. Intente otra vez.',
   },
+  technical: () => '',
   damagedRecords: (count) =>
     `Hay ${counted('registro dañado que no se puede', 'registros dañados que no se pueden')(count)} mostrar. No se borró nada y el resto del rebaño está bien.`,
   damagedSettings:

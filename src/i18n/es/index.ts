@@ -12,6 +12,7 @@ import { pedigree } from './pedigree';
 import { demo, settings } from './settings';
 import { shearing } from './shearing';
 import { terms } from './terms';
+import { undo } from './undo';
 
 export const spanish: Messages = {
   ...terms,
@@ -23,6 +24,7 @@ export const spanish: Messages = {
   mating,
   plan,
   shearing,
+  undo,
   list,
   form,
   detail,

@@ -16,7 +16,7 @@ export const issues: typeof english = {
   tagOnlyHyphens: () => 'Use al menos una letra o un número.',
   tagUsed: () => 'Ese arete ya está en uso',
   tagUnknown: () => 'Ningún animal del rebaño tiene este arete.',
-  tagAmbiguous: () => 'Es solo parte de un arete. Escríbalo completo o toque el animal.',
+  tagAmbiguous: () => 'Ningún arete es justo así. Escríbalo completo o toque el animal.',
   notADate: () => 'Esa fecha no existe. Revise el día, el mes y el año.',
   futureDate: () => 'La fecha no puede ser futura.',
   dateTaken: () => 'Este animal ya tiene un registro en esa fecha. Ábralo para cambiarlo.',
@@ -31,7 +31,20 @@ export const issues: typeof english = {
   outOfRange: ({ min, max, decimals }, { number }) =>
     `Use un número de ${number(min)} a ${number(max)}, con hasta ${decimals} decimales.`,
   noMeasure: () => 'Anote al menos una medida.',
-  measureTaken: () => 'El registro de esa fecha tiene otra cifra aquí. Ábralo para cambiarla.',
+  replacesWeight: ({ weight, unit }, show) =>
+    `Ya tiene un vellón de ${show.weight(weight, unit)} en esta fecha. ¿Lo reemplaza por lo que escribió?`,
+  replacesMeasures: () => 'Su registro de esta fecha tiene otras cifras. ¿Las reemplaza por lo que escribió?',
+  shornNearby: ({ weight, unit, date }, show) =>
+    `Ya dio ${show.weight(weight, unit)} el ${show.day(date)}. Revise el arete y la fecha.`,
+  shornAfterLeaving: ({ date }, { day }) =>
+    `Este animal ${date ? `salió del rebaño el ${day(date)}` : 'ya salió del rebaño'}. Revise el arete y la fecha.`,
+  weightOfNothing: () => 'El vellón pesa 0. Revise el peso.',
+  newDay: ({ today, chosen }, { day }) =>
+    `Empezó un nuevo día y la fecha sigue en ${day(chosen)}. ¿La cambia a hoy, ${day(today)}?`,
+  bornAfterDeath: ({ child, parent, date }, { day }) =>
+    `${parent} murió el ${day(date)}, muy pronto para que ${child} sea su cría. Revise los animales y las fechas.`,
+  ancestorTooYoung: ({ ancestor, descendant }) =>
+    `${ancestor} nació muy tarde para ser ancestro de ${descendant}. Revise los animales y las fechas.`,
   matingRepeated: () => 'Ya hay un empadre registrado con este padrillo en esta fecha.',
   afterResult: ({ resultDate }, { day }) =>
     `El empadre no puede ser posterior a su resultado (${day(resultDate)}).`,

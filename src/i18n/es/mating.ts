@@ -105,6 +105,7 @@ export const plan: Messages['plan'] = {
   tapHint: 'Toque una hembra para fijar su padrillo o elegir otro.',
   unproven: (count) =>
     `En ${counted('pareja', 'parejas')(count)} falta un padre o una madre, y la cifra real puede ser mayor.`,
+  continued: 'continuación',
   notPlaced: 'Sin padrillo',
   sireLoad: (sire, count, limit) =>
     `${sire} · ${dams(count)}${limit === undefined ? '' : `, máximo ${limit}`}`,

@@ -7,6 +7,7 @@ export const pedigree: typeof english.pedigree = {
     sire: { sire: 'Abuelo paterno', dam: 'Abuela paterna' },
     dam: { sire: 'Abuelo materno', dam: 'Abuela materna' },
   },
+  add: (relation) => `Agregar: ${relation}`,
   parentOf: (role, child) => `${role} de ${child}`,
   earlier: 'Dos generaciones más',
   known: (known, places) => `${known} de ${places} ancestros conocidos`,

@@ -32,8 +32,18 @@ export const demo: typeof english.demo = {
   removeTitle: '¿Quitar los datos de ejemplo?',
   removeText: (count) =>
     `Esto quita ${counted('animal', 'animales')(count)} de ejemplo con sus registros, empadres y planes. Sus propios animales se quedan.`,
-  losesLinks: (count) =>
-    `${counted('animal suyo perderá', 'animales suyos perderán')(count)} el enlace con un padre o una madre de ejemplo.`,
+  ownRecords: (count) =>
+    `Con ellos perderá ${counted('registro', 'registros')(count)} que usted anotó a animales de ejemplo.`,
+  inventedRecords: (count) =>
+    `Los animales de ejemplo que hizo suyos perderán ${counted('registro inventado', 'registros inventados')(count)}.`,
+  cutsLinks: (count) =>
+    `Esto corta ${counted('enlace', 'enlaces')(count)} entre sus animales y los de ejemplo:`,
+  link: {
+    sire: (animal, demo) => `${animal} pierde a su padre, ${demo}`,
+    dam: (animal, demo) => `${animal} pierde a su madre, ${demo}`,
+    mating: (animal, demo) => `El empadre de ${animal} con ${demo}`,
+    plan: (animal, demo) => `El empadre planeado de ${animal} con ${demo}`,
+  },
   confirm: 'Quitar',
   removed: 'Se quitaron los datos de ejemplo.',
 };

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import { DoubtDialog } from '@/components/form/DoubtDialog';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Dialog } from '@/components/ui/Dialog';
@@ -23,9 +24,10 @@ export function DeleteAnimalDialog({
   onClose,
 }: Props): ReactElement | null {
   const { t } = useLocale();
-  const { isBusy, error, block, remove, setStatus } = useAnimalRemoval(animal, onDeleted, onClose);
-  const failure = error && <Notice tone="error" text={error} />;
+  const { isBusy, error, asking, block, remove, setStatus } = useAnimalRemoval(animal, onDeleted, onClose);
+  const failure = error && <Notice scrollsIntoView tone="error" text={error} />;
   if (block === undefined) return null;
+  if (asking) return <DoubtDialog asking={asking} />;
 
   if (block) {
     const reason = t.detail.blocked[block](offspring.map((child) => animalLabel(child.animal)));

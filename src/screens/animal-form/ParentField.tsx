@@ -1,7 +1,6 @@
 import { useState, type ReactElement } from 'react';
 
-import { AncestorDialog } from '@/components/animal/AncestorDialog';
-import { AnimalPicker } from '@/components/animal/AnimalPicker';
+import { ParentPicker } from '@/components/animal/ParentPicker';
 import { Field } from '@/components/form/Field';
 import { PickerBox } from '@/components/form/PickerBox';
 import { useLocale } from '@/hooks/useLocale';
@@ -32,7 +31,6 @@ export function ParentField({ role, parentage, breed, issue }: Props): ReactElem
   const locale = useLocale();
   const { t } = locale;
   const [isPicking, setPicking] = useState(false);
-  const [searchedFor, setSearchedFor] = useState<string | null>(null);
   const { evidence, setParent } = parentage;
   const parent = parentage.parent(role);
   return (
@@ -50,23 +48,13 @@ export function ParentField({ role, parentage, breed, issue }: Props): ReactElem
         onClear={() => setParent(role, null)}
       />
       {isPicking && (
-        <AnimalPicker
-          title={t.form.chooseParent[role]}
-          entries={parentage.candidates(role)}
-          emptyText={t.form.noCandidates[role]}
-          onPick={(id) => setParent(role, id)}
-          onClose={() => setPicking(false)}
-          addition={{ label: t.form.addAncestor, onPress: setSearchedFor }}
-        />
-      )}
-      {searchedFor !== null && (
-        <AncestorDialog
+        <ParentPicker
           role={role}
           breed={breed}
-          typed={searchedFor}
+          entries={parentage.candidates(role)}
           others={parentage.newAncestors}
-          onAdded={(ancestor) => setParent(role, ancestor)}
-          onClose={() => setSearchedFor(null)}
+          onPick={(picked) => setParent(role, picked)}
+          onClose={() => setPicking(false)}
         />
       )}
     </Field>

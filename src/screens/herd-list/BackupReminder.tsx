@@ -1,6 +1,7 @@
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { BackupProgress } from '@/components/data/BackupProgress';
 import { AppText } from '@/components/ui/AppText';
 import { Button, ButtonRow } from '@/components/ui/Button';
 import { useBackupReminder } from '@/hooks/useBackupReminder';
@@ -13,8 +14,10 @@ export const BackupReminder = memo(function BackupReminder(): ReactElement | nul
   const { backup } = useLocale().t;
   const toast = useToast();
   const { isDue, changes, putOff } = useBackupReminder();
-  const { isBusy, share } = useSaveBackup(({ text }) => toast(text));
+  const saving = useSaveBackup(({ text }) => toast(text));
+  const { isBusy, share } = saving;
   if (!isDue) return null;
+  if (saving.shared) return <BackupProgress saving={saving} />;
   return (
     <View style={styles.reminder}>
       <AppText variant="small" color={palette.text}>

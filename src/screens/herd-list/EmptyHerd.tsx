@@ -14,7 +14,7 @@ export function EmptyHerd({ onAdd, onImport }: { onAdd(): void; onImport(): void
       <Button variant="primary" icon="plus" label={t.list.addAnimal} onPress={onAdd} />
       <Button icon="file-import-outline" label={t.csv.title} onPress={onImport} />
       <Button icon="flask-outline" label={t.demo.load} onPress={demo.load} disabled={demo.isBusy} />
-      <RestoreButton />
+      <RestoreButton source="file" />
     </EmptyState>
   );
 }

@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 
-import { LastUndoNotice } from '@/components/data/LastUndoNotice';
 import { CheckboxField } from '@/components/form/CheckboxField';
 import { AppText } from '@/components/ui/AppText';
 import { Notice } from '@/components/ui/Notice';
@@ -64,7 +63,6 @@ export function ImportChoices({ plan, totals, onAnswer }: Props): ReactElement {
       {plan.questions.filter(({ kind }) => kind !== 'column' && kind !== 'criaSire').map(field)}
       <ShortList items={plan.questions.filter(({ kind }) => kind === 'criaSire')} renderItem={field} />
       <ShortList items={columns} renderItem={field} />
-      <LastUndoNotice />
       {plan.ignoredColumns.length > 0 && (
         <AppText variant="small">{csv.ignoredColumns(plan.ignoredColumns.map(excerpt))}</AppText>
       )}

@@ -2,16 +2,14 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
+import { Icon } from '@/components/ui/Icon';
 import { Tappable } from '@/components/ui/Tappable';
 import { useLocale } from '@/hooks/useLocale';
-import { animalLabel } from '@/models/earTag';
+import { shownTag } from '@/models/earTag';
 import type { Animal } from '@/models/types';
 import { palette, radius, size, space } from '@/theme';
 
 import { RepeatMark } from './RepeatMark';
-
-/** A longer tag takes a second line, which the name gives up so that four grandparents still fit a small phone. */
-const ONE_LINE_TAG = 10;
 
 interface Props {
   animal: Animal | undefined;
@@ -21,26 +19,48 @@ interface Props {
   /** How many places of the whole tree this animal fills. */
   places: number;
   onOpen(animalId: string): void;
+  /** Absent where its offspring is unknown too. */
+  onAdd?(): void;
 }
 
-export function AncestorBox({ animal, relation, spokenRelation, places, onOpen }: Props): ReactElement {
+export function AncestorBox({
+  animal,
+  relation,
+  spokenRelation,
+  places,
+  onOpen,
+  onAdd,
+}: Props): ReactElement {
   const { t } = useLocale();
   if (!animal) {
-    return (
-      <View
-        accessible
-        role="group"
-        aria-label={`${spokenRelation}: ${t.unknown}`}
+    const label = `${spokenRelation}: ${t.unknown}`;
+    const content = (
+      <>
+        <AppText variant="small">{relation}</AppText>
+        <View style={styles.tagLine}>
+          <AppText variant="small">{t.unknown}</AppText>
+          {onAdd && <Icon name="plus" color={palette.action} />}
+        </View>
+      </>
+    );
+    return onAdd ? (
+      <Tappable
+        aria-label={`${relation}: ${t.unknown}. ${t.pedigree.add(spokenRelation)}`}
+        onPress={onAdd}
         style={[styles.box, styles.unknown]}
       >
-        <AppText variant="small">{relation}</AppText>
-        <AppText variant="small">{t.unknown}</AppText>
+        {content}
+      </Tappable>
+    ) : (
+      <View accessible role="group" aria-label={label} style={[styles.box, styles.unknown]}>
+        {content}
       </View>
     );
   }
   const isRepeated = places > 1;
+  const [heading, name] = [shownTag(animal), animal.name].filter(Boolean);
   // In the order drawn, so that voice control can go by what it reads.
-  const label = animalLabel(isRepeated ? { ...animal, earTag: `${animal.earTag} ×${places}` } : animal);
+  const label = [isRepeated ? `${heading} ×${places}` : heading, name].filter(Boolean).join(' – ');
   return (
     <Tappable
       aria-label={[
@@ -55,16 +75,12 @@ export function AncestorBox({ animal, relation, spokenRelation, places, onOpen }
     >
       <AppText variant="small">{relation}</AppText>
       <View style={styles.tagLine}>
-        <AppText variant="label">{animal.earTag}</AppText>
+        <AppText variant="label">{heading}</AppText>
         {isRepeated && <RepeatMark places={places} />}
       </View>
-      {animal.name && (
-        <AppText
-          variant="small"
-          color={palette.text}
-          numberOfLines={animal.earTag.length > ONE_LINE_TAG ? 1 : 2}
-        >
-          {animal.name}
+      {name && (
+        <AppText variant="small" color={palette.text}>
+          {name}
         </AppText>
       )}
     </Tappable>

@@ -5,21 +5,26 @@ import { AnimalPicker } from '@/components/animal/AnimalPicker';
 import { AppText } from '@/components/ui/AppText';
 import { Button, TextButton } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
+import { Icon } from '@/components/ui/Icon';
 import { ShortList } from '@/components/ui/ShortList';
+import { Tappable } from '@/components/ui/Tappable';
 import { useHerd, useSettings } from '@/hooks/useBook';
+import type { FleeceUndo } from '@/hooks/useFleeceUndo';
 import { useLocale } from '@/hooks/useLocale';
 import type { Shearing } from '@/hooks/useShearingDay';
 import { animalLabel } from '@/models/earTag';
+import type { FiberRecord } from '@/models/types';
 import { fromKg } from '@/models/units';
 import { palette, radius, space } from '@/theme';
 
-export function DaySummary({
-  shearing,
-  onChoose,
-}: {
+interface Props {
   shearing: Shearing;
+  undo: FleeceUndo;
   onChoose(earTag: string): void;
-}): ReactElement {
+  onOpen(record: FiberRecord): void;
+}
+
+export function DaySummary({ shearing, undo, onChoose, onOpen }: Props): ReactElement {
   const { t, format } = useLocale();
   const herd = useHerd();
   const { fleeceUnit } = useSettings();
@@ -38,16 +43,22 @@ export function DaySummary({
         renderItem={(record) => {
           const animal = herd.get(record.animalId);
           const label = animal ? animalLabel(animal) : t.unknown;
+          const canUndo = undo.canUndo(record);
           return (
             <View testID="fleece" style={styles.fleece}>
-              <AppText
-                style={styles.animal}
-              >{`${label}: ${weight(fromKg(record.fleeceWeightKg!, fleeceUnit))}`}</AppText>
-              <TextButton
-                label={t.action.undo}
-                spokenLabel={`${t.action.undo}: ${label}`}
-                onPress={() => shearing.undo(record)}
-              />
+              <Tappable onPress={() => onOpen(record)} style={styles.record}>
+                <AppText
+                  style={styles.animal}
+                >{`${label}: ${weight(fromKg(record.fleeceWeightKg!, fleeceUnit))}`}</AppText>
+                {!canUndo && <Icon name="chevron-right" />}
+              </Tappable>
+              {canUndo && (
+                <TextButton
+                  label={t.action.undo}
+                  spokenLabel={`${t.action.undo}: ${label}`}
+                  onPress={() => undo.undo(record)}
+                />
+              )}
             </View>
           );
         }}
@@ -79,5 +90,6 @@ const styles = StyleSheet.create({
     borderRadius: radius.field,
     backgroundColor: palette.page,
   },
+  record: { flex: 1, flexDirection: 'row', alignItems: 'center' },
   animal: { flex: 1 },
 });

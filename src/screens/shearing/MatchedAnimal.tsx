@@ -5,20 +5,22 @@ import { AnimalStatusBadge } from '@/components/animal/AnimalStatusBadge';
 import { AppText } from '@/components/ui/AppText';
 import { Badge } from '@/components/ui/Badge';
 import { Chip } from '@/components/ui/Chip';
+import { Notice } from '@/components/ui/Notice';
 import { WrapRow } from '@/components/ui/WrapRow';
-import { useSettings } from '@/hooks/useBook';
+import { useHerd, useSettings } from '@/hooks/useBook';
 import type { FleeceEntry } from '@/hooks/useFleeceEntry';
 import { useLocale } from '@/hooks/useLocale';
 import { isOnFarm } from '@/models/animalRules';
 import { animalLabel } from '@/models/earTag';
+import type { FiberRecord } from '@/models/types';
 import { fromKg } from '@/models/units';
 import { size, space } from '@/theme';
 
 const MAX_OFFERED = 4;
 
-/** Shows whom the typed tag means, before anything is saved. */
+/** Shows whom the typed tag means, before anything is saved, and then what was saved. */
 export function MatchedAnimal({
-  entry: { animal, offers, shorn, bind },
+  entry: { animal, offers, shorn, saved, bind },
   onChoose,
 }: {
   entry: FleeceEntry;
@@ -26,7 +28,18 @@ export function MatchedAnimal({
 }): ReactElement {
   const { t, format, color } = useLocale();
   const { fleeceUnit } = useSettings();
+  const herd = useHerd();
   const tag = bind('tag');
+  const weightOf = ({ fleeceWeightKg }: FiberRecord) =>
+    format.weight(fromKg(fleeceWeightKg!, fleeceUnit), fleeceUnit);
+  if (saved && tag.value === '')
+    return (
+      <Notice
+        scrollsIntoView
+        tone="good"
+        text={t.shearing.saved(weightOf(saved), herd.get(saved.animalId)!.earTag)}
+      />
+    );
   if (offers.length > 0) {
     return (
       <ScrollView
@@ -62,14 +75,7 @@ export function MatchedAnimal({
             {[t.sex[animal.sex], animal.breed, color(animal.fiberColor)].filter(Boolean).join(' · ')}
           </AppText>
           {!isOnFarm(animal) && <AnimalStatusBadge animal={animal} />}
-          {shorn && (
-            <Badge
-              tone="caution"
-              label={t.shearing.alreadyShorn(
-                format.weight(fromKg(shorn.fleeceWeightKg!, fleeceUnit), fleeceUnit),
-              )}
-            />
-          )}
+          {shorn && <Badge tone="caution" label={t.shearing.alreadyShorn(weightOf(shorn))} />}
         </WrapRow>
       )}
     </View>

@@ -2,12 +2,14 @@ import type { DoubtAnswers, Doubtful } from '@/models/doubts';
 import type { Failure } from '@/models/failure';
 import { Herd } from '@/models/herd';
 import { memoize } from '@/models/memoize';
-import type { ByAnimal, CalendarDay, HistoryName, Records, Settings } from '@/models/types';
+import type { ByAnimal, CalendarDay, CollectionName, HistoryName, Records, Settings } from '@/models/types';
 import type { BookStatus } from '@/storage/format/bookStatus';
 
 import { herdAfter, mergeChanges, type Change, type Edits } from '../change';
+import type { AnyRecord } from '../format/collections';
 import type { DamagedRow } from '../format/rows';
 import { afterEdits } from '../historyCache';
+import type { Undo } from '../undo/inverse';
 
 /** What an action sees of the book. It can read, but only the book's commit writes. */
 export interface ActionContext {
@@ -21,6 +23,9 @@ export interface ActionContext {
   answers: DoubtAnswers;
   createId(): string;
   readSafetyCopy(name: string): Promise<Uint8Array>;
+  readStoredUndo(): Promise<Undo | undefined>;
+  /** By their own ids, and as they are stored: within a sequence, without its earlier changes. */
+  find(name: CollectionName, ids: readonly string[]): Promise<AnyRecord[]>;
   /** Holds at least the records of these animals or, without any ids, of all. One query at most. */
   read<Name extends HistoryName>(name: Name, animalIds?: readonly string[]): Promise<ByAnimal<Records[Name]>>;
 }
@@ -59,18 +64,15 @@ export async function readFor<Name extends HistoryName>(
   return (await read(name, [animalId])).get(animalId) ?? [];
 }
 
+/** Not a spread, which would run the getters of both. */
+function overriding(context: ActionContext, parts: Partial<ActionContext>): ActionContext {
+  return Object.setPrototypeOf(parts, context);
+}
+
 /** The book as it would be after a change that is not written yet. */
 function contextAfter(context: ActionContext, change: Change): ActionContext {
   const herd = memoize<void, Herd>(() => herdAfter(context.herd, change));
-  const { status, damaged, today, now, answers, createId, readSafetyCopy } = context;
-  return {
-    status,
-    damaged,
-    today,
-    now,
-    answers,
-    createId,
-    readSafetyCopy,
+  const changed: Pick<ActionContext, 'herd' | 'settings' | 'read'> = {
     // Only if an action asks, since most that follow an edit find nothing to do.
     get herd() {
       return herd();
@@ -81,13 +83,14 @@ function contextAfter(context: ActionContext, change: Change): ActionContext {
       return afterEdits(name, stored, change[name] as Edits<Records[typeof name]>).byAnimal;
     },
   };
+  return overriding(context, changed);
 }
 
 export function withAnswers<Outcome extends { kind: string }>(
   action: BookAction<Outcome>,
   answers: DoubtAnswers,
 ): BookAction<Outcome> {
-  return (context) => action(Object.assign(contextAfter(context, {}), { answers }));
+  return (context) => action(overriding(context, { answers }));
 }
 
 /** Actions as one: each sees what those before it changed, the first refusal ends it, and one transaction writes it. */

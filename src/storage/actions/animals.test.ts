@@ -162,7 +162,7 @@ describe('a shear date has one record', () => {
     const save = (id, fields) => book.run(saveFiberRecord(aFiberRecord(id, 'A', fields)));
     await save('weight', { micron: null });
     await save('lab', { fleeceWeightKg: null });
-    expect((await save('again', { micron: 25 })).issues.micron.code).toBe('measureTaken');
+    expect((await save('again', { micron: 25 })).doubt.issue.code).toBe('replacesMeasures');
     expect(storedRecords(device).fiberRecords).toMatchObject([
       { id: 'weight', fleeceWeightKg: 2.4, micron: 19.5 },
     ]);

@@ -2,6 +2,7 @@ import {
   answeredSire,
   birthDoubts,
   isOtherBirth,
+  kinDoubts,
   parentDoubts,
   PREGNANT_AGAIN,
   sireByMatings,
@@ -62,6 +63,7 @@ function saveFields(id: string, input: AnimalInput, isSireChosen: boolean): Form
     const doubts = [
       ...(ofDam ? birthDoubts(animal, ofDam) : []),
       sireDoubt(animal, evidence),
+      ...kinDoubts(animal, herd),
       ...parentDoubts(animal, histories[0], context),
     ];
     const outdated = answers[PREGNANT_AGAIN] === NO && ofDam && pregnancyNotedAfter(ofDam, animal.birthDate);

@@ -20,18 +20,23 @@ export function isNamedByDamaged(
 export async function readCommitments(
   { read, damaged }: ActionContext,
   animalIds: readonly string[],
+  isCounted: (record: { id: string }) => boolean = () => true,
 ): Promise<(animalId: string) => Commitments> {
   async function datesIn<Name extends HistoryName>(name: Name) {
     const byAnimal = await read(name, animalIds);
-    return (id: string) => (byAnimal.get(id) ?? []).flatMap((record) => HISTORIES[name].dateOf(record) ?? []);
+    return (id: string) =>
+      (byAnimal.get(id) ?? []).filter(isCounted).flatMap((record) => HISTORIES[name].dateOf(record) ?? []);
   }
   const finders: ((id: string) => CalendarDay[])[] = [];
   for (const name of HISTORY_NAMES) finders.push(await datesIn(name));
   const matings = await read('matings', animalIds);
+  const matingsOf = (id: string) => (matings.get(id) ?? []).filter(isCounted);
   return (id) => ({
     earliestRecord: finders.flatMap((datesOf) => datesOf(id)).sort()[0] ?? null,
     firstMating:
-      (matings.get(id) ?? []).flatMap(({ damId, date }) => (damId === id && date) || []).sort()[0] ?? null,
-    isSexFixed: Boolean(matings.get(id)?.length) || isNamedByDamaged(damaged, 'animals', id),
+      matingsOf(id)
+        .flatMap(({ damId, date }) => (damId === id && date) || [])
+        .sort()[0] ?? null,
+    isSexFixed: matingsOf(id).length > 0 || isNamedByDamaged(damaged, 'animals', id),
   });
 }

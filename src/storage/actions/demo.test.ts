@@ -1,6 +1,6 @@
 import { afterEach, expect, test, vi } from 'vitest';
 
-import { add, edit } from '@test/bookActions';
+import { add, answering, backUp, edit } from '@test/bookActions';
 import { folderDevice, launch, storedRecords } from '@test/folderDevice';
 import { expectSoundHerd } from '@test/herdChecks';
 
@@ -12,6 +12,8 @@ import { readRows } from '../format/rows';
 import { HerdBook } from '../herdBook';
 import { createMemoryRepository } from '../memoryRepository';
 import { loadDemo, removeDemo } from './demo';
+import { findDemoLosses } from './demoLosses';
+import { saveMating } from './matings';
 import { setTodaysScore } from './records';
 
 afterEach(() => vi.useRealTimers());
@@ -68,4 +70,23 @@ test('an animal retagged as the breeder’s own stays with what she entered, and
     conditionEntries: [{ score: 5 }],
     fiberRecords: [],
   });
+});
+
+test('a demo dam and a mating that the breeder made her own stay, and the links that go are named', async () => {
+  const { book, device } = await launch();
+  await add(book, 'REAL', { sex: 'M' });
+  await book.run(loadDemo);
+  const mating = storedRecords(device).matings.find(({ damId }) => book.state.herd.get(damId).damId);
+  await edit(book, mating.damId, { earTag: 'MINE' });
+  await answering(book, saveMating({ ...mating, sireId: 'REAL' }));
+  await backUp(book);
+  const { links } = (await book.preview(findDemoLosses)).losses;
+  expect(links.map(({ kind, animal }) => `${animal.earTag} ${kind}`)).toEqual([
+    'MINE sire',
+    'MINE dam',
+    'MINE mating',
+  ]);
+  await book.run(removeDemo);
+  expect(storedRecords(device).matings).toMatchObject([{ id: mating.id, sireId: 'REAL' }]);
+  expect(book.state.status.unsaved.changes).toBe(1);
 });

@@ -2,7 +2,7 @@ import { planImport, type ImportPlan } from '@/documents/import/plan';
 import { recordsOf } from '@/documents/import/planRecords';
 import type { Answers } from '@/documents/import/questions';
 import type { Sheet } from '@/documents/table/sheet';
-import type { Change } from '@/storage/change';
+import { withStoredUndo } from '@/storage/undo/storedUndo';
 
 import { done, type BookAction, type Done } from './action';
 import { readCommitments } from './commitments';
@@ -24,21 +24,19 @@ export function planWith(
   });
 }
 
-/** Writes a plan's valid rows. Where the book may have changed since the preview, they are checked again. */
-export function importRows(previewed: ImportPlan): BookAction<Done & { plan: ImportPlan }> {
+/** Where the book may have changed since the preview, the rows are checked again. */
+function writeRows(previewed: ImportPlan): BookAction<Done & { plan: ImportPlan }> {
   return async (context) => {
     const isCurrent = previewed.kind === 'animals' && previewed.herd === context.herd;
     const { plan } = isCurrent
       ? { plan: previewed }
       : await planWith(previewed.sheets, previewed.answers)(context);
     const { animals, fiberRecords, matings } = recordsOf(plan, context.createId, context.now);
-    const countsAs = animals.length + fiberRecords.length;
-    const change: Change = {
-      animals: { save: animals },
-      fiberRecords: { save: fiberRecords },
-      matings,
-      countsAs,
-    };
-    return { ...done(countsAs === 0 ? change : { ...change, undoable: 'import' }), plan };
+    return { ...done({ animals: { save: animals }, fiberRecords: { save: fiberRecords }, matings }), plan };
   };
+}
+
+/** Writes a plan's valid rows. The sheets that are imported under one id are undone together. */
+export function importRows(previewed: ImportPlan, importId: string): BookAction<Done & { plan: ImportPlan }> {
+  return withStoredUndo(writeRows(previewed), importId);
 }

@@ -12,6 +12,8 @@ import { breedingWork } from '@/selectors/breedingWork';
 import { isClockBehind } from '@/selectors/clock';
 import { historyOf } from '@/selectors/damHistories';
 import { timelineOfSire } from '@/selectors/timeline';
+import { undoable } from '@/storage/undo/inverse';
+import { takeBack } from '@/storage/undo/takeBack';
 
 import { markAsLeft, saveAnimal } from './animals';
 import { loadDemo, removeDemo } from './demo';
@@ -23,7 +25,6 @@ import { saveStillbirth } from './stillbirth';
 let book;
 const shown = () => screensOf(book);
 const setStatus = (reproStatus, bredDate = null) => edit(book, 'D', { reproStatus, bredDate });
-const check = (id, result) => book.run(setResult({ damId: 'D', id }, result));
 const sireOf = (tag) => book.state.herd.withTag(tag).sireId;
 const criaFile = (birth, sire = '') =>
   `arete,raza,sexo,nacimiento,padre,madre\nC,Huacaya,H,${birth},${sire},D`;
@@ -311,9 +312,9 @@ test('a check is undone whole, with the note that it took in', async () => {
   on(60);
   await setStatus('Pregnant');
   await book.run(mating('A', 0));
-  const { undo } = await check('A0', 'aborted');
+  const { undo } = await book.run(undoable(setResult({ damId: 'D', id: 'A0' }, 'aborted')));
   expect((await shown()).status).toBe('Open');
-  await book.run(undo);
+  await book.run(takeBack(undo));
   expect(await shown()).toEqual(PREGNANT_BY_A);
 });
 

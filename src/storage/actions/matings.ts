@@ -54,19 +54,15 @@ export function saveMating(input: MatingInput): FormAction<MatingIssues> {
   };
 }
 
-/** Sets what became of a mating, today. `undo` sets it back. */
+/** Sets what became of a mating, today. */
 export function setResult(
   { damId, id }: Pick<Mating, 'damId' | 'id'>,
   result: MatingResult,
-): BookAction<(Done & { undo: BookAction }) | Failure> {
+): BookAction<Done | Failure> {
   return async (context) => {
     const history = await readHistory(context, context.herd.get(damId));
     const stored = history?.records.find((mating) => mating.id === id);
     if (!history || !stored) return GONE;
-    const matings = editsOf(history, [{ ...stored, result, resultDate: context.today }]);
-    const before = history.records.filter(
-      (mating) => mating === stored || matings.remove.includes(mating.id),
-    );
-    return { ...done({ matings }), undo: async () => done({ matings: { save: before } }) };
+    return done({ matings: editsOf(history, [{ ...stored, result, resultDate: context.today }]) });
   };
 }

@@ -1,17 +1,21 @@
+import { firstUnanswered, toConfirm } from '@/models/doubts';
 import { GONE } from '@/models/failure';
 import { hasIssues, newIssues } from '@/models/issues';
 import {
   checkConditionEntry,
   checkFiberRecord,
   completeFiberRecord,
+  fleeceOfSeason,
   recordOfShearing,
   replacedMeasures,
+  warnOfFleece,
   type ConditionInput,
   type ConditionIssues,
   type FiberInput,
   type FiberIssues,
 } from '@/models/recordRules';
-import type { HistoryName } from '@/models/types';
+import type { FiberRecord, HistoryName } from '@/models/types';
+import { fromKg } from '@/models/units';
 
 import { done, readFor, type BookAction, type FormAction } from './action';
 
@@ -51,8 +55,8 @@ export function setTodaysScore(animalId: string, score: number | null): FormActi
   };
 }
 
-/** A new record for a date that has one completes it, and replaces a measure only if that is allowed. */
-export function saveFiberRecord(input: FiberInput, { canReplace = false } = {}): FormAction<FiberIssues> {
+/** A new record for a date that has one completes it. */
+export function saveFiberRecord(input: FiberInput): FormAction<FiberIssues> {
   return async (context) => {
     const animal = context.herd.get(input.animalId);
     if (!animal) return GONE;
@@ -65,12 +69,33 @@ export function saveFiberRecord(input: FiberInput, { canReplace = false } = {}):
       stored,
     );
     if (stored && sameDay && stored.shearDate !== input.shearDate) issues.shearDate ??= { code: 'dateTaken' };
-    if (!stored && sameDay && !canReplace) {
-      for (const measure of replacedMeasures(sameDay, input)) issues[measure] ??= { code: 'measureTaken' };
-    }
     if (hasIssues(issues)) return { kind: 'invalid', issues };
+
+    const before = stored ?? sameDay;
     const record = !stored && sameDay ? completeFiberRecord(sameDay, input) : { ...input, isDemo: false };
-    return done({ fiberRecords: { save: [record] } });
+    const { fleeceUnit: unit } = context.settings;
+    const weightOf = ({ fleeceWeightKg }: FiberRecord) => ({ weight: fromKg(fleeceWeightKg!, unit), unit });
+    const warnings = warnOfFleece(record, before, animal);
+
+    const replaced = !stored && sameDay ? replacedMeasures(sameDay, input) : [];
+    if (replaced.length > 0)
+      warnings.push(
+        replaced.includes('fleeceWeightKg')
+          ? { code: 'replacesWeight', ...weightOf(sameDay!) }
+          : { code: 'replacesMeasures' },
+      );
+    const isNewFleece =
+      record.fleeceWeightKg !== null && (!before?.fleeceWeightKg || before.shearDate !== record.shearDate);
+    const other =
+      isNewFleece &&
+      fleeceOfSeason(
+        records.filter(({ id }) => id !== record.id),
+        record.shearDate,
+      );
+    if (other) warnings.push({ code: 'shornNearby', date: other.shearDate, ...weightOf(other) });
+    return (
+      firstUnanswered(warnings.map(toConfirm), context.answers) ?? done({ fiberRecords: { save: [record] } })
+    );
   };
 }
 

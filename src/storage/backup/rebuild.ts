@@ -7,11 +7,11 @@ import { createSqliteRepository } from '@/storage/sqliteRepository';
 
 import { writeSafetyCopy } from './safetyCopy';
 
-/** Closes a partly damaged book, after making a safety copy of what can be read if the change asks for one. */
-async function retire(book: HerdBook, device: Device, { undoable }: Change): Promise<SafetyCopy | undefined> {
+/** Closes a partly damaged book, after making a safety copy of what can be read. */
+async function retire(book: HerdBook, device: Device): Promise<SafetyCopy | undefined> {
   const copied = await book.preview(async (context) => ({
     kind: 'copied' as const,
-    copy: undoable && (await writeSafetyCopy(context, device.safetyCopies, undoable)),
+    copy: await writeSafetyCopy(context, device.safetyCopies),
   }));
   await (await book.stop()).close();
   if (copied.kind === 'failed') throw new Error(copied.detail);
@@ -23,7 +23,7 @@ async function retire(book: HerdBook, device: Device, { undoable }: Change): Pro
  * The next opening keeps the new one if it was filled, and otherwise puts the old one back.
  */
 export async function rebuildDatabase(device: Device, change: Change, book?: HerdBook): Promise<void> {
-  const copy = book && (await retire(book, device, change));
+  const copy = book && (await retire(book, device));
   await device.setAside.take();
   const db = await device.database.open();
   if (typeof db === 'string') throw new Error(`Unable to open database: ${db}`);

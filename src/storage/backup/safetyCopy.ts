@@ -1,9 +1,14 @@
 import type { ActionContext } from '@/storage/actions/action';
 import type { SafetyCopies } from '@/storage/device';
-import type { SafetyCopy, UndoReason } from '@/storage/format/bookStatus';
+import type { SafetyCopy } from '@/storage/format/bookStatus';
 
 import { gatherBook } from './gather';
 import { writeBackup } from './writeBackup';
+
+/** A book with nothing of the breeder's own is not worth going back to. */
+export function isWorthACopy({ herd, damaged }: ActionContext): boolean {
+  return damaged.length > 0 || herd.animals.some(({ isDemo }) => !isDemo);
+}
 
 /**
  * Writes the book as it is now under a new name, and reads it back. The copy counts only once a commit has
@@ -12,11 +17,11 @@ import { writeBackup } from './writeBackup';
 export async function writeSafetyCopy(
   context: ActionContext,
   files: SafetyCopies,
-  reason: UndoReason,
-): Promise<SafetyCopy> {
+): Promise<SafetyCopy | undefined> {
+  if (!isWorthACopy(context)) return undefined;
   const name = context.createId();
   const bytes = writeBackup(await gatherBook(context), { staysOnPhone: true });
   await files.write(name, bytes);
   if ((await files.read(name)).length !== bytes.length) throw new Error('No space left for the safety copy');
-  return { name, reason, madeAt: context.now, laterChanges: 0, unsaved: context.status.unsaved };
+  return { name, madeAt: context.now, unsaved: context.status.unsaved };
 }

@@ -14,16 +14,11 @@ export interface Unsaved {
   remindFrom: { at: string; changes: number } | null;
 }
 
-export type UndoReason = 'restore' | 'import';
-
-/** A file with the book as it was before the last restore or import. */
+/** A file with the book as it was before the last restore. */
 export interface SafetyCopy {
   name: string;
-  reason: UndoReason;
   madeAt: string;
-  /** What undoing would lose. */
-  laterChanges: number;
-  /** What undoing puts back. */
+  /** That book's own count. */
   unsaved: Unsaved;
 }
 
@@ -33,6 +28,8 @@ export interface BookStatus {
   pendingSettings: Settings | null;
   unsaved: Unsaved;
   safetyCopy: SafetyCopy | null;
+  /** Set while an undo is stored. */
+  undo: { id: string; madeAt: string } | null;
 }
 
 const ROW_ID = 'status';
@@ -44,15 +41,8 @@ const UNSAVED = v.object({
 const SCHEMA: v.GenericSchema<unknown, BookStatus> = v.object({
   pendingSettings: v.nullable(SETTINGS_SCHEMA),
   unsaved: UNSAVED,
-  safetyCopy: v.nullable(
-    v.object({
-      name: v.string(),
-      reason: v.picklist(['restore', 'import']),
-      madeAt: v.string(),
-      laterChanges: v.number(),
-      unsaved: UNSAVED,
-    }),
-  ),
+  safetyCopy: v.nullable(v.object({ name: v.string(), madeAt: v.string(), unsaved: UNSAVED })),
+  undo: v.nullish(v.object({ id: v.string(), madeAt: v.string() }), null),
 });
 
 /** For a book without a status of its own, each of whose real animals is then a change that no backup holds. */
@@ -63,16 +53,11 @@ export function firstStatus(animals: readonly Animal[]): BookStatus {
     .sort();
   const remindFrom = times.length > 0 ? { at: times[0], changes: 0 } : null;
   const unsaved = { changes: times.length, lastAt: times[times.length - 1] ?? null, remindFrom };
-  return { pendingSettings: null, unsaved, safetyCopy: null };
-}
-
-/** The changes that a restore took away and no backup holds. The next restore or import replaces their only copy. */
-export function changesOnlyInSafetyCopy({ safetyCopy }: BookStatus): number {
-  return safetyCopy?.reason === 'restore' ? safetyCopy.unsaved.changes : 0;
+  return { pendingSettings: null, unsaved, safetyCopy: null, undo: null };
 }
 
 export async function readBookStatus({ bookStatus }: Tables): Promise<BookStatus | undefined> {
-  const row = await bookStatus.get(ROW_ID);
+  const [row] = await bookStatus.get([ROW_ID]);
   return row && conform(SCHEMA, parseJson(row.json));
 }
 

@@ -1,6 +1,7 @@
 import type { GenericSchema } from 'valibot';
 
 import { memoize } from '@/models/memoize';
+import { PARENT_FIELD } from '@/models/parentRules';
 import type { CalendarDay, CollectionName, HistoryName, Records } from '@/models/types';
 
 import {
@@ -75,6 +76,30 @@ export const linksOf = memoize((name: HistoryName): [field: string, onDelete: On
   [HISTORIES[name].owner, 'cascade'],
   ...Object.entries<OnDelete>(HISTORIES[name].links),
 ]);
+
+export type AnyRecord = Records[CollectionName];
+
+export function ownerOf(name: CollectionName, record: AnyRecord): string {
+  return name === 'animals' ? record.id : linkedId(record, HISTORIES[name].owner)!;
+}
+
+/** The animals that a record can't do without. */
+export function namedIn(name: CollectionName, record: AnyRecord): string[] {
+  const fields = name === 'animals' ? Object.values(PARENT_FIELD) : linksOf(name).map(([field]) => field);
+  return fields.flatMap((field) => linkedId(record, field) ?? []);
+}
+
+/** Of the same animals on the same day, which a book holds only once. */
+export function isSameEvent(name: CollectionName, ...records: [AnyRecord, AnyRecord]): boolean {
+  const [a, b] = records.map((record) =>
+    [
+      name === 'animals' ? record.id : HISTORIES[name].dateOf(record as never),
+      namedIn(name, record),
+      'notedDate' in record && record.notedDate,
+    ].join(),
+  );
+  return a === b;
+}
 
 export function linkedId(record: object, field: string): string | null {
   return (record as Record<string, string | null>)[field];

@@ -11,6 +11,7 @@ import { rowDescriber } from '@/documents/import/describeRow';
 import { totalsOf } from '@/documents/import/report';
 import { Herd } from '@/models/herd';
 import { saveFiberRecord } from '@/storage/actions/records';
+import { takeBackStored } from '@/storage/undo/storedUndo';
 
 const answers = { update: 'yes' };
 const herd = Herd.of([
@@ -65,7 +66,7 @@ test('rows are judged together: a sire may become female as his offspring gets a
 });
 
 test('a birth can’t move past the animal’s own records, and an import can be undone', async () => {
-  const { book, session } = await launch();
+  const { book } = await launch();
   await add(book, 'A');
   await add(book, 'B');
   await book.run(saveFiberRecord(aFiberRecord('f', 'A')));
@@ -75,7 +76,7 @@ test('a birth can’t move past the animal’s own records, and an import can be
     'bornAfterRecords',
     'updated',
   ]);
-  await session.undo();
+  await book.run(takeBackStored);
   expect(book.state.herd.animals).toEqual(before);
 });
 

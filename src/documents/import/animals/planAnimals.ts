@@ -14,6 +14,7 @@ import { missingParents } from './missingParents';
 import { readNamedParents, type NamedParents } from './namedParents';
 import { readFields } from './readFields';
 import { nameSiresByMatings } from './siresByMatings';
+import { warnOfKin } from './warnOfKin';
 
 /**
  * Counts what an update would do and, unless it is chosen, takes the herd's own animals out of the import. The links
@@ -105,6 +106,8 @@ export async function planAnimals(reading: Reading, intoNotes: readonly number[]
       row.outcome =
         animal.sireId === stored.sireId && animal.damId === stored.damId ? 'unchanged' : 'updated';
   }
+
+  warnOfKin(reading);
 
   const ancestors = [...missing.values()].filter((standIn): standIn is Animal => !('code' in standIn));
   offers.missingParents = ancestors.length;

@@ -8,6 +8,7 @@ import { checkParent } from '@/models/parentRules';
 import type { Animal } from '@/models/types';
 
 import type { NamedParents } from './namedParents';
+import { finderOf } from './warnOfKin';
 
 /** Gives a cria whose row names no sire the one that its dam's matings name, and asks where they leave a doubt. */
 export async function nameSiresByMatings(reading: Reading, parents: NamedParents): Promise<void> {
@@ -18,11 +19,11 @@ export async function nameSiresByMatings(reading: Reading, parents: NamedParents
     const { animal, stored } = rows[index];
     return animal && herd.get(animal.damId) && isOtherBirth(animal, stored);
   });
+  if (births.length === 0) return;
   const matings = await context.readMatings(
     births.flatMap((index) => [rows[index].animal!.damId!, rows[index].stored?.damId ?? []].flat()),
   );
-  const updated = new Map(rows.flatMap(({ animal }) => (animal ? [[animal.id, animal] as const] : [])));
-  const animalOf = (id: string | null) => updated.get(id!) ?? herd.get(id);
+  const animalOf = finderOf(reading);
 
   function historyOf(cria: Animal | undefined): DamHistory | undefined {
     const dam = cria && herd.get(cria.damId);

@@ -56,7 +56,7 @@ test('two rows of one shearing make one record, and a second tap on Import adds 
   const { book, device } = await launch();
   await add(book, 'A');
   const plan = await planOf(book, 'Arete,Fecha,MDF,DE\nA,2025-11-15,20,\nA,2025-11-15,,4');
-  await Promise.all([book.run(importRows(plan)), book.run(importRows(plan))]);
+  await Promise.all([book.run(importRows(plan, 'import')), book.run(importRows(plan, 'import'))]);
   expect(storedRecords(device).fiberRecords).toMatchObject([{ micron: 20, sdMicron: 4 }]);
 });
 

@@ -15,9 +15,10 @@ import {
   FIBER_RANGES,
   recordOfShearing,
   replacedMeasures,
+  SHEARING_SEASON_DAYS,
+  warnOfFleece,
 } from '@/models/recordRules';
 import type { CalendarDay, FiberMeasures, FiberRecord } from '@/models/types';
-import { SEASON_DAYS } from '@/selectors/shearing';
 
 function readShearDates(reading: Reading): (CalendarDay | null)[] {
   const { header, rows, questions } = reading;
@@ -97,14 +98,20 @@ export async function planFiber(reading: Reading): Promise<void> {
       return addError(reading, index, COLUMN_OF_MEASURE[replaced], { code: 'measureInHerd' });
 
     const near =
-      !before && records.find((record) => Math.abs(daysBetween(record.shearDate, shearDate)) <= SEASON_DAYS);
-    if (near)
-      row.problems.push({
-        level: 'warning',
-        column: 'shear_date',
-        value: shearDate,
-        issue: { code: 'otherShearDate', date: near.shearDate },
-      });
+      !before &&
+      records.find((record) => Math.abs(daysBetween(record.shearDate, shearDate)) <= SHEARING_SEASON_DAYS);
+    // Files hold years of old fleeces, so an animal that left on an unknown date is no cause for doubt.
+    const doubts = warnOfFleece(given, before, animal).filter((issue) => !('date' in issue) || issue.date);
+    for (const issue of [
+      ...doubts,
+      ...(near ? [{ code: 'otherShearDate', date: near.shearDate } as const] : []),
+    ]) {
+      const cell =
+        issue.code === 'weightOfNothing'
+          ? { column: COLUMN_OF_MEASURE.fleeceWeightKg, value: '0' }
+          : { column: 'shear_date' as const, value: shearDate };
+      row.problems.push({ level: 'warning', ...cell, issue });
+    }
     const after = before ? completeFiberRecord(before, given) : given;
     records[before ? records.indexOf(before) : records.length] = after;
     row.fiber = { before, after };

@@ -2,7 +2,8 @@ import { dayOfMoment, daysBetween, isCalendarDay, isMonthsBefore } from '@/model
 import { groupBy } from '@/models/groups';
 import type { CalendarDay } from '@/models/types';
 
-import { rowOf } from '../rows';
+import { rowOf, type Row } from '../rows';
+import { parseJson } from '../schemas';
 import { createIndexSql } from '../tableSql';
 import { objectsIn, withFields, type Migration } from './migration';
 
@@ -88,6 +89,18 @@ function typedResult(
   return reproStatus === 'Open' && births.some(isNursed) ? 'empty' : undefined;
 }
 
+interface OldStatus {
+  safetyCopy?: { reason: string; unsaved?: { lastAt: string | null } } | null;
+}
+
+/** The safety copy is now for a restore alone, and not for one onto a book that had never held anything. */
+function withoutOtherCopy({ id, json }: Row): Row[] {
+  const status = parseJson(json) as OldStatus | undefined;
+  const copy = status?.safetyCopy;
+  const goes = copy && (copy.reason === 'import' || copy.unsaved?.lastAt === null);
+  return goes ? [{ id, json: JSON.stringify({ ...status, safetyCopy: null }) }] : [];
+}
+
 export const format3: Migration = {
   sql: [
     'DROP INDEX matings_cria',
@@ -132,5 +145,6 @@ export const format3: Migration = {
       }),
     );
     await tables.plannedSires.save(withFields(await tables.plannedSires.list(), { plannedDate: today }));
+    await tables.bookStatus.save((await tables.bookStatus.list()).flatMap(withoutOtherCopy));
   },
 };

@@ -1,0 +1,78 @@
+// Dates that go against an animal's kin, for the forms and the import alike.
+import { canBeMonthsBefore, earliestDayOf } from './birthDates';
+import { POSSIBLE_GESTATION } from './breeding/calendar';
+import { daysBetween } from './dates';
+import { animalLabel } from './earTag';
+import type { Issue } from './issues';
+import { MIN_PARENT_AGE_MONTHS } from './parentRules';
+import type { Animal } from './types';
+
+export type FindAnimal = (id: string | null) => Animal | undefined;
+
+/** Embryo transfer and frozen semen make it possible, so it is only a doubt. */
+export function warnOfDeadParent(child: Animal, parent: Animal | undefined): Issue | undefined {
+  if (parent?.status !== 'Dead' || parent.leftDate === null || child.birthDate === null) return undefined;
+  const isTooLate =
+    daysBetween(parent.leftDate, earliestDayOf(child.birthDate)) >
+    (parent.sex === 'M' ? POSSIBLE_GESTATION.max : 0);
+  return isTooLate
+    ? {
+        code: 'bornAfterDeath',
+        child: animalLabel(child),
+        parent: animalLabel(parent),
+        date: parent.leftDate,
+      }
+    : undefined;
+}
+
+interface Forebear {
+  ancestor: Animal;
+  generations: number;
+}
+
+/** Roughly the first year in which its descendant can have been born. */
+const firstYearAfter = ({ ancestor, generations }: Forebear) =>
+  daysBetween('2000-01-01', earliestDayOf(ancestor.birthDate!)) / 365.25 + generations;
+
+/** The parent rule sees only two known births. This looks past the parents whose birth is not known. */
+export function youngAncestorWarner(find: FindAnimal): (animal: Animal) => Issue | undefined {
+  const latest = new Map<Animal, Forebear | undefined>();
+  const parentsOf = ({ sireId, damId }: Animal) =>
+    [find(sireId), find(damId)].filter((parent) => parent !== undefined);
+  const isUndated = ({ birthDate }: Animal) => birthDate === null;
+
+  function latestAmong(parents: readonly Animal[]): Forebear | undefined {
+    return parents
+      .flatMap((parent) =>
+        isUndated(parent) ? (latest.get(parent) ?? []) : { ancestor: parent, generations: 0 },
+      )
+      .map(({ ancestor, generations }) => ({ ancestor, generations: generations + 1 }))
+      .sort((a, b) => firstYearAfter(b) - firstYearAfter(a))[0];
+  }
+
+  return (animal) => {
+    if (
+      animal.birthDate === null ||
+      (find(animal.sireId)?.birthDate !== null && find(animal.damId)?.birthDate !== null)
+    )
+      return undefined;
+    const undated = parentsOf(animal).filter(isUndated);
+    // Its own stack, not recursion: a line can be thousands of generations deep.
+    for (const stack = [...undated]; stack.length > 0;) {
+      const top = stack[stack.length - 1];
+      if (!latest.has(top)) latest.set(top, undefined);
+      const next = parentsOf(top).find((parent) => isUndated(parent) && !latest.has(parent));
+      if (next) stack.push(next);
+      else latest.set(stack.pop()!, latestAmong(parentsOf(top)));
+    }
+    const found = latestAmong(undated);
+    return found &&
+      !canBeMonthsBefore(
+        found.ancestor.birthDate!,
+        animal.birthDate,
+        found.generations * MIN_PARENT_AGE_MONTHS,
+      )
+      ? { code: 'ancestorTooYoung', ancestor: animalLabel(found.ancestor), descendant: animalLabel(animal) }
+      : undefined;
+  };
+}

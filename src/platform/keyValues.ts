@@ -1,0 +1,1 @@
+export { default as keyValues } from '@react-native-async-storage/async-storage';

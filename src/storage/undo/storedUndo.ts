@@ -1,0 +1,73 @@
+// The undo of the latest import, which outlasts a restart.
+import { GONE, type Failure } from '@/models/failure';
+import type { ActionContext, BookAction, Done } from '@/storage/actions/action';
+import type { Change } from '@/storage/change';
+import type { BookStatus } from '@/storage/format/bookStatus';
+import { COLLECTION_NAMES, ownerOf } from '@/storage/format/collections';
+
+import { isSameRecord, mapSteps, recordIn, undoable, type Step, type Undo } from './inverse';
+import { takeBack, type TakenBack } from './takeBack';
+
+const LASTS_MS = 7 * 24 * 60 * 60 * 1000;
+
+export const WITHOUT_STORED_UNDO = { storedUndo: null, status: { undo: null } } satisfies Change;
+
+/** Either way in time, so that a clock that was once ahead can't keep it for years. */
+export function canUndo({ undo }: BookStatus, now: string): boolean {
+  return undo !== null && Math.abs(Date.parse(now) - Date.parse(undo.madeAt)) <= LASTS_MS;
+}
+
+const isEmpty = ({ steps }: Undo) => COLLECTION_NAMES.every((name) => steps[name].length === 0);
+
+function joined(first: Undo, second: Undo): Undo {
+  const steps = mapSteps((name) => {
+    const byId = new Map((first.steps[name] as Step[]).map((step) => [recordIn(step).id, step]));
+    for (const step of second.steps[name] as Step[]) {
+      const earlier = byId.get(recordIn(step).id);
+      byId.set(
+        recordIn(step).id,
+        earlier && isSameRecord(earlier.after, step.before) ? { ...step, before: earlier.before } : step,
+      );
+    }
+    return [...byId.values()].filter(({ before, after }) => before ?? after);
+  });
+  return { steps, counted: first.counted + second.counted, lastBackupAt: first.lastBackupAt };
+}
+
+/** Stores the action's undo in place of the last one or, if that has the same id, as part of it. */
+export function withStoredUndo<Outcome extends Done>(
+  action: BookAction<Outcome>,
+  id: string,
+): BookAction<Outcome> {
+  return async (context) => {
+    const { undo, ...outcome } = (await undoable(action)(context)) as Outcome & { undo: Undo };
+    if (isEmpty(undo)) return outcome as Done as Outcome;
+    const earlier = context.status.undo?.id === id ? await context.readStoredUndo() : undefined;
+    const stored = {
+      storedUndo: earlier ? joined(earlier, undo) : undo,
+      status: { undo: { id, madeAt: context.now } },
+    };
+    return { ...outcome, change: { ...outcome.change, ...stored } } as Done as Outcome;
+  };
+}
+
+export const takeBackStored: BookAction<TakenBack | Failure> = async (context) => {
+  const undo = canUndo(context.status, context.now) && (await context.readStoredUndo());
+  if (!undo) return GONE;
+  const outcome = await takeBack(undo)(context);
+  return { ...outcome, change: { ...outcome.change, ...WITHOUT_STORED_UNDO } };
+};
+
+/** What a change must also write, so that the stored undo keeps no copy of an animal that it deletes. */
+export async function forgetDeleted(context: ActionContext, change: Change): Promise<Change> {
+  const deleted = new Set(change.animals?.remove);
+  if (deleted.size === 0 || !context.status.undo || change.storedUndo !== undefined) return {};
+  const undo = await context.readStoredUndo();
+  const storedUndo = undo && {
+    ...undo,
+    steps: mapSteps((name) =>
+      (undo.steps[name] as Step[]).filter((step) => !deleted.has(ownerOf(name, recordIn(step)))),
+    ),
+  };
+  return storedUndo && !isEmpty(storedUndo) ? { storedUndo } : WITHOUT_STORED_UNDO;
+}
