@@ -1,7 +1,7 @@
 import { useState } from 'react';
 
 import { SEASON_GAP_DAYS } from '@/models/breeding/calendar';
-import type { DamHistory } from '@/models/breeding/damHistory';
+import { matingAsShown } from '@/models/breeding/damHistory';
 import type { MatingInput } from '@/models/breeding/matingRules';
 import { planOfDam, suitableSire } from '@/models/breeding/plannedSire';
 import { spansOf } from '@/models/breeding/spans';
@@ -32,12 +32,6 @@ export interface MatingStart {
   sireId: string | null;
 }
 
-/** With the result that a note has given it, if one has. */
-function matingToEdit({ records, matings, matingOfNote }: DamHistory, matingId?: string): Mating | undefined {
-  const hasNotes = [...matingOfNote.values()].some((id) => id === matingId);
-  return (hasNotes ? matings : records).find(({ id }) => id === matingId);
-}
-
 /** What the form starts from. Once read it stays, so that the form outlives its own Save or Delete. */
 export function useMatingStart({ damId, matingId, sireId }: MatingTarget): MatingStart | Failure | 'loading' {
   const herd = useHerd();
@@ -48,7 +42,7 @@ export function useMatingStart({ damId, matingId, sireId }: MatingTarget): Matin
   if (start) return start;
   if (dam?.sex !== 'F') return GONE;
   if (!history || !(plans.records ?? plans.failure)) return failure ?? 'loading';
-  const stored = matingToEdit(history, matingId);
+  const stored = matingAsShown(history, matingId ?? '');
   if (matingId !== undefined && !stored) return GONE;
   const { today } = history;
   // Without a plan, a repeat within the season is most likely with the same sire.

@@ -12,14 +12,17 @@ export function describeLacking(
 ): string | null {
   const { animals = [], edited = [], records = 0 } = lacking ?? {};
   const parts = [
-    animals.length > 0 && backup.lacking.animals(animals.length),
-    edited.length > 0 && backup.lacking.edited(edited.length),
-    records > 0 && backup.lacking.records(records),
-  ].filter((part) => part !== false);
-  if (parts.length === 0) return null;
-  const names = [...animals, ...edited].map(animalLabel);
-  const sentence = backup.lacks[where](parts.join(backup.lacking.and), names.length === 0 && records === 1);
-  return names.length > 0 ? `${sentence}: ${firstNames(names)}.` : `${sentence}.`;
+    { count: animals.length, kind: 'animals', names: animals.map(animalLabel) },
+    { count: edited.length, kind: 'edited', names: edited.map(animalLabel) },
+    { count: records, kind: 'records', names: [] },
+  ] as const;
+  const lines = parts
+    .filter(({ count }) => count > 0)
+    .map(
+      ({ count, kind, names }) =>
+        `${backup.lacks[where](backup.lacking[kind](count))}${names.length > 0 ? `: ${firstNames(names)}` : ''}.`,
+    );
+  return lines.join('\n') || null;
 }
 
 /** What a backup could not hold as sound records. */

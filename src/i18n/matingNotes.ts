@@ -1,5 +1,5 @@
-import { isConfirmed, type DamHistory, type MatingEdits } from '@/models/breeding/damHistory';
-import type { Span } from '@/models/breeding/spans';
+import { historyAfter, isConfirmed, type DamHistory, type MatingEdits } from '@/models/breeding/damHistory';
+import { hasEnded, type Span } from '@/models/breeding/spans';
 import { daysUntilDue, dueDaysOf } from '@/models/breeding/workPlaces';
 import { dayAt, dayNumber } from '@/models/dates';
 import { animalLabel } from '@/models/earTag';
@@ -42,20 +42,18 @@ export function describeCarrying({ awaited, reproStatus }: DamHistory, locale: L
   return latest ? `${locale.t.reproStatus[reproStatus]} · ${describeDue(latest, locale)}` : null;
 }
 
-/** What a status that is set by hand will store, a line for each record. */
-export function describeEntry(
-  { save, remove }: MatingEdits,
-  { records }: DamHistory,
-  herd: Herd,
-  locale: Locale,
-): string[] {
+/** What a status that is set by hand will change, a line for each mating. */
+export function describeEntry(edits: MatingEdits, history: DamHistory, herd: Herd, locale: Locale): string[] {
   const { mating: text, matingFate } = locale.t;
-  const lines = save.map((mating) =>
-    records.some(({ id }) => id === mating.id)
-      ? text.setsResult(describeMating(mating, herd, locale), matingFate[mating.result])
-      : text.addsNote[mating.result === 'born' || mating.result === 'empty' ? mating.result : 'mating'],
-  );
-  return lines.length === 0 && remove.length > 0 ? [text.takesNoteBack] : lines;
+  const lines = historyAfter(history, edits).matings.flatMap((mating) => {
+    const { id, date, result } = mating;
+    const before = history.matings.find((each) => each.id === id);
+    if (!before) return text.addsNote[result === 'born' || result === 'empty' ? result : 'mating'];
+    if (before.result === result && before.date === date) return [];
+    const replaced = hasEnded(before) ? matingFate[before.result] : null;
+    return text.setsResult(describeMating(mating, herd, locale), matingFate[result], replaced);
+  });
+  return lines.length === 0 && edits.remove.length > 0 ? [text.takesNoteBack] : lines;
 }
 
 export function describeCandidate({ dates, days, wasEmpty }: SireCandidate, { t, format }: Locale): string {

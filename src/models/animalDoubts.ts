@@ -1,5 +1,3 @@
-import { hasMonth } from './birthDates';
-import { matingJustBefore, pregnancyNotedAfter, warnOfSecondBirth } from './breeding/birthDoubts';
 import { NO_EVIDENCE, rulesOut, sireEvidence, withPresentSire, type SireEvidence } from './breeding/criaSire';
 import type { DamHistory } from './breeding/damHistory';
 import { toConfirm, UNKNOWN_SIRE, type Doubt, type DoubtAnswers } from './doubts';
@@ -15,8 +13,6 @@ export type Origin = Pick<AnimalFields, 'sireId' | 'damId' | 'birthDate'>;
 
 /** Those of the dam as edited and as stored, each without this animal. */
 export type DamHistories = [edited: DamHistory | undefined, stored: DamHistory | undefined];
-
-export const PREGNANT_AGAIN = 'pregnantAgain';
 
 export function isOtherBirth(edited: Origin, stored: Origin | undefined): boolean {
   return stored?.birthDate !== edited.birthDate || stored.damId !== edited.damId;
@@ -44,20 +40,6 @@ export function sireDoubt(cria: Animal, { candidates, doubt, sireId }: SireEvide
 export function answeredSire(criaId: string, answers: DoubtAnswers): string | null | undefined {
   const answer = answers[`sire ${criaId}`];
   return answer === UNKNOWN_SIRE ? null : answer;
-}
-
-export function birthDoubts({ birthDate }: Animal, history: DamHistory): (Doubt | undefined)[] {
-  const mating = hasMonth(birthDate) ? matingJustBefore(history, birthDate) : undefined;
-  const noted = pregnancyNotedAfter(history, birthDate);
-  return [
-    toConfirm(warnOfSecondBirth(history, birthDate)),
-    toConfirm(mating && { code: 'bornAfterNextMating', date: mating.date! }),
-    noted && {
-      key: PREGNANT_AGAIN,
-      issue: { code: 'pregnantSinceBirth', date: noted.notedDate! },
-      asks: 'yesOrNo',
-    },
-  ];
 }
 
 /** About the dates of this animal and its kin, as far as this edit has put them at odds. */

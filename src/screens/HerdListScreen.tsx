@@ -73,7 +73,9 @@ export function HerdListScreen({ navigation }: ScreenProps<'HerdList'>): ReactEl
           </View>
         }
         ListEmptyComponent={
-          list.reading ? null : (
+          list.reading ? null : list.total === 0 && list.query === '' ? (
+            <EmptyHerd onAdd={add} onImport={startImport} />
+          ) : (
             <EmptyState title={t.list.noMatch}>
               <Button label={t.list.clearFilters} onPress={list.clearFilters} />
             </EmptyState>

@@ -20,14 +20,17 @@ import { PlanResult } from './mating-plan/PlanResult';
 import { PlanSetupForm } from './mating-plan/PlanSetupForm';
 import type { ScreenProps } from './screenProps';
 
+/** A child of the page, so that it has let go by the time that a save leaves the screen. */
+function InsteadOfLeaving({ onBack }: { onBack(): void }): null {
+  usePreventRemove(true, onBack);
+  return null;
+}
+
 function Planner({ book, damIds }: { book: PlannedBook; damIds?: readonly string[] }): ReactElement {
   const { t, issue } = useLocale();
   const setup = usePlanChoices(book, damIds);
   const planner = useNewPlan(book);
   const { request, plan } = planner;
-  // Back from a result that she has not touched leads to the choices.
-  usePreventRemove(request !== null && !planner.isSaved && !planner.hasUnsavedChanges, planner.backToChoices);
-
   if (!request) {
     const { chosenDams: dams, chosenSires: sires } = setup;
     const hasBadLimit = sires.some(({ limit }) => Number.isNaN(limit));
@@ -56,12 +59,13 @@ function Planner({ book, damIds }: { book: PlannedBook; damIds?: readonly string
     <Button
       variant="primary"
       label={t.plan.save}
-      onPress={() => planner.save()}
+      onPress={() => planner.save({ isEdit: damIds !== undefined })}
       disabled={planner.isBusy || plan.pairs.length === 0}
     />
   );
   return (
     <PlanPage edits={planner} footer={footer}>
+      {!planner.isSaved && !planner.hasUnsavedChanges && <InsteadOfLeaving onBack={planner.backToChoices} />}
       {plan ? (
         <PlanResult
           plan={plan}

@@ -40,7 +40,7 @@ test('after every feature has been used, Delete all leaves only an empty databas
   await tap('Save');
   await menu('Backup');
   await tap('Save backup');
-  await sees(/was made/);
+  await tap('Yes, it was sent');
   phone.toPick = Buffer.from(phone.shared.at(-1).bytes);
   await tap('Restore backup');
   await tap('Restore');

@@ -19,11 +19,14 @@ const newestFirst = <Entry extends TimelineEntry>(entries: Entry[]) =>
 
 const entryOf = (fated: FatedMating) => ({ ...fated, id: fated.mating.id });
 
-/** Her matings and her births. A pregnancy with no date says nothing that its cria does not. */
+/** Her matings and her births. A pregnancy with no date says nothing that its birth does not. */
 export function timelineOfDam(history: DamHistory): TimelineEntry[] {
   return newestFirst([
     ...fatesOf(history)
-      .filter(({ mating, cria }) => mating.date ?? !cria)
+      .filter(
+        ({ mating, fate, cria }) =>
+          mating.date ?? !(cria ?? (fate === 'stillborn' && mating.result !== fate)),
+      )
       .map(entryOf),
     ...history.offspring.filter(({ birthDate }) => birthDate).map((cria) => ({ id: cria.id, cria })),
   ]);
@@ -33,6 +36,13 @@ export function timelineOfDam(history: DamHistory): TimelineEntry[] {
 export function timelineOfSire(sire: Animal, book: BreedingBook): (FatedMating & { id: string })[] {
   const damIds = new Set(book.matings.get(sire.id)?.map(({ damId }) => damId));
   const dams = [...damIds].flatMap((id) => book.herd.get(id) ?? []);
-  const fated = dams.flatMap((dam) => fatesOf(historyOf(dam, book)));
+  const fated = dams.flatMap((dam) =>
+    fatesOf(historyOf(dam, book)).map((each) =>
+      // Her own history keeps how she stood, but no cria of his is on its way.
+      dam.status === 'Dead' && (each.fate === 'pregnant' || each.fate === 'unchecked')
+        ? { ...each, fate: 'lapsed' as const }
+        : each,
+    ),
+  );
   return newestFirst(fated.filter(({ mating }) => mating.sireId === sire.id).map(entryOf));
 }

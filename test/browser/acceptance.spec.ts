@@ -109,7 +109,7 @@ test('11. removing demo data leaves the real animal', async ({ app, page }) => {
   await expect(app.text('26 of 26')).toBeVisible();
   await app.menu('Settings');
   await app.tap('Remove demo data');
-  await expect(app.dialog()).toContainText('1 of your animals will lose the link');
+  await expect(app.dialog()).toContainText('REAL-1 loses its dam');
   await app.tapInDialog('Remove');
   await expect(app.text('Demo data removed.')).toBeVisible();
   await page.reload();

@@ -54,6 +54,7 @@ test('a skipped sire is mended by a second import, which can be undone', async (
   await app.menu('Backup');
   await app.tap('Undo import');
   await app.tapInDialog('Undo');
+  await app.tap('Back');
   await expect(app.text('3 of 3')).toBeVisible();
 });
 

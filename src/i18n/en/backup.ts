@@ -58,15 +58,14 @@ export const backup = {
   checking: 'Checking the backup…',
   onPhone: 'On this phone',
   lacking: {
-    animals: counted('animal and its records', 'animals and their records'),
-    edited: counted("animal's details", "animals' details"),
-    records: counted('record', 'records'),
-    and: ', and ',
+    animals: counted('animal and its records are', 'animals and their records are'),
+    edited: counted("animal's changes are", "animals' changes are"),
+    records: counted('record is', 'records are'),
   },
   lacks: {
-    file: (what: string, isOne: boolean) => `${what} ${isOne ? 'is' : 'are'} not in this backup`,
-    copy: (what: string, isOne: boolean) => `${what} ${isOne ? 'is' : 'are'} not in the safety copy`,
-    onlyInCopy: (what: string, isOne: boolean) => `${what} ${isOne ? 'is' : 'are'} only in the safety copy`,
+    file: (what: string) => `${what} not in this backup`,
+    copy: (what: string) => `${what} not in the safety copy`,
+    onlyInCopy: (what: string) => `${what} only in the safety copy`,
   },
   copyGoes: 'This restore replaces that copy for good.',
   replaces: (canBeUndone: boolean) =>

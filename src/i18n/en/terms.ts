@@ -53,7 +53,7 @@ export const terms = {
     stillborn: 'Stillborn',
     born: 'Gave birth',
     repeated: 'Mated more than once',
-    closed: 'Closed',
+    closed: 'Ended by another birth or loss',
     lapsed: 'No birth recorded',
     future: 'Future date',
   } satisfies Record<MatingFate, string>,

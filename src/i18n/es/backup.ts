@@ -55,12 +55,11 @@ export const backup: Messages['backup'] = {
     animals: counted('animal con sus registros', 'animales con sus registros'),
     edited: (count) => `los cambios de ${counted('animal', 'animales')(count)}`,
     records: counted('registro', 'registros'),
-    and: ' y ',
   },
   lacks: {
-    file: (what) => `Este teléfono tiene ${what} que esta copia no tiene`,
-    copy: (what) => `Este teléfono tiene ${what} que la reserva no tiene`,
-    onlyInCopy: (what) => `Solo la copia de reserva tiene ${what}`,
+    file: (what) => `Con esta copia perdería ${what}`,
+    copy: (what) => `Con la reserva perdería ${what}`,
+    onlyInCopy: (what) => `Solo la reserva tiene ${what}`,
   },
   copyGoes: 'Al restaurar, esa reserva se reemplaza para siempre.',
   replaces: (canBeUndone) =>

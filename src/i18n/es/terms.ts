@@ -43,7 +43,7 @@ export const terms: typeof english = {
     stillborn: 'Nació muerta',
     born: 'Parió',
     repeated: 'Hubo otro empadre',
-    closed: 'Cerrado',
+    closed: 'Cerrado por otro parto o aborto',
     lapsed: 'Sin parto registrado',
     future: 'Fecha futura',
   },

@@ -2,7 +2,7 @@
 import { hasMonth, isBirthDate, isExactBirth } from '@/models/birthDates';
 import { groupBy } from '@/models/groups';
 import type { SireCandidate, SireDoubt } from '@/models/issues';
-import type { BirthDate, Mating } from '@/models/types';
+import type { BirthDate } from '@/models/types';
 
 import { canLeadTo, daysOfDate, POSSIBLE_GESTATION, USUAL_GESTATION } from './calendar';
 import type { DamFacts } from './damFacts';
@@ -25,19 +25,15 @@ export const withoutMatings = (sireId: string | null): SireCandidate => ({
   wasEmpty: false,
 });
 
-const isLostForCertain = ({ result }: Mating) => result === 'aborted' || result === 'stillborn';
-
 export function sireEvidence({ matings, births }: DamFacts, birth: BirthDate | null): SireEvidence {
   if (birth === null || !isBirthDate(birth)) return NO_EVIDENCE;
   const born = daysOfDate(birth);
   const earlierBirths = births.filter(({ last }) => born.last - last >= POSSIBLE_GESTATION.min);
   const spans = spansOf(matings);
-  const [unlost, foundEmpty] = [undefined, isLostForCertain].map((counts) =>
-    afterBirths(afterLosses(spans, counts), earlierBirths),
-  );
+  const [unlost, all] = [afterLosses(spans), spans].map((some) => afterBirths(some, earlierBirths));
   const tiers = [
     { fitting: unlost.filter((span) => canLeadTo(span, born, USUAL_GESTATION)), doubt: undefined },
-    { fitting: foundEmpty.filter((span) => canLeadTo(span, born)), doubt: 'noMatingFits' },
+    { fitting: all.filter((span) => canLeadTo(span, born)), doubt: 'noMatingFits' },
   ] as const;
   const { fitting, doubt: weakness } = tiers.find((tier) => tier.fitting.length > 0) ?? tiers[0];
 

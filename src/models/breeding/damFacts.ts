@@ -2,6 +2,7 @@
 // They are matched here and not when saving, so that the order of entry can't matter.
 import { hasMonth } from '@/models/birthDates';
 import { dayNumber } from '@/models/dates';
+import { addTo } from '@/models/groups';
 import { compareText } from '@/models/text';
 import type { Animal, CalendarDay, Mating } from '@/models/types';
 
@@ -12,6 +13,7 @@ import {
   daysOfDate,
   daysOfMating,
   POSSIBLE_GESTATION,
+  USUAL_GESTATION,
   type Days,
 } from './calendar';
 import { openSpans, type Birth } from './spans';
@@ -21,8 +23,8 @@ export interface DamFacts {
   matings: Mating[];
   /** Oldest first. */
   births: Birth[];
-  /** The id of the mating that a note tells of, by the note's. */
-  matingOfNote: Map<string, string>;
+  /** The notes that tell of a mating, by its id. */
+  notesOf: Map<string, Mating[]>;
 }
 
 export const isFuture = ({ date, notedDate }: Mating, today: CalendarDay): boolean =>
@@ -54,7 +56,7 @@ function asOf(
   day: CalendarDay,
   records: readonly Mating[],
   crias: readonly Days[],
-): Omit<DamFacts, 'matingOfNote'> {
+): Omit<DamFacts, 'notesOf'> {
   const births: Birth[] = crias.filter(({ first }) => first <= dayNumber(day));
   const matings = records.flatMap((mating): Mating[] => {
     if (isFuture(mating, day)) return [];
@@ -64,23 +66,36 @@ function asOf(
   });
   for (const mating of matings) {
     if (mating.result !== 'born' && mating.result !== 'stillborn') continue;
+    const isRough = mating.result === 'born';
     const first = dayOfResult(mating);
-    const last = Math.max(first, daysOfMating(mating).first + POSSIBLE_GESTATION.min);
-    births.push({ first, last, isRough: mating.result === 'born' });
+    const ownTerm = daysOfMating(mating).first + (isRough ? USUAL_GESTATION : POSSIBLE_GESTATION).min;
+    births.push({
+      first,
+      last: Math.max(mating.resultDate ? daysOfDate(mating.resultDate).last : first, ownTerm),
+      isRough,
+    });
   }
   return { matings, births: births.sort((a, b) => a.first - b.first) };
 }
 
-/** The latest mating that was open, and old enough, when this was noted with no date. */
-function matingBehind(note: Mating, dated: readonly Mating[], crias: readonly Days[]): Mating | undefined {
+/** Of the matings that were open, and old enough, when this was noted with no date. Only Open tells of them all. */
+function matingsBehind(note: Mating, dated: readonly Mating[], crias: readonly Days[]): Mating[] {
   const { matings, births } = asOf(note.notedDate!, dated, crias);
-  const span = openSpans(matings, births, dayNumber(note.notedDate!))
+  const open = openSpans(matings, births, dayNumber(note.notedDate!))
     .filter(({ first }) => first <= daysOfMating(note).last)
-    .pop();
-  return dated.find(({ id }) => id === span?.mating.id);
+    .map(({ mating }) => mating);
+  const carried = note.result === 'born' ? open.filter(({ result }) => result === 'pregnant') : [];
+  const meant = note.result === 'empty' ? open : [...open, ...carried].slice(-1);
+  return dated.filter(({ id }) => meant.some((mating) => mating.id === id));
 }
 
-const notingOrder = ({ date, notedDate }: Mating) => `${date ? 0 : 1} ${notedDate}`;
+/** A birth in its own right, as a cria is. */
+export const isStillbirth = ({ date, result }: Mating): boolean => date === null && result === 'stillborn';
+
+const SAME_DAY_ORDER = ['pregnant', 'born', 'empty'];
+const isNote = (mating: Mating) => mating.notedDate !== null && !isStillbirth(mating);
+const notingOrder = (note: Mating) =>
+  `${note.date ? 0 : 1} ${note.notedDate} ${SAME_DAY_ORDER.indexOf(note.result) + 1}`;
 
 export function damFacts(
   records: readonly Mating[],
@@ -89,22 +104,24 @@ export function damFacts(
 ): DamFacts {
   // A year can't tell one season's birth from the next.
   const crias = offspring.flatMap(({ birthDate }) => (hasMonth(birthDate) ? daysOfDate(birthDate) : []));
-  const notes = records.filter(({ notedDate }) => notedDate !== null);
-  const dated = records.filter(({ notedDate }) => notedDate === null);
+  const notes = records.filter(isNote);
+  const dated = records.filter((mating) => !isNote(mating));
   const undated: Mating[] = [];
-  const matingOfNote = new Map<string, string>();
+  const notesOf = new Map<string, Mating[]>();
 
   for (const note of notes.sort((a, b) => compareText(notingOrder(a), notingOrder(b)))) {
     if (isFuture(note, today)) continue;
-    const mating = note.date ? matingNear(note, dated) : matingBehind(note, dated, crias);
-    if (!mating) {
-      (note.date ? dated : undated).push(note);
-      continue;
-    }
-    matingOfNote.set(note.id, mating.id);
+    const matings = note.date ? [matingNear(note, dated) ?? []].flat() : matingsBehind(note, dated, crias);
+    if (matings.length === 0) (note.date ? dated : undated).push(note);
     const { result, resultDate } = note;
-    if (mating.result === 'unchecked' || (result !== 'unchecked' && dayOfResult(note) >= dayOfResult(mating)))
-      dated[dated.indexOf(mating)] = { ...mating, result, resultDate };
+    for (const mating of matings) {
+      addTo(notesOf, mating.id, note);
+      if (
+        mating.result === 'unchecked' ||
+        (result !== 'unchecked' && dayOfResult(note) >= dayOfResult(mating))
+      )
+        dated[dated.indexOf(mating)] = { ...mating, result, resultDate };
+    }
   }
-  return { ...asOf(today, dated.concat(undated), crias), matingOfNote };
+  return { ...asOf(today, dated.concat(undated), crias), notesOf };
 }

@@ -7,7 +7,7 @@ import type { Animal, CalendarDay, Mating, ReproState } from '@/models/types';
 
 import { CHECK_AFTER_DAYS, dayOfResult } from './calendar';
 import { damFacts, type DamFacts } from './damFacts';
-import { openSpans, type Span } from './spans';
+import { hasEnded, openSpans, type Span } from './spans';
 
 /** All that a female's matings and offspring say about her on one day. None of it is stored. */
 export interface DamHistory extends DamFacts, ReproState {
@@ -40,7 +40,7 @@ function leadsOf(season: Span[]): Span[] {
 
 /** Her birth of the last months whose cria is not registered, and the later note of Open that ends its nursing. */
 export function unregisteredNursing(
-  { matings }: DamFacts,
+  { matings, notesOf }: DamFacts,
   today: CalendarDay,
 ): { birth?: Mating; weaning?: Mating } {
   const birth = matings.find(
@@ -49,7 +49,7 @@ export function unregisteredNursing(
   );
   const isWeaning = (note: Mating) =>
     note.date === null && note.result === 'empty' && dayOfResult(note) >= dayOfResult(birth!);
-  return { birth, weaning: birth && matings.find(isWeaning) };
+  return { birth, weaning: birth && matings.concat(...notesOf.values()).find(isWeaning) };
 }
 
 function isNursing(facts: DamFacts, offspring: readonly Animal[], today: CalendarDay): boolean {
@@ -82,7 +82,7 @@ export function damHistory(
   const history: DamHistory = {
     matings: facts.matings,
     births: facts.births,
-    matingOfNote: facts.matingOfNote,
+    notesOf: facts.notesOf,
     dam,
     today,
     records,
@@ -104,12 +104,32 @@ export interface MatingEdits {
   remove: string[];
 }
 
-/** A mating is saved with the result that its notes gave it, and so they go. What she changes is her own. */
-export function editsOf({ matingOfNote }: DamHistory, save: Mating[], remove: string[] = []): MatingEdits {
-  const notes = [...matingOfNote].flatMap(([noteId, id]) =>
-    save.some((saved) => saved.id === id) ? noteId : [],
+/** With the result that a note has given it, if one has. */
+export function matingAsShown({ records, matings, notesOf }: DamHistory, id: string): Mating | undefined {
+  return (notesOf.has(id) ? matings : records).find((mating) => mating.id === id);
+}
+
+/** A note stays if it is from well before the new result, or from well after the mating has ended. */
+function isCorrectedBy(mating: Mating, note: Mating): boolean {
+  const daysLater = dayOfResult(note) - dayOfResult(mating);
+  return (
+    mating.result === 'unchecked' ||
+    (daysLater > -CHECK_AFTER_DAYS && (daysLater < CHECK_AFTER_DAYS || !hasEnded(mating)))
   );
-  return { save: save.map((mating) => ({ ...mating, isDemo: false })), remove: [...remove, ...notes] };
+}
+
+/** A result that comes from a note and is left alone stays the note's. What she changes is her own. */
+export function editsOf(history: DamHistory, matings: Mating[], remove: string[] = []): MatingEdits {
+  const edits: MatingEdits = { save: [], remove: [...remove] };
+  for (const mating of matings) {
+    const shown = matingAsShown(history, mating.id);
+    const isAsShown = shown?.result === mating.result && shown.resultDate === mating.resultDate;
+    const { result, resultDate } = isAsShown ? history.records.find(({ id }) => id === mating.id)! : mating;
+    edits.save.push({ ...mating, result, resultDate, isDemo: false });
+    for (const note of history.notesOf.get(mating.id) ?? [])
+      if (!isAsShown && isCorrectedBy(mating, note)) edits.remove.push(note.id);
+  }
+  return edits;
 }
 
 export function historyAfter(

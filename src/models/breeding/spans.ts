@@ -80,7 +80,9 @@ export function afterLosses(spans: Span[], counts = isLoss): Span[] {
 }
 
 function afterBirth(span: Span, birth: Birth): Span[] {
-  if (birth.last < span.birthFrom) return [span];
+  // One that may be months old needs more than the shortest pregnancy to be this season's.
+  const margin = birth.isRough ? USUAL_GESTATION.min - POSSIBLE_GESTATION.min : 0;
+  if (birth.last < span.birthFrom + margin) return [span];
   if (span.mating.date === null) return birth.isRough ? [span] : [];
   // The days after a birth are the next season's.
   return without({ ...span, birthFrom: birth.first + POSSIBLE_GESTATION.min }, -Infinity, birth.first - 1);

@@ -4,10 +4,10 @@ import { dayNumber } from '@/models/dates';
 import type { MatingResult } from '@/models/enums';
 import type { CalendarDay, Mating, ReproState } from '@/models/types';
 
-import { CHECK_AFTER_DAYS, dayOfResult, daysOfMating, SEASON_GAP_DAYS, USUAL_GESTATION } from './calendar';
-import { matingNear } from './damFacts';
+import { CHECK_AFTER_DAYS, dayOfResult, daysOfMating, SEASON_GAP_DAYS } from './calendar';
+import { isStillbirth, matingNear } from './damFacts';
 import { editsOf, historyAfter, unregisteredNursing, type DamHistory, type MatingEdits } from './damHistory';
-import { afterBirths, hasEnded, hasLapsed, spansOf } from './spans';
+import { hasEnded } from './spans';
 
 export const NO_EDITS: MatingEdits = { save: [], remove: [] };
 
@@ -46,17 +46,50 @@ function matingMeantBy(note: Mating, { matings, awaited }: DamHistory): Mating |
   const latest = awaited[awaited.length - 1]?.mating;
   if (note.date)
     return matingNear(note, matings) ?? (latest && isCorrectionOf(latest, note) ? latest : undefined);
-  // No new pregnancy can be known so soon after a result, so that result was a slip.
-  const isTakenBack = (mating: Mating) =>
-    hasEnded(mating) &&
-    (note.result === 'pregnant' || (mating.date === null && mating.result === 'empty')) &&
-    dayNumber(note.notedDate!) - dayOfResult(mating) < CHECK_AFTER_DAYS;
-  return latest
-    ? awaited.find(({ mating }) => mating.date === null)?.mating
-    : matings.filter(isTakenBack).pop();
+  return awaited.find(({ mating }) => mating.date === null)?.mating;
+}
+
+/**
+ * What takes back her latest ending, which this note says was a slip. Open can be taken back at any time. A result or
+ * a birth can only while no new pregnancy could be known.
+ */
+function takingBack(history: DamHistory, note: Mating): MatingEdits & { isRecent: boolean } {
+  const today = dayNumber(note.notedDate!);
+  const endings = history.records.filter(
+    (record) => hasEnded(record) && !isStillbirth(record) && dayOfResult(record) <= today,
+  );
+  const day = Math.max(...endings.map(dayOfResult));
+  const isRecent = today - day < CHECK_AFTER_DAYS;
+  const matched = new Set([...history.notesOf.values()].flat());
+  const latest = history.awaited.length > 0 ? [] : endings.filter((record) => dayOfResult(record) === day);
+  return {
+    isRecent,
+    save: latest
+      .filter((record) => isRecent && !matched.has(record))
+      .map((record) => ({ ...withResultOf(note, record), isDemo: false })),
+    remove: latest
+      .filter((record) => matched.has(record) && (isRecent || record.result === 'empty'))
+      .map(({ id }) => id),
+  };
 }
 
 function asCarrying(history: DamHistory, note: Mating): MatingEdits {
+  const back = takingBack(history, note);
+  const restored = historyAfter(history, back);
+  const latest = history.awaited.length === 0 && restored.awaited[restored.awaited.length - 1]?.mating;
+  const isUndatedSlip =
+    back.isRecent && (note.result === 'pregnant' || (restored.bredDate === null && !history.isNursing));
+  if (latest && (note.date ? note.date === latest.date : isUndatedSlip)) {
+    const more = editsOf(
+      restored,
+      latest.result === note.result ? [] : [withResultOf(note, latest)],
+      back.remove,
+    );
+    return {
+      save: [...back.save.filter(({ id }) => id !== more.save[0]?.id), ...more.save],
+      remove: more.remove,
+    };
+  }
   const meant = matingMeantBy(note, history);
   if (!meant) return editsOf(history, [note]);
   const date = meant.lastDate ? meant.date : (note.date ?? meant.date);
@@ -64,20 +97,22 @@ function asCarrying(history: DamHistory, note: Mating): MatingEdits {
 }
 
 function asNursing(history: DamHistory, note: Mating): MatingEdits {
-  const atTerm = history.awaited.find(
-    ({ mating, first }) => mating.date === null || dayOfResult(note) - first >= USUAL_GESTATION.min,
-  );
-  if (atTerm) return editsOf(history, [withResultOf(note, atTerm.mating)]);
+  const undated = history.awaited.find(({ mating }) => mating.date === null);
+  if (undated) return editsOf(history, [withResultOf(note, undated.mating)]);
   const { weaning } = unregisteredNursing(history, history.today);
   return weaning ? editsOf(history, [], [weaning.id]) : editsOf(history, [note]);
 }
 
+/** The note ends her matings and leaves their checks on record. One that it can't tell of takes the result itself. */
 function asOpen(history: DamHistory, note: Mating): MatingEdits {
-  const emptied = history.awaited.map(({ mating }) => withResultOf(note, mating));
+  const { notesOf } = historyAfter(history, { save: [note], remove: [] });
+  const emptied = history.awaited
+    .filter(({ mating }) => !notesOf.get(mating.id)?.includes(note))
+    .map(({ mating }) => withResultOf(note, mating));
   const { birth, weaning } = unregisteredNursing(history, history.today);
-  if (birth?.notedDate === note.notedDate && birth.date === null)
-    return editsOf(history, emptied, [birth.id]);
-  return editsOf(history, birth && !weaning ? [...emptied, note] : emptied);
+  const isSlip = birth?.notedDate === note.notedDate && birth.date === null;
+  const isNeeded = emptied.length < history.awaited.length || (birth && !weaning && !isSlip);
+  return editsOf(history, isNeeded ? [...emptied, note] : emptied, isSlip ? [birth.id] : []);
 }
 
 const ENTRIES = {
@@ -104,15 +139,13 @@ export function enterStatus(
   const [result, editsFor] = ENTRIES[reproStatus];
   const note = { ...noteOf(noteId, dam.id, result, date ? today : (dam.leftDate ?? today)), date };
   const edits = editsFor(history, note);
-  const isNewMating = date !== null && edits.save[0].id === noteId;
+  const isNewMating = date !== null && edits.save[0]?.id === noteId;
   const changesAnything =
     reproStatus === 'Open' || isNewMating || outlineOf(historyAfter(history, edits)) !== outlineOf(history);
   return changesAnything ? edits : NO_EDITS;
 }
 
 /** The bred date to offer with Bred or Pregnant, so that setting the status back restores her mating. */
-export function likelyBredDate({ matings, births, awaited, today }: DamHistory): CalendarDay | null {
-  const registered = births.filter(({ isRough }) => !isRough);
-  const spans = awaited.length > 0 ? awaited : afterBirths(spansOf(matings), registered);
-  return spans.filter((span) => !hasLapsed(span, dayNumber(today))).pop()?.mating.date ?? null;
+export function likelyBredDate(history: DamHistory): CalendarDay | null {
+  return historyAfter(history, takingBack(history, noteOf('', '', 'pregnant', history.today))).bredDate;
 }

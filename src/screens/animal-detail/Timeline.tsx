@@ -7,6 +7,7 @@ import { ShortList } from '@/components/ui/ShortList';
 import { useHerd } from '@/hooks/useBook';
 import { useLocale } from '@/hooks/useLocale';
 import { describeMating } from '@/i18n/matingNotes';
+import { isStillbirth } from '@/models/breeding/damFacts';
 import { currentDay } from '@/models/dates';
 import { animalLabel } from '@/models/earTag';
 import type { ParentRole } from '@/models/enums';
@@ -36,6 +37,9 @@ function TimelineRow({ entry, mate }: { entry: TimelineEntry; mate: ParentRole }
   const { mating, fate, cria } = entry;
   const ownDate = fate === mating.result && !cria ? mating.resultDate : null;
   const date = ownDate ?? (mating.date ? null : mating.notedDate);
+  // Its date is the day of entry, and must not read as that of a birth.
+  const isStatus = mating.date === null && date === mating.notedDate;
+  const title = isStatus && fate === 'born' ? t.reproStatus.Lactating : t.matingFate[fate];
   return (
     <LinkRow
       icon="pencil-outline"
@@ -44,9 +48,13 @@ function TimelineRow({ entry, mate }: { entry: TimelineEntry; mate: ParentRole }
       <AppText variant="strong" color={fate === 'future' ? palette.error : undefined}>
         {cria
           ? t.mating.gave(animalLabel(cria))
-          : [t.matingFate[fate], date && format.birth(date)].filter(Boolean).join(' · ')}
+          : [title, date && format.birth(date)].filter(Boolean).join(' · ')}
       </AppText>
-      <AppText variant="small">{describeMating(mating, herd, locale, mate)}</AppText>
+      {!isStillbirth(mating) && (
+        <AppText variant="small">
+          {isStatus ? t.mating.setByHand : describeMating(mating, herd, locale, mate)}
+        </AppText>
+      )}
     </LinkRow>
   );
 }

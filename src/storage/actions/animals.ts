@@ -1,10 +1,8 @@
 import {
   answeredSire,
-  birthDoubts,
   isOtherBirth,
   kinDoubts,
   parentDoubts,
-  PREGNANT_AGAIN,
   sireByMatings,
   sireDoubt,
   type DamHistories,
@@ -16,9 +14,9 @@ import {
   type AnimalInput,
   type AnimalIssues,
 } from '@/models/animalRules';
-import { pregnancyNotedAfter } from '@/models/breeding/birthDoubts';
+import { birthDoubts, outdatedPregnancy } from '@/models/breeding/birthDoubts';
 import { enterStatus } from '@/models/breeding/statusEntry';
-import { firstUnanswered, NO } from '@/models/doubts';
+import { firstUnanswered } from '@/models/doubts';
 import { DEMO_TAG_PREFIX } from '@/models/earTag';
 import type { Status } from '@/models/enums';
 import { GONE } from '@/models/failure';
@@ -61,12 +59,12 @@ function saveFields(id: string, input: AnimalInput, isSireChosen: boolean): Form
 
     const ofDam = isOtherBirth(animal, stored) ? histories[0] : undefined;
     const doubts = [
-      ...(ofDam ? birthDoubts(animal, ofDam) : []),
+      ...(ofDam ? birthDoubts(ofDam, animal.birthDate) : []),
       sireDoubt(animal, evidence),
       ...kinDoubts(animal, herd),
       ...parentDoubts(animal, histories[0], context),
     ];
-    const outdated = answers[PREGNANT_AGAIN] === NO && ofDam && pregnancyNotedAfter(ofDam, animal.birthDate);
+    const outdated = ofDam && outdatedPregnancy(ofDam, animal.birthDate, answers);
     return (
       firstUnanswered(doubts, answers) ??
       done({

@@ -221,6 +221,7 @@ describe('a cria’s sire', () => {
     );
     const plan = await planOf(book, criaFile(day(342), 'B').replace('\nC', '\nC2'));
     expect(plan.rows[0].problems).toMatchObject([
+      { level: 'warning', issue: { code: 'birthsTooClose' } },
       { level: 'warning', issue: { code: 'sireAgainstMatings' } },
     ]);
   });
@@ -291,7 +292,10 @@ describe('a cria’s sire', () => {
     'a stillbirth of %s makes no animal, and ends the pregnancy',
     async (date) => {
       await book.run(saveStillbirth('lost', 'D', date));
-      expect(await shown()).toMatchObject({ status: 'Open', timeline: [`${day(0)} A stillborn`] });
+      expect(await shown()).toMatchObject({
+        status: 'Open',
+        timeline: ['null ? stillborn', `${day(0)} A stillborn`],
+      });
       expect(book.state.herd.animals).toHaveLength(3);
       expect((await book.run(cria('C', day(345)))).doubt.issue.code).toBe('stillbirthTooClose');
     },

@@ -1,5 +1,10 @@
 import { checkBirthDate, latestDayOf } from '@/models/birthDates';
-import { matingJustBefore, warnOfSecondBirth } from '@/models/breeding/birthDoubts';
+import {
+  matingJustBefore,
+  notedPregnancyDoubt,
+  outdatedPregnancy,
+  warnOfSecondBirth,
+} from '@/models/breeding/birthDoubts';
 import { editsOf } from '@/models/breeding/damHistory';
 import { noteOf } from '@/models/breeding/statusEntry';
 import { firstUnanswered, toConfirm, YES, type Doubt } from '@/models/doubts';
@@ -33,10 +38,15 @@ export function saveStillbirth(
       asks: 'yesOrNo',
     };
     const day = latestDayOf(date) < today ? latestDayOf(date) : today;
-    const mating = recent && answers[EARLY] === YES ? recent : noteOf(id, damId, 'stillborn', day);
+    const mating =
+      recent && answers[EARLY] === YES
+        ? recent
+        : (outdatedPregnancy(history, date, answers) ?? noteOf(id, damId, 'stillborn', day));
     return (
-      firstUnanswered([toConfirm(warnOfSecondBirth(history, date)), isEarly], answers) ??
-      done({ matings: editsOf(history, [{ ...mating, result: 'stillborn', resultDate: date }]) })
+      firstUnanswered(
+        [toConfirm(warnOfSecondBirth(history, date)), isEarly, notedPregnancyDoubt(history, date)],
+        answers,
+      ) ?? done({ matings: editsOf(history, [{ ...mating, result: 'stillborn', resultDate: date }]) })
     );
   };
 }

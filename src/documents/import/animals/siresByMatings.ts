@@ -1,6 +1,7 @@
 import { addWarning, type Reading } from '@/documents/import/importRow';
 import { LEAVE_OUT } from '@/documents/import/questions';
 import { isOtherBirth, sireByMatings } from '@/models/animalDoubts';
+import { birthDoubts } from '@/models/breeding/birthDoubts';
 import { rulesOut, sireEvidence } from '@/models/breeding/criaSire';
 import { damHistory, type DamHistory } from '@/models/breeding/damHistory';
 import { tagKey } from '@/models/earTag';
@@ -46,6 +47,8 @@ export async function nameSiresByMatings(reading: Reading, parents: NamedParents
     const row = rows[index];
     const cria = row.animal!;
     const history = historyOf(cria);
+    for (const doubt of history ? birthDoubts(history, cria.birthDate) : [])
+      if (doubt) addWarning(reading, index, 'birth_date', doubt.issue);
     if (parents.sire[index]) {
       if (history && rulesOut(sireEvidence(history, cria.birthDate), cria.sireId))
         addWarning(reading, index, 'sire_tag', { code: 'sireAgainstMatings' });
