@@ -66,6 +66,9 @@ function CriaFields({ dam, onDone }: { dam: Animal; onDone(): void }): ReactElem
           hint={form.hasLastUsedDate ? t.form.lastUsedDate : undefined}
           {...bind('birthDate')}
         />
+        {draft.outcome === 'died' && (
+          <DateField label={t.mating.deathDate} {...bind('leftDate')} value={form.deathDate} />
+        )}
         {isAnimal && (
           <>
             <ParentField
@@ -87,9 +90,6 @@ function CriaFields({ dam, onDone }: { dam: Animal; onDone(): void }): ReactElem
               </View>
             </View>
           </>
-        )}
-        {draft.outcome === 'died' && (
-          <DateField label={t.mating.deathDate} {...bind('leftDate')} value={form.deathDate} />
         )}
       </View>
     </FormPage>

@@ -238,6 +238,7 @@ test('Register cria fits the screen, keeps the sire for a month, and takes a dea
   await expect(app.text(/Herdsire|Value|Ancestor only/)).toHaveCount(0);
   await app.tap('No tag yet');
   for (const name of ['Male', 'Died']) await app.radio(name).click();
+  await expect(app.field('Date of death')).toBeInViewport({ ratio: 1 });
   await app.chip("I don't know the day").click();
   await app.tap('Save');
   await expect(app.text('Open')).toBeVisible();
@@ -251,6 +252,7 @@ test('Register cria fits the screen, keeps the sire for a month, and takes a dea
   await app.radio('Stillborn').click();
   await app.tap('Save');
   await expect(app.text('Stillborn · Jan 2027')).toBeVisible();
+  await expect(app.text('Gave a stillborn cria')).toBeVisible();
   await app.home();
   await expect(app.text('26 of 26')).toBeVisible();
 });

@@ -32,6 +32,7 @@ export const mating = {
   readyFrom: { toMate: (day: string) => `Mate from ${day}`, toCheck: (day: string) => `Check from ${day}` },
   longOverdue: (count: number) => `Long overdue: ${count}`,
   gave: (cria: string) => `Gave the cria ${cria}`,
+  gaveStillborn: 'Gave a stillborn cria',
   bornUnregistered: 'Born, no cria registered',
   more: 'More',
   notBreeding: 'Only the females of breeding age on the farm are in this list.',

@@ -32,6 +32,7 @@ export const mating: Messages['mating'] = {
   readyFrom: { toMate: (day) => `Empadrar desde el ${day}`, toCheck: (day) => `Revisar desde el ${day}` },
   longOverdue: (count) => `Muy atrasadas: ${count}`,
   gave: (cria) => `Dio la cría ${cria}`,
+  gaveStillborn: 'Dio una cría muerta',
   bornUnregistered: 'Parió, sin cría registrada',
   more: 'Más',
   notBreeding: 'En esta lista solo están las hembras del rebaño en edad de empadre.',

@@ -40,15 +40,17 @@ function TimelineRow({ entry, mate }: { entry: TimelineEntry; mate: ParentRole }
   // Its date is the day of entry, and must not read as that of a birth.
   const isStatus = mating.date === null && date === mating.notedDate;
   const title = isStatus && fate === 'born' ? t.reproStatus.Lactating : t.matingFate[fate];
+  // The birth has a row of its own, and this one must not read as a second.
+  const gave = cria
+    ? t.mating.gave(animalLabel(cria))
+    : fate === 'stillborn' && mating.result !== fate && t.mating.gaveStillborn;
   return (
     <LinkRow
       icon="pencil-outline"
       onPress={() => navigation.navigate('MatingForm', { damId: mating.damId, matingId: mating.id })}
     >
       <AppText variant="strong" color={fate === 'future' ? palette.error : undefined}>
-        {cria
-          ? t.mating.gave(animalLabel(cria))
-          : [title, date && format.birth(date)].filter(Boolean).join(' · ')}
+        {gave || [title, date && format.birth(date)].filter(Boolean).join(' · ')}
       </AppText>
       {!isStillbirth(mating) && (
         <AppText variant="small">
