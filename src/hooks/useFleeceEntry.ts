@@ -10,7 +10,8 @@ import { parseMeasure } from '@/models/recordRules';
 import type { CalendarDay, FiberRecord } from '@/models/types';
 import { matchTag, type TagMatch } from '@/selectors/search';
 import { saveFiberRecord } from '@/storage/actions/records';
-import { isSameRecord, undoable } from '@/storage/undo/inverse';
+import { undoable } from '@/storage/undo/inverse';
+import { isSameRecord } from '@/storage/undo/steps';
 
 import { useBook, useHerd, useSettings } from './useBook';
 import { useDoubts, type Asking } from './useDoubts';

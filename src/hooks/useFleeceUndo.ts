@@ -4,7 +4,8 @@ import { useReducer, useRef, useState } from 'react';
 import type { FiberRecord } from '@/models/types';
 import { fromKg } from '@/models/units';
 import type { HerdBook } from '@/storage/herdBook';
-import { isSameRecord, recordIn, undoable, type Undo } from '@/storage/undo/inverse';
+import { undoable, type Undo } from '@/storage/undo/inverse';
+import { isSameRecord, recordIn } from '@/storage/undo/steps';
 import { takeBack } from '@/storage/undo/takeBack';
 
 import { useBook, useSettings } from './useBook';

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { recordOf } from '@/models/recordOf';
 import type { Animal, RecordCounts } from '@/models/types';
 import { COLLECTION_NAMES } from '@/storage/format/collections';
-import type { Step } from '@/storage/undo/inverse';
+import type { Step } from '@/storage/undo/steps';
 import { canUndo, takeBackStored } from '@/storage/undo/storedUndo';
 import type { TakenBack } from '@/storage/undo/takeBack';
 

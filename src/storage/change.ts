@@ -72,7 +72,9 @@ export function statusAfter(
 ): BookStatus {
   const { countsAs = 0 } = change;
   const changes = Math.max(0, before.unsaved.changes + countsAs);
-  const remindFrom = changes > 0 ? (before.unsaved.remindFrom ?? { at: now, changes: 0 }) : null;
+  const from = before.unsaved.remindFrom ?? { at: now, changes: 0 };
+  // An undo can take the count below the one at which the reminder was put off.
+  const remindFrom = changes > 0 ? { ...from, changes: Math.min(from.changes, changes) } : null;
   return {
     ...before,
     pendingSettings: change.settings ?? before.pendingSettings,

@@ -18,7 +18,7 @@ import { countRecords, type Repository } from './repository';
 import { settingsEntry, type SettingsEntry } from './settingsEntry';
 import { mirrorSettings } from './settingsMirror';
 import { countOf } from './undo/inverse';
-import { canUndo, forgetDeleted, WITHOUT_STORED_UNDO } from './undo/storedUndo';
+import { forgetDeleted, hasUndoExpired, WITHOUT_STORED_UNDO } from './undo/storedUndo';
 
 const LAST_DAY = '9999-12-31';
 
@@ -49,7 +49,7 @@ export class HerdBook {
     );
     await mirrorSettings(book.store, entry, repository);
     await book.dropOldCopies();
-    if (state.status.undo && !canUndo(state.status, new Date().toISOString()))
+    if (hasUndoExpired(state.status, new Date().toISOString()))
       await book.run(async () => done(WITHOUT_STORED_UNDO));
     return book;
   }

@@ -15,12 +15,14 @@ export interface MadeBackup {
 export const makeBackup: BookAction<MadeBackup> = async (context) => {
   const book = await gatherBook(context);
   const backup = { ...book, settings: { ...book.settings, lastBackupAt: book.madeAt } };
-  const covered = context.status.unsaved.changes;
+  const covered = context.status.unsaved;
 
   const markSaved: BookAction = async ({ settings, status, now }) => {
     // Confirmed late, after another backup has been counted.
     if (settings.lastBackupAt !== context.settings.lastBackupAt) return done();
-    const changes = Math.max(0, status.unsaved.changes - covered);
+    // An undo in the meantime has counted down, but leads away from this backup too.
+    const hasChanged = status.unsaved.lastAt !== covered.lastAt;
+    const changes = Math.max(Number(hasChanged), Math.abs(status.unsaved.changes - covered.changes));
     const unsaved = { ...status.unsaved, changes, remindFrom: changes > 0 ? { at: now, changes: 0 } : null };
     return done({ settings: { ...settings, lastBackupAt: backup.madeAt }, status: { unsaved }, countsAs: 0 });
   };

@@ -1,6 +1,6 @@
 import type { Lacking } from '@/models/types';
 import { HISTORY_NAMES, ownerOf, type AnyRecord } from '@/storage/format/collections';
-import { isSameRecord } from '@/storage/undo/inverse';
+import { isSameRecord } from '@/storage/undo/steps';
 
 import type { AllRecords } from './backup';
 

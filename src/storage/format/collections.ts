@@ -89,18 +89,6 @@ export function namedIn(name: CollectionName, record: AnyRecord): string[] {
   return fields.flatMap((field) => linkedId(record, field) ?? []);
 }
 
-/** Of the same animals on the same day, which a book holds only once. */
-export function isSameEvent(name: CollectionName, ...records: [AnyRecord, AnyRecord]): boolean {
-  const [a, b] = records.map((record) =>
-    [
-      name === 'animals' ? record.id : HISTORIES[name].dateOf(record as never),
-      namedIn(name, record),
-      'notedDate' in record && record.notedDate,
-    ].join(),
-  );
-  return a === b;
-}
-
 export function linkedId(record: object, field: string): string | null {
   return (record as Record<string, string | null>)[field];
 }

@@ -16,6 +16,7 @@ const SCHEMA = v.object({
       return v.array(v.object({ before: record, after: record }));
     }),
   ),
+  neighbors: v.array(v.string()),
   counted: v.number(),
   lastBackupAt: v.nullable(v.string()),
 });

@@ -1,34 +1,20 @@
 import { recordOf } from '@/models/recordOf';
-import type { CollectionName, Records } from '@/models/types';
+import type { CollectionName } from '@/models/types';
 import { isDone, type ActionContext, type BookAction, type Done } from '@/storage/actions/action';
 import type { Change } from '@/storage/change';
 import { COLLECTION_NAMES, ownerOf, type AnyRecord } from '@/storage/format/collections';
 
-/** One record before and after a change. Null where there was or is none. */
-export interface Step<Item = AnyRecord> {
-  before: Item | null;
-  after: Item | null;
-}
-
-export type Steps = { [Name in CollectionName]: Step<Records[Name]>[] };
+import { neighborsOf } from './neighbors';
+import { isSameRecord, mapSteps, type Steps } from './steps';
 
 /** All that it takes to take one change back. */
 export interface Undo {
   steps: Steps;
+  /** The keys of those that it had at the time. */
+  neighbors: string[];
   /** What the change added to the count of those since the backup of this time. */
   counted: number;
   lastBackupAt: string | null;
-}
-
-export const recordIn = <Item>({ before, after }: Step<Item>): Item => (after ?? before)!;
-
-export function mapSteps(stepsOf: (name: CollectionName) => Step[]): Steps {
-  return recordOf(COLLECTION_NAMES, stepsOf) as Steps;
-}
-
-export function isSameRecord(a: AnyRecord | null | undefined, b: AnyRecord | null | undefined): boolean {
-  if (!a || !b) return !a && !b;
-  return a === b || (Object.keys(a) as (keyof AnyRecord)[]).every((field) => a[field] === b[field]);
 }
 
 export async function readById(
@@ -86,11 +72,9 @@ export function undoable<Outcome extends { kind: string }>(
     if (!isDone(outcome)) return outcome as WithUndo<Outcome>;
     const counted = await countOf(context, outcome.change ?? {});
     const change = { ...outcome.change, countsAs: counted };
-    const undo = {
-      steps: await stepsOf(context, change),
-      counted,
-      lastBackupAt: context.settings.lastBackupAt,
-    };
+    const steps = await stepsOf(context, change);
+    const neighbors = (await neighborsOf(context, steps)).map(({ key }) => key);
+    const undo = { steps, neighbors, counted, lastBackupAt: context.settings.lastBackupAt };
     return { ...outcome, change, undo } as WithUndo<Outcome>;
   };
 }

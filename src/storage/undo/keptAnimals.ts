@@ -8,13 +8,17 @@ import { findLoops } from '@/models/pedigree/loops';
 import type { Animal } from '@/models/types';
 import type { ActionContext } from '@/storage/actions/action';
 import { readCommitments } from '@/storage/actions/commitments';
-import { COLLECTION_NAMES, HISTORY_NAMES, isSameEvent, namedIn, ownerOf } from '@/storage/format/collections';
+import { COLLECTION_NAMES, HISTORY_NAMES, namedIn, ownerOf } from '@/storage/format/collections';
 
-import { isSameRecord, readById, recordIn, type Step, type Steps } from './inverse';
+import { readById, type Undo } from './inverse';
+import { neighborsOf } from './neighbors';
+import { isSameRecord, recordIn, type Step, type Steps } from './steps';
+
+/** The change's records as they are now. */
+type Stored = Awaited<ReturnType<typeof readById>>;
 
 /** Those with a record that is no longer as the change left it. One that it added and that is gone again is no matter. */
-async function changedSince(context: ActionContext, steps: Steps): Promise<string[]> {
-  const stored = await readById(context, (name) => (steps[name] as Step[]).map((step) => recordIn(step).id));
+function changedSince(stored: Stored, steps: Steps): string[] {
   return COLLECTION_NAMES.flatMap((name) =>
     (steps[name] as Step[]).flatMap((step) => {
       const now = stored[name].get(recordIn(step).id);
@@ -23,45 +27,32 @@ async function changedSince(context: ActionContext, steps: Steps): Promise<strin
   );
 }
 
-interface Needs {
-  /** Named by a record that is no part of the change, or that would come back beside its successor. */
-  builtOn: string[];
-  /** The animals that each one names in its part of the change. */
-  byAnimal: Map<string, string[]>;
+async function builtOn(context: ActionContext, { steps, neighbors }: Undo): Promise<string[]> {
+  const earlier = new Set(neighbors);
+  return (await neighborsOf(context, steps)).flatMap(({ animalId, key }) =>
+    earlier.has(key) ? [] : animalId,
+  );
 }
 
-async function needsOf(
-  { herd, read }: ActionContext,
-  steps: Steps,
-  added: ReadonlySet<string>,
-): Promise<Needs> {
-  const needs: Needs = { builtOn: [], byAnimal: new Map() };
-  for (const name of COLLECTION_NAMES) {
-    const own: Step[] = steps[name];
-    const inChange = new Set(own.map((step) => recordIn(step).id));
-    const returning = own.flatMap(({ before }) => before ?? []);
-    const animalIds = [...added, ...returning.map((record) => ownerOf(name, record))];
-    const records = name === 'animals' ? undefined : await read(name, animalIds);
+/** Those whose earlier records name an animal that has been deleted since. */
+function orphaned({ herd }: ActionContext, steps: Steps): string[] {
+  const comesBack = new Set(steps.animals.map(({ before }) => before?.id));
+  return COLLECTION_NAMES.flatMap((name) =>
+    (steps[name] as Step[]).flatMap(({ before, after }) => {
+      const isGone = (id: string) =>
+        !herd.get(id) && !comesBack.has(id) && !(after && namedIn(name, after).includes(id));
+      return before && namedIn(name, before).some(isGone) ? ownerOf(name, before) : [];
+    }),
+  );
+}
 
-    for (const id of added) {
-      for (const record of records ? (records.get(id) ?? []) : herd.offspringOf(id)) {
-        if (inChange.has(record.id)) addTo(needs.byAnimal, ownerOf(name, record), id);
-        else needs.builtOn.push(id);
-      }
-    }
-    const comesBack = new Set(steps.animals.map(({ before }) => before?.id));
-    for (const { before, after } of own) {
-      if (!before) continue;
-      const owner = ownerOf(name, before);
-      const isOrphan = namedIn(name, before).some(
-        (id) => !herd.get(id) && !comesBack.has(id) && !(after && namedIn(name, after).includes(id)),
-      );
-      const hasSuccessor = records
-        ?.get(owner)
-        ?.some((other) => !after && !inChange.has(other.id) && isSameEvent(name, other, before));
-      if (isOrphan || hasSuccessor) needs.builtOn.push(owner);
-    }
-  }
+/** The added animals that each animal names in its part of the change. */
+function needsOf(stored: Stored, steps: Steps): Map<string, string[]> {
+  const added = new Set(steps.animals.flatMap(({ before, after }) => (before ? [] : after!.id)));
+  const needs = new Map<string, string[]>();
+  for (const name of COLLECTION_NAMES)
+    for (const record of stored[name].values())
+      for (const id of namedIn(name, record)) if (added.has(id)) addTo(needs, ownerOf(name, record), id);
   return needs;
 }
 
@@ -106,19 +97,21 @@ function faultsOf(animals: readonly Animal[]): Map<string, string[]> {
 }
 
 /** The animals that an undo must leave as they are, records and all, for the book to stay sound and lose no later work. */
-export async function findKeptAnimals(context: ActionContext, steps: Steps): Promise<Set<string>> {
-  const added = new Set(steps.animals.flatMap(({ before, after }) => (before ? [] : after!.id)));
-  const needs = await needsOf(context, steps, added);
+export async function findKeptAnimals(context: ActionContext, undo: Undo): Promise<Set<string>> {
+  const { steps } = undo;
+  const stored = await readById(context, (name) => (steps[name] as Step[]).map((step) => recordIn(step).id));
+  const needs = needsOf(stored, steps);
   const kept = new Set([
-    ...(await changedSince(context, steps)),
-    ...needs.builtOn,
+    ...changedSince(stored, steps),
+    ...(await builtOn(context, undo)),
+    ...orphaned(context, steps),
     ...(await againstRecords(context, steps)),
   ]);
 
   let known: Map<string, string[]> | undefined;
   for (let size = -1; size < kept.size;) {
     // A set's loop also visits what is added during it.
-    for (const id of kept) for (const needed of needs.byAnimal.get(id) ?? []) kept.add(needed);
+    for (const id of kept) for (const needed of needs.get(id) ?? []) kept.add(needed);
     size = kept.size;
     const going = steps.animals.filter((step) => !kept.has(recordIn(step).id));
     const returning = going.flatMap(({ before }) => before ?? []);

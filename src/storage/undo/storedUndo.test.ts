@@ -3,10 +3,14 @@ import { afterEach, expect, test, vi } from 'vitest';
 import { add, aFiberRecord, backUp, csvOf, edit, importText, restoreFile } from '@test/bookActions';
 import { bytesIn, launch, storedCounts } from '@test/folderDevice';
 
-import { saveFiberRecord } from '@/storage/actions/records';
+import { makeBackup, putOffReminder } from '@/storage/actions/backup';
+import { saveFiberRecord, setTodaysScore } from '@/storage/actions/records';
 import { deleteAnimal } from '@/storage/actions/removal';
+import { isBackupOverdue } from '@/storage/backup/reminder';
 
+import { undoable } from './inverse';
 import { takeBackStored } from './storedUndo';
+import { takeBack } from './takeBack';
 
 const tagsOf = (animals) => animals.map(({ earTag }) => earTag).sort();
 const idOf = (book, tag) => book.state.herd.withTag(tag).id;
@@ -50,6 +54,70 @@ test('animals that were changed or built on stay, with their ancestors', async (
   const { kept } = await book.run(takeBackStored);
   expect(tagsOf(kept)).toEqual(['DAM', 'EDITED', 'GRAND', 'SHORN', 'SIRE']);
   expect(tagsOf(book.state.herd.animals)).toEqual(['CRIA', ...tagsOf(kept)]);
+});
+
+const weigh = (book, shearDate) =>
+  book.run(undoable(saveFiberRecord(aFiberRecord(shearDate, 'H', { shearDate }))));
+const weighAgain = (book) => weigh(book, '2025-11-15');
+const giveBirth = (book) => add(book, 'C', { damId: 'H', birthDate: '2026-12-20' });
+
+test.each([
+  ['a paper ancestor', { isAncestorOnly: true }, 'ancestor_only\nH,no', weighAgain, ['H']],
+  ['a sold animal', { status: 'Sold', leftDate: '2025-01-01' }, 'status\nH,Active', weighAgain, ['H']],
+  ['a pregnant dam', {}, 'repro_status,bred_date\nH,Pregnant,2026-01-10', giveBirth, ['H']],
+  ['a renamed animal', {}, 'name\nH,Sisa', (book) => book.run(setTodaysScore('H', 3)), []],
+])('%s stays only if later work rests on what the import did', async (_, fields, cells, work, tags) => {
+  vi.setSystemTime(new Date('2027-01-07T12:00'));
+  const { book } = await launch();
+  await add(book, 'H', fields);
+  await weigh(book, '2024-11-15');
+  await add(book, 'OLDER', { damId: 'H', birthDate: '2024-02-01' });
+  const importIt = () => importText(book, `ear_tag,${cells}`, { update: 'yes' });
+  await importIt();
+  expect(await book.run(takeBackStored)).toMatchObject({ kind: 'done', kept: [] });
+  await importIt();
+  expect(await work(book)).toMatchObject({ kind: 'done' });
+  expect(tagsOf((await book.run(takeBackStored)).kept)).toEqual(tags);
+});
+
+test.each(['2025-11-15', '2025-11-14'])('a fleece is not put back beside one entered for %s', async (day) => {
+  const { book, device } = await launch();
+  await add(book, 'H');
+  const undone = await book.run(undoable(takeBack((await weighAgain(book)).undo)));
+  await book.run(saveFiberRecord(aFiberRecord('second', 'H', { shearDate: day })));
+  expect(tagsOf((await book.run(takeBack(undone.undo))).kept)).toEqual(['H']);
+  expect(storedCounts(device)).toEqual([1, 0, 1, 0, 0]);
+});
+
+test('an undo does not silence a reminder that was put off', async () => {
+  const { book } = await launch();
+  await add(book, 'OWN');
+  await importText(book, csvOf('A', 300));
+  await book.run(putOffReminder);
+  await book.run(takeBackStored);
+  await importText(book, csvOf('B', 50));
+  expect(isBackupOverdue(book.state.status.unsaved, new Date())).toBe(true);
+});
+
+test('an undo between making a backup and confirming it is a change since that backup', async () => {
+  const { book } = await launch();
+  await importText(book, csvOf('A', 3));
+  const { markSaved } = await book.preview(makeBackup);
+  await book.run(takeBackStored);
+  await book.run(markSaved);
+  expect(book.state.status.unsaved.changes).toBe(3);
+});
+
+test.each([
+  [-6000, 'done'],
+  [8, 'failed'],
+])('after a start with the clock off by %i days, the undo is %s', async (days, kind) => {
+  const { book, device } = await launch();
+  await importText(book, csvOf('A', 3));
+  vi.setSystemTime(Date.now() + days * 864e5);
+  await launch(device.root);
+  vi.useRealTimers();
+  expect(await (await launch(device.root)).book.run(takeBackStored)).toMatchObject({ kind });
 });
 
 test('it lasts seven days, and not past a restore', async () => {

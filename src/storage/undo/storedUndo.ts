@@ -5,17 +5,23 @@ import type { Change } from '@/storage/change';
 import type { BookStatus } from '@/storage/format/bookStatus';
 import { COLLECTION_NAMES, ownerOf } from '@/storage/format/collections';
 
-import { isSameRecord, mapSteps, recordIn, undoable, type Step, type Undo } from './inverse';
+import { undoable, type Undo } from './inverse';
+import { isSameRecord, mapSteps, recordIn, type Step } from './steps';
 import { takeBack, type TakenBack } from './takeBack';
 
 const LASTS_MS = 7 * 24 * 60 * 60 * 1000;
 
 export const WITHOUT_STORED_UNDO = { storedUndo: null, status: { undo: null } } satisfies Change;
 
-/** Either way in time, so that a clock that was once ahead can't keep it for years. */
-export function canUndo({ undo }: BookStatus, now: string): boolean {
-  return undo !== null && Math.abs(Date.parse(now) - Date.parse(undo.madeAt)) <= LASTS_MS;
-}
+const ageOf = ({ undo }: BookStatus, now: string) => undo && Date.parse(now) - Date.parse(undo.madeAt);
+
+/** Either way in time, so that a clock that was once ahead can't offer it for years. */
+export const canUndo = (status: BookStatus, now: string): boolean =>
+  Math.abs(ageOf(status, now) ?? Infinity) <= LASTS_MS;
+
+/** Not under a clock that is behind, which a flat battery can cause and she will put right. */
+export const hasUndoExpired = (status: BookStatus, now: string): boolean =>
+  (ageOf(status, now) ?? 0) > LASTS_MS;
 
 const isEmpty = ({ steps }: Undo) => COLLECTION_NAMES.every((name) => steps[name].length === 0);
 
@@ -31,7 +37,8 @@ function joined(first: Undo, second: Undo): Undo {
     }
     return [...byId.values()].filter(({ before, after }) => before ?? after);
   });
-  return { steps, counted: first.counted + second.counted, lastBackupAt: first.lastBackupAt };
+  const neighbors = first.neighbors.concat(second.neighbors);
+  return { ...first, steps, neighbors, counted: first.counted + second.counted };
 }
 
 /** Stores the action's undo in place of the last one or, if that has the same id, as part of it. */

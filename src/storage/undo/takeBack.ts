@@ -3,8 +3,9 @@ import { done, type BookAction, type Done } from '@/storage/actions/action';
 import type { Change } from '@/storage/change';
 import { COLLECTION_NAMES, ownerOf } from '@/storage/format/collections';
 
-import { countOf, mapSteps, recordIn, type Step, type Steps, type Undo } from './inverse';
+import { countOf, type Undo } from './inverse';
 import { findKeptAnimals } from './keptAnimals';
+import { mapSteps, recordIn, type Step, type Steps } from './steps';
 
 export interface TakenBack extends Done {
   /** Changed or built on since, or needed by one that was. */
@@ -15,7 +16,7 @@ export interface TakenBack extends Done {
 /** Takes back that change and no other. */
 export function takeBack(undo: Undo): BookAction<TakenBack> {
   return async (context) => {
-    const keptIds = await findKeptAnimals(context, undo.steps);
+    const keptIds = await findKeptAnimals(context, undo);
     const steps = mapSteps((name) =>
       (undo.steps[name] as Step[]).filter((step) => !keptIds.has(ownerOf(name, recordIn(step)))),
     );
