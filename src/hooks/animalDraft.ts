@@ -2,6 +2,7 @@ import { colorSpeller } from '@/i18n/colors';
 import type { Formats } from '@/i18n/formats';
 import { AMOUNT_DECIMALS, BIRTH_WEIGHT_RANGE, type AnimalInput } from '@/models/animalRules';
 import { currentDay } from '@/models/dates';
+import { shownTag } from '@/models/earTag';
 import { parseDecimal } from '@/models/numbers';
 import { suitsSex } from '@/models/sexRules';
 import { lineOrNull, tidy } from '@/models/text';
@@ -24,6 +25,7 @@ export interface AnimalDraft
 export function draftOf(input: AnimalInput, settings: Settings, format: Formats): AnimalDraft {
   return {
     ...input,
+    earTag: shownTag(input) ?? '',
     name: input.name ?? '',
     birthWeightKg: format.number(input.birthWeightKg),
     leftDate: input.status === 'Active' ? currentDay() : input.leftDate,

@@ -6,7 +6,7 @@ import { FIBER_MEASURES, type FiberMeasure } from '@/models/enums';
 import type { Failure } from '@/models/failure';
 import type { FieldIssues, Issue } from '@/models/issues';
 import { recordOf } from '@/models/recordOf';
-import { parseMeasure } from '@/models/recordRules';
+import { checkRecordDate, parseMeasure } from '@/models/recordRules';
 import type { CalendarDay, FiberRecord } from '@/models/types';
 import { matchTag, type TagMatch } from '@/selectors/search';
 import { saveFiberRecord } from '@/storage/actions/records';
@@ -41,7 +41,7 @@ export function useFleeceEntry(shearing: Shearing, { enter }: FleeceUndo, onSave
   const { run } = useTask();
   const { asking, ask, runAsking } = useDoubts();
   const [draft, setDraft] = useState(BLANK);
-  const [issues, setIssues] = useState<FieldIssues<EntryField>>({});
+  const [issues, setIssues] = useState<FieldIssues<EntryField | 'shearDate'>>({});
   const [failure, setFailure] = useState<Failure | null>(null);
   const [saved, setSaved] = useState<FiberRecord>();
   const { animal, offers } = useMemo(() => matchTag(herd.members, draft.tag), [herd, draft.tag]);
@@ -79,7 +79,7 @@ export function useFleeceEntry(shearing: Shearing, { enter }: FleeceUndo, onSave
     const action = saveFiberRecord({ id: book.createId(), animalId: animal.id, shearDate, ...measures });
     const outcome = await enter(() => runAsking(undoable(action)));
     if (outcome.kind === 'failed') setFailure(outcome);
-    if (outcome.kind === 'invalid') setIssues({ ...outcome.issues, tag: outcome.issues.shearDate });
+    if (outcome.kind === 'invalid') setIssues(outcome.issues);
     if (outcome.kind !== 'done') return;
     setSaved(outcome.change!.fiberRecords!.save![0]);
     setDraft(BLANK);
@@ -87,10 +87,13 @@ export function useFleeceEntry(shearing: Shearing, { enter }: FleeceUndo, onSave
     onSaved();
   }
 
+  // Either another tag or another date settles it.
+  const dateIssue = issues.shearDate && animal && checkRecordDate(shearing.day ?? '', animal, currentDay());
+
   return {
     bind: (field) => ({
       value: draft[field],
-      issue: issues[field],
+      issue: issues[field] ?? (field === 'tag' ? dateIssue : undefined),
       onChange(text) {
         setDraft((before) => ({ ...before, [field]: text }));
         if (issues[field]) setIssues({ ...issues, [field]: undefined });

@@ -39,8 +39,8 @@ export function useHerdList(): HerdList {
   const [herdAtStart] = useState(herd);
   const [query, setQuery] = useState('');
   const [filters, setFilters] = useState(NO_FILTERS);
-  // Only a search finds the ancestors that are known on paper.
-  const isSearching = query.trim() !== '';
+  // Only a search finds the ancestors that are known on paper, unless they are all that the book holds.
+  const showsAncestors = query.trim() !== '' || herd.members.length === 0;
   const [sort, setSort] = useState<Sort>('tag');
   const fiber = useAllRecords('fiberRecords', needsFiber(sort));
   const needsMatings = filters.reproStatus !== null;
@@ -50,12 +50,12 @@ export function useHerdList(): HerdList {
     if (needsMatings && !matings.records) return [];
     const book = { herd, matings: matings.records ?? new Map(), today };
     return sortHerd(
-      filterHerd(isSearching ? herd.entries : herd.members, filters, book),
+      filterHerd(showsAncestors ? herd.entries : herd.members, filters, book),
       sort,
       fiber.records,
       today,
     );
-  }, [herd, isSearching, filters, sort, fiber.records, needsMatings, matings.records, today]);
+  }, [herd, showsAncestors, filters, sort, fiber.records, needsMatings, matings.records, today]);
   const unread = [needsFiber(sort) && fiber, needsMatings && matings].find(
     (needed) => needed && !needed.records,
   );
@@ -76,7 +76,9 @@ export function useHerdList(): HerdList {
   return {
     shown,
     matching:
-      isSearching && herd.members.length < herd.entries.length ? shown.filter(isMember).length : shown.length,
+      showsAncestors && herd.members.length < herd.entries.length
+        ? shown.filter(isMember).length
+        : shown.length,
     total: herd.members.length,
     isEmpty: herd.animals.length === 0,
     query,

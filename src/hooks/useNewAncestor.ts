@@ -1,12 +1,12 @@
 import { blankAnimal, type AnimalInput, type AnimalIssues } from '@/models/animalRules';
-import { checkEarTag, freeTag, tagOfName } from '@/models/earTag';
+import { checkEarTag } from '@/models/earTag';
 import type { Breed, ParentRole } from '@/models/enums';
 import { PARENT_SEX } from '@/models/parentRules';
 import { lineOrNull, tidy } from '@/models/text';
 import { done, inSequence, type FormAction } from '@/storage/actions/action';
 import { saveAnimal } from '@/storage/actions/animals';
 
-import { useHerd, useSettings } from './useBook';
+import { useSettings } from './useBook';
 import { useDraft, type Form } from './useDraft';
 import type { NewAncestor } from './useParentage';
 import { useRecordId } from './useRecordId';
@@ -28,7 +28,7 @@ export interface AncestorTarget {
   onAdded(ancestor: NewAncestor): void;
 }
 
-/** A parent known only on paper. Papers often give only a name, which then makes its tag. */
+/** A parent known only on paper. */
 export function useNewAncestor({
   role,
   breed,
@@ -37,19 +37,14 @@ export function useNewAncestor({
   onAdded,
 }: AncestorTarget): Form<AncestorDraft, keyof AnimalInput> {
   const { currency } = useSettings();
-  const herd = useHerd();
   const id = useRecordId(undefined);
 
   function ancestorOf(draft: AncestorDraft): NewAncestor {
-    const name = lineOrNull(draft.name);
-    const isUsed = (tag: string) =>
-      (herd.withTag(tag)?.id ?? id) !== id || others.some(({ earTag }) => earTag === tag);
-    const earTag = tidy(draft.earTag) || freeTag(tagOfName(name ?? ''), isUsed);
     return {
       ...blankAnimal(currency),
       id,
-      earTag,
-      name,
+      earTag: tidy(draft.earTag),
+      name: lineOrNull(draft.name),
       breed: draft.breed,
       sex: PARENT_SEX[role],
       isAncestorOnly: true,

@@ -12,17 +12,16 @@ export function describeLacking(
 ): string | null {
   const { animals = [], edited = [], records = 0 } = lacking ?? {};
   const parts = [
-    { count: animals.length, kind: 'animals', names: animals.map(animalLabel) },
-    { count: edited.length, kind: 'edited', names: edited.map(animalLabel) },
-    { count: records, kind: 'records', names: [] },
-  ] as const;
-  const lines = parts
-    .filter(({ count }) => count > 0)
-    .map(
-      ({ count, kind, names }) =>
-        `${backup.lacks[where](backup.lacking[kind](count))}${names.length > 0 ? `: ${firstNames(names)}` : ''}.`,
-    );
-  return lines.join('\n') || null;
+    animals.length > 0 && backup.lacking.animals(animals.length),
+    edited.length > 0 && backup.lacking.edited(edited.length),
+    records > 0 && backup.lacking.records(records),
+  ].filter((part) => part !== false);
+  return parts.length > 0 ? backup.lacks[where](parts) : null;
+}
+
+export function nameLacking(...lists: (Lacking | undefined)[]): string {
+  const animals = lists.flatMap((lacking) => (lacking ? [...lacking.animals, ...lacking.edited] : []));
+  return firstNames([...new Set(animals.map(animalLabel))]);
 }
 
 /** What a backup could not hold as sound records. */

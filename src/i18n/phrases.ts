@@ -18,8 +18,8 @@ export function counted(one: string, many: string): (count: number) => string {
   return (count) => `${count} ${count === 1 ? one : many}`;
 }
 
-export function alternatives(words: readonly string[], or: string): string {
-  return `${words.slice(0, -1).join(', ')} ${or} ${words[words.length - 1]}`;
+export function listed(words: readonly string[], beforeLast: string): string {
+  return [words.slice(0, -1).join(', '), words[words.length - 1]].filter(Boolean).join(` ${beforeLast} `);
 }
 
 /** "A, B, C", or the first ten and "(+5)". */

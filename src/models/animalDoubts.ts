@@ -3,9 +3,7 @@ import type { DamHistory } from './breeding/damHistory';
 import { toConfirm, UNKNOWN_SIRE, type Doubt, type DoubtAnswers } from './doubts';
 import { animalLabel } from './earTag';
 import { PARENT_ROLES } from './enums';
-import { groupBy } from './groups';
 import type { Herd } from './herd';
-import { warnOfDeadParent, youngAncestorWarner } from './kinDoubts';
 import { PARENT_FIELD, warnOfYoungParent } from './parentRules';
 import type { Animal, AnimalFields, CalendarDay } from './types';
 
@@ -40,34 +38,6 @@ export function sireDoubt(cria: Animal, { candidates, doubt, sireId }: SireEvide
 export function answeredSire(criaId: string, answers: DoubtAnswers): string | null | undefined {
   const answer = answers[`sire ${criaId}`];
   return answer === UNKNOWN_SIRE ? null : answer;
-}
-
-/** About the dates of this animal and its kin, as far as this edit has put them at odds. */
-export function kinDoubts(animal: Animal, herd: Herd): (Doubt | undefined)[] {
-  const stored = herd.get(animal.id);
-  const isSame = (['birthDate', 'sireId', 'damId', 'status', 'leftDate'] as const).every(
-    (field) => stored?.[field] === animal[field],
-  );
-  if (isSame) return [];
-  const line = new Set(herd.offspringOf(animal.id));
-  for (const { id, birthDate } of line)
-    if (birthDate === null) herd.offspringOf(id).forEach((child) => line.add(child));
-
-  function doubtsWith(version: Animal): Doubt[] {
-    const find = (id: string | null) => (id === version.id ? version : herd.get(id));
-    const warnOfAncestor = youngAncestorWarner(find);
-    return [version, ...line]
-      .flatMap((each) => [
-        warnOfDeadParent(each, find(each.damId)),
-        warnOfDeadParent(each, find(each.sireId)),
-        warnOfAncestor(each),
-      ])
-      .flatMap((issue) => toConfirm(issue) ?? []);
-  }
-  const settled = new Set(stored && doubtsWith(stored).map(({ key }) => key));
-  const fresh = doubtsWith(animal).filter(({ key }) => !settled.has(key));
-  // One wrong date can be at odds with a hundred offspring, and one question is enough for it.
-  return [...groupBy(fresh, ({ issue }) => issue.code).values()].map(([first]) => first);
 }
 
 /** About the parents that this edit gives an animal. */

@@ -46,11 +46,11 @@ export function tagOfName(name: string): string {
 
 type Named = Pick<AnimalFields, 'earTag' | 'name' | 'isAncestorOnly'>;
 
-/** Null for a paper ancestor whose tag was only made from its name. */
+/** Null for a paper ancestor whose tag is only made from its name, or will be when it is saved. */
 export function shownTag({ earTag, name, isAncestorOnly }: Named): string | null {
   if (!isAncestorOnly || !name) return earTag;
   const made = tagOfName(name);
-  return earTag === made || earTag === withEnding(made, /-\d$/.exec(earTag)?.[0] ?? '') ? null : earTag;
+  return ['', made, withEnding(made, /-\d$/.exec(earTag)?.[0] ?? '')].includes(earTag) ? null : earTag;
 }
 
 export function animalLabel(animal: Named): string {

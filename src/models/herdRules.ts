@@ -10,20 +10,38 @@ import type { Animal, AnimalFields, BirthDate, CalendarDay } from './types';
 /** What an animal's other records demand of it. */
 export interface Commitments {
   earliestRecord: CalendarDay | null;
+  latestRecord: CalendarDay | null;
   /** Matings, or offspring whose records are damaged. */
   isSexFixed: boolean;
   /** As a dam. */
   firstMating: CalendarDay | null;
 }
 
-export const NO_COMMITMENTS: Commitments = { earliestRecord: null, isSexFixed: false, firstMating: null };
+export const NO_COMMITMENTS: Commitments = {
+  earliestRecord: null,
+  latestRecord: null,
+  isSexFixed: false,
+  firstMating: null,
+};
 
 /** Only then does an edit need the animal's other records. */
 export function touchesRecords(
   stored: AnimalFields,
-  edited: Pick<AnimalInput, 'sex' | 'birthDate'>,
+  { sex, birthDate, status, leftDate }: Pick<AnimalInput, 'sex' | 'birthDate' | 'status' | 'leftDate'>,
+  today: CalendarDay,
 ): boolean {
-  return stored.sex !== edited.sex || stored.birthDate !== edited.birthDate;
+  const leavesEarlier = status !== 'Active' && leftDate !== null && leftDate < (stored.leftDate ?? today);
+  return stored.sex !== sex || stored.birthDate !== birthDate || leavesEarlier;
+}
+
+export function warnOfLeaving(
+  { leftDate }: Animal,
+  stored: Animal | undefined,
+  { latestRecord: latest }: Commitments,
+): Issue | undefined {
+  return leftDate && latest && leftDate < latest && leftDate !== stored?.leftDate
+    ? { code: 'leftBeforeRecords', latest }
+    : undefined;
 }
 
 function checkLink(role: ParentRole, id: string, input: AnimalInput, herd: Herd): Issue | undefined {

@@ -29,6 +29,7 @@ export interface IssueDetails {
   tagCharacters: NoDetails;
   tagOnlyHyphens: NoDetails;
   tagUsed: { animal: string };
+  nameUsed: { animal: string; id: string };
   tagUnknown: NoDetails;
   tagAmbiguous: NoDetails;
   notADate: NoDetails;
@@ -67,6 +68,7 @@ export interface IssueDetails {
   replacesMeasures: NoDetails;
   shornNearby: { weight: number; unit: FleeceUnit; date: CalendarDay };
   shornAfterLeaving: { date: CalendarDay | null };
+  leftBeforeRecords: { latest: CalendarDay };
   weightOfNothing: NoDetails;
   newDay: { today: CalendarDay; chosen: CalendarDay };
   sireAgainstMatings: NoDetails;

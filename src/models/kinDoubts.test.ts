@@ -1,7 +1,9 @@
 import { expect, test } from 'vitest';
 
-import { add, edit, planOf } from '@test/bookActions';
+import { add, aFiberRecord, edit, planOf } from '@test/bookActions';
 import { launch } from '@test/folderDevice';
+
+import { saveFiberRecord } from '@/storage/actions/records';
 
 const codesOf = async (saving) => (await saving).asked.map(({ issue }) => issue.code);
 const DEAD = { status: 'Dead', leftDate: '2024-01-01' };
@@ -38,4 +40,28 @@ test('a grandsire younger than his grandson is asked about, whichever fact comes
   }
   const { rows } = await planOf(book, 'ear_tag,breed,sex,birth_date,sire_tag\nD,Huacaya,F,2019-05-01,S');
   expect(rows[0].problems).toMatchObject([{ level: 'warning', issue: { code: 'ancestorTooYoung' } }]);
+});
+
+test.each([
+  ['status,left_date\nD,Dead,2020-01-01', 'bornAfterDeath'],
+  ['birth_date\nG,2025-05-01', 'ancestorTooYoung'],
+  ['status,left_date\nC,Culled,2025-01-01', 'leftBeforeRecords'],
+])('an update of %j is checked against what the book holds below it', async (cells, code) => {
+  const { book } = await launch();
+  await add(book, 'D');
+  await add(book, 'G', { sex: 'M' });
+  await add(book, 'S', { sex: 'M', sireId: 'G' });
+  await add(book, 'C', { sireId: 'S', damId: 'D', birthDate: '2024-02-01' });
+  await book.run(saveFiberRecord(aFiberRecord('f', 'C')));
+  const { rows } = await planOf(book, `ear_tag,${cells}`, { update: 'yes' });
+  expect(rows[0].problems).toMatchObject([{ level: 'warning', issue: { code } }]);
+});
+
+test('a day of leaving before a fleece is asked about once', async () => {
+  const { book } = await launch();
+  await add(book, 'C');
+  await book.run(saveFiberRecord(aFiberRecord('f', 'C', { shearDate: '2025-11-15' })));
+  expect(await codesOf(edit(book, 'C', { status: 'Sold', leftDate: '2025-11-15' }))).toEqual([]);
+  expect(await codesOf(edit(book, 'C', { leftDate: '2025-11-14' }))).toEqual(['leftBeforeRecords']);
+  expect(await codesOf(edit(book, 'C', { birthDate: '2020' }))).toEqual([]);
 });

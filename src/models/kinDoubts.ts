@@ -3,6 +3,8 @@ import { canBeMonthsBefore, earliestDayOf } from './birthDates';
 import { POSSIBLE_GESTATION } from './breeding/calendar';
 import { daysBetween } from './dates';
 import { animalLabel } from './earTag';
+import { groupBy } from './groups';
+import type { Herd } from './herd';
 import type { Issue } from './issues';
 import { MIN_PARENT_AGE_MONTHS } from './parentRules';
 import type { Animal } from './types';
@@ -10,7 +12,7 @@ import type { Animal } from './types';
 export type FindAnimal = (id: string | null) => Animal | undefined;
 
 /** Embryo transfer and frozen semen make it possible, so it is only a doubt. */
-export function warnOfDeadParent(child: Animal, parent: Animal | undefined): Issue | undefined {
+function warnOfDeadParent(child: Animal, parent: Animal | undefined): Issue | undefined {
   if (parent?.status !== 'Dead' || parent.leftDate === null || child.birthDate === null) return undefined;
   const isTooLate =
     daysBetween(parent.leftDate, earliestDayOf(child.birthDate)) >
@@ -35,7 +37,7 @@ const firstYearAfter = ({ ancestor, generations }: Forebear) =>
   daysBetween('2000-01-01', earliestDayOf(ancestor.birthDate!)) / 365.25 + generations;
 
 /** The parent rule sees only two known births. This looks past the parents whose birth is not known. */
-export function youngAncestorWarner(find: FindAnimal): (animal: Animal) => Issue | undefined {
+function youngAncestorWarner(find: FindAnimal): (animal: Animal) => Issue | undefined {
   const latest = new Map<Animal, Forebear | undefined>();
   const parentsOf = ({ sireId, damId }: Animal) =>
     [find(sireId), find(damId)].filter((parent) => parent !== undefined);
@@ -74,5 +76,41 @@ export function youngAncestorWarner(find: FindAnimal): (animal: Animal) => Issue
       )
       ? { code: 'ancestorTooYoung', ancestor: animalLabel(found.ancestor), descendant: animalLabel(animal) }
       : undefined;
+  };
+}
+
+const DATED_FIELDS = ['birthDate', 'sireId', 'damId', 'status', 'leftDate'] as const;
+
+function birthWarner(find: FindAnimal): (animal: Animal) => Issue[] {
+  const warnOfAncestor = youngAncestorWarner(find);
+  return (animal) =>
+    [
+      warnOfDeadParent(animal, find(animal.damId)),
+      warnOfDeadParent(animal, find(animal.sireId)),
+      warnOfAncestor(animal),
+    ].filter((issue) => issue !== undefined);
+}
+
+/** What a new or edited animal puts at odds, for itself or below it. `find` gives the animals as they would be saved. */
+export function kinWarner(herd: Herd, find: FindAnimal): (animal: Animal) => Issue[] {
+  const [before, after] = [(id: string | null) => herd.get(id), find].map(birthWarner);
+  // Shared, so that a file of many edits walks each line once.
+  const passed = new Set<Animal>();
+  return (animal) => {
+    const stored = herd.get(animal.id);
+    if (!stored) return after(animal);
+    if (DATED_FIELDS.every((field) => stored[field] === animal[field])) return [];
+    const line = [...herd.offspringOf(animal.id)];
+    for (const each of line) {
+      if (each.birthDate === null && !passed.has(each)) line.push(...herd.offspringOf(each.id));
+      passed.add(each);
+    }
+    line.unshift(stored);
+    const settled = new Set(line.flatMap(before).map((issue) => JSON.stringify(issue)));
+    const fresh = line
+      .flatMap(({ id }) => after(find(id)!))
+      .filter((issue) => !settled.has(JSON.stringify(issue)));
+    // One wrong date can be at odds with a hundred offspring, and one question is enough for it.
+    return [...groupBy(fresh, ({ code }) => code).values()].map(([first]) => first);
   };
 }

@@ -132,13 +132,15 @@ export interface Lacking {
 /** What ties one of the breeder's own animals to a demo animal. */
 export interface DemoLink {
   id: string;
-  kind: ParentRole | 'mating' | 'plan';
+  kind: ParentRole | 'offspring' | 'mating' | 'plan';
   animal: Animal;
   demo: Animal;
 }
 
 export interface DemoLosses {
   animals: number;
+  /** The demo animals that she has changed, and left their demo tags. */
+  edited: Animal[];
   /** Those that she entered for demo animals. */
   ownRecords: number;
   /** Those of a demo animal that she has made her own. */

@@ -29,7 +29,13 @@ export function AnimalFormScreen({ navigation, route }: ScreenProps<'AnimalForm'
 
   return (
     <FormPage title={isNew ? t.list.addAnimal : t.form.editAnimal} form={form}>
-      <TextField isRequired label={t.field.earTag} keyboard="code" {...bind('earTag')} />
+      <TextField
+        isRequired={!form.draft.isAncestorOnly}
+        label={t.field.earTag}
+        hint={form.draft.isAncestorOnly ? t.form.tagFromName : undefined}
+        keyboard="code"
+        {...bind('earTag')}
+      />
       <TextField label={t.field.name} keyboard="name" {...bind('name')} />
       <ChoiceField
         isRequired

@@ -60,7 +60,7 @@ test('a restore names what the file lacks, and can be undone after a restart', a
   await sees('1 change since.');
   phone.toPick = bytes;
   await tap('Restore backup');
-  await sees('1 animal and its records are not in this backup: A-2.');
+  await sees('1 animal and its records are not in this backup.');
   await sees('2 animals');
   await tap('Restore');
   await sees('Backup restored');
@@ -73,7 +73,7 @@ test('a restore names what the file lacks, and can be undone after a restart', a
   await sees(/are only in the safety copy: A-2\. This restore replaces/);
   await tap('Cancel');
   await tap('Undo restore');
-  await sees('1 animal and its records are not in the safety copy: A-3.');
+  await sees('1 animal and its records are not in the safety copy.');
   await tap('Undo');
   await sees('A-2');
   expect(screen.queryByText('A-3')).toBeNull();

@@ -73,9 +73,7 @@ export function HerdListScreen({ navigation }: ScreenProps<'HerdList'>): ReactEl
           </View>
         }
         ListEmptyComponent={
-          list.reading ? null : list.total === 0 && list.query === '' ? (
-            <EmptyHerd onAdd={add} onImport={startImport} />
-          ) : (
+          list.reading ? null : (
             <EmptyState title={t.list.noMatch}>
               <Button label={t.list.clearFilters} onPress={list.clearFilters} />
             </EmptyState>

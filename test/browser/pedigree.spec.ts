@@ -83,6 +83,44 @@ test('an Unknown box adds that ancestor, by its name alone, and can be undone', 
   await expect(app.rows()).toHaveCount(0);
 });
 
+test('an ancestor named twice is one animal, and a corrected name shows no made-up tag', async ({
+  app,
+  page,
+}) => {
+  await openPedigree(
+    app,
+    createLocale('en').t,
+    'ear_tag,breed,sex,dam_tag\nD-1,Suri,F,\nA-1,Suri,F,D-1',
+    'A-1',
+  );
+  for (const [box, name] of [
+    [/^Sire: Unknown/, 'Acoyo Legacy'],
+    [/^Dam's sire: Unknown/, 'ACOYO-LEGACY'],
+  ]) {
+    await page.getByRole('button', { name: box }).click();
+    await app.tap('Add an ancestor');
+    await app.dialog().getByLabel('Name').fill(name);
+    await app.tapInDialog('Save');
+  }
+  await expect(app.text(/^Acoyo Legacy is already in the book/)).toBeInViewport({ ratio: 1 });
+  await app.tapInDialog('Same animal');
+  await app.tapRow('Acoyo Legacy ×2');
+  await app.tap('Edit');
+  await app.field('Name').fill('Accoyo Legacy');
+  await app.tap('Save');
+  await app.home();
+  await app.open('A-1');
+  const [sheet] = (await app.printed()).pages;
+  expect(sheet).toContain('25.00%');
+  expect(sheet).toContain('Accoyo Legacy');
+  expect(sheet).not.toMatch(/oyo-Legacy/);
+});
+
+test('ancestors that are all that the book holds are listed', async ({ app }) => {
+  await app.importCsv('ear_tag,breed,sex,ancestor_only\nP-1,Suri,M,yes');
+  await expect(app.rows()).toHaveText([/P-1.*Ancestor only/]);
+});
+
 test('an ancestor that was added in a form goes when the form is discarded', async ({ app, page }) => {
   await app.tap('Add animal');
   await app.fillAnimal({ tag: 'A-1' });

@@ -40,6 +40,18 @@ test('Undo import takes back both sheets of a workbook, and names first what sta
   await expect(app.button('Undo import')).toBeHidden();
 });
 
+test('Delete all shows its warning, its offer of a backup and its question together', async ({ app }) => {
+  await app.tap('Load demo data');
+  await app.menu('Settings');
+  await app.tap('Delete all data');
+  for (const part of [
+    app.button('Save a backup first'),
+    app.field('Type DELETE to confirm'),
+    app.button('Delete everything'),
+  ])
+    await expect(part).toBeInViewport(WHOLE);
+});
+
 test('a restore says what a newer file lacks, and is not undone back to an empty book', async ({ app }) => {
   await app.importCsv(csvOf('A', 2));
   const older = await app.backUp();
@@ -56,9 +68,9 @@ test('a restore says what a newer file lacks, and is not undone back to an empty
   await expect(app.text(/cut short/)).toBeInViewport(WHOLE);
   await expect(app.button('Undo restore')).toBeHidden();
   await app.pick(newer, 'Restore backup', 'backup.zip');
-  await expect(app.text('2 animals and their records are not in this backup: A-0, A-1.')).toBeInViewport(
-    WHOLE,
-  );
+  for (const text of ['2 animals and their records are not in this backup.', 'A-0, A-1'])
+    await expect(app.text(text)).toBeInViewport(WHOLE);
+  await expect(app.button('Restore')).toBeInViewport(WHOLE);
   await app.tapInDialog('Restore');
   await expect(app.text('12 of 12')).toBeVisible();
   for (const count of ['2 of 2', '12 of 12']) {

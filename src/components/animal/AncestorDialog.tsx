@@ -8,22 +8,34 @@ import { Dialog } from '@/components/ui/Dialog';
 import { Notice } from '@/components/ui/Notice';
 import { useLocale } from '@/hooks/useLocale';
 import { useNewAncestor, type AncestorTarget } from '@/hooks/useNewAncestor';
+import type { NewAncestor } from '@/hooks/useParentage';
 import { BREEDS } from '@/models/enums';
 
-export function AncestorDialog({ onClose, ...target }: AncestorTarget & { onClose(): void }): ReactElement {
+interface Props extends Omit<AncestorTarget, 'onAdded'> {
+  /** With an id where she finds that the book has him already. */
+  onPick(parent: string | NewAncestor): void;
+  onClose(): void;
+}
+
+export function AncestorDialog({ onPick, onClose, ...target }: Props): ReactElement {
   const { t, failure } = useLocale();
-  const form = useNewAncestor({
-    ...target,
-    onAdded(ancestor) {
-      onClose();
-      target.onAdded(ancestor);
-    },
-  });
+  function pick(parent: string | NewAncestor): void {
+    onClose();
+    onPick(parent);
+  }
+  const form = useNewAncestor({ ...target, onAdded: pick });
+  const { name: nameIssue } = form.issues;
   return (
     <Dialog
       title={t.form.addAncestor}
       onDismiss={onClose}
-      actions={<Button variant="primary" label={t.action.save} onPress={form.save} disabled={form.isBusy} />}
+      actions={
+        nameIssue?.code === 'nameUsed' ? (
+          <Button variant="primary" label={t.form.sameAnimal} onPress={() => pick(nameIssue.id)} />
+        ) : (
+          <Button variant="primary" label={t.action.save} onPress={form.save} disabled={form.isBusy} />
+        )
+      }
     >
       <AppText variant="small">{t.form.ancestorHint}</AppText>
       <DialogTextField label={t.field.name} keyboard="name" {...form.bind('name')} />

@@ -19,7 +19,7 @@ export function ParentPicker({ entries, onPick, onClose, ...target }: Props): Re
   const { form } = useLocale().t;
   const [searchedFor, setSearchedFor] = useState<string | null>(null);
   if (searchedFor !== null)
-    return <AncestorDialog {...target} typed={searchedFor} onAdded={onPick} onClose={onClose} />;
+    return <AncestorDialog {...target} typed={searchedFor} onPick={onPick} onClose={onClose} />;
   return (
     <AnimalPicker
       title={form.chooseParent[target.role]}

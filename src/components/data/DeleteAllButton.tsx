@@ -38,20 +38,22 @@ function DeleteAllDialog({ onClose }: { onClose(): void }): ReactElement {
           disabled={!isConfirmed || saving.isBusy}
         />
       }
+      footer={
+        <DialogTextField
+          label={erase.typeWord(CONFIRMING_WORD)}
+          hint={lacksCapitals ? erase.useCapitals(CONFIRMING_WORD) : undefined}
+          keyboard="code"
+          value={typed}
+          onChange={setTyped}
+        />
+      }
     >
-      <BulletList heading={erase.willGo} lines={[...records, erase.theRest]} />
       <AppText variant="strong" color={palette.error}>
         {erase.final}
       </AppText>
-      <AppText variant="small">{erase.outOfReach}</AppText>
       {phase.kind === 'open' && counts?.animals !== 0 && <BackupOffer saving={saving} />}
-      <DialogTextField
-        label={erase.typeWord(CONFIRMING_WORD)}
-        hint={lacksCapitals ? erase.useCapitals(CONFIRMING_WORD) : undefined}
-        keyboard="code"
-        value={typed}
-        onChange={setTyped}
-      />
+      <BulletList heading={erase.willGo} lines={[...records, erase.theRest]} />
+      <AppText variant="small">{erase.outOfReach}</AppText>
     </Dialog>
   );
 }

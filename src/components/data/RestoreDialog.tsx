@@ -8,7 +8,7 @@ import { Notice } from '@/components/ui/Notice';
 import { Working } from '@/components/ui/Working';
 import { useLocale } from '@/hooks/useLocale';
 import type { BookSummary, Restore, RestorePreview, RestoreSource } from '@/hooks/useRestore';
-import { describeDamage, describeLacking } from '@/i18n/backupNotes';
+import { describeDamage, describeLacking, nameLacking } from '@/i18n/backupNotes';
 import { describeCounts } from '@/i18n/recordCounts';
 import { palette, radius, size, space } from '@/theme';
 
@@ -44,21 +44,24 @@ export function RestoreDialog({ source, preview, restore }: Props): ReactElement
   const words = backup.from[source];
   const lacking = describeLacking(phone?.lacking, source, t);
   const onlyInCopy = describeLacking(phone?.onlyInCopy, 'onlyInCopy', t);
+  const warning = [onlyInCopy && `${onlyInCopy} ${backup.copyGoes}`, lacking].filter(Boolean).join('\n');
+  const names = nameLacking(phone?.onlyInCopy, phone?.lacking);
   return (
     <Dialog
       title={words.title}
       onDismiss={restore.cancel}
+      footer={restore.isBusy && <Working label={backup.restoring} />}
       actions={
         <Button
-          variant={(lacking ?? onlyInCopy) ? 'destructive' : 'primary'}
+          variant={warning ? 'destructive' : 'primary'}
           label={words.confirm}
           onPress={restore.confirm}
           disabled={restore.isBusy}
         />
       }
     >
-      {lacking && <Notice tone="caution" text={lacking} />}
-      {onlyInCopy && <Notice tone="caution" text={`${onlyInCopy} ${backup.copyGoes}`} />}
+      {warning !== '' && <Notice tone="caution" text={warning} />}
+      {names !== '' && <AppText variant="small">{names}</AppText>}
       <View style={styles.summaries}>
         <Summary {...preview} title={words.holds} />
         {phone && <Summary {...phone} title={backup.onPhone} />}
@@ -67,7 +70,6 @@ export function RestoreDialog({ source, preview, restore }: Props): ReactElement
         <Notice key={note} tone="caution" text={note} />
       ))}
       <AppText>{phone ? backup.replaces(phone.isKept) : backup.replacesDamaged}</AppText>
-      {restore.isBusy && <Working label={backup.restoring} />}
     </Dialog>
   );
 }

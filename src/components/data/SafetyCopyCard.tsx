@@ -8,7 +8,7 @@ import { Notice } from '@/components/ui/Notice';
 import { useBookState } from '@/hooks/useBook';
 import { useLocale } from '@/hooks/useLocale';
 import { useSafetyCopyRemoval } from '@/hooks/useSafetyCopyRemoval';
-import { describeLacking } from '@/i18n/backupNotes';
+import { describeLacking, nameLacking } from '@/i18n/backupNotes';
 
 import { RestoreButton } from './RestoreButton';
 
@@ -39,7 +39,7 @@ export function SafetyCopyCard(): ReactElement | null {
             <Button variant="destructive" label={t.action.delete} onPress={confirm} disabled={isBusy} />
           }
         >
-          {loss && <Notice tone="caution" text={loss} />}
+          {loss && <Notice tone="caution" text={`${loss} ${nameLacking(asking.onlyInCopy)}`} />}
           <AppText>{backup.deleteCopyText}</AppText>
           {error && <Notice scrollsIntoView tone="error" text={error} />}
         </Dialog>

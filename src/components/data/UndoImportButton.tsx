@@ -18,6 +18,7 @@ function UndoImportDialog({ preview, undo }: { preview: UndoPreview; undo: UndoI
     <Dialog
       title={t.undo.import}
       onDismiss={undo.cancel}
+      footer={undo.isBusy && <Working label={t.undo.working} />}
       actions={
         removed.length + setBack.length > 0 && (
           <Button variant="destructive" label={t.action.undo} onPress={undo.confirm} disabled={undo.isBusy} />
@@ -28,7 +29,6 @@ function UndoImportDialog({ preview, undo }: { preview: UndoPreview; undo: UndoI
       <BulletList heading={t.undo.removes} lines={removed} />
       <BulletList heading={t.undo.setsBack} lines={setBack} />
       <AppText variant="small">{t.undo.onlyImport(format.moment(undo.madeAt!))}</AppText>
-      {undo.isBusy && <Working label={t.undo.working} />}
     </Dialog>
   );
 }

@@ -16,14 +16,16 @@ interface Props {
   onDismiss(): void;
   dismissLabel?: string;
   actions?: ReactNode;
+  /** Stays in view with the buttons, since it says why they wait. */
+  footer?: ReactNode;
   children: ReactNode;
 }
 
 /**
- * A dialog, shown while it is rendered. It scrolls as a whole, so that large text and the keyboard hide nothing.
+ * A dialog, shown while it is rendered. Its buttons stay in view, so put first what must be read before them.
  * Use `DialogTextField` for typing in one.
  */
-export function Dialog({ title, onDismiss, dismissLabel, actions, children }: Props): ReactElement {
+export function Dialog({ title, onDismiss, dismissLabel, actions, footer, children }: Props): ReactElement {
   const { t } = useLocale();
   useCoverScreen();
   return (
@@ -36,21 +38,21 @@ export function Dialog({ title, onDismiss, dismissLabel, actions, children }: Pr
             overlayAccessibilityLabel={t.action.dismiss}
             contentContainerStyle={styles.dialog}
           >
-            <RevealingScrollView
-              role="dialog"
-              aria-modal
-              aria-label={title}
-              contentContainerStyle={styles.content}
-            >
-              <AppText variant="heading" role="heading" aria-level={2}>
-                {title}
-              </AppText>
-              {children}
-              <ButtonRow>
-                <Button label={dismissLabel ?? t.action.cancel} onPress={onDismiss} />
-                {actions}
-              </ButtonRow>
-            </RevealingScrollView>
+            <View role="dialog" aria-modal aria-label={title} style={styles.frame}>
+              <RevealingScrollView contentContainerStyle={styles.content}>
+                <AppText variant="heading" role="heading" aria-level={2}>
+                  {title}
+                </AppText>
+                {children}
+              </RevealingScrollView>
+              <View style={styles.footer}>
+                {footer}
+                <ButtonRow>
+                  <Button label={dismissLabel ?? t.action.cancel} onPress={onDismiss} />
+                  {actions}
+                </ButtonRow>
+              </View>
+            </View>
           </Modal>
         </View>
       </KeyboardAvoidingView>
@@ -70,5 +72,13 @@ const styles = StyleSheet.create({
     borderRadius: radius.card,
     backgroundColor: palette.page,
   },
-  content: { gap: space.md, padding: space.lg + space.xs },
+  frame: { flexShrink: 1 },
+  content: { gap: space.md, padding: space.lg + space.xs, paddingBottom: space.md },
+  footer: {
+    gap: space.sm,
+    paddingHorizontal: space.lg + space.xs,
+    paddingVertical: space.md,
+    borderTopWidth: 1,
+    borderColor: palette.hairline,
+  },
 });

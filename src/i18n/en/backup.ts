@@ -1,4 +1,4 @@
-import { counted } from '@/i18n/phrases';
+import { counted, listed } from '@/i18n/phrases';
 import type { BackupRefusal } from '@/models/backupRefusal';
 
 const changes = counted('change', 'changes');
@@ -15,6 +15,10 @@ const refusal: Record<BackupRefusal, (megabytes: number) => string> = {
     `This file is too large for a backup, which is at most ${megabytes} MB. ${UNCHANGED}`,
   unsound: () => `The records in this backup do not fit together. Use another copy. ${UNCHANGED}`,
 };
+
+const records = counted('record', 'records');
+const lacks = (where: string) => (parts: readonly string[]) =>
+  `${listed(parts, 'and')} ${parts[0] === records(1) ? 'is' : 'are'} ${where}.`;
 
 export const backup = {
   title: 'Backup',
@@ -58,14 +62,14 @@ export const backup = {
   checking: 'Checking the backup…',
   onPhone: 'On this phone',
   lacking: {
-    animals: counted('animal and its records are', 'animals and their records are'),
-    edited: counted("animal's changes are", "animals' changes are"),
-    records: counted('record is', 'records are'),
+    animals: counted('animal and its records', 'animals and their records'),
+    edited: counted("animal's changes", "animals' changes"),
+    records,
   },
   lacks: {
-    file: (what: string) => `${what} not in this backup`,
-    copy: (what: string) => `${what} not in the safety copy`,
-    onlyInCopy: (what: string) => `${what} only in the safety copy`,
+    file: lacks('not in this backup'),
+    copy: lacks('not in the safety copy'),
+    onlyInCopy: lacks('only in the safety copy'),
   },
   copyGoes: 'This restore replaces that copy for good.',
   replaces: (canBeUndone: boolean) =>

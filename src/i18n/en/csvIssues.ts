@@ -1,4 +1,4 @@
-import { alternatives, firstNames, type Wording } from '@/i18n/phrases';
+import { firstNames, listed, type Wording } from '@/i18n/phrases';
 import { BREEDS, CURRENCIES } from '@/models/enums';
 import type { CellIssueDetails, RefusalDetails, WordColumn } from '@/models/importIssues';
 
@@ -19,7 +19,7 @@ const accepted: Record<WordColumn, readonly string[]> = {
 };
 
 const cell: Wording<CellIssueDetails> = {
-  unknownWord: ({ column }) => `Use ${alternatives(accepted[column], 'or')}.`,
+  unknownWord: ({ column }) => `Use ${listed(accepted[column], 'or')}.`,
   ambiguousStatus: () =>
     'This word is ambiguous: it can mean sold, dead or culled. Say which above, or use Sold, Dead or Culled.',
   dateOrderUnknown: () =>

@@ -48,6 +48,7 @@ export const form = {
   choose: 'Choose',
   tagOf: (animal: string) => `It belongs to ${animal}.`,
   tagFromName: 'If its papers give none, leave this empty.',
+  sameAnimal: 'Same animal',
   chooseMonth: 'Choose month',
   year: { earlier: 'Earlier year', later: 'Later year' },
   lastUsedDate: 'The date that you used last.',

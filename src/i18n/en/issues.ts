@@ -16,6 +16,8 @@ export const issues: Wording<IssueDetails> = {
   tagCharacters: () => 'Use only letters, digits and "-", with no spaces.',
   tagOnlyHyphens: () => 'Use at least one letter or digit.',
   tagUsed: () => 'Ear tag already used',
+  nameUsed: ({ animal }) =>
+    `${animal} is already in the book. If this is another animal, give it an ear tag.`,
   tagUnknown: () => 'No animal in the herd has this ear tag.',
   tagAmbiguous: () => 'No tag is exactly this. Type it whole, or tap the animal.',
   notADate: () => 'There is no such date. Check the day, month and year.',
@@ -37,6 +39,8 @@ export const issues: Wording<IssueDetails> = {
     `It already gave ${show.weight(weight, unit)} on ${show.day(date)}. Check the ear tag and the date.`,
   shornAfterLeaving: ({ date }, { day }) =>
     `This animal ${date ? `left the farm on ${day(date)}` : 'has left the farm'}. Check the ear tag and the date.`,
+  leftBeforeRecords: ({ latest }, { day }) =>
+    `This animal has a record of ${day(latest)}, after the day that it left. Check the animal and the date.`,
   weightOfNothing: () => 'The fleece weighs 0. Check the weight.',
   newDay: ({ today, chosen }, { day }) =>
     `A new day has begun, and the date still says ${day(chosen)}. Change it to today, ${day(today)}?`,

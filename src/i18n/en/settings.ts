@@ -1,4 +1,4 @@
-import { counted } from '../phrases';
+import { counted, firstNames } from '../phrases';
 
 export const settings = {
   title: 'Settings',
@@ -31,8 +31,10 @@ export const demo = {
   removeTitle: 'Remove demo data?',
   removeText: (count: number) =>
     `This removes ${counted('demo animal', 'demo animals')(count)} with their records, matings and plans. Your own animals stay.`,
+  edited: (tags: readonly string[]) =>
+    `You lose your changes to ${firstNames(tags)}. To keep an animal, give it a tag of your own.`,
   ownRecords: (count: number) =>
-    `With them you lose ${counted('record', 'records')(count)} that you entered for demo animals.`,
+    `You lose ${counted('record', 'records')(count)} that you entered for demo animals.`,
   inventedRecords: (count: number) =>
     `The demo animals that you made your own lose ${counted('invented record', 'invented records')(count)}.`,
   cutsLinks: (count: number) =>
@@ -40,6 +42,7 @@ export const demo = {
   link: {
     sire: (animal: string, demo: string) => `${animal} loses its sire, ${demo}`,
     dam: (animal: string, demo: string) => `${animal} loses its dam, ${demo}`,
+    offspring: (animal: string, demo: string) => `${animal} loses its offspring ${demo}`,
     mating: (animal: string, demo: string) => `The mating of ${animal} with ${demo}`,
     plan: (animal: string, demo: string) => `The planned mating of ${animal} with ${demo}`,
   },

@@ -1,4 +1,4 @@
-import { counted } from '@/i18n/phrases';
+import { counted, listed } from '@/i18n/phrases';
 
 import type { Messages } from '../en';
 
@@ -57,9 +57,9 @@ export const backup: Messages['backup'] = {
     records: counted('registro', 'registros'),
   },
   lacks: {
-    file: (what) => `Con esta copia perdería ${what}`,
-    copy: (what) => `Con la reserva perdería ${what}`,
-    onlyInCopy: (what) => `Solo la reserva tiene ${what}`,
+    file: (parts) => `Con esta copia perdería ${listed(parts, 'y')}.`,
+    copy: (parts) => `Con la reserva perdería ${listed(parts, 'y')}.`,
+    onlyInCopy: (parts) => `Solo la reserva tiene ${listed(parts, 'y')}.`,
   },
   copyGoes: 'Al restaurar, esa reserva se reemplaza para siempre.',
   replaces: (canBeUndone) =>

@@ -1,4 +1,4 @@
-import { alternatives, firstNames } from '@/i18n/phrases';
+import { firstNames, listed } from '@/i18n/phrases';
 import { BREEDS, CURRENCIES } from '@/models/enums';
 import type { WordColumn } from '@/models/importIssues';
 
@@ -23,7 +23,7 @@ const requiredColumn = { ear_tag: terms.field.earTag, breed: terms.field.breed, 
 
 export const csvIssues: Messages['csvIssues'] = {
   cell: {
-    unknownWord: ({ column }) => `Use ${alternatives(accepted[column], 'o')}.`,
+    unknownWord: ({ column }) => `Use ${listed(accepted[column], 'o')}.`,
     ambiguousStatus: () =>
       'Esta palabra es ambigua: puede ser venta, muerte o descarte. Indíquelo arriba, o escriba vendido, muerto o descarte.',
     dateOrderUnknown: () =>

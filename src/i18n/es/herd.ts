@@ -50,6 +50,7 @@ export const form: typeof english.form = {
   choose: 'Elegir',
   tagOf: (animal) => `Lo tiene ${animal}.`,
   tagFromName: 'Si sus papeles no lo dan, déjelo vacío.',
+  sameAnimal: 'Es el mismo',
   chooseMonth: 'Elegir mes',
   year: { earlier: 'Año anterior', later: 'Año siguiente' },
   lastUsedDate: 'Es la última fecha que usó.',

@@ -15,6 +15,7 @@ export const issues: typeof english = {
   tagCharacters: () => 'Use solo letras, números y "-", sin espacios.',
   tagOnlyHyphens: () => 'Use al menos una letra o un número.',
   tagUsed: () => 'Ese arete ya está en uso',
+  nameUsed: ({ animal }) => `${animal} ya está registrado. Si este es otro animal, póngale un arete.`,
   tagUnknown: () => 'Ningún animal del rebaño tiene este arete.',
   tagAmbiguous: () => 'Ningún arete es justo así. Escríbalo completo o toque el animal.',
   notADate: () => 'Esa fecha no existe. Revise el día, el mes y el año.',
@@ -38,6 +39,8 @@ export const issues: typeof english = {
     `Ya dio ${show.weight(weight, unit)} el ${show.day(date)}. Revise el arete y la fecha.`,
   shornAfterLeaving: ({ date }, { day }) =>
     `Este animal ${date ? `salió del rebaño el ${day(date)}` : 'ya salió del rebaño'}. Revise el arete y la fecha.`,
+  leftBeforeRecords: ({ latest }, { day }) =>
+    `Este animal tiene un registro del ${day(latest)}, después de su salida. Revise el animal y la fecha.`,
   weightOfNothing: () => 'El vellón pesa 0. Revise el peso.',
   newDay: ({ today, chosen }, { day }) =>
     `Empezó un nuevo día y la fecha sigue en ${day(chosen)}. ¿La cambia a hoy, ${day(today)}?`,

@@ -1,5 +1,5 @@
 import type * as english from '../en/settings';
-import { counted } from '../phrases';
+import { counted, firstNames } from '../phrases';
 
 export const settings: typeof english.settings = {
   title: 'Ajustes',
@@ -32,8 +32,10 @@ export const demo: typeof english.demo = {
   removeTitle: '¿Quitar los datos de ejemplo?',
   removeText: (count) =>
     `Esto quita ${counted('animal', 'animales')(count)} de ejemplo con sus registros, empadres y planes. Sus propios animales se quedan.`,
+  edited: (tags) =>
+    `Perderá sus cambios en ${firstNames(tags)}. Para conservar un animal, póngale un arete suyo.`,
   ownRecords: (count) =>
-    `Con ellos perderá ${counted('registro', 'registros')(count)} que usted anotó a animales de ejemplo.`,
+    `Perderá ${counted('registro', 'registros')(count)} que usted anotó a animales de ejemplo.`,
   inventedRecords: (count) =>
     `Los animales de ejemplo que hizo suyos perderán ${counted('registro inventado', 'registros inventados')(count)}.`,
   cutsLinks: (count) =>
@@ -41,6 +43,7 @@ export const demo: typeof english.demo = {
   link: {
     sire: (animal, demo) => `${animal} pierde a su padre, ${demo}`,
     dam: (animal, demo) => `${animal} pierde a su madre, ${demo}`,
+    offspring: (animal, demo) => `${animal} pierde a su cría ${demo}`,
     mating: (animal, demo) => `El empadre de ${animal} con ${demo}`,
     plan: (animal, demo) => `El empadre planeado de ${animal} con ${demo}`,
   },

@@ -1,7 +1,6 @@
 import {
   answeredSire,
   isOtherBirth,
-  kinDoubts,
   parentDoubts,
   sireByMatings,
   sireDoubt,
@@ -16,12 +15,14 @@ import {
 } from '@/models/animalRules';
 import { birthDoubts, outdatedPregnancy } from '@/models/breeding/birthDoubts';
 import { enterStatus } from '@/models/breeding/statusEntry';
-import { firstUnanswered } from '@/models/doubts';
+import { firstUnanswered, toConfirm } from '@/models/doubts';
 import { DEMO_TAG_PREFIX } from '@/models/earTag';
 import type { Status } from '@/models/enums';
 import { GONE } from '@/models/failure';
-import { checkAnimal, NO_COMMITMENTS, touchesRecords } from '@/models/herdRules';
+import { checkAnimal, NO_COMMITMENTS, touchesRecords, warnOfLeaving } from '@/models/herdRules';
 import { hasIssues } from '@/models/issues';
+import { kinWarner } from '@/models/kinDoubts';
+import { checkPaperName, tagToStore } from '@/models/paperTags';
 
 import { done, inSequence, type ActionContext, type FormAction } from './action';
 import { readCommitments } from './commitments';
@@ -45,23 +46,25 @@ function saveFields(id: string, input: AnimalInput, isSireChosen: boolean): Form
       ? { candidates: [], sireId: input.sireId }
       : sireByMatings(input, stored, histories);
     const answered = answeredSire(id, answers);
-    const withSire = { ...input, sireId: answered === undefined ? evidence.sireId : answered };
+    const sireId = answered === undefined ? evidence.sireId : answered;
+    const filledIn = { ...input, earTag: tagToStore(id, input, herd), sireId };
 
-    const needsRecords = stored && touchesRecords(stored, input);
+    const needsRecords = stored && touchesRecords(stored, input, today);
     const commitments = needsRecords ? (await readCommitments(context, [id]))(id) : NO_COMMITMENTS;
-    const issues = checkAnimal(id, withSire, context, commitments);
+    const issues = { ...checkAnimal(id, filledIn, context, commitments), ...checkPaperName(id, input, herd) };
     if (hasIssues(issues)) return { kind: 'invalid', issues };
 
     // A demo animal given a tag of the breeder's own is theirs, and must outlive the demo data.
     const isDemo = Boolean(stored?.isDemo) && input.earTag.toUpperCase().startsWith(DEMO_TAG_PREFIX);
     const identity = { id, isDemo, createdAt: stored?.createdAt ?? now, updatedAt: now };
-    const animal = completeAnimal(withSire, identity, stored, today);
+    const animal = completeAnimal(filledIn, identity, stored, today);
 
     const ofDam = isOtherBirth(animal, stored) ? histories[0] : undefined;
     const doubts = [
       ...(ofDam ? birthDoubts(ofDam, animal.birthDate) : []),
       sireDoubt(animal, evidence),
-      ...kinDoubts(animal, herd),
+      ...kinWarner(herd, (other) => (other === id ? animal : herd.get(other)))(animal).map(toConfirm),
+      toConfirm(warnOfLeaving(animal, stored, commitments)),
       ...parentDoubts(animal, histories[0], context),
     ];
     const outdated = ofDam && outdatedPregnancy(ofDam, animal.birthDate, answers);

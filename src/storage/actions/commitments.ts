@@ -31,8 +31,10 @@ export async function readCommitments(
   for (const name of HISTORY_NAMES) finders.push(await datesIn(name));
   const matings = await read('matings', animalIds);
   const matingsOf = (id: string) => (matings.get(id) ?? []).filter(isCounted);
+  const allDatesOf = (id: string) => finders.flatMap((datesOf) => datesOf(id)).sort();
   return (id) => ({
-    earliestRecord: finders.flatMap((datesOf) => datesOf(id)).sort()[0] ?? null,
+    earliestRecord: allDatesOf(id)[0] ?? null,
+    latestRecord: allDatesOf(id).pop() ?? null,
     firstMating:
       matingsOf(id)
         .flatMap(({ damId, date }) => (damId === id && date) || [])

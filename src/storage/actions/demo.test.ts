@@ -72,6 +72,23 @@ test('an animal retagged as the breeder’s own stays with what she entered, and
   });
 });
 
+test('the demo animals that she changed are named, and so is each link from either side', async () => {
+  const { book } = await launch();
+  await add(book, 'REAL', { sex: 'M' });
+  await book.run(loadDemo);
+  const idOf = (tag) => book.state.herd.withTag(tag).id;
+  vi.setSystemTime(Date.now() + 1000);
+  await edit(book, idOf('DEMO-05'), { sireId: 'REAL' });
+  await edit(book, idOf('DEMO-15'), { earTag: 'MINE' });
+  const { edited, links } = (await book.preview(findDemoLosses)).losses;
+  expect(edited).toMatchObject([{ earTag: 'DEMO-05' }]);
+  expect(
+    links.flatMap(({ kind, animal, demo }) =>
+      kind === 'offspring' ? `${animal.earTag} ${demo.earTag}` : [],
+    ),
+  ).toEqual(['REAL DEMO-05', 'MINE DEMO-21', 'MINE DEMO-23']);
+});
+
 test('a demo dam and a mating that the breeder made her own stay, and the links that go are named', async () => {
   const { book, device } = await launch();
   await add(book, 'REAL', { sex: 'M' });

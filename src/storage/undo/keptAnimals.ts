@@ -58,7 +58,9 @@ function needsOf(stored: Stored, steps: Steps): Map<string, string[]> {
 
 /** Those whose earlier sex or birth goes against the records that they have now. */
 async function againstRecords(context: ActionContext, steps: Steps): Promise<string[]> {
-  const edits = steps.animals.filter(({ before, after }) => before && after && touchesRecords(after, before));
+  const edits = steps.animals.filter(
+    ({ before, after }) => before && after && touchesRecords(after, before, context.today),
+  );
   if (edits.length === 0) return [];
   const leaving = new Set(
     HISTORY_NAMES.flatMap((name) => (steps[name] as Step[]).map(({ before, after }) => !before && after!.id)),

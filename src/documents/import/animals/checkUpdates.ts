@@ -1,4 +1,4 @@
-import { addError, type ImportRow, type Reading } from '@/documents/import/importRow';
+import { addError, addWarning, type ImportRow, type Reading } from '@/documents/import/importRow';
 import { PARENT_ROLES } from '@/models/enums';
 import { addTo } from '@/models/groups';
 import {
@@ -6,6 +6,7 @@ import {
   checkSexChange,
   NO_COMMITMENTS,
   touchesRecords,
+  warnOfLeaving,
   type Commitments,
 } from '@/models/herdRules';
 import { checkParent, PARENT_FIELD } from '@/models/parentRules';
@@ -18,12 +19,16 @@ const changesWhatOthersRelyOn = ({ animal, stored }: ImportRow) =>
 export async function skipAgainstRecords(reading: Reading): Promise<void> {
   const { rows, context } = reading;
   const needsRecords = ({ animal, stored }: ImportRow) =>
-    Boolean(animal && stored && touchesRecords(stored, animal));
+    Boolean(animal && stored && touchesRecords(stored, animal, context.today));
   const ids = rows.filter(needsRecords).map((row) => row.stored!.id);
   if (ids.length === 0) return;
   const commitmentsOf = await context.readCommitments(ids);
   rows.forEach((row, index) => {
-    if (needsRecords(row)) skipIfAgainst(reading, index, [], commitmentsOf(row.stored!.id));
+    if (!needsRecords(row)) return;
+    const commitments = commitmentsOf(row.stored!.id);
+    const doubt = warnOfLeaving(row.animal!, row.stored, commitments);
+    if (!skipIfAgainst(reading, index, [], commitments) && doubt)
+      addWarning(reading, index, 'left_date', doubt);
   });
 }
 

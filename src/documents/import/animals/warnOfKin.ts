@@ -1,5 +1,5 @@
 import { addWarning, type Reading } from '@/documents/import/importRow';
-import { warnOfDeadParent, youngAncestorWarner, type FindAnimal } from '@/models/kinDoubts';
+import { kinWarner, type FindAnimal } from '@/models/kinDoubts';
 import type { Animal } from '@/models/types';
 
 /** Each animal as the import would leave it. */
@@ -9,16 +9,12 @@ export function finderOf({ rows, context }: Reading): FindAnimal {
   return (id) => inFile.get(id) ?? context.herd.get(id);
 }
 
-/** What the form would ask about a birth is a warning in a file. */
+/** What the form would ask about a birth or a death is a warning in a file. */
 export function warnOfKin(reading: Reading): void {
-  const find = finderOf(reading);
-  const warnOfAncestor = youngAncestorWarner(find);
-  reading.rows.forEach(({ animal, outcome }, index) => {
-    if (!animal?.birthDate || outcome === 'unchanged') return;
-    const issue =
-      warnOfDeadParent(animal, find(animal.damId)) ??
-      warnOfDeadParent(animal, find(animal.sireId)) ??
-      warnOfAncestor(animal);
-    if (issue) addWarning(reading, index, 'birth_date', issue);
+  const warningsOf = kinWarner(reading.context.herd, finderOf(reading));
+  reading.rows.forEach(({ animal, stored, outcome }, index) => {
+    if (!animal || outcome === 'unchanged') return;
+    const column = stored && stored.leftDate !== animal.leftDate ? 'left_date' : 'birth_date';
+    for (const issue of warningsOf(animal)) addWarning(reading, index, column, issue);
   });
 }
