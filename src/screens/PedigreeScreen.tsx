@@ -10,6 +10,7 @@ import { Page } from '@/components/ui/Page';
 import { useAncestorTree } from '@/hooks/useAncestorTree';
 import { useLocale } from '@/hooks/useLocale';
 import { useMissingParent } from '@/hooks/useMissingParent';
+import { shownTag } from '@/models/earTag';
 import type { Animal } from '@/models/types';
 import { knownAncestors, type TreeNode } from '@/selectors/ancestorTree';
 import { space } from '@/theme';
@@ -91,10 +92,11 @@ export function PedigreeScreen({ navigation, route }: ScreenProps<'Pedigree'>): 
                 generation={3}
                 parents={parents}
                 renderBox={(node, child) => {
-                  const childTag = child ? (child.animal?.earTag ?? t.unknown) : animal.earTag;
+                  const offspring = child ? child.animal : animal;
+                  const childTag = offspring ? (shownTag(offspring) ?? offspring.name!) : t.unknown;
                   return box(
                     node,
-                    child ? child.animal : animal,
+                    offspring,
                     t.field[node.role],
                     t.pedigree.parentOf(t.field[node.role], childTag),
                   );

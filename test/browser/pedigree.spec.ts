@@ -104,7 +104,8 @@ test('an ancestor named twice is one animal, and a corrected name shows no made-
   }
   await expect(app.text(/^Acoyo Legacy is already in the book/)).toBeInViewport({ ratio: 1 });
   await app.tapInDialog('Same animal');
-  await app.tapRow('Acoyo Legacy ×2');
+  await expect(app.button('Sire: Unknown. Add: Sire of Acoyo Legacy')).toBeAttached();
+  await page.getByRole('button', { name: 'Sire: Acoyo Legacy ×2' }).first().click();
   await app.tap('Edit');
   await app.field('Name').fill('Accoyo Legacy');
   await app.tap('Save');

@@ -40,16 +40,26 @@ test('Undo import takes back both sheets of a workbook, and names first what sta
   await expect(app.button('Undo import')).toBeHidden();
 });
 
-test('Delete all shows its warning, its offer of a backup and its question together', async ({ app }) => {
+test('Delete all shows its offer of a backup with its question, and works above a keyboard', async ({
+  app,
+  page,
+}) => {
   await app.tap('Load demo data');
   await app.menu('Settings');
   await app.tap('Delete all data');
   for (const part of [
-    app.button('Save a backup first'),
+    app.button('Save backup first'),
     app.field('Type DELETE to confirm'),
     app.button('Delete everything'),
   ])
     await expect(part).toBeInViewport(WHOLE);
+  await page.setViewportSize({ width: 320, height: 230 });
+  await app.field('Type DELETE to confirm').fill('DELETE');
+  await app.field('Type DELETE to confirm').hover();
+  await page.mouse.wheel(0, 500);
+  await expect(app.button('Delete everything')).toBeInViewport(WHOLE);
+  await app.tap('Delete everything');
+  await expect(app.text('All data deleted')).toBeVisible();
 });
 
 test('a restore says what a newer file lacks, and is not undone back to an empty book', async ({ app }) => {

@@ -39,19 +39,19 @@ export function Dialog({ title, onDismiss, dismissLabel, actions, footer, childr
             contentContainerStyle={styles.dialog}
           >
             <View role="dialog" aria-modal aria-label={title} style={styles.frame}>
-              <RevealingScrollView contentContainerStyle={styles.content}>
+              <RevealingScrollView tabIndex={0} style={styles.body} contentContainerStyle={styles.content}>
                 <AppText variant="heading" role="heading" aria-level={2}>
                   {title}
                 </AppText>
                 {children}
               </RevealingScrollView>
-              <View style={styles.footer}>
+              <RevealingScrollView contentContainerStyle={styles.footer}>
                 {footer}
                 <ButtonRow>
                   <Button label={dismissLabel ?? t.action.cancel} onPress={onDismiss} />
                   {actions}
                 </ButtonRow>
-              </View>
+              </RevealingScrollView>
             </View>
           </Modal>
         </View>
@@ -73,6 +73,8 @@ const styles = StyleSheet.create({
     backgroundColor: palette.page,
   },
   frame: { flexShrink: 1 },
+  // The text gives way first. The footer scrolls only where the keyboard leaves too little room for it.
+  body: { flexShrink: 100_000 },
   content: { gap: space.md, padding: space.lg + space.xs, paddingBottom: space.md },
   footer: {
     gap: space.sm,
