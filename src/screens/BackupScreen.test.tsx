@@ -70,7 +70,8 @@ test('a restore names what the file lacks, and can be undone after a restart', a
   await restart();
   await menu('Backup');
   await tap('Restore backup');
-  await sees(/are only in the safety copy: A-2\. This restore replaces/);
+  await sees(/^1 animal and its records are only in the safety copy\. This restore replaces/);
+  await sees('A-2, A-3');
   await tap('Cancel');
   await tap('Undo restore');
   await sees('1 animal and its records are not in the safety copy.');
