@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react';
+import { useMemo, useRef, useState } from 'react';
 
 import { currentDay } from '@/models/dates';
 import { YES } from '@/models/doubts';
@@ -34,13 +34,19 @@ export interface FleeceEntry extends TagMatch {
   save(): void;
 }
 
-export function useFleeceEntry(shearing: Shearing, { enter }: FleeceUndo, onSaved: () => void): FleeceEntry {
+export function useFleeceEntry(
+  shearing: Shearing,
+  { enter }: FleeceUndo,
+  onCleared: () => void,
+): FleeceEntry {
   const book = useBook();
   const herd = useHerd();
   const { fleeceUnit } = useSettings();
   const { run } = useTask();
   const { asking, ask, runAsking } = useDoubts();
   const [draft, setDraft] = useState(BLANK);
+  // On a slow phone she starts on the next animal before the save has ended.
+  const typedSinceSave = useRef<Partial<typeof BLANK> | null>(null);
   const [issues, setIssues] = useState<FieldIssues<EntryField | 'shearDate'>>({});
   const [failure, setFailure] = useState<Failure | null>(null);
   const [saved, setSaved] = useState<FiberRecord>();
@@ -68,6 +74,7 @@ export function useFleeceEntry(shearing: Shearing, { enter }: FleeceUndo, onSave
       parseMeasure(typed[measure] ?? '', measure, fleeceUnit),
     );
     setFailure(null);
+    typedSinceSave.current = null;
     if (!animal || measures.fleeceWeightKg === null) {
       return setIssues({
         tag: tagIssue(),
@@ -82,9 +89,9 @@ export function useFleeceEntry(shearing: Shearing, { enter }: FleeceUndo, onSave
     if (outcome.kind === 'invalid') setIssues(outcome.issues);
     if (outcome.kind !== 'done') return;
     setSaved(outcome.change!.fiberRecords!.save![0]);
-    setDraft(BLANK);
+    setDraft(Object.assign({ ...BLANK }, typedSinceSave.current));
     setIssues({});
-    onSaved();
+    if (!typedSinceSave.current) onCleared();
   }
 
   // Either another tag or another date settles it.
@@ -95,6 +102,7 @@ export function useFleeceEntry(shearing: Shearing, { enter }: FleeceUndo, onSave
       value: draft[field],
       issue: issues[field] ?? (field === 'tag' ? dateIssue : undefined),
       onChange(text) {
+        typedSinceSave.current = { ...typedSinceSave.current, [field]: text };
         setDraft((before) => ({ ...before, [field]: text }));
         if (issues[field]) setIssues({ ...issues, [field]: undefined });
       },
