@@ -54,7 +54,27 @@ export function blankAnimal(valueCurrency: Currency): AnimalInput {
 
 /** The edit that changes nothing. */
 export function unchangedInput(animal: Animal): AnimalInput {
-  return { ...animal, category: null, reproStatus: null, bredDate: null };
+  // Not a spread, for the same reason as in `completeAnimal`.
+  return {
+    earTag: animal.earTag,
+    name: animal.name,
+    breed: animal.breed,
+    sex: animal.sex,
+    fiberColor: animal.fiberColor,
+    birthDate: animal.birthDate,
+    birthWeightKg: animal.birthWeightKg,
+    status: animal.status,
+    leftDate: animal.leftDate,
+    category: null,
+    sireId: animal.sireId,
+    damId: animal.damId,
+    reproStatus: null,
+    bredDate: null,
+    valueAmount: animal.valueAmount,
+    valueCurrency: animal.valueCurrency,
+    notes: animal.notes,
+    isAncestorOnly: animal.isAncestorOnly,
+  };
 }
 
 /** Alive and on the farm. */
