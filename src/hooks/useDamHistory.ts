@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
 
-import { damHistory, type DamHistory } from '@/models/breeding/damHistory';
+import { historyWithout, type DamHistory } from '@/models/breeding/damHistory';
 import { currentDay } from '@/models/dates';
 import type { Failure } from '@/models/failure';
 import type { Animal } from '@/models/types';
@@ -18,12 +18,7 @@ export function useDamHistory(
   const today = currentDay();
   const history = useMemo(() => {
     if (dam?.sex !== 'F' || !records) return undefined;
-    return damHistory(
-      dam,
-      records,
-      herd.offspringOf(dam.id).filter(({ id }) => id !== withoutId),
-      today,
-    );
+    return historyWithout(withoutId, dam, records, { herd, today });
   }, [dam, records, herd, withoutId, today]);
   return { history, failure };
 }

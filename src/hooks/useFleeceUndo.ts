@@ -2,13 +2,13 @@ import pLimit from 'p-limit';
 import { useReducer, useRef, useState } from 'react';
 
 import type { FiberRecord } from '@/models/types';
-import { fromKg } from '@/models/units';
 import type { HerdBook } from '@/storage/herdBook';
 import { undoable, type Undo } from '@/storage/undo/inverse';
 import { isSameRecord, recordIn } from '@/storage/undo/steps';
 import { takeBack } from '@/storage/undo/takeBack';
 
-import { useBook, useSettings } from './useBook';
+import { useBook } from './useBook';
+import { useFleeceWeight } from './useFleeceWeight';
 import { useLocale } from './useLocale';
 import { useToast } from './useToast';
 import { undoShortfall } from './useUndoOffer';
@@ -29,7 +29,7 @@ export function useFleeceUndo(): FleeceUndo {
   const book = useBook();
   const toast = useToast();
   const locale = useLocale();
-  const { fleeceUnit } = useSettings();
+  const weightOf = useFleeceWeight();
   // Each tap acts on what the taps before it have left, however far the screen lags behind.
   const [inTurn] = useState(() => pLimit(1));
   const [, redraw] = useReducer((count: number) => count + 1, 0);
@@ -40,8 +40,6 @@ export function useFleeceUndo(): FleeceUndo {
     entries()
       .filter((entry) => recordIn(stepOf(entry)).id === id)
       .pop();
-  const weightOf = (record: FiberRecord) =>
-    locale.format.weight(fromKg(record.fleeceWeightKg!, fleeceUnit), fleeceUnit);
   const tagOf = ({ animalId }: FiberRecord) => book.state.herd.get(animalId)?.earTag ?? locale.t.unknown;
   const { shearing } = locale.t;
 

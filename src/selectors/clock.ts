@@ -1,3 +1,4 @@
+import { isFuture } from '@/models/breeding/damFacts';
 import { daysAfter } from '@/models/dates';
 import type { Herd } from '@/models/herd';
 import type { ByAnimal, CalendarDay, Mating } from '@/models/types';
@@ -11,7 +12,7 @@ export function isClockBehind({ animals }: Herd, matings: ByAnimal<Mating>, toda
   const limit = daysAfter(today, 2);
   const later = animals.filter(({ updatedAt }) => updatedAt > limit);
   const all = [...matings.values()].flat();
-  const future = all.filter(({ date, notedDate }) => (date ?? notedDate!) > today);
+  const future = all.filter((mating) => isFuture(mating, today));
   const dams = (some: Mating[]) => new Set(some.map(({ damId }) => damId)).size;
   if (dams(future) > 1 && future.length > all.length / 2) return true;
   return (

@@ -81,23 +81,19 @@ function cellOf({ sheet, header }: Reading, index: number, column: Column): stri
   return sheet.rows[index].cells[header.positions[column]!]?.trim() ?? '';
 }
 
-export function addWarning(reading: Reading, index: number, column: Column, issue: ImportIssue): void {
-  reading.rows[index].problems.push({
-    level: 'warning',
-    column,
-    value: cellOf(reading, index, column),
-    issue,
-  });
+export function addWarning(
+  reading: Reading,
+  index: number,
+  column: Column,
+  issue: ImportIssue,
+  effect?: { dropsCell: true },
+): void {
+  const value = cellOf(reading, index, column);
+  reading.rows[index].problems.push({ level: 'warning', column, value, issue, ...effect });
 }
 
 function leaveCellOut(reading: Reading, index: number, column: Column, issue: ImportIssue): void {
-  reading.rows[index].problems.push({
-    level: 'warning',
-    column,
-    value: cellOf(reading, index, column),
-    issue,
-    dropsCell: true,
-  });
+  addWarning(reading, index, column, issue, { dropsCell: true });
 }
 
 export function addError(reading: Reading, index: number, column: Column, issue: ImportIssue): void {

@@ -3,6 +3,7 @@ import { categoryOn, isYoung, TUI_FROM_MONTHS } from '@/models/category';
 import { dayAt, dayNumber, isMonthsBefore } from '@/models/dates';
 import type { ReproStatus } from '@/models/enums';
 import { groupBy } from '@/models/groups';
+import type { Herd } from '@/models/herd';
 import type { Animal, CalendarDay, Mating, ReproState } from '@/models/types';
 
 import { CHECK_AFTER_DAYS, dayOfResult } from './calendar';
@@ -97,6 +98,17 @@ export function damHistory(
   history.reproStatus = statusOf(history);
   history.bredDate = awaited[awaited.length - 1]?.mating.date ?? null;
   return history;
+}
+
+/** For a cria that is being entered or corrected, whose stored birth must not count against it. */
+export function historyWithout(
+  criaId: string | undefined,
+  dam: Animal,
+  named: readonly Mating[],
+  { herd, today }: { herd: Herd; today: CalendarDay },
+): DamHistory {
+  const others = herd.offspringOf(dam.id).filter(({ id }) => id !== criaId);
+  return damHistory(dam, named, others, today);
 }
 
 export interface MatingEdits {

@@ -6,13 +6,12 @@ import { Card } from '@/components/ui/Card';
 import { Notice } from '@/components/ui/Notice';
 import { ShortList } from '@/components/ui/ShortList';
 import { Tappable } from '@/components/ui/Tappable';
-import { useSettings } from '@/hooks/useBook';
+import { useFleeceWeight } from '@/hooks/useFleeceWeight';
 import { useLocale } from '@/hooks/useLocale';
 import { useRecords } from '@/hooks/useRecords';
 import { currentDay } from '@/models/dates';
 import { finenessOf } from '@/models/fineness';
 import type { FiberRecord } from '@/models/types';
-import { fromKg } from '@/models/units';
 import { fiberNewestFirst } from '@/selectors/history';
 import { palette, radius, size, space } from '@/theme';
 
@@ -23,7 +22,7 @@ const LESSER_MEASURES = ['sdMicron', 'comfortFactorPct', 'stapleLengthMm'] as co
 
 function FiberRow({ record, onPress }: { record: FiberRecord; onPress(): void }): ReactElement {
   const { t, format } = useLocale();
-  const { fleeceUnit } = useSettings();
+  const weightOf = useFleeceWeight();
   const { micron, fleeceWeightKg } = record;
   const lesser = LESSER_MEASURES.flatMap((measure) =>
     record[measure] === null ? [] : t.history.short[measure](format.number(record[measure])),
@@ -35,7 +34,7 @@ function FiberRow({ record, onPress }: { record: FiberRecord; onPress(): void })
           {format.day(record.shearDate)}
         </AppText>
         <AppText variant="label" style={styles.figure}>
-          {fleeceWeightKg === null ? '–' : format.weight(fromKg(fleeceWeightKg, fleeceUnit), fleeceUnit)}
+          {fleeceWeightKg === null ? '–' : weightOf(record)}
         </AppText>
         <AppText variant="label" style={styles.figure}>
           {micron === null ? '–' : format.micron(micron)}

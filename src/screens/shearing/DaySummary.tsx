@@ -10,11 +10,11 @@ import { ShortList } from '@/components/ui/ShortList';
 import { Tappable } from '@/components/ui/Tappable';
 import { useHerd, useSettings } from '@/hooks/useBook';
 import type { FleeceUndo } from '@/hooks/useFleeceUndo';
+import { useFleeceWeight } from '@/hooks/useFleeceWeight';
 import { useLocale } from '@/hooks/useLocale';
 import type { Shearing } from '@/hooks/useShearingDay';
 import { animalLabel } from '@/models/earTag';
 import type { FiberRecord } from '@/models/types';
-import { fromKg } from '@/models/units';
 import { palette, radius, space } from '@/theme';
 
 interface Props {
@@ -28,6 +28,7 @@ export function DaySummary({ shearing, undo, onChoose, onOpen }: Props): ReactEl
   const { t, format } = useLocale();
   const herd = useHerd();
   const { fleeceUnit } = useSettings();
+  const weightOf = useFleeceWeight();
   const [isListing, setListing] = useState(false);
   const { fleeces, total, mean, toShear } = shearing;
   const weight = (figure: number) => format.weight(figure, fleeceUnit);
@@ -47,9 +48,7 @@ export function DaySummary({ shearing, undo, onChoose, onOpen }: Props): ReactEl
           return (
             <View testID="fleece" style={styles.fleece}>
               <Tappable onPress={() => onOpen(record)} style={styles.record}>
-                <AppText
-                  style={styles.animal}
-                >{`${label}: ${weight(fromKg(record.fleeceWeightKg!, fleeceUnit))}`}</AppText>
+                <AppText style={styles.animal}>{`${label}: ${weightOf(record)}`}</AppText>
                 {!canUndo && <Icon name="chevron-right" />}
               </Tappable>
               {canUndo && (

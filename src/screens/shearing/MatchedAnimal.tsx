@@ -7,13 +7,12 @@ import { Badge } from '@/components/ui/Badge';
 import { Chip } from '@/components/ui/Chip';
 import { Notice } from '@/components/ui/Notice';
 import { WrapRow } from '@/components/ui/WrapRow';
-import { useHerd, useSettings } from '@/hooks/useBook';
+import { useHerd } from '@/hooks/useBook';
 import type { FleeceEntry } from '@/hooks/useFleeceEntry';
+import { useFleeceWeight } from '@/hooks/useFleeceWeight';
 import { useLocale } from '@/hooks/useLocale';
 import { isOnFarm } from '@/models/animalRules';
 import { animalLabel } from '@/models/earTag';
-import type { FiberRecord } from '@/models/types';
-import { fromKg } from '@/models/units';
 import { size, space } from '@/theme';
 
 const MAX_OFFERED = 4;
@@ -26,12 +25,10 @@ export function MatchedAnimal({
   entry: FleeceEntry;
   onChoose(earTag: string): void;
 }): ReactElement {
-  const { t, format, color } = useLocale();
-  const { fleeceUnit } = useSettings();
+  const { t, color } = useLocale();
+  const weightOf = useFleeceWeight();
   const herd = useHerd();
   const tag = bind('tag');
-  const weightOf = ({ fleeceWeightKg }: FiberRecord) =>
-    format.weight(fromKg(fleeceWeightKg!, fleeceUnit), fleeceUnit);
   if (saved && tag.value === '')
     return (
       <Notice

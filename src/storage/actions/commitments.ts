@@ -30,15 +30,14 @@ export async function readCommitments(
   const finders: ((id: string) => CalendarDay[])[] = [];
   for (const name of HISTORY_NAMES) finders.push(await datesIn(name));
   const matings = await read('matings', animalIds);
-  const matingsOf = (id: string) => (matings.get(id) ?? []).filter(isCounted);
-  const allDatesOf = (id: string) => finders.flatMap((datesOf) => datesOf(id)).sort();
-  return (id) => ({
-    earliestRecord: allDatesOf(id)[0] ?? null,
-    latestRecord: allDatesOf(id).pop() ?? null,
-    firstMating:
-      matingsOf(id)
-        .flatMap(({ damId, date }) => (damId === id && date) || [])
-        .sort()[0] ?? null,
-    isSexFixed: matingsOf(id).length > 0 || isNamedByDamaged(damaged, 'animals', id),
-  });
+  return (id) => {
+    const dates = finders.flatMap((datesOf) => datesOf(id)).sort();
+    const own = (matings.get(id) ?? []).filter(isCounted);
+    return {
+      earliestRecord: dates[0] ?? null,
+      latestRecord: dates[dates.length - 1] ?? null,
+      firstMating: own.flatMap(({ damId, date }) => (damId === id && date) || []).sort()[0] ?? null,
+      isSexFixed: own.length > 0 || isNamedByDamaged(damaged, 'animals', id),
+    };
+  };
 }

@@ -1,4 +1,4 @@
-import { damHistory, type DamHistory } from '@/models/breeding/damHistory';
+import { historyWithout, type DamHistory } from '@/models/breeding/damHistory';
 import type { Animal } from '@/models/types';
 
 import { readFor, type ActionContext } from './action';
@@ -10,7 +10,5 @@ export async function readHistory(
   withoutId?: string,
 ): Promise<DamHistory | undefined> {
   if (dam?.sex !== 'F') return undefined;
-  const { herd, today } = context;
-  const offspring = herd.offspringOf(dam.id).filter(({ id }) => id !== withoutId);
-  return damHistory(dam, await readFor(context, 'matings', dam.id), offspring, today);
+  return historyWithout(withoutId, dam, await readFor(context, 'matings', dam.id), context);
 }

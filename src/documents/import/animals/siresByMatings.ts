@@ -3,7 +3,7 @@ import { LEAVE_OUT } from '@/documents/import/questions';
 import { isOtherBirth, sireByMatings } from '@/models/animalDoubts';
 import { birthDoubts } from '@/models/breeding/birthDoubts';
 import { rulesOut, sireEvidence } from '@/models/breeding/criaSire';
-import { damHistory, type DamHistory } from '@/models/breeding/damHistory';
+import { historyWithout, type DamHistory } from '@/models/breeding/damHistory';
 import { tagKey } from '@/models/earTag';
 import { checkParent } from '@/models/parentRules';
 import type { Animal } from '@/models/types';
@@ -14,7 +14,7 @@ import { finderOf } from './warnOfKin';
 /** Gives a cria whose row names no sire the one that its dam's matings name, and asks where they leave a doubt. */
 export async function nameSiresByMatings(reading: Reading, parents: NamedParents): Promise<void> {
   const { rows, context, questions } = reading;
-  const { herd, today } = context;
+  const { herd } = context;
   if (herd.animals.length === 0) return;
   const births = [...rows.keys()].filter((index) => {
     const { animal, stored } = rows[index];
@@ -29,12 +29,7 @@ export async function nameSiresByMatings(reading: Reading, parents: NamedParents
   function historyOf(cria: Animal | undefined): DamHistory | undefined {
     const dam = cria && herd.get(cria.damId);
     if (!dam || !matings.get(dam.id)?.length) return undefined;
-    return damHistory(
-      dam,
-      matings.get(dam.id)!,
-      herd.offspringOf(dam.id).filter(({ id }) => id !== cria.id),
-      today,
-    );
+    return historyWithout(cria.id, dam, matings.get(dam.id)!, context);
   }
 
   function canSire(sire: Animal | undefined, cria: Animal): sire is Animal {
