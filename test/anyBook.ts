@@ -22,6 +22,13 @@ const fields = fc.record({
   birthWeightKg: figure,
   status: fc.constantFrom(...STATUSES),
   leftDate: orNull(day),
+  formerTags: orNull(fc.constantFrom('V-1', 'V-1 Ñ-2')),
+  flock: orNull(text),
+  arrivalDate: orNull(day),
+  buyer: orNull(text),
+  salePrice: figure,
+  saleCurrency: orNull(fc.constant('BOB')),
+  cause: orNull(text),
   category: fc.constantFrom(...CATEGORIES),
   valueAmount: figure,
   isAncestorOnly: fc.boolean(),
@@ -54,6 +61,14 @@ export const anyBook = fc
         aFiberRecord(id, idAt(roll), { shearDate, micron, isDemo: false }),
       ),
       matings: each((id, roll, date) => aMating(id, idAt(roll), idAt(roll + 1), { date })),
+      treatments: each((id, roll, date) => ({
+        id,
+        animalId: idAt(roll),
+        date,
+        product: farmName ?? 'Ivermectina',
+        note: farmName,
+        isDemo: false,
+      })),
       plannedSires: {
         save: [
           { id: idAt(0), damId: idAt(0), sireId: idAt(1), inbreeding: 1 / 3, isFixed: true, isDemo: false },

@@ -1,9 +1,12 @@
 import { readImportFile } from '@/documents/import/readFile';
 import { unchangedInput } from '@/models/animalRules';
+import { currentDay } from '@/models/dates';
 import { UNKNOWN_SIRE, YES } from '@/models/doubts';
+import { blankOrder } from '@/models/group/order';
 import { inSequence, withAnswers } from '@/storage/actions/action';
 import { saveAnimal } from '@/storage/actions/animals';
 import { makeBackup } from '@/storage/actions/backup';
+import { actOnGroup } from '@/storage/actions/group/group';
 import { importRows, planWith } from '@/storage/actions/import';
 import { setTodaysScore } from '@/storage/actions/records';
 import { prepareRestore, prepareUndoRestore } from '@/storage/actions/restore';
@@ -102,3 +105,6 @@ export async function undoRestore(session) {
   const prepared = await session.phase.book.preview(prepareUndoRestore);
   return prepared.kind === 'prepared' ? session.restore(prepared) : prepared;
 }
+
+export const ordering = (ids, action, fields = {}) =>
+  actOnGroup(ids, { ...blankOrder(action, currentDay()), ...fields });

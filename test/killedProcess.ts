@@ -5,8 +5,10 @@ import { makeBackup } from '@/storage/actions/backup';
 import { loadDemo, removeDemo } from '@/storage/actions/demo';
 import { takeBackStored } from '@/storage/undo/storedUndo';
 
-import { add, csvOf, importText, restoreFile, setPreferences, undoRestore } from './bookActions';
+import { add, csvOf, importText, ordering, restoreFile, setPreferences, undoRestore } from './bookActions';
 import { launch } from './folderDevice';
+
+const half = ({ state }) => state.herd.animals.slice(0, 500).map(({ id }) => id);
 
 async function work() {
   const { session } = await launch(process.argv[2]);
@@ -23,6 +25,9 @@ async function work() {
     () => restoreFile(session, bytes),
     () => undoRestore(session),
     (book) => importText(book, csvOf('J', 1000)),
+    (book) => book.run(takeBackStored),
+    (book) => book.run(ordering(half(book), 'treat', { product: 'Ivermectina' })),
+    (book) => book.run(ordering(half(book), 'sell')),
     (book) => book.run(takeBackStored),
     () => session.deleteAll(),
   ];

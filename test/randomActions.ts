@@ -2,7 +2,8 @@ import fc from 'fast-check';
 
 import { currentDay, daysAfter } from '@/models/dates';
 import { UNKNOWN_SIRE, YES } from '@/models/doubts';
-import { MATING_RESULTS, REPRO_STATUSES, STATUSES } from '@/models/enums';
+import { GROUP_ACTIONS, MATING_RESULTS, REPRO_STATUSES, STATUSES } from '@/models/enums';
+import { GROUP_DOUBTS } from '@/models/group/suitability';
 import { inSequence } from '@/storage/actions/action';
 import { saveAnimal } from '@/storage/actions/animals';
 import { loadDemo, removeDemo } from '@/storage/actions/demo';
@@ -12,7 +13,7 @@ import { deleteRecord, saveFiberRecord, setTodaysScore } from '@/storage/actions
 import { deleteAnimal } from '@/storage/actions/removal';
 
 import { anAnimal, inputOf } from './animals';
-import { aFiberRecord, answering, editing, planOf, recordsFor } from './bookActions';
+import { aFiberRecord, answering, editing, ordering, planOf, recordsFor } from './bookActions';
 
 export const anyRolls = fc.array(fc.noBias(fc.nat(9999)), { minLength: 5, maxLength: 5 });
 
@@ -52,6 +53,15 @@ export async function actAtRandom(book, [kind, a, b, c, d], { wrap = (action) =>
     bredDate: d % 2 ? daysAgo(c) : null,
     status: STATUSES[c % 8] ?? 'Active',
   };
+  const some = animals.filter((_, index) => (index + a) % 3 === 0).map((animal) => animal.id);
+  const order = {
+    date: mating.date,
+    lastDate: mating.lastDate,
+    sireIds: d % 3 ? [parents.sireId] : [...new Set([parents.sireId, null])],
+    flock: `P${c % 3}`,
+    product: `ADE ${c % 2}`,
+    insistsOn: d % 2 ? GROUP_DOUBTS : [],
+  };
   const choices = [
     [4, 'mate', () => dam && saveMating(mating)],
     [2, 'check', () => found && setResult(found, MATING_RESULTS[c % 4])],
@@ -66,6 +76,7 @@ export async function actAtRandom(book, [kind, a, b, c, d], { wrap = (action) =>
     [1, 'lab', () => target && importing('arete,fecha,mdf', `${target.earTag},2025-11-15,${15 + (b % 9)}`)],
     [4, 'delete', () => target && deleteAnimal(target.id)],
     [1, 'fiber', () => target && saveFiberRecord(aFiberRecord(id, target.id, { fleeceWeightKg: b % 4 }))],
+    [3, 'group', () => ordering(some, GROUP_ACTIONS[b % GROUP_ACTIONS.length], order)],
     [1, 'demo', () => (a % 2 ? loadDemo : removeDemo)],
   ].flatMap((choice) => (only && choice[1] !== only ? [] : Array(choice[0]).fill(choice)));
 

@@ -1,32 +1,47 @@
-import { colorSpeller } from '@/i18n/colors';
 import type { Formats } from '@/i18n/formats';
-import { AMOUNT_DECIMALS, BIRTH_WEIGHT_RANGE, type AnimalInput } from '@/models/animalRules';
+import { causeSpeller, colorSpeller } from '@/i18n/spellers';
+import {
+  AMOUNT_DECIMALS,
+  BIRTH_WEIGHT_RANGE,
+  blankAnimal,
+  unchangedInput,
+  type AnimalInput,
+} from '@/models/animalRules';
 import { currentDay } from '@/models/dates';
 import { shownTag } from '@/models/earTag';
+import { formerTagsIfRetagged } from '@/models/formerTags';
 import { parseDecimal } from '@/models/numbers';
 import { suitsSex } from '@/models/sexRules';
 import { lineOrNull, tidy } from '@/models/text';
-import type { Settings } from '@/models/types';
+import type { Animal, Settings } from '@/models/types';
 
 import type { ParentsDraft } from './useParentage';
 
+type TypedField = 'name' | 'birthWeightKg' | 'buyer' | 'salePrice' | 'cause' | 'valueAmount' | 'notes';
+
 /** The animal form's fields as typed. What does not apply just now is kept, so that a slip of the thumb erases nothing. */
 export interface AnimalDraft
-  extends Omit<AnimalInput, 'name' | 'birthWeightKg' | 'valueAmount' | 'notes'>, ParentsDraft {
-  name: string;
-  birthWeightKg: string;
-  valueAmount: string;
-  notes: string;
+  extends Omit<AnimalInput, TypedField | 'flock'>, Record<TypedField, string>, ParentsDraft {
+  /** For a new animal, undefined until touched, and until then its dam's. */
+  flock?: string;
   isOtherColor: boolean;
   /** Undefined until touched. */
   score?: number | null;
 }
 
-export function draftOf(input: AnimalInput, settings: Settings, format: Formats): AnimalDraft {
+export function draftOf(stored: Animal | undefined, settings: Settings, format: Formats): AnimalDraft {
+  const input = stored ? unchangedInput(stored) : blankAnimal(settings.currency);
   return {
     ...input,
     earTag: shownTag(input) ?? '',
+    // Saving takes the tag that it then has out of these.
+    formerTags: stored ? formerTagsIfRetagged(stored) : null,
     name: input.name ?? '',
+    flock: stored && (stored.flock ?? ''),
+    buyer: input.buyer ?? '',
+    salePrice: format.number(input.salePrice),
+    saleCurrency: input.saleCurrency ?? settings.currency,
+    cause: input.cause ?? '',
     birthWeightKg: format.number(input.birthWeightKg),
     leftDate: input.status === 'Active' ? currentDay() : input.leftDate,
     valueAmount: format.number(input.valueAmount),
@@ -46,6 +61,10 @@ export function inputOfDraft(
     ...draft,
     earTag: tidy(draft.earTag),
     name: lineOrNull(draft.name),
+    flock: lineOrNull(draft.flock ?? ''),
+    buyer: lineOrNull(draft.buyer),
+    salePrice: parseDecimal(draft.salePrice, AMOUNT_DECIMALS),
+    cause: (draft.cause && causeSpeller()(draft.cause)) || null,
     fiberColor: isOtherColor ? colorSpeller(settings.fiberColors)(draft.fiberColor) : draft.fiberColor,
     birthWeightKg: parseDecimal(draft.birthWeightKg, BIRTH_WEIGHT_RANGE.decimals),
     category: draft.category && suitsSex(draft.category, draft.sex) ? draft.category : null,

@@ -1,9 +1,10 @@
 import { useState } from 'react';
 
-import { blankAnimal, unchangedInput, type AnimalInput } from '@/models/animalRules';
+import type { AnimalInput } from '@/models/animalRules';
 import { categoryOn, offeredCategories } from '@/models/category';
 import { currentDay } from '@/models/dates';
 import { CATEGORIES, type Category } from '@/models/enums';
+import { startingFlock } from '@/models/flocks';
 import type { FieldIssues } from '@/models/issues';
 import { inSequence, type Refusal } from '@/storage/actions/action';
 import { setTodaysScore } from '@/storage/actions/records';
@@ -36,16 +37,23 @@ export function useAnimalForm(animalId: string | undefined, onSaved: (animalId: 
   // Fixed from the start, so that saving twice can only save the same animal.
   const [id] = useState(() => animalId ?? book.createId());
   const [stored] = useState(() => book.state.herd.get(id));
+  function inputOf(draft: AnimalDraft): AnimalInput {
+    const typed = inputOfDraft(draft, settings);
+    const animal = draft.flock === undefined && animalSoFar(id, typed, stored);
+    return animal
+      ? { ...typed, flock: startingFlock(animal, book.state.herd.get(typed.damId), currentDay()) }
+      : typed;
+  }
   const form = useDraft<AnimalDraft, AnimalField>(
-    () => draftOf(stored ? unchangedInput(stored) : blankAnimal(settings.currency), settings, format),
+    () => draftOf(stored, settings, format),
     (draft) =>
       inSequence<Refusal<FieldIssues<AnimalField>>>(
-        saveWithParents(id, inputOfDraft(draft, settings), draft),
+        saveWithParents(id, inputOf(draft), draft),
         ...(draft.score === undefined || draft.isAncestorOnly ? [] : [setTodaysScore(id, draft.score)]),
       ),
     () => onSaved(id),
   );
-  const input = inputOfDraft(form.draft, settings);
+  const input = inputOf(form.draft);
   const animal = animalSoFar(id, input, stored);
   const today = currentDay();
 

@@ -8,6 +8,7 @@ import type { BreedingBook } from '@/selectors/damHistories';
 
 import { useHerd } from './useBook';
 import { useAllRecords, useMatingsSince, type Loadable } from './useRecords';
+import { useToday } from './useToday';
 
 export interface PlannedBook extends BreedingBook {
   plans: ByAnimal<PlannedSire>;
@@ -23,7 +24,7 @@ export function useBreedingBook(): PlannedBook | Failure | 'loading' {
   const herd = useHerd();
   const { records: matings, failure } = useCurrentMatings();
   const { records: plans, failure: planFailure } = useAllRecords('plannedSires');
-  const today = currentDay();
+  const today = useToday();
   const book = useMemo(
     () => matings && plans && { herd, matings, plans, today },
     [herd, matings, plans, today],

@@ -12,9 +12,11 @@ const SOON_DAYS = 30;
 
 export interface BreedingList {
   counts: Record<WorkPart, number>;
-  /** Null during a search, which looks in every part. */
+  /** Null during a search, which looks in every part and every flock. */
   part: WorkPart | null;
   setPart(part: WorkPart): void;
+  flock: string | null;
+  setFlock(flock: string | null): void;
   query: string;
   setQuery(query: string): void;
   /** Counts the searches that a save has cleared. */
@@ -33,11 +35,18 @@ function mostPressing(work: BreedingWork, today: number): WorkPart {
 }
 
 /** Each new `wanted` turns the list to that part. */
-export function useBreedingList(book: BreedingBook, wanted?: { part: WorkPart }): BreedingList {
-  const work = useMemo(() => breedingWork(book), [book]);
+export function useBreedingList(
+  book: BreedingBook,
+  wanted?: { part: WorkPart; flock?: string | null },
+): BreedingList {
+  const [flock, setFlock] = useState(wanted?.flock ?? null);
+  const [query, setQuery] = useState('');
+  const isSearching = query.trim() !== '';
+  // At the pen she must find a dam that has strayed from another flock too.
+  const inForce = isSearching ? null : flock;
+  const work = useMemo(() => breedingWork(book, inForce), [book, inForce]);
   // Chosen once, so that the list does not jump when a part runs empty.
   const [part, setPart] = useState(() => mostPressing(work, dayNumber(book.today)));
-  const [query, setQuery] = useState('');
   const [isUnfolded, setUnfolded] = useState(false);
   const [followed, setFollowed] = useState<typeof wanted>();
   if (wanted && wanted !== followed) {
@@ -46,7 +55,6 @@ export function useBreedingList(book: BreedingBook, wanted?: { part: WorkPart })
   }
 
   const all = useMemo(() => [...WORK_PARTS.flatMap((each) => work[each]), ...work.longOverdue], [work]);
-  const isSearching = query.trim() !== '';
   const found = useMemo(() => (isSearching ? search(all, query) : null), [all, isSearching, query]);
 
   // A dam's history stays the same object until something is saved for her. The search has then done its job.
@@ -68,6 +76,8 @@ export function useBreedingList(book: BreedingBook, wanted?: { part: WorkPart })
       setQuery('');
       setPart(next);
     },
+    flock,
+    setFlock,
     query,
     setQuery,
     searchesDone: searched.done,

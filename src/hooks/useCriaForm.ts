@@ -1,4 +1,4 @@
-import { colorSpeller } from '@/i18n/colors';
+import { colorSpeller } from '@/i18n/spellers';
 import { BIRTH_WEIGHT_RANGE, blankAnimal, type AnimalInput } from '@/models/animalRules';
 import { isBirthDate, isExactBirth } from '@/models/birthDates';
 import { currentDay } from '@/models/dates';
@@ -37,11 +37,15 @@ function deathDateOf({ leftDate, birthDate }: CriaDraft): CalendarDay | null {
   return birthDate !== null && isExactBirth(birthDate) ? birthDate : null;
 }
 
-function inputOf(draft: CriaDraft, { breed }: Animal, { currency, fiberColors }: Settings): AnimalInput {
+function inputOf(
+  draft: CriaDraft,
+  { breed, flock }: Animal,
+  { currency, fiberColors }: Settings,
+): AnimalInput {
   const { sex, birthDate, sireId, damId } = draft;
   return {
     ...blankAnimal(currency),
-    ...{ breed, sex, birthDate, sireId, damId },
+    ...{ breed, flock, sex, birthDate, sireId, damId },
     earTag: tidy(draft.earTag),
     fiberColor: colorSpeller(fiberColors)(draft.fiberColor),
     birthWeightKg: parseDecimal(draft.birthWeightKg, BIRTH_WEIGHT_RANGE.decimals),

@@ -3,7 +3,7 @@ import { useEffect, useEffectEvent, useState } from 'react';
 import type { Failure } from '@/models/failure';
 import { hasIssues, type FieldIssues, type Issue } from '@/models/issues';
 import { recordOf } from '@/models/recordOf';
-import type { FormAction } from '@/storage/actions/action';
+import type { BookAction, Done, FormAction, Refusal } from '@/storage/actions/action';
 
 import { useBook } from './useBook';
 import { useDoubts, type Asking } from './useDoubts';
@@ -35,10 +35,10 @@ export interface Form<Draft, Field extends string> extends FormControl {
 }
 
 /** A form's typed values and their issues. They stay as typed until a write succeeds. */
-export function useDraft<Draft extends object, Field extends string>(
+export function useDraft<Draft extends object, Field extends string, Result extends Done = Done>(
   createDraft: () => Draft,
-  actionOf: (draft: Draft) => FormAction<FieldIssues<Field>>,
-  onDone: (draft: Draft) => void,
+  actionOf: (draft: Draft) => BookAction<Result | Refusal<FieldIssues<Field>>>,
+  onDone: (draft: Draft, result: Result) => void,
 ): Form<Draft, Field> {
   const book = useBook();
   const [initial] = useState(createDraft);
@@ -46,12 +46,13 @@ export function useDraft<Draft extends object, Field extends string>(
   const [issues, setIssues] = useState<FieldIssues<Field>>({});
   const [failure, setFailure] = useState<Failure | null>(null);
   const [refusals, setRefusals] = useState(0);
-  const [isDone, setDone] = useState(false);
+  const [result, setResult] = useState<Result | null>(null);
+  const isDone = result !== null;
   const { isBusy, run } = useTask();
   const { asking, runAsking } = useDoubts();
 
   // Leaves one render later, once the guard against losing changes has stood down.
-  const leave = useEffectEvent(() => onDone(draft));
+  const leave = useEffectEvent(() => onDone(draft, result!));
   useEffect(() => {
     if (isDone) leave();
   }, [isDone]);
@@ -74,7 +75,7 @@ export function useDraft<Draft extends object, Field extends string>(
       const outcome = await runAsking(action);
       setIssues(outcome.kind === 'invalid' ? outcome.issues : {});
       setFailure(outcome.kind === 'failed' ? outcome : null);
-      setDone(outcome.kind === 'done');
+      setResult(outcome.kind === 'done' ? (outcome as Result) : null);
       if (outcome.kind === 'invalid') setRefusals((count) => count + 1);
     });
 

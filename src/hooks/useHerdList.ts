@@ -1,9 +1,17 @@
-import { useMemo, useState } from 'react';
+import { useCallback, useMemo, useState } from 'react';
 
-import { currentDay } from '@/models/dates';
 import type { Failure } from '@/models/failure';
 import { isMember, type HerdEntry } from '@/models/herd';
-import { filterHerd, needsFiber, NO_FILTERS, sortHerd, type Filters, type Sort } from '@/selectors/filters';
+import {
+  activeFilters,
+  filterHerd,
+  needsFiber,
+  NO_FILTERS,
+  openingFilters,
+  sortHerd,
+  type Filters,
+  type Sort,
+} from '@/selectors/filters';
 import { search } from '@/selectors/search';
 import type { Arrival } from '@/storage/session';
 
@@ -11,6 +19,7 @@ import { useBookState, useHerd } from './useBook';
 import { useCurrentMatings } from './useBreedingBook';
 import { useAllRecords } from './useRecords';
 import { useSession } from './useSession';
+import { useToday } from './useToday';
 
 export interface HerdList {
   shown: readonly HerdEntry[];
@@ -22,7 +31,13 @@ export interface HerdList {
   setQuery(query: string): void;
   filters: Filters;
   setFilters(filters: Filters): void;
+  /** By more than the list opens with. */
+  isNarrowed: boolean;
   clearFilters(): void;
+  /** How many more the search finds without the filters. */
+  hidden: number;
+  /** Lifts the filters for this search. */
+  showHidden(): void;
   sort: Sort;
   setSort(sort: Sort): void;
   /** The records that the order or a filter needs are being read, or can't be. */
@@ -38,14 +53,19 @@ export function useHerdList(): HerdList {
   const { phase } = useSession();
   const [herdAtStart] = useState(herd);
   const [query, setQuery] = useState('');
-  const [filters, setFilters] = useState(NO_FILTERS);
+  const opening = useMemo(() => openingFilters(herd), [herd]);
+  const [chosen, setChosen] = useState(opening);
+  const [isLifted, setLifted] = useState(false);
+  const isSearching = query.trim() !== '';
+  if (isLifted && !isSearching) setLifted(false);
+  const filters = isLifted ? NO_FILTERS : chosen;
   // Only a search finds the ancestors that are known on paper, unless they are all that the book holds.
-  const showsAncestors = query.trim() !== '' || herd.members.length === 0;
+  const showsAncestors = isSearching || herd.members.length === 0;
   const [sort, setSort] = useState<Sort>('tag');
   const fiber = useAllRecords('fiberRecords', needsFiber(sort));
   const needsMatings = filters.reproStatus !== null;
   const matings = useCurrentMatings(needsMatings);
-  const today = currentDay();
+  const today = useToday();
   const filtered = useMemo(() => {
     if (needsMatings && !matings.records) return [];
     const book = { herd, matings: matings.records ?? new Map(), today };
@@ -61,9 +81,21 @@ export function useHerdList(): HerdList {
   );
   const shown = useMemo(() => search(filtered, query), [filtered, query]);
 
+  const outside = useMemo(() => {
+    if (!isSearching || filtered.length === herd.entries.length) return [];
+    const inside = new Set(filtered);
+    return herd.entries.filter((entry) => !inside.has(entry));
+  }, [herd, filtered, isSearching]);
+  const hidden = useMemo(() => search(outside, query).length, [outside, query]);
+
+  const setFilters = useCallback((next: Filters) => {
+    setLifted(false);
+    setChosen(next);
+  }, []);
+
   function clearFilters(): void {
     setQuery('');
-    setFilters(NO_FILTERS);
+    setFilters(opening);
   }
 
   // An old search must not hide an animal that was just added.
@@ -85,7 +117,10 @@ export function useHerdList(): HerdList {
     setQuery,
     filters,
     setFilters,
+    isNarrowed: activeFilters(filters).some((key) => filters[key] !== opening[key]),
     clearFilters,
+    hidden: unread ? 0 : hidden,
+    showHidden: () => setLifted(true),
     sort,
     setSort,
     reading: unread ? (unread.failure ?? 'loading') : null,

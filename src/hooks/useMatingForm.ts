@@ -30,6 +30,7 @@ export interface MatingStart {
   dam: Animal;
   stored: Mating | undefined;
   sireId: string | null;
+  hasLastUsedSire: boolean;
 }
 
 /** What the form starts from. Once read it stays, so that the form outlives its own Save or Delete. */
@@ -38,6 +39,7 @@ export function useMatingStart({ damId, matingId, sireId }: MatingTarget): Matin
   const dam = herd.get(damId);
   const { history, failure } = useDamHistory(dam);
   const plans = useRecords('plannedSires', damId);
+  const [used] = useLastUsed();
   const [start, setStart] = useState<MatingStart>();
   if (start) return start;
   if (dam?.sex !== 'F') return GONE;
@@ -50,8 +52,9 @@ export function useMatingStart({ damId, matingId, sireId }: MatingTarget): Matin
     .filter(({ last }) => dayNumber(today) - last < SEASON_GAP_DAYS)
     .pop();
   const likelyId = planOfDam(damId, plans.records, today)?.sireId ?? recent?.mating.sireId ?? null;
-  const likely = suitableSire(dam, likelyId, herd, today);
-  setStart({ dam, stored, sireId: stored ? stored.sireId : (sireId ?? likely?.id ?? null) });
+  const likely = suitableSire(dam, likelyId ?? used.mating?.sireId ?? null, herd, today);
+  const hasLastUsedSire = !stored && !sireId && !likelyId && likely !== undefined;
+  setStart({ dam, stored, sireId: stored ? stored.sireId : (sireId ?? likely?.id ?? null), hasLastUsedSire });
   return 'loading';
 }
 
@@ -92,8 +95,8 @@ export function useMatingForm({ dam, stored, sireId }: MatingStart, onDone: () =
           context,
         );
       },
-    ({ date, lastDate, isRange }) => {
-      if (!stored) remember({ mating: { date, lastDate: isRange ? lastDate : null } });
+    ({ date, lastDate, isRange, ...saved }) => {
+      if (!stored) remember({ mating: { sireId: saved.sireId, date, lastDate: isRange ? lastDate : null } });
       onDone();
     },
   );

@@ -21,7 +21,7 @@ export function useMatingResult(): (dam: Animal, mating: Mating, result: MatingR
     async (dam, mating, result) => {
       const outcome = await book.run(undoable(setResult(mating, result)));
       if (outcome.kind === 'failed') toast(locale.failure(outcome));
-      else offerUndo(`${animalLabel(dam)}: ${locale.t.matingFate[result]}`, outcome.undo);
+      else offerUndo(`${animalLabel(dam)}: ${locale.t.matingFate[result]}`, outcome);
     },
     [book, toast, locale, offerUndo],
   );

@@ -50,10 +50,10 @@ export function useMissingParent(): MissingParent {
       const input = { ...unchangedInput(child), [PARENT_FIELD[role]]: parent.id };
       run(
         undoable(saveWithParents(child.id, input, { isSireChosen: role === 'sire', newAncestors })),
-        ({ undo }) =>
+        (outcome) =>
           offerUndo(
             `${t.pedigree.parentOf(t.field[role], animalLabel(child))}: ${animalLabel(parent)}`,
-            undo,
+            outcome,
           ),
       );
     },

@@ -11,7 +11,7 @@ import {
 
 export interface PlanSetup extends PlanCandidates {
   choices: PlanChoices;
-  narrow(to: Partial<Pick<PlanChoices, 'breed' | 'color' | 'mixesColors'>>): void;
+  narrow(to: Partial<Pick<PlanChoices, 'breed' | 'color' | 'flock' | 'mixesColors'>>): void;
   tick(animalIds: readonly string[], isTicked: boolean): void;
   setLimit(sireId: string, typed: string): void;
 }

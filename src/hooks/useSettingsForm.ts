@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-import { colorSpeller } from '@/i18n/colors';
+import { colorSpeller } from '@/i18n/spellers';
 import type { Issue } from '@/models/issues';
 import { checkNewColor } from '@/models/settings';
 import { lineOrNull } from '@/models/text';

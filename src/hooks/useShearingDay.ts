@@ -3,6 +3,7 @@ import { useEffect, useMemo, useState } from 'react';
 import { checkPastDay, currentDay, daysAfter } from '@/models/dates';
 import type { Doubt } from '@/models/doubts';
 import type { Failure } from '@/models/failure';
+import { inFlock } from '@/models/flocks';
 import type { HerdEntry } from '@/models/herd';
 import type { Issue } from '@/models/issues';
 import { fleeceOfSeason, SHEARING_SEASON_DAYS } from '@/models/recordRules';
@@ -20,6 +21,9 @@ export interface Shearing extends ShearingDay {
   /** False while the day's records are being read. */
   isReady: boolean;
   failure: Failure | null;
+  /** It narrows only those still to shear. */
+  flock: string | null;
+  setFlock(flock: string | null): void;
   toShear: readonly HerdEntry[];
   fleeceOf(animalId: string): FiberRecord | undefined;
 }
@@ -27,7 +31,8 @@ export interface Shearing extends ShearingDay {
 const NONE: readonly FiberRecord[] = [];
 const choiceOf = (day: CalendarDay | null) => ({ day, chosenOn: currentDay() });
 
-export function useShearingDay(): Shearing {
+export function useShearingDay(firstFlock: string | null): Shearing {
+  const [flock, setFlock] = useState(firstFlock);
   const book = useBook();
   const herd = useHerd();
   const { fleeceUnit } = useSettings();
@@ -51,7 +56,9 @@ export function useShearingDay(): Shearing {
 
   return {
     ...useMemo(() => shearingDay(records, day ?? '', fleeceUnit), [records, day, fleeceUnit]),
-    toShear: useMemo(() => stillToShear(candidates, records), [candidates, records]),
+    toShear: useMemo(() => stillToShear(inFlock(candidates, flock), records), [candidates, flock, records]),
+    flock,
+    setFlock,
     day,
     dayIssue,
     setDay: (chosen) => setChoice(choiceOf(chosen)),

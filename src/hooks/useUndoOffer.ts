@@ -3,7 +3,9 @@ import { useCallback } from 'react';
 import type { Locale } from '@/i18n/locale';
 import { animalLabel } from '@/models/earTag';
 import type { Failure } from '@/models/failure';
+import type { Done } from '@/storage/actions/action';
 import type { Undo } from '@/storage/undo/inverse';
+import { takeBackStored } from '@/storage/undo/storedUndo';
 import { takeBack, type TakenBack } from '@/storage/undo/takeBack';
 
 import { useBook } from './useBook';
@@ -17,17 +19,23 @@ export function undoShortfall(outcome: TakenBack | Failure, locale: Locale): str
 }
 
 /** Says what was done, with a button that takes it back. */
-export function useUndoOffer(): (message: string, undo: Undo) => void {
+export function useUndoOffer(): (
+  message: string,
+  done: Done & { undo: Undo },
+  onUndone?: () => void,
+) => void {
   const book = useBook();
   const toast = useToast();
   const locale = useLocale();
   return useCallback(
-    (message, undo) =>
+    (message, { undo, change }, onUndone) =>
       toast(message, {
         label: locale.t.action.undo,
         async onPress() {
-          const shortfall = undoShortfall(await book.run(takeBack(undo)), locale);
+          const outcome = await book.run(change?.storedUndo ? takeBackStored : takeBack(undo));
+          const shortfall = undoShortfall(outcome, locale);
           if (shortfall) toast(shortfall);
+          if (outcome.kind === 'done') onUndone?.();
         },
       }),
     [book, toast, locale],

@@ -1,8 +1,10 @@
 import type { AnimalInput } from '@/models/animalRules';
 import { categoryOn } from '@/models/category';
+import { tagsIn } from '@/models/formerTags';
 import { recordOf } from '@/models/recordOf';
 import type { Animal, CalendarDay, ReproState } from '@/models/types';
 
+import type { Messages } from './en';
 import type { Locale } from './locale';
 
 export interface AnimalFact {
@@ -11,7 +13,8 @@ export interface AnimalFact {
   value: string | null;
 }
 
-export type FactName = Exclude<keyof AnimalInput, 'sireId' | 'damId' | 'valueCurrency'> | 'age';
+export type FactName =
+  Exclude<keyof AnimalInput, 'sireId' | 'damId' | 'valueCurrency' | 'saleCurrency'> | 'age';
 
 /** An animal's fields in words, the same for a screen, a sheet and a preview. */
 export function animalFacts(
@@ -21,10 +24,11 @@ export function animalFacts(
   repro: ReproState | null = null,
 ): Record<FactName, AnimalFact> {
   const { t, format } = locale;
-  const { birthDate, birthWeightKg, leftDate, valueAmount } = animal;
+  const { birthDate, birthWeightKg, arrivalDate, leftDate, salePrice, valueAmount } = animal;
   const inHerd = (value: string) => (animal.isAncestorOnly ? null : value);
   const values: Record<FactName, string | null> = {
     earTag: animal.earTag,
+    formerTags: tagsIn(animal.formerTags).join(', ') || null,
     name: animal.name,
     breed: animal.breed,
     sex: t.sex[animal.sex],
@@ -33,7 +37,13 @@ export function animalFacts(
     birthWeightKg: birthWeightKg === null ? null : `${format.number(birthWeightKg)} kg`,
     age: locale.ageOf(animal, today),
     status: inHerd(t.status[animal.status]),
+    flock: animal.flock,
+    arrivalDate: arrivalDate && format.day(arrivalDate),
     leftDate: leftDate && format.day(leftDate),
+    buyer: animal.buyer,
+    salePrice:
+      salePrice === null ? null : format.money(salePrice, animal.saleCurrency ?? animal.valueCurrency),
+    cause: animal.cause && locale.cause(animal.cause),
     category: inHerd(t.category[categoryOn(animal, today)]),
     reproStatus: repro && inHerd(t.reproStatus[repro.reproStatus]),
     bredDate: repro?.bredDate ? format.day(repro.bredDate) : null,
@@ -45,4 +55,16 @@ export function animalFacts(
     label: t.field[name],
     value: values[name],
   }));
+}
+
+/** The facts that a layout gives one of these places, in its order. A layout names every fact, so none is forgotten. */
+export function factsIn<Name extends string, Place>(
+  layout: Record<Name, Place>,
+  ...places: NoInfer<Place>[]
+): Name[] {
+  return (Object.keys(layout) as Name[]).filter((name) => places.includes(layout[name]));
+}
+
+export function describeFormerTags({ formerTags }: Animal, t: Messages): string | null {
+  return formerTags && t.list.formerly(tagsIn(formerTags).join(', '));
 }

@@ -39,7 +39,14 @@ export function columnLabels({ field, measure, settings }: Messages): Record<Col
     repro_status: field.reproStatus,
     value: field.valueAmount,
     birth_weight: field.birthWeightKg,
+    former_tags: field.formerTags,
+    flock: field.flock,
+    arrival_date: field.arrivalDate,
     left_date: field.leftDate,
+    buyer: field.buyer,
+    sale_price: field.salePrice,
+    sale_currency: field.saleCurrency,
+    cause: field.cause,
     bred_date: field.bredDate,
     currency: settings.currency,
     ancestor_only: field.isAncestorOnly,
@@ -62,6 +69,7 @@ export function wordLabels(t: Messages): Record<WordColumn, Record<string, strin
     category: t.category,
     repro_status: t.reproStatus,
     currency: recordOf(CURRENCIES, String),
+    sale_currency: recordOf(CURRENCIES, String),
     ancestor_only: { yes: t.yes, no: t.no },
   };
 }

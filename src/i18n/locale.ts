@@ -19,6 +19,7 @@ export interface Locale {
   /** Null without a birth date, and for a dead animal or a paper ancestor, which are not aging. */
   ageOf(animal: AnimalFields, today: CalendarDay): string | null;
   color(stored: string): string;
+  cause(stored: string): string;
   issue(issue: ImportIssue): string;
   refusal(refusal: Refusal): string;
   failure(failure: Failure, attempt?: keyof Messages['errors']['attempt']): string;
@@ -41,8 +42,10 @@ export function createLocale(phoneTag: string, { regionCode, decimalSeparator }:
     `${language}-${region ?? (language === 'es' ? 'PE' : 'US')}`,
     decimalSeparator,
   );
-  const colorNames = new Map(Object.entries(t.color));
-  const color = (stored: string) => colorNames.get(stored) ?? stored;
+  const [color, cause] = [t.color, t.cause].map((words) => {
+    const names = new Map<string, string>(Object.entries(words));
+    return (stored: string) => names.get(stored) ?? stored;
+  });
   const issues = { ...t.issues, ...t.csvIssues.cell };
 
   function word<Details, Code extends keyof Details>(table: Wording<Details>, coded: { code: Code }): string {
@@ -60,6 +63,7 @@ export function createLocale(phoneTag: string, { regionCode, decimalSeparator }:
       return isExactBirth(birthDate) ? age : t.about(age);
     },
     color,
+    cause,
     issue: (issue) => word(issues, issue),
     refusal: (refusal) => word(t.csvIssues.refusal, refusal),
     failure: ({ cause, detail }, attempt = 'save') =>

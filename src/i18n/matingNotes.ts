@@ -15,15 +15,11 @@ import type { Locale } from './locale';
 export function describeMating(
   mating: Mating,
   herd: Herd,
-  { t, format }: Locale,
+  locale: Locale,
   role: ParentRole = 'sire',
 ): string {
-  const { date, lastDate } = mating;
   const mate = herd.get(mating[PARENT_FIELD[role]]);
-  const label = mate ? animalLabel(mate) : null;
-  return lastDate
-    ? t.mating.together(format.day(date!), format.day(lastDate), label)
-    : t.mating.mated(date && format.day(date), label);
+  return describeDays(mating, mate ? animalLabel(mate) : null, locale);
 }
 
 /** Without `today`, it leaves out how far off that is, as paper must. */
@@ -59,4 +55,28 @@ export function describeEntry(edits: MatingEdits, history: DamHistory, herd: Her
 export function describeCandidate({ dates, days, wasEmpty }: SireCandidate, { t, format }: Locale): string {
   const when = days.length > 0 ? t.mating.daysBefore(days.join(', ')) : dates.map(format.day).join('; ');
   return [when, wasEmpty && t.mating.foundEmpty].filter(Boolean).join(' · ');
+}
+
+/** Of sires that were with her on the same days, any can be the one. */
+export function describeAwaited(
+  { mating }: Span,
+  { matings }: DamHistory,
+  herd: Herd,
+  locale: Locale,
+): string {
+  const { date, lastDate } = mating;
+  const together = matings.filter(
+    (other) => date !== null && other.date === date && other.lastDate === lastDate,
+  );
+  if (together.length < 2) return describeMating(mating, herd, locale);
+  const sires = together
+    .map(({ sireId }) => herd.get(sireId))
+    .map((sire) => (sire ? animalLabel(sire) : '?'));
+  return describeDays(mating, locale.t.mating.either(sires), locale);
+}
+
+function describeDays({ date, lastDate }: Mating, mate: string | null, { t, format }: Locale): string {
+  return lastDate
+    ? t.mating.together(format.day(date!), format.day(lastDate), mate)
+    : t.mating.mated(date && format.day(date), mate);
 }

@@ -1,15 +1,17 @@
 import { checkBirthDate } from './birthDates';
 import { categoryToStore } from './category';
-import { checkPastDay } from './dates';
+import { checkPastDay, isCalendarDay } from './dates';
 import { checkEarTag } from './earTag';
 import type { Breed, Category, Currency, ReproStatus, Sex, Status } from './enums';
+import { withoutTag } from './formerTags';
 import { checkLength, checkRange, type FieldIssues, type Issue, type Range } from './issues';
 import { checkMatingAge } from './parentRules';
 import { checkAgainstSex, suitsSex } from './sexRules';
 import type { Animal, AnimalFields, CalendarDay, ReproState } from './types';
 
 export const MAX_NAME_LENGTH = 100;
-export const MAX_COLOR_LENGTH = 60;
+/** For a color or a flock. */
+export const MAX_LABEL_LENGTH = 60;
 export const AMOUNT_DECIMALS = 2;
 export const BIRTH_WEIGHT_RANGE: Range = { min: 2, max: 15, decimals: 2 };
 const MAX_NOTES_LENGTH = 10_000;
@@ -32,14 +34,21 @@ export type AnimalIdentity = Omit<Animal, keyof AnimalFields>;
 export function blankAnimal(valueCurrency: Currency): AnimalInput {
   return {
     earTag: '',
+    formerTags: null,
     name: null,
     breed: null,
     sex: null,
     fiberColor: '',
     birthDate: null,
     birthWeightKg: null,
+    flock: null,
+    arrivalDate: null,
     status: 'Active',
     leftDate: null,
+    buyer: null,
+    salePrice: null,
+    saleCurrency: null,
+    cause: null,
     category: null,
     sireId: null,
     damId: null,
@@ -57,14 +66,21 @@ export function unchangedInput(animal: Animal): AnimalInput {
   // Not a spread, for the same reason as in `completeAnimal`.
   return {
     earTag: animal.earTag,
+    formerTags: animal.formerTags,
     name: animal.name,
     breed: animal.breed,
     sex: animal.sex,
     fiberColor: animal.fiberColor,
     birthDate: animal.birthDate,
     birthWeightKg: animal.birthWeightKg,
+    flock: animal.flock,
+    arrivalDate: animal.arrivalDate,
     status: animal.status,
     leftDate: animal.leftDate,
+    buyer: animal.buyer,
+    salePrice: animal.salePrice,
+    saleCurrency: animal.saleCurrency,
+    cause: animal.cause,
     category: null,
     sireId: animal.sireId,
     damId: animal.damId,
@@ -82,6 +98,21 @@ export function isOnFarm({ status, isAncestorOnly }: AnimalFields): boolean {
   return status === 'Active' && !isAncestorOnly;
 }
 
+/** The statuses that each of these fields goes with. A culled animal is often sold for meat. */
+export const LEAVING_FIELDS: Record<'leftDate' | 'buyer' | 'salePrice' | 'cause', readonly Status[]> = {
+  leftDate: ['Sold', 'Dead', 'Culled'],
+  buyer: ['Sold', 'Culled'],
+  salePrice: ['Sold', 'Culled'],
+  cause: ['Dead', 'Culled'],
+};
+
+function ifApplies<Field extends keyof typeof LEAVING_FIELDS>(
+  input: AnimalInput,
+  field: Field,
+): AnimalInput[Field] | null {
+  return input[field] !== null && LEAVING_FIELDS[field].includes(input.status) ? input[field] : null;
+}
+
 export function endsReproduction(status: Status): boolean {
   return status === 'Dead' || status === 'Sold';
 }
@@ -90,8 +121,19 @@ export function takesBredDate(reproStatus: ReproStatus | null): boolean {
   return reproStatus === 'Bred' || reproStatus === 'Pregnant';
 }
 
-function checkAmount(amount: number | null): Issue | undefined {
+export function checkAmount(amount: number | null): Issue | undefined {
   return amount === null || (amount >= 0 && amount <= MAX_AMOUNT) ? undefined : { code: 'badAmount' };
+}
+
+export function checkLeftDate(
+  { birthDate, arrivalDate }: Pick<AnimalFields, 'birthDate' | 'arrivalDate'>,
+  day: CalendarDay | null,
+  today: CalendarDay,
+): Issue | undefined {
+  const isEarly = day !== null && arrivalDate !== null && day < arrivalDate && isCalendarDay(arrivalDate);
+  return (
+    checkPastDay(day, today, birthDate) ?? (isEarly ? { code: 'beforeArrival', arrivalDate } : undefined)
+  );
 }
 
 export function stateOfMale({ status, maleStatus }: AnimalFields): ReproState {
@@ -104,15 +146,21 @@ export function stateOfMale({ status, maleStatus }: AnimalFields): ReproState {
 /** The rules that need no other animal. */
 export function checkOwnFields(input: AnimalInput, today: CalendarDay): AnimalIssues {
   const { birthDate, sex, reproStatus } = input;
+  const hasLeft = input.status !== 'Active';
   return {
     earTag: checkEarTag(input.earTag),
     name: checkLength(input.name, MAX_NAME_LENGTH),
     breed: input.breed ? undefined : { code: 'required' },
     sex: sex ? undefined : { code: 'required' },
-    fiberColor: checkLength(input.fiberColor, MAX_COLOR_LENGTH),
+    fiberColor: checkLength(input.fiberColor, MAX_LABEL_LENGTH),
     birthDate: checkBirthDate(birthDate, today),
     birthWeightKg: checkRange(input.birthWeightKg, BIRTH_WEIGHT_RANGE),
-    leftDate: input.status === 'Active' ? undefined : checkPastDay(input.leftDate, today, birthDate),
+    flock: checkLength(input.flock, MAX_LABEL_LENGTH),
+    arrivalDate: checkPastDay(input.arrivalDate, today, birthDate),
+    leftDate: hasLeft ? checkLeftDate(input, input.leftDate, today) : undefined,
+    buyer: hasLeft ? checkLength(ifApplies(input, 'buyer'), MAX_NAME_LENGTH) : undefined,
+    salePrice: hasLeft ? checkAmount(ifApplies(input, 'salePrice')) : undefined,
+    cause: hasLeft ? checkLength(ifApplies(input, 'cause'), MAX_NAME_LENGTH) : undefined,
     category: checkAgainstSex(input.category, sex),
     reproStatus: endsReproduction(input.status) ? undefined : checkAgainstSex(reproStatus, sex),
     bredDate: takesBredDate(reproStatus) ? checkPastDay(input.bredDate, today, birthDate) : undefined,
@@ -141,18 +189,27 @@ export function completeAnimal(
   today: CalendarDay,
 ): Animal {
   const stated = input.reproStatus ?? stored?.maleStatus ?? 'NotApplicable';
+  const hasLeft = input.status !== 'Active';
+  const salePrice = hasLeft ? ifApplies(input, 'salePrice') : null;
   // Field by field: an interpreter takes several times as long over a spread.
   const animal: Animal = {
     id: identity.id,
     earTag: input.earTag,
+    formerTags: input.formerTags && withoutTag(input.formerTags, input.earTag),
     name: input.name,
     breed: input.breed!,
     sex: input.sex!,
     fiberColor: input.fiberColor,
     birthDate: input.birthDate,
     birthWeightKg: input.birthWeightKg,
+    flock: input.flock,
+    arrivalDate: input.arrivalDate,
     status: input.status,
-    leftDate: input.status === 'Active' ? null : input.leftDate,
+    leftDate: hasLeft ? input.leftDate : null,
+    buyer: hasLeft ? ifApplies(input, 'buyer') : null,
+    salePrice,
+    saleCurrency: salePrice === null ? null : input.saleCurrency,
+    cause: hasLeft ? ifApplies(input, 'cause') : null,
     category: null,
     sireId: input.sireId,
     damId: input.damId,

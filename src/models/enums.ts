@@ -69,6 +69,28 @@ export const NATURAL_COLORS = [
 ] as const;
 export type NaturalColor = (typeof NATURAL_COLORS)[number];
 
+/** Stored under these names and translated for display, as the colors are. */
+export const USUAL_CAUSES = {
+  Dead: [
+    'Pneumonia',
+    'Enterotoxemia',
+    'Diarrhea',
+    'Cold',
+    'Hunger',
+    'Fox',
+    'Puma',
+    'Lightning',
+    'Accident',
+    'Old age',
+  ],
+  Culled: ['Old age', 'No cria', 'Coarse fiber', 'Defect', 'Illness'],
+} as const;
+export type UsualCause = (typeof USUAL_CAUSES)[keyof typeof USUAL_CAUSES][number];
+
+/** What can be done to many animals at once. */
+export const GROUP_ACTIONS = ['treat', 'move', 'mate', 'pregnant', 'empty', 'sell', 'die', 'cull'] as const;
+export type GroupAction = (typeof GROUP_ACTIONS)[number];
+
 /** The places where the app keeps data, which Delete all empties and checks. */
 export const DATA_PLACES = ['records', 'setAside', 'safetyCopies', 'settings', 'files'] as const;
 export type DataPlace = (typeof DATA_PLACES)[number];

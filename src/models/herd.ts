@@ -1,4 +1,6 @@
 import { tagKey, tagOrder } from './earTag';
+import { flocksAmong } from './flocks';
+import { tagsIn } from './formerTags';
 import { addTo } from './groups';
 import { Pedigree } from './pedigree/pedigree';
 import { searchKey } from './text';
@@ -8,6 +10,7 @@ import type { Animal } from './types';
 export interface HerdEntry {
   animal: Animal;
   order: string;
+  /** The tag and the name, and then each former tag on a line of its own. */
   searchText: string;
 }
 
@@ -17,9 +20,21 @@ export function isMember({ animal }: HerdEntry): boolean {
   return !animal.isAncestorOnly;
 }
 
-function toEntry(animal: Animal): HerdEntry {
-  const { earTag, name } = animal;
-  return { animal, order: tagOrder(earTag), searchText: searchKey(`${earTag} ${name ?? ''}`) };
+/** A former tag finds an animal only while no other wears it. `isWorn` is about the animals besides these. */
+function toEntries(animals: readonly Animal[], isWorn: (tag: string) => boolean): HerdEntry[] {
+  let own: Set<string> | undefined;
+  const isFree = (tag: string) =>
+    !(own ??= new Set(animals.map(({ earTag }) => tagKey(earTag)))).has(tagKey(tag)) && !isWorn(tag);
+  return animals.map((animal) => {
+    const { earTag, name, formerTags } = animal;
+    const former = formerTags
+      ? tagsIn(formerTags)
+          .filter(isFree)
+          .map((tag) => `\n${tag} `)
+          .join('')
+      : '';
+    return { animal, order: tagOrder(earTag), searchText: searchKey(`${earTag} ${name ?? ''}${former}`) };
+  });
 }
 
 function mergeInOrder(sorted: readonly HerdEntry[], added: HerdEntry[]): HerdEntry[] {
@@ -41,6 +56,8 @@ export class Herd {
   private memberEntries?: readonly HerdEntry[];
   private byId?: Map<string, Animal>;
   private byTag?: Map<string, Animal>;
+  private byFormerTag?: Map<string, Animal[]>;
+  private flockNames?: readonly string[];
   private byParent?: Map<string, Animal[]>;
 
   private constructor(
@@ -51,7 +68,12 @@ export class Herd {
   }
 
   static of(animals: readonly Animal[]): Herd {
-    return new Herd(mergeInOrder([], animals.map(toEntry)));
+    return new Herd(
+      mergeInOrder(
+        [],
+        toEntries(animals, () => false),
+      ),
+    );
   }
 
   get pedigree(): Pedigree {
@@ -61,6 +83,10 @@ export class Herd {
   /** The herd itself, without the ancestors that are known only on paper. */
   get members(): readonly HerdEntry[] {
     return (this.memberEntries ??= this.entries.filter(isMember));
+  }
+
+  get flocks(): readonly string[] {
+    return (this.flockNames ??= flocksAmong(this.animals));
   }
 
   get hasDemo(): boolean {
@@ -77,6 +103,20 @@ export class Herd {
     return this.byTag.get(tagKey(earTag));
   }
 
+  /** The animal that wears this tag or, if none does, the only one that used to. */
+  knownAs(tag: string): Animal | undefined {
+    const wearer = this.withTag(tag);
+    if (wearer) return wearer;
+    if (!this.byFormerTag) {
+      this.byFormerTag = new Map();
+      for (const animal of this.animals)
+        if (animal.formerTags)
+          for (const each of tagsIn(animal.formerTags)) addTo(this.byFormerTag, tagKey(each), animal);
+    }
+    const former = this.byFormerTag.get(tagKey(tag));
+    return former?.length === 1 ? former[0] : undefined;
+  }
+
   offspringOf(id: string): readonly Animal[] {
     if (!this.byParent) {
       this.byParent = new Map();
@@ -91,9 +131,23 @@ export class Herd {
   /** The herd after a write. */
   changed(saved: readonly Animal[], removedIds: readonly string[]): Herd {
     const replaced = new Set([...removedIds, ...saved.map((animal) => animal.id)].map((id) => this.get(id)));
+    const sharing = this.formerWearers(saved, removedIds).filter((animal) => !replaced.has(animal));
+    for (const animal of sharing) replaced.add(animal);
     const kept = this.entries.filter((entry) => !replaced.has(entry.animal));
+    const isWorn = (tag: string) => this.withTag(tag) !== undefined && !replaced.has(this.withTag(tag));
     const links = removedIds.length === 0 && this.links ? this.relinked(this.links, saved) : undefined;
-    return new Herd(mergeInOrder(kept, saved.map(toEntry)), links);
+    return new Herd(mergeInOrder(kept, toEntries(saved.concat(sharing), isWorn)), links);
+  }
+
+  /** Of the tags that this write puts on or takes off. */
+  private formerWearers(saved: readonly Animal[], removedIds: readonly string[]): Animal[] {
+    const retagged = saved.filter(({ id, earTag }) => this.get(id)?.earTag !== earTag);
+    const holders =
+      retagged.length + removedIds.length > 0 ? this.animals.filter(({ formerTags }) => formerTags) : [];
+    if (holders.length === 0) return [];
+    const before = [...retagged.map(({ id }) => id), ...removedIds].flatMap((id) => this.get(id) ?? []);
+    const tags = new Set([...retagged, ...before].map(({ earTag }) => tagKey(earTag)));
+    return holders.filter(({ formerTags }) => tagsIn(formerTags).some((tag) => tags.has(tagKey(tag))));
   }
 
   private relinked(links: Pedigree, saved: readonly Animal[]): Pedigree {

@@ -1,9 +1,9 @@
-import type { Currency, ReproStatus } from './enums';
+import type { Currency, ReproStatus, Status } from './enums';
 import type { Coded, IssueDetails, NoDetails } from './issues';
 import type { CalendarDay } from './types';
 
 export type WordColumn =
-  'breed' | 'sex' | 'status' | 'category' | 'repro_status' | 'currency' | 'ancestor_only';
+  'breed' | 'sex' | 'status' | 'category' | 'repro_status' | 'currency' | 'sale_currency' | 'ancestor_only';
 
 export const DATE_ORDERS = ['dmy', 'mdy', 'ymd'] as const;
 export type DateOrder = (typeof DATE_ORDERS)[number];
@@ -15,7 +15,9 @@ export interface CellIssueDetails {
   dateOrderUnknown: NoDetails;
   againstDateOrder: { order: DateOrder };
   shortYear: NoDetails;
-  dateNotKept: { field: 'bredDate' | 'leftDate' };
+  bredDateNotKept: NoDetails;
+  onlyIfLeft: { statuses: readonly Status[] };
+  formerTagInDoubt: { animal: string };
   statusNotKept: { shown: ReproStatus };
   sireUndecided: NoDetails;
   unreadableDate: NoDetails;

@@ -35,6 +35,7 @@ export interface IssueDetails {
   notADate: NoDetails;
   futureDate: NoDetails;
   beforeBirth: { birthDate: BirthDate };
+  beforeArrival: { arrivalDate: CalendarDay };
   dateTaken: NoDetails;
   bornAfterRecords: { earliest: CalendarDay };
   onlyForSex: { sex: Sex };

@@ -12,7 +12,7 @@ import type { Animal } from './types';
 export type FindAnimal = (id: string | null) => Animal | undefined;
 
 /** Embryo transfer and frozen semen make it possible, so it is only a doubt. */
-function warnOfDeadParent(child: Animal, parent: Animal | undefined): Issue | undefined {
+export function warnOfDeadParent(child: Animal, parent: Animal | undefined): Issue | undefined {
   if (parent?.status !== 'Dead' || parent.leftDate === null || child.birthDate === null) return undefined;
   const isTooLate =
     daysBetween(parent.leftDate, earliestDayOf(child.birthDate)) >

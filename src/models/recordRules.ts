@@ -1,13 +1,17 @@
+import { MAX_NAME_LENGTH } from './animalRules';
 import { checkPastDay, daysBetween } from './dates';
 import { CONDITION_SCORES, FIBER_MEASURES, type FiberMeasure, type FleeceUnit } from './enums';
-import { checkRange, type FieldIssues, type Issue, type Range } from './issues';
+import { checkLength, checkRange, type FieldIssues, type Issue, type Range } from './issues';
 import { parseDecimal } from './numbers';
 import { recordOf } from './recordOf';
-import type { Animal, CalendarDay, ConditionEntry, FiberMeasures, FiberRecord } from './types';
+import type { Animal, CalendarDay, ConditionEntry, FiberMeasures, FiberRecord, Treatment } from './types';
 import { KG_IN, toKg, WEIGHT_DECIMALS } from './units';
 
 /** A shearing can run over several days, and no alpaca is shorn twice in this many. */
 export const SHEARING_SEASON_DAYS = 90;
+
+/** It is stored with each animal of a flock. */
+const MAX_TREATMENT_NOTE_LENGTH = 500;
 
 export const FIBER_RANGES: Record<FiberMeasure, Range> = {
   fleeceWeightKg: { min: 0, max: 10, decimals: 3 },
@@ -21,6 +25,16 @@ export type ConditionInput = Omit<ConditionEntry, 'score' | 'isDemo'> & { score:
 export type ConditionIssues = FieldIssues<'date' | 'score'>;
 export type FiberInput = Omit<FiberRecord, 'isDemo'>;
 export type FiberIssues = FieldIssues<'shearDate' | FiberMeasure>;
+
+export type TreatmentInput = Omit<Treatment, 'isDemo'>;
+export type TreatmentIssues = FieldIssues<'date' | 'product' | 'note'>;
+
+export function checkTreatmentText({ product, note }: Pick<Treatment, 'product' | 'note'>): TreatmentIssues {
+  return {
+    product: product === '' ? { code: 'required' } : checkLength(product, MAX_NAME_LENGTH),
+    note: checkLength(note, MAX_TREATMENT_NOTE_LENGTH),
+  };
+}
 
 export function checkRecordDate(date: CalendarDay, animal: Animal, today: CalendarDay): Issue | undefined {
   return date === '' ? { code: 'required' } : checkPastDay(date, today, animal.birthDate);

@@ -1,4 +1,4 @@
-import { MAX_COLOR_LENGTH, MAX_NAME_LENGTH } from './animalRules';
+import { MAX_LABEL_LENGTH, MAX_NAME_LENGTH } from './animalRules';
 import { NATURAL_COLORS } from './enums';
 import { checkLength, type FieldIssues, type Issue } from './issues';
 import type { Preferences, Settings } from './types';
@@ -24,5 +24,5 @@ export function checkPreferences({ farmName, contactLine }: Preferences): FieldI
 
 export function checkNewColor(color: string, listed: readonly string[]): Issue | undefined {
   if (color === '') return { code: 'required' };
-  return listed.includes(color) ? { code: 'colorListed', color } : checkLength(color, MAX_COLOR_LENGTH);
+  return listed.includes(color) ? { code: 'colorListed', color } : checkLength(color, MAX_LABEL_LENGTH);
 }

@@ -45,3 +45,13 @@ export function wordKey(text: string): string {
 export function compareText(a: string, b: string): number {
   return a < b ? -1 : Number(a > b);
 }
+
+/** Gives a name the spelling that it had first, whatever its case and accents. */
+export function nameSpeller(known: readonly string[]): (name: string) => string {
+  const spellings = new Map([...known].reverse().map((name) => [fold(name), name]));
+  return (name) => {
+    if (known.includes(name)) return name;
+    if (!spellings.has(fold(name))) spellings.set(fold(name), name);
+    return spellings.get(fold(name))!;
+  };
+}

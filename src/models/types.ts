@@ -4,6 +4,7 @@ import type {
   Currency,
   FiberMeasure,
   FleeceUnit,
+  GroupAction,
   MatingResult,
   ParentRole,
   ReproStatus,
@@ -19,6 +20,8 @@ export type BirthDate = string & { readonly precision?: 'day' | 'month' | 'year'
 
 export interface AnimalFields {
   earTag: string;
+  /** With spaces between them, oldest first. As one text, they compare as every other field does. */
+  formerTags: string | null;
   name: string | null;
   breed: Breed;
   sex: Sex;
@@ -26,9 +29,19 @@ export interface AnimalFields {
   fiberColor: string;
   birthDate: BirthDate | null;
   birthWeightKg: number | null;
+  /** An animal that has left keeps its last. */
+  flock: string | null;
+  /** Only a bought animal has one. */
+  arrivalDate: CalendarDay | null;
   status: Status;
   /** When it was sold, died or was culled, if known. */
   leftDate: CalendarDay | null;
+  buyer: string | null;
+  salePrice: number | null;
+  /** Null exactly where the price is. */
+  saleCurrency: Currency | null;
+  /** Of its death or culling. */
+  cause: string | null;
   /** Only what the age can't tell. `categoryOn` gives the one to show. */
   category: Category | null;
   sireId: string | null;
@@ -63,6 +76,15 @@ export interface FiberRecord extends FiberMeasures {
   id: string;
   animalId: string;
   shearDate: CalendarDay;
+  isDemo: boolean;
+}
+
+export interface Treatment {
+  id: string;
+  animalId: string;
+  date: CalendarDay;
+  product: string;
+  note: string | null;
   isDemo: boolean;
 }
 
@@ -109,6 +131,7 @@ export interface Records {
   fiberRecords: FiberRecord;
   matings: Mating;
   plannedSires: PlannedSire;
+  treatments: Treatment;
 }
 
 export type CollectionName = keyof Records;
@@ -118,6 +141,12 @@ export type RecordCounts = Record<CollectionName, number>;
 
 /** Records under the id of each animal that they name, in the order first saved. */
 export type ByAnimal<Item> = ReadonlyMap<string, readonly Item[]>;
+
+/** What was done to many animals at once, and to how many. */
+export interface GroupChange {
+  action: GroupAction;
+  animals: number;
+}
 
 /** What one book has that another lacks. */
 export interface Lacking {

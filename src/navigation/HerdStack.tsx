@@ -20,6 +20,7 @@ import { PedigreeScreen } from '@/screens/PedigreeScreen';
 import { SavedPlanScreen } from '@/screens/SavedPlanScreen';
 import { SettingsScreen } from '@/screens/SettingsScreen';
 import { ShearingScreen } from '@/screens/ShearingScreen';
+import { TreatmentFormScreen } from '@/screens/TreatmentFormScreen';
 import { palette } from '@/theme';
 
 import type { Routes } from './routes';
@@ -38,6 +39,7 @@ export function HerdStack(): ReactElement {
         <Stack.Screen name="Pedigree" component={PedigreeScreen} />
         <Stack.Screen name="FiberForm" component={FiberFormScreen} />
         <Stack.Screen name="ConditionForm" component={ConditionFormScreen} />
+        <Stack.Screen name="TreatmentForm" component={TreatmentFormScreen} />
         <Stack.Screen name="MatingCheck" component={MatingCheckScreen} />
         <Stack.Screen name="MatingResult" component={MatingResultScreen} />
         <Stack.Screen name="MatingForm" component={MatingFormScreen} />

@@ -7,14 +7,15 @@ export type Routes = {
   Pedigree: { animalId: string };
   FiberForm: { animalId: string; recordId?: string };
   ConditionForm: { animalId: string; recordId?: string };
+  TreatmentForm: { animalId: string; recordId: string };
   MatingCheck: { damId: string };
   MatingResult: { damId: string; sireId: string };
   MatingForm: { damId: string; matingId?: string; sireId?: string };
-  Breeding: { part: 'toMate' } | undefined;
+  Breeding: { part: 'toMate' | 'toCheck' | 'due'; flock?: string | null } | undefined;
   /** With dams, only those start ticked. */
   NewPlan: { damIds: string[] } | undefined;
   SavedPlan: undefined;
-  Shearing: undefined;
+  Shearing: { flock: string | null } | undefined;
   Import: undefined;
   Backup: undefined;
   Settings: undefined;

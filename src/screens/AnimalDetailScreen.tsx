@@ -1,14 +1,17 @@
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 
 import { AnimalGone } from '@/components/animal/AnimalGone';
-import { Button, IconButton, TextButton } from '@/components/ui/Button';
+import { ActionChooser } from '@/components/group/ActionChooser';
+import { Button, IconButton } from '@/components/ui/Button';
 import { Page, PageScrollView } from '@/components/ui/Page';
 import { useAnimalDetail } from '@/hooks/useAnimalDetail';
 import { useLocale } from '@/hooks/useLocale';
-import { shownTag } from '@/models/earTag';
-import { space } from '@/theme';
+import { currentDay } from '@/models/dates';
+import { animalLabel, shownTag } from '@/models/earTag';
+import type { GroupAction } from '@/models/enums';
+import { actionsForOne } from '@/models/group/suitability';
 
+import { AnimalActions, canHaveFleece } from './animal-detail/AnimalActions';
 import { ConditionCard } from './animal-detail/ConditionCard';
 import { DamCard } from './animal-detail/DamCard';
 import { DeleteAnimalDialog } from './animal-detail/DeleteAnimalDialog';
@@ -19,6 +22,7 @@ import { FiberCard } from './animal-detail/FiberCard';
 import { OwnInbreeding } from './animal-detail/OwnInbreeding';
 import { SireCard } from './animal-detail/SireCard';
 import { Toolbar } from './animal-detail/Toolbar';
+import { TreatmentCard } from './animal-detail/TreatmentCard';
 import type { ScreenProps } from './screenProps';
 
 export function AnimalDetailScreen({ navigation, route }: ScreenProps<'AnimalDetail'>): ReactElement {
@@ -26,6 +30,7 @@ export function AnimalDetailScreen({ navigation, route }: ScreenProps<'AnimalDet
   const { animalId } = route.params;
   const detail = useAnimalDetail(animalId);
   const [isDeleting, setDeleting] = useState(false);
+  const [offered, setOffered] = useState<GroupAction[] | null>(null);
   if (!detail) return <AnimalGone onBack={navigation.goBack} />;
   const { animal } = detail;
   const toList = () => navigation.popToTop();
@@ -36,20 +41,9 @@ export function AnimalDetailScreen({ navigation, route }: ScreenProps<'AnimalDet
       onBack={navigation.goBack}
       headerRight={<IconButton icon="home-outline" label={t.detail.toList} onPress={toList} />}
       footer={
-        <View style={styles.additions}>
-          <TextButton
-            icon="plus"
-            label={t.history.fiberShort}
-            spokenLabel={t.history.addFiber}
-            onPress={() => navigation.navigate('FiberForm', { animalId })}
-          />
-          <TextButton
-            icon="plus"
-            label={t.history.conditionShort}
-            spokenLabel={t.history.addCondition}
-            onPress={() => navigation.navigate('ConditionForm', { animalId })}
-          />
-        </View>
+        canHaveFleece(animal) && (
+          <AnimalActions animal={animal} onMore={() => setOffered(actionsForOne(animal, currentDay()))} />
+        )
       }
     >
       <PageScrollView>
@@ -71,6 +65,10 @@ export function AnimalDetailScreen({ navigation, route }: ScreenProps<'AnimalDet
           animalId={animalId}
           onOpen={(recordId) => navigation.navigate('ConditionForm', { animalId, recordId })}
         />
+        <TreatmentCard
+          animalId={animalId}
+          onOpen={(recordId) => navigation.navigate('TreatmentForm', { animalId, recordId })}
+        />
         <OwnInbreeding animal={animal} />
         <FamilyCards
           detail={detail}
@@ -84,18 +82,18 @@ export function AnimalDetailScreen({ navigation, route }: ScreenProps<'AnimalDet
           onPress={() => setDeleting(true)}
         />
       </PageScrollView>
+      {offered && (
+        <ActionChooser
+          title={animalLabel(animal)}
+          animals={[animal]}
+          actions={offered}
+          onClose={() => setOffered(null)}
+          onSaved={() => setOffered(null)}
+        />
+      )}
       {isDeleting && (
         <DeleteAnimalDialog detail={detail} onDeleted={toList} onClose={() => setDeleting(false)} />
       )}
     </Page>
   );
 }
-
-const styles = StyleSheet.create({
-  additions: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'space-evenly',
-    marginVertical: -space.sm,
-  },
-});

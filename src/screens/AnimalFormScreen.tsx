@@ -11,8 +11,9 @@ import { PARENT_FIELD } from '@/models/parentRules';
 
 import { BirthDateField } from './animal-form/BirthDateField';
 import { ColorField } from './animal-form/ColorField';
+import { FormerTagsField } from './animal-form/FormerTagsField';
 import { ParentField } from './animal-form/ParentField';
-import { StandingFields } from './animal-form/StandingFields';
+import { STANDING_FIELDS, StandingFields } from './animal-form/StandingFields';
 import { TodaysScoreField } from './animal-form/TodaysScoreField';
 import type { ScreenProps } from './screenProps';
 
@@ -24,8 +25,7 @@ export function AnimalFormScreen({ navigation, route }: ScreenProps<'AnimalForm'
   );
   const { draft, issues, bind } = form;
   // A field that can stop the save is never hidden.
-  const showsStanding =
-    !draft.isAncestorOnly || Boolean(issues.leftDate ?? issues.reproStatus ?? issues.bredDate);
+  const showsStanding = !draft.isAncestorOnly || STANDING_FIELDS.some((field) => issues[field]);
 
   return (
     <FormPage title={isNew ? t.list.addAnimal : t.form.editAnimal} form={form}>
@@ -36,6 +36,7 @@ export function AnimalFormScreen({ navigation, route }: ScreenProps<'AnimalForm'
         keyboard="code"
         {...bind('earTag')}
       />
+      <FormerTagsField form={form} />
       <TextField label={t.field.name} keyboard="name" {...bind('name')} />
       <ChoiceField
         isRequired

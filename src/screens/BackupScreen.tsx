@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { BackupProgress } from '@/components/data/BackupProgress';
 import { RestoreButton } from '@/components/data/RestoreButton';
 import { SafetyCopyCard } from '@/components/data/SafetyCopyCard';
-import { UndoImportButton } from '@/components/data/UndoImportButton';
+import { UndoImportButton } from '@/components/data/StoredUndo';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';

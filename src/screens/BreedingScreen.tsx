@@ -2,6 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { useCallback, useEffect, useRef, type ReactElement } from 'react';
 import { Keyboard, StyleSheet, View, type TextInput } from 'react-native';
 
+import { FlockChip } from '@/components/animal/FlockChip';
 import { ClockNotice } from '@/components/data/ClockNotice';
 import { PendingPage } from '@/components/form/PendingPage';
 import { Button, TextButton } from '@/components/ui/Button';
@@ -36,6 +37,9 @@ function PartChips({ list }: { list: BreedingList }): ReactElement {
             onPress={() => list.setPart(part)}
           />
         ))}
+      </ChipRow>
+      <ChipRow>
+        <FlockChip flock={list.flock} onChange={list.setFlock} />
       </ChipRow>
       {list.part === 'due' && list.longOverdue > 0 && (
         <TextButton
@@ -85,7 +89,7 @@ function WorkList({
       <SearchBar query={list.query} onChange={list.setQuery} inputRef={searchInput} />
       <VirtualList
         data={shown}
-        resetKey={`${part} ${list.query}`}
+        resetKey={`${part} ${list.flock} ${list.query}`}
         firstScreen={4}
         ListHeaderComponent={part && <PartChips list={list} />}
         renderItem={({ item, index }) => (

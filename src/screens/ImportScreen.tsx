@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { UndoImportButton } from '@/components/data/UndoImportButton';
+import { UndoImportButton } from '@/components/data/StoredUndo';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';

@@ -56,7 +56,12 @@ function MatingFields({
   return (
     <RecordFormPage title={title} animal={dam} form={form}>
       {!stored && <DamNotice dam={dam} />}
-      <Field isRequired label={t.mating.sire} issue={form.issues.sireId}>
+      <Field
+        isRequired
+        label={t.mating.sire}
+        issue={form.issues.sireId}
+        hint={start.hasLastUsedSire && draft.sireId === start.sireId ? t.form.lastUsedSire : undefined}
+      >
         <PickerBox
           label={t.mating.sire}
           icon="gender-male"

@@ -1,12 +1,17 @@
-import { useState, type ReactElement } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
 
+import { FlockChip } from '@/components/animal/FlockChip';
 import { PendingPage } from '@/components/form/PendingPage';
+import { GroupDialog } from '@/components/group/GroupDialog';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
+import { ChipRow } from '@/components/ui/Chip';
 import { Dialog } from '@/components/ui/Dialog';
 import { useBreedingBook, type PlannedBook } from '@/hooks/useBreedingBook';
 import { useLocale } from '@/hooks/useLocale';
 import { useSavedPlan } from '@/hooks/useMatingPlan';
+import type { Animal } from '@/models/types';
+import { planOfFlock } from '@/selectors/savedPlan';
 
 import { PlanPage } from './mating-plan/PlanPage';
 import { PlanResult } from './mating-plan/PlanResult';
@@ -16,7 +21,10 @@ function SavedPlan({ book, navigation }: ScreenProps<'SavedPlan'> & { book: Plan
   const { t } = useLocale();
   const saved = useSavedPlan(book, navigation.goBack);
   const [isClearing, setClearing] = useState(false);
-  const { plan, hasUnsavedChanges } = saved;
+  const [flock, setFlock] = useState<string | null>(null);
+  const [pen, setPen] = useState<{ sire: Animal; dams: Animal[] } | null>(null);
+  const { plan: whole, hasUnsavedChanges } = saved;
+  const plan = useMemo(() => whole && planOfFlock(whole, flock), [whole, flock]);
   const damIds = plan?.unplaced.map(({ dam }) => dam.id) ?? [];
 
   function clear(): void {
@@ -34,7 +42,18 @@ function SavedPlan({ book, navigation }: ScreenProps<'SavedPlan'> & { book: Plan
   return (
     <PlanPage edits={saved} footer={footer}>
       {plan && (
-        <PlanResult plan={plan} edits={saved} book={book} relinked={saved.relinked}>
+        <PlanResult
+          plan={plan}
+          edits={saved}
+          book={book}
+          relinked={saved.relinked}
+          notes={
+            <ChipRow>
+              <FlockChip flock={flock} onChange={setFlock} />
+            </ChipRow>
+          }
+          onStartPen={hasUnsavedChanges ? undefined : (sire, dams) => setPen({ sire, dams })}
+        >
           {!hasUnsavedChanges && (
             <>
               <Button label={t.plan.makeNew} onPress={() => navigation.navigate('NewPlan')} />
@@ -49,13 +68,22 @@ function SavedPlan({ book, navigation }: ScreenProps<'SavedPlan'> & { book: Plan
           )}
         </PlanResult>
       )}
-      {isClearing && plan && (
+      {pen && (
+        <GroupDialog
+          action="mate"
+          animals={pen.dams}
+          sireIds={[pen.sire.id]}
+          onClose={() => setPen(null)}
+          onSaved={() => setPen(null)}
+        />
+      )}
+      {isClearing && whole && (
         <Dialog
           title={t.plan.clear}
           onDismiss={() => setClearing(false)}
           actions={<Button variant="destructive" label={t.plan.clear} onPress={clear} />}
         >
-          <AppText>{t.plan.clearText(plan.pairs.length)}</AppText>
+          <AppText>{t.plan.clearText(whole.pairs.length)}</AppText>
         </Dialog>
       )}
     </PlanPage>

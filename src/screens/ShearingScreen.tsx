@@ -23,12 +23,12 @@ import { MatchedAnimal } from './shearing/MatchedAnimal';
 
 const LESSER_MEASURES = ['micron', 'stapleLengthMm'] as const;
 
-export function ShearingScreen({ navigation }: ScreenProps<'Shearing'>): ReactElement {
+export function ShearingScreen({ navigation, route }: ScreenProps<'Shearing'>): ReactElement {
   const { t, failure } = useLocale();
   const { fleeceUnit } = useSettings();
   const tagInput = useRef<TextInput>(null);
   const weightInput = useRef<TextInput>(null);
-  const shearing = useShearingDay();
+  const shearing = useShearingDay(route.params?.flock ?? null);
   const undo = useFleeceUndo();
   // After the next drawing, when a dialog that held the focus has gone.
   const entry = useFleeceEntry(shearing, undo, () => requestAnimationFrame(() => tagInput.current?.focus()));

@@ -3,12 +3,16 @@ import {
   daysUntilDue,
   isLongOverdue,
   placesOf,
+  WORK_PARTS,
   type WorkPart,
   type WorkPlace,
 } from '@/models/breeding/workPlaces';
 import { dayNumber } from '@/models/dates';
-import { sortByNumber } from '@/models/groups';
+import { inFlock } from '@/models/flocks';
+import { inParts, sortByNumber } from '@/models/groups';
 import type { HerdEntry } from '@/models/herd';
+import { recordOf } from '@/models/recordOf';
+import type { Steps } from '@/models/steps';
 
 import { femalesOnFarm, historyOf, type BreedingBook } from './damHistories';
 
@@ -20,10 +24,10 @@ export interface WorkItem extends HerdEntry {
 /** The long overdue are part of Due, but would keep today's births out of sight. */
 export type BreedingWork = Record<WorkPart | 'longOverdue', WorkItem[]>;
 
-export function breedingWork(book: BreedingBook): BreedingWork {
+export function breedingWork(book: BreedingBook, flock: string | null = null): BreedingWork {
   const today = dayNumber(book.today);
   const work: BreedingWork = { toMate: [], toCheck: [], due: [], longOverdue: [] };
-  femalesOnFarm(book.herd).forEach(({ animal, order, searchText }) => {
+  inFlock(femalesOnFarm(book.herd), flock).forEach(({ animal, order, searchText }) => {
     const history = historyOf(animal, book);
     placesOf(history).forEach((place) => {
       const isFolded = place.span && isLongOverdue(place.span, today);
@@ -38,4 +42,16 @@ export function breedingWork(book: BreedingBook): BreedingWork {
     due: sortByNumber(work.due, nearness),
     longOverdue: sortByNumber(work.longOverdue, nearness),
   };
+}
+
+const DAMS_PER_STEP = 25;
+
+/** How many rows each part has. */
+export function* countWork(book: BreedingBook, flock: string | null): Steps<Record<WorkPart, number>> {
+  const counts = recordOf(WORK_PARTS, () => 0);
+  for (const dams of inParts(inFlock(femalesOnFarm(book.herd), flock), DAMS_PER_STEP)) {
+    yield 0;
+    for (const { animal } of dams) for (const { part } of placesOf(historyOf(animal, book))) counts[part]++;
+  }
+  return counts;
 }

@@ -1,8 +1,9 @@
+import { isOnFarm } from '@/models/animalRules';
 import { likelyDayOf } from '@/models/birthDates';
 import { categoryOn } from '@/models/category';
 import type { Breed, Category, ReproStatus, Sex, Status } from '@/models/enums';
 import { sortByNumber } from '@/models/groups';
-import type { HerdEntry } from '@/models/herd';
+import { Herd, type HerdEntry } from '@/models/herd';
 import type { Animal, ByAnimal, CalendarDay, FiberRecord } from '@/models/types';
 
 import { reproStateOf, type BreedingBook } from './damHistories';
@@ -15,6 +16,7 @@ export interface Filters {
   category: Category | null;
   reproStatus: ReproStatus | null;
   fiberColor: string | null;
+  flock: string | null;
 }
 
 export const NO_FILTERS: Filters = {
@@ -24,13 +26,21 @@ export const NO_FILTERS: Filters = {
   category: null,
   reproStatus: null,
   fiberColor: null,
+  flock: null,
 };
+
+const ONLY_ACTIVE: Filters = { ...NO_FILTERS, status: 'Active' };
+
+/** The list opens on the animals that are there to work with. */
+export function openingFilters({ animals }: Herd): Filters {
+  return animals.length === 0 || animals.some(isOnFarm) ? ONLY_ACTIVE : NO_FILTERS;
+}
 
 export function activeFilters(filters: Filters): (keyof Filters)[] {
   return (Object.keys(filters) as (keyof Filters)[]).filter((key) => filters[key] !== null);
 }
 
-function valueOf(animal: Animal, key: keyof Filters, book: BreedingBook): string {
+function valueOf(animal: Animal, key: keyof Filters, book: BreedingBook): string | null {
   if (key === 'reproStatus') return reproStateOf(animal, book).reproStatus;
   return key === 'category' ? categoryOn(animal, book.today) : animal[key];
 }

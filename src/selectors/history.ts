@@ -1,5 +1,5 @@
 import { compareText } from '@/models/text';
-import type { Animal, ByAnimal, CalendarDay, ConditionEntry, FiberRecord } from '@/models/types';
+import type { Animal, ByAnimal, CalendarDay, FiberRecord } from '@/models/types';
 
 /**
  * Of two records from one day, the one saved later comes first. Those dated after today come last: a wrong
@@ -17,10 +17,10 @@ function newestFirst<Item>(
   return [...sorted.slice(future.length), ...future];
 }
 
-export function conditionNewestFirst(
-  entries: readonly ConditionEntry[],
+export function datedNewestFirst<Item extends { date: CalendarDay }>(
+  entries: readonly Item[],
   today: CalendarDay,
-): ConditionEntry[] {
+): Item[] {
   return newestFirst(entries, (entry) => entry.date, today);
 }
 

@@ -3,6 +3,7 @@ import { planGroups, type PlanGroup } from '@/models/breeding/planGroups';
 import { isMatedThisSeason } from '@/models/breeding/workPlaces';
 import { BREEDS, type Breed, type Sex } from '@/models/enums';
 import { isHerdsire, unfitnessOf } from '@/models/fitness';
+import { flocksAmong, inFlock } from '@/models/flocks';
 import type { Herd, HerdEntry } from '@/models/herd';
 import { parseDecimal } from '@/models/numbers';
 import type { Animal, CalendarDay } from '@/models/types';
@@ -13,6 +14,8 @@ import { historyOf, type BreedingBook } from './damHistories';
 export interface PlanChoices {
   breed: Breed | null;
   color: string | null;
+  /** Of the dams. */
+  flock: string | null;
   mixesColors: boolean;
   /** Dams and sires ticked or unticked by hand. */
   ticked: ReadonlyMap<string, boolean>;
@@ -27,6 +30,7 @@ export function startingChoices(herd: Herd, damIds?: readonly string[]): PlanCho
   return {
     breed: null,
     color: null,
+    flock: null,
     mixesColors: false,
     ticked: new Map(others.map(({ id }) => [id, false])),
     limits: new Map(),
@@ -36,6 +40,7 @@ export function startingChoices(herd: Herd, damIds?: readonly string[]): PlanCho
 export interface PlanCandidates {
   /** Of all fit dams, for narrowing. */
   colors: string[];
+  flocks: string[];
   /** Those that can be ticked. */
   dams: HerdEntry[];
   males: HerdEntry[];
@@ -64,13 +69,13 @@ export function fitToBreed(herd: Herd, today: CalendarDay): HerdEntry[] {
  */
 export function planCandidates(
   fit: readonly HerdEntry[],
-  { breed, color, mixesColors, ticked, limits }: PlanChoices,
+  { breed, color, flock, mixesColors, ticked, limits }: PlanChoices,
   book: BreedingBook,
 ): PlanCandidates {
   const ofSex = (sex: Sex) =>
     fit.filter(({ animal }) => animal.sex === sex && (!breed || animal.breed === breed));
   const females = ofSex('F');
-  const dams = females.filter(({ animal }) => color === null || animal.fiberColor === color);
+  const dams = inFlock(females, flock).filter(({ animal }) => color === null || animal.fiberColor === color);
   const mated = new Set(
     dams.filter(({ animal }) => !ticked.has(animal.id) && isMatedThisSeason(historyOf(animal, book))),
   );
@@ -94,5 +99,16 @@ export function planCandidates(
     })),
   );
   const colors = [...new Set(females.map(({ animal }) => animal.fiberColor))].filter(Boolean);
-  return { colors, dams, males, chosenDams, matedCount: mated.size, tickedMales, chosenSires, groups };
+  const flocks = flocksAmong(fit.flatMap(({ animal }) => (animal.sex === 'F' ? animal : [])));
+  return {
+    colors,
+    flocks,
+    dams,
+    males,
+    chosenDams,
+    matedCount: mated.size,
+    tickedMales,
+    chosenSires,
+    groups,
+  };
 }

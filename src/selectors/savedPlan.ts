@@ -56,3 +56,8 @@ export function* reviewPlan(herd: Herd, dams: readonly PlannedDam[], today: Cale
   }
   return plan;
 }
+
+export function planOfFlock(plan: MatingPlan, flock: string | null): MatingPlan {
+  const isIn = ({ dam }: { dam: Animal }) => dam.flock === flock;
+  return flock === null ? plan : { pairs: plan.pairs.filter(isIn), unplaced: plan.unplaced.filter(isIn) };
+}

@@ -16,13 +16,13 @@ export function search<Entry extends HerdEntry>(entries: readonly Entry[], query
   return whole.length > 0 ? [...whole, ...found.filter((entry) => !whole.includes(entry))] : found;
 }
 
-/** Those whose tag is what was typed, hyphens and accents aside. The one spelled exactly so comes first. */
+/** Those whose tag is or was what was typed, hyphens and accents aside. The one spelled exactly so comes first. */
 function withWholeTag<Entry extends HerdEntry>(entries: readonly Entry[], query: string): Entry[] {
   const [typed] = tidy(query).split(' – ');
   const start = `${searchKey(typed).replace(/\s/g, '')} `;
   const isExact = ({ animal }: Entry) => Number(tagKey(animal.earTag) === tagKey(typed));
   return entries
-    .filter((entry) => entry.searchText.startsWith(start))
+    .filter((entry) => entry.searchText.startsWith(start) || entry.searchText.includes(`\n${start}`))
     .sort((a, b) => isExact(b) - isExact(a));
 }
 
@@ -43,7 +43,7 @@ const partsOf = (text: string) =>
 function withOtherZeros(entries: readonly HerdEntry[], typed: string): HerdEntry[] {
   if (!/\d/.test(typed)) return [];
   const tag = new RegExp(
-    `^${partsOf(typed)
+    `(^|\n)${partsOf(typed)
       .map((part) => part.replace(/^\d/, '0*$&'))
       .join('')} `,
   );

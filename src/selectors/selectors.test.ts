@@ -6,7 +6,7 @@ import { Herd } from '@/models/herd';
 import { finish } from '@/models/steps';
 
 import { ancestorTree } from './ancestorTree';
-import { conditionNewestFirst } from './history';
+import { datedNewestFirst } from './history';
 import { search } from './search';
 import { rankSires } from './sireRanking';
 
@@ -81,5 +81,5 @@ test('a tree has the asked depth, sire above dam, with repeated ancestors marked
 
 test('the latest score is by date, then by when it was saved', () => {
   const conditionEntries = ['2025-02-01', '2025-02-01', '2025-01-01'].map((date, score) => ({ date, score }));
-  expect(conditionNewestFirst(conditionEntries, TODAY).map(({ score }) => score)).toEqual([1, 0, 2]);
+  expect(datedNewestFirst(conditionEntries, TODAY).map(({ score }) => score)).toEqual([1, 0, 2]);
 });

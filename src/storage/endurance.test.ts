@@ -18,21 +18,24 @@ import { flawsOf } from './backup/flaws';
 import { HISTORY_NAMES, linksOf } from './format/collections';
 
 const IS_LONG_RUN = import.meta.env.MODE === 'long';
-const KILLS = IS_LONG_RUN ? 200 : 24;
+const KILLS = IS_LONG_RUN ? 200 : 26;
 const ACTIONS = IS_LONG_RUN ? 10_000 : 1000;
 
-/** Animals, condition entries, fiber records and farm name before each of the killed process's actions. */
+/** Animals, condition entries, fiber records, farm name, animals sold and treatments before each of the killed process's actions. */
 const STATES = [
-  '0 0 0 null',
-  '1 1 0 null',
-  '1001 1 0 null',
-  '1026 40 50 null',
-  '1001 1 0 null',
-  '1001 1 0 Fundo',
-  '1026 40 50 null',
-  '1001 1 0 Fundo',
-  '2001 1 0 Fundo',
-  '1001 1 0 Fundo',
+  '0 0 0 null 0 0',
+  '1 1 0 null 0 0',
+  '1001 1 0 null 0 0',
+  '1026 40 50 null 0 0',
+  '1001 1 0 null 0 0',
+  '1001 1 0 Fundo 0 0',
+  '1026 40 50 null 0 0',
+  '1001 1 0 Fundo 0 0',
+  '2001 1 0 Fundo 0 0',
+  '1001 1 0 Fundo 0 0',
+  '1001 1 0 Fundo 0 500',
+  '1001 1 0 Fundo 500 500',
+  '1001 1 0 Fundo 0 500',
 ];
 
 test(`killed ${KILLS} times, each action is whole or absent and every finished one is there`, async () => {
@@ -48,9 +51,9 @@ test(`killed ${KILLS} times, each action is whole or absent and every finished o
   for (const [run, microseconds] of fc.sample(fc.noBias(fc.nat(6000)), KILLS).entries()) {
     const root = freshFolder();
     const child = spawn(process.execPath, [outfile, root], { stdio: ['ignore', 'pipe', 'inherit'] });
-    // Imports, restores and undos take longest, so their kills are spread wider.
+    // Imports, restores, changes to many and undos take longest, so their kills are spread wider.
     const target = run % STATES.length;
-    const delay = (microseconds / 1000) * ([1, 5, 6, 7, 8].includes(target) ? 15 : 1);
+    const delay = (microseconds / 1000) * ([1, 5, 6, 7, 8, 9, 10, 11].includes(target) ? 15 : 1);
     let output = '';
     child.stdout.on('data', (chunk) => {
       output += chunk;
@@ -64,9 +67,10 @@ test(`killed ${KILLS} times, each action is whole or absent and every finished o
     interrupted.add(begun);
     const { book, device } = await launch(root);
     const { herd, settings } = book.state;
+    const sold = herd.animals.filter(({ status, isDemo }) => status === 'Sold' && !isDemo).length;
     const counts = storedCounts(device).slice(0, 3);
     expect([STATES[begun], STATES[(begun + 1) % STATES.length]]).toContain(
-      `${counts.join(' ')} ${settings.farmName}`,
+      `${counts.join(' ')} ${settings.farmName} ${sold} ${storedCounts(device).at(-1)}`,
     );
     expect(settings.demoLoaded).toBe(herd.hasDemo);
     expect(device.sql.raw.pragma('integrity_check', { simple: true })).toBe('ok');
@@ -112,6 +116,7 @@ test(`${ACTIONS} random actions keep the herd sound and its coefficients fresh`,
     }
   }
   const expected = [
+    'group done',
     'mate done',
     'check done',
     'correct done',

@@ -3,7 +3,16 @@ import { join } from 'node:path';
 
 import { beforeAll, expect, test } from 'vitest';
 
-import { add, aFiberRecord, aMating, csvOf, importText, planOf, setPreferences } from '@test/bookActions';
+import {
+  add,
+  aFiberRecord,
+  aMating,
+  csvOf,
+  importText,
+  ordering,
+  planOf,
+  setPreferences,
+} from '@test/bookActions';
 import { bytesIn, filesIn, freshFolder, launch } from '@test/folderDevice';
 
 import { DEFAULT_SETTINGS } from '@/models/settings';
@@ -25,6 +34,9 @@ const MARKERS = [
   'ZQSCORE',
   'ZQMATING',
   'ZQPLAN',
+  'ZQFLOCK',
+  'ZQDOSE',
+  'ZQBUYER',
   'ZQFARM',
   'ZQCOLOR',
   'ZQFILE',
@@ -71,6 +83,10 @@ beforeAll(async () => {
   await book.run(async () =>
     done({ matings: { save: [aMating('ZQMATING', 'ZQTAG', null)] }, plannedSires: { save: [plan] } }),
   );
+  const some = book.state.herd.animals.slice(0, 5).map(({ id }) => id);
+  await book.run(ordering(some, 'move', { flock: 'ZQFLOCK' }));
+  await book.run(ordering(some, 'treat', { product: 'ZQDOSE' }));
+  await book.run(ordering(some, 'sell', { buyer: 'ZQBUYER' }));
   await setPreferences(book, { farmName: 'ZQFARM', currency: 'BOB', fiberColors: ['ZQCOLOR'] });
   await book.run(loadDemo);
   writeFileSync(join(device.files.path, 'sheet.pdf'), 'ZQFILE');

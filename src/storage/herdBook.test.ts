@@ -102,7 +102,7 @@ test('a double tap saves once', async () => {
   await twice(() => book.run(importRows(plan, 'import')));
   await twice(() => add(book, 'A', {}, 3));
   await twice(() => book.run(saveFiberRecord(aFiberRecord('f', 'A'))));
-  expect(storedCounts(device)).toEqual([4, 1, 1, 0, 0]);
+  expect(storedCounts(device)).toEqual([4, 1, 1, 0, 0, 0]);
   await twice(() => book.run(loadDemo));
   expect(storedRecords(device).animals).toHaveLength(29);
 });

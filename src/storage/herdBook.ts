@@ -160,6 +160,9 @@ export class HerdBook {
       createId: this.device.createId,
       readSafetyCopy: this.device.safetyCopies.read,
       readStoredUndo: () => readUndoRow(this.repository),
+      readProducts: () => this.repository.treatments.listValues('product'),
+      readTreatmentsOn: async (day) =>
+        readRows('treatments', await this.repository.treatments.listBetween('date', day, day)).records,
       find: async (name, ids) =>
         name === 'animals'
           ? ids.flatMap((id) => this.state.herd.get(id) ?? [])

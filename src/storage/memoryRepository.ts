@@ -23,6 +23,13 @@ export function createMemoryRepository(): Repository {
       listBetween: async (field, first, last) =>
         rows().filter((row) => (link(row, field) ?? '') >= first && link(row, field)! <= last),
       listOwnerless: async () => rows().filter((row) => link(row, fields[0]) === null),
+      listValues: async (field) => [
+        ...new Set(
+          rows()
+            .reverse()
+            .flatMap((row) => link(row, field) ?? []),
+        ),
+      ],
       get: async (ids) => ids.flatMap((id) => tables[name].get(id) ?? []),
       count: async () => tables[name].size,
       save: async (saved) => saved.forEach((row) => tables[name].set(row.id, row)),

@@ -14,6 +14,8 @@ export interface Table {
   listBetween(field: string, first: CalendarDay, last: CalendarDay): Promise<Row[]>;
   /** The rows that name no owner, which only damage causes. */
   listOwnerless(): Promise<Row[]>;
+  /** The distinct texts in that field, the last saved first. */
+  listValues(field: string): Promise<string[]>;
   /** Those of these rows that exist. */
   get(ids: readonly string[]): Promise<Row[]>;
   count(): Promise<number>;

@@ -48,6 +48,11 @@ function createTable(db: SqlDatabase, name: TableName): Table {
         : db.getAllAsync<Row>(`SELECT id, json FROM ${table} ORDER BY rowid`, []),
     listBetween: (field, first, last) => selectWhere(`${linkSql(field)} BETWEEN ? AND ?`, [first, last]),
     listOwnerless: () => selectWhere(`${links[0]} IS NULL`, []),
+    async listValues(field) {
+      const sql = `SELECT ${linkSql(field)} AS value FROM ${table} GROUP BY 1 ORDER BY max(rowid) DESC`;
+      const rows = await db.getAllAsync<{ value: unknown }>(sql, []);
+      return rows.flatMap(({ value }) => (typeof value === 'string' ? value : []));
+    },
     get: async (ids) =>
       ids.length > 0 ? selectWhere('id IN (SELECT value FROM json_each(?))', [JSON.stringify(ids)]) : [],
     count: () => selectNumber(db, `SELECT count(*) FROM ${table}`),

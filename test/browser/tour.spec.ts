@@ -108,7 +108,7 @@ for (const [tag, width, textScale] of [
       await app.tapInDialog(t.demo.load);
       await expect(app.text(t.demo.loaded)).toBeVisible();
       await expect(app.text(t.demo.loaded)).toBeHidden();
-      await see('list', t.list.count(25, 25));
+      await see('list', t.list.count(21, 25));
       await app.chip(t.status.Culled).click();
       await app.chip('Suri').click();
       await see('no-match', t.list.noMatch);
@@ -118,9 +118,42 @@ for (const [tag, width, textScale] of [
       await app.radio(t.list.sort.coarsest).click();
       await see('filters', t.list.sortBy);
       await app.radio(t.category['Adult Female']).click();
-      await app.tapInDialog(t.list.show(11));
+      await app.tapInDialog(t.list.show(9));
       await see('list-sorted', t.list.sort.coarsest);
       await app.tap(t.list.clearFilters);
+
+      await page.getByRole('searchbox').fill('yana');
+      await see('list-hidden', t.list.hidden(1));
+      await app.tap(t.list.clearText);
+      await app.tap(t.field.flock);
+      await see('flocks', 'Tuis');
+      await app.tapInDialog('Madres');
+      await app.tap(t.group.select);
+      await app.tap(t.group.selectAll);
+      await see('select', t.group.selected(12));
+      await app.tap(t.group.chooseAction);
+      await see('select-actions', t.group.printList);
+      writeFileSync(
+        `${folder}/list.pdf`,
+        (await app.printed(page.getByRole('menuitem', { name: t.group.printList }))).pdf,
+      );
+      for (const action of ['mate', 'pregnant', 'move', 'die', 'treat']) {
+        await app.tap(t.group.chooseAction);
+        await page.getByRole('menuitem', { name: t.group.action[action] }).click();
+        if (action === 'mate') {
+          await app.tapRow('Tupaq');
+          await see('group-kin', new RegExp(t.group.doubt.closeKin));
+          await app.radio(t.group.days(60)).click();
+        }
+        await see(`group-${action}`, t.group.animals(12));
+        if (action !== 'treat') await app.tapInDialog(t.action.cancel);
+      }
+      await app.field(t.field.product).fill('Ivermectina');
+      await app.tapInDialog(t.group.saveFor(12));
+      await app.tap(t.list.clearFilters);
+      await app.menu(t.undo.change(t.group.action.treat, 12));
+      await see('group-undo', t.undo.removes);
+      await app.tapInDialog(t.action.cancel);
 
       await app.menu(t.shearing.title);
       await app.field(t.field.earTag).fill('demo-1');
@@ -248,6 +281,11 @@ for (const [tag, width, textScale] of [
       await see('detail-family', t.detail.offspring);
       await scrollTo(app.text(t.history.fiber));
       await see('detail-history', t.history.fiber);
+      await scrollTo(app.text(t.history.treatments));
+      await see('detail-treatments', 'Ivermectina');
+      await app.tapRow('Ivermectina');
+      await see('treatment-form', t.history.editTreatment);
+      await app.tap(t.action.cancel);
       await app.tap(t.action.delete);
       await see('delete-blocked', t.detail.blockedTitle);
       await app.tapInDialog(t.action.close);
@@ -274,6 +312,9 @@ for (const [tag, width, textScale] of [
 
       await app.tap(t.action.edit);
       await see('form', t.form.editAnimal);
+      await app.field(t.field.earTag).fill('DEMO-99');
+      await scrollTo(app.text(t.field.flock));
+      await see('form-flock', t.form.arrivalHint);
       await app.chip(t.form.dayUnknown).click();
       await scrollTo(app.text(t.form.birthYear));
       await see('form-approximate', t.form.birthMonth);
@@ -295,10 +336,15 @@ for (const [tag, width, textScale] of [
       await app.open('Kuntur');
       await app.tap(t.action.delete);
       await app.tap(t.detail.markAs(t.status.Sold));
+      await app.field(t.field.buyer).fill('Feria de Sicuani');
+      await see('sell-one', `${t.field.salePrice} (PEN)`);
+      await app.tapInDialog(t.action.save);
+      await page.waitForTimeout(TOAST_FADE_MS);
+      await see('detail-sold', `${t.field.buyer}: Feria de Sicuani`);
       await page.clock.setSystemTime(Date.now() + 8 * 24 * 3600 * 1000);
       await app.tap(t.detail.toList);
       await app.tap(t.list.clearText);
-      await see('reminder', t.backup.later);
+      await see('reminder', t.backup.save);
       await app.menu(t.mating.listTitle);
       await app.tap(t.plan.title);
       await see('plan-stale', t.plan.placed(2, 3));

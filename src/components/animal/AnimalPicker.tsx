@@ -6,6 +6,7 @@ import type { HerdEntry } from '@/models/herd';
 
 import { AnimalRow } from './AnimalRow';
 import { SearchableList } from './SearchableList';
+import type { IconName } from '../ui/Icon';
 
 interface Props {
   title: string;
@@ -14,7 +15,7 @@ interface Props {
   onPick(animalId: string): void;
   onClose(): void;
   /** For an animal that is not listed. It gets what was searched for. */
-  addition?: { label: string; onPress(query: string): void };
+  addition?: { label: string; icon?: IconName; onPress(query: string): void };
 }
 
 /** A searchable list over the whole screen, shown while it is rendered. */
@@ -31,7 +32,11 @@ export function AnimalPicker({ title, entries, emptyText, onPick, onClose, addit
       onClose={onClose}
       footer={
         addition && (
-          <Button icon="plus" label={addition.label} onPress={() => addition.onPress(query.current.trim())} />
+          <Button
+            icon={addition.icon}
+            label={addition.label}
+            onPress={() => addition.onPress(query.current.trim())}
+          />
         )
       }
     >

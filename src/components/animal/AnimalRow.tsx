@@ -10,22 +10,40 @@ import { faintShadow, palette, radius, space } from '@/theme';
 import { AnimalStatusBadge } from './AnimalStatusBadge';
 import { SexAvatar } from './SexAvatar';
 import { AppText } from '../ui/AppText';
+import { Icon } from '../ui/Icon';
 import { Tappable } from '../ui/Tappable';
 import { WrapRow } from '../ui/WrapRow';
 
 interface Props {
   animal: Animal;
   onPress(animalId: string): void;
+  onLongPress?(animalId: string): void;
+  /** Makes the row a box to tick. */
+  isTicked?: boolean;
   /** Follows the breed and the age. */
   details?: string;
   /** Shown in place of the status. */
   marks?: ReactNode;
 }
 
-export const AnimalRow = memo(function AnimalRow({ animal, onPress, details, marks }: Props): ReactElement {
+export const AnimalRow = memo(function AnimalRow({
+  animal,
+  onPress,
+  onLongPress,
+  isTicked,
+  details,
+  marks,
+}: Props): ReactElement {
   const age = useLocale().ageOf(animal, currentDay());
   return (
-    <Tappable testID="animal-row" onPress={() => onPress(animal.id)} style={styles.row}>
+    <Tappable
+      testID="animal-row"
+      role={isTicked === undefined ? 'button' : 'checkbox'}
+      aria-checked={isTicked}
+      onPress={() => onPress(animal.id)}
+      onLongPress={onLongPress && (() => onLongPress(animal.id))}
+      style={[styles.row, isTicked && styles.ticked]}
+    >
       <SexAvatar sex={animal.sex} />
       <View style={styles.text}>
         <AppText variant="title">{animalLabel(animal)}</AppText>
@@ -35,6 +53,9 @@ export const AnimalRow = memo(function AnimalRow({ animal, onPress, details, mar
         </WrapRow>
         {marks && <WrapRow>{marks}</WrapRow>}
       </View>
+      {isTicked !== undefined && (
+        <Icon name={isTicked ? 'checkbox-marked' : 'checkbox-blank-outline'} color={palette.action} />
+      )}
     </Tappable>
   );
 });
@@ -50,5 +71,6 @@ const styles = StyleSheet.create({
     backgroundColor: palette.card,
     ...faintShadow,
   },
+  ticked: { backgroundColor: palette.selected },
   text: { flex: 1, gap: space.xs },
 });

@@ -27,7 +27,7 @@ export function ParentPicker({ entries, onPick, onClose, ...target }: Props): Re
       emptyText={form.noCandidates[target.role]}
       onPick={onPick}
       onClose={onClose}
-      addition={{ label: form.addAncestor, onPress: setSearchedFor }}
+      addition={{ label: form.addAncestor, icon: 'plus', onPress: setSearchedFor }}
     />
   );
 }

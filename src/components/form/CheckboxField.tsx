@@ -9,18 +9,20 @@ import { Tappable } from '../ui/Tappable';
 
 interface Props {
   label: string;
+  /** It must contain the label. */
+  spokenLabel?: string;
   hint?: string;
   value: boolean;
   onChange(isChecked: boolean): void;
 }
 
-export function CheckboxField({ label, hint, value, onChange }: Props): ReactElement {
+export function CheckboxField({ label, spokenLabel = label, hint, value, onChange }: Props): ReactElement {
   return (
     <View>
       <Tappable
         role="checkbox"
         aria-checked={value}
-        aria-label={label}
+        aria-label={spokenLabel}
         onPress={() => onChange(!value)}
         style={styles.row}
       >

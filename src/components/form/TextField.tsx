@@ -9,12 +9,13 @@ import { Field, type FieldProps } from './Field';
 const KEYBOARDS = {
   code: { autoCapitalize: 'characters', autoCorrect: false },
   name: { autoCapitalize: 'words', autoCorrect: false },
+  phrase: { autoCapitalize: 'sentences', autoCorrect: false },
   number: { inputMode: 'decimal' },
   digits: { inputMode: 'numeric' },
   prose: { multiline: true },
 } as const;
 
-interface Props extends FieldProps {
+interface Typing {
   value: string;
   onChange(text: string): void;
   /** The keyboard stays up afterwards. */
@@ -23,28 +24,46 @@ interface Props extends FieldProps {
   keyboard: keyof typeof KEYBOARDS;
 }
 
-export function TextField({ value, onChange, onSubmit, inputRef, keyboard, ...field }: Props): ReactElement {
+/** The box alone, for a field that holds more than it. */
+export function TextBox({
+  label,
+  placeholder,
+  hasIssue,
+  value,
+  onChange,
+  onSubmit,
+  inputRef,
+  keyboard,
+}: Typing & { label: string; placeholder?: string; hasIssue: boolean }): ReactElement {
   return (
-    <Field {...field}>
-      <TextInput
-        mode="outlined"
-        aria-label={field.label}
-        value={value}
-        onChangeText={onChange}
-        ref={inputRef}
-        onSubmitEditing={onSubmit}
-        // The number pads of iOS have no Enter key, and get one above them only if its type is named.
-        returnKeyType={onSubmit && 'next'}
-        // Not submitBehavior, which the web build ignores.
-        blurOnSubmit={onSubmit && false}
-        error={Boolean(field.issue)}
-        autoComplete="off"
-        importantForAutofill="no"
-        style={styles.input}
-        contentStyle={keyboard === 'prose' && styles.prose}
-        outlineStyle={styles.outline}
-        {...KEYBOARDS[keyboard]}
-      />
+    <TextInput
+      mode="outlined"
+      aria-label={label}
+      placeholder={placeholder}
+      placeholderTextColor={palette.secondaryText}
+      value={value}
+      onChangeText={onChange}
+      ref={inputRef}
+      onSubmitEditing={onSubmit}
+      // The number pads of iOS have no Enter key, and get one above them only if its type is named.
+      returnKeyType={onSubmit && 'next'}
+      // Not submitBehavior, which the web build ignores.
+      blurOnSubmit={onSubmit && false}
+      error={hasIssue}
+      autoComplete="off"
+      importantForAutofill="no"
+      style={styles.input}
+      contentStyle={keyboard === 'prose' && styles.prose}
+      outlineStyle={styles.outline}
+      {...KEYBOARDS[keyboard]}
+    />
+  );
+}
+
+export function TextField(props: FieldProps & Typing): ReactElement {
+  return (
+    <Field {...props}>
+      <TextBox {...props} hasIssue={Boolean(props.issue)} />
     </Field>
   );
 }

@@ -4,7 +4,7 @@ import { StyleSheet, View, type ViewProps } from 'react-native';
 import { palette, radius, size, space } from '@/theme';
 
 import { AppText } from './AppText';
-import { Icon } from './Icon';
+import { Icon, type IconName } from './Icon';
 import { Tappable } from './Tappable';
 
 interface ChipProps {
@@ -12,12 +12,21 @@ interface ChipProps {
   onPress(): void;
   role: 'radio' | 'checkbox' | 'button';
   isSelected?: boolean;
+  /** After the label. */
+  icon?: IconName;
   /** Makes it a chip that removes itself, under this spoken name. */
   removeLabel?: string;
 }
 
 /** Paper's Chip is too low for a thumb, and can't be announced as checked. */
-export function Chip({ label, onPress, role, isSelected, removeLabel }: ChipProps): ReactElement {
+export function Chip({
+  label,
+  onPress,
+  role,
+  isSelected,
+  removeLabel,
+  icon = removeLabel ? 'close' : undefined,
+}: ChipProps): ReactElement {
   const color = isSelected ? palette.onSelected : palette.text;
   return (
     <Tappable
@@ -32,7 +41,7 @@ export function Chip({ label, onPress, role, isSelected, removeLabel }: ChipProp
         <AppText variant="label" color={color}>
           {label}
         </AppText>
-        {removeLabel && <Icon name="close" size={size.tick} />}
+        {icon && <Icon name={icon} size={size.tick} />}
       </View>
     </Tappable>
   );

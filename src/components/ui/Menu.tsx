@@ -1,5 +1,5 @@
-import { useCallback, useEffect, useState, type ReactElement } from 'react';
-import { BackHandler, Platform, StyleSheet, View, type GestureResponderEvent } from 'react-native';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
 import { Menu as PaperMenu } from 'react-native-paper';
 
 import { useLocale } from '@/hooks/useLocale';
@@ -11,6 +11,7 @@ import { Icon, type IconName } from './Icon';
 import { useCoverScreen } from './OverlayHost';
 import { acceptPress } from './presses';
 import { Tappable } from './Tappable';
+import { useAndroidBack } from './useAndroidBack';
 
 export interface MenuItem {
   icon: IconName;
@@ -26,7 +27,7 @@ interface Props {
 /** A three-dot button, named by `label`, that opens a list of actions. */
 export function Menu({ label, items }: Props): ReactElement {
   const [isOpen, setOpen] = useState(false);
-  const close = useCallback(() => setOpen(false), []);
+  const close = () => setOpen(false);
 
   return (
     <View>
@@ -36,19 +37,22 @@ export function Menu({ label, items }: Props): ReactElement {
   );
 }
 
+/** Not Paper's Menu.Item, which cuts its title to one line. */
+export function MenuRow({ icon, label, onPress }: MenuItem): ReactElement {
+  return (
+    <Tappable role="menuitem" aria-label={label} onPress={onPress} style={styles.item}>
+      <Icon name={icon} color={palette.action} />
+      <AppText>{label}</AppText>
+    </Tappable>
+  );
+}
+
 /** Mounted only while open: Paper's closing animation also runs on mount, and shuts a menu opened during it. */
 function OpenMenu({ items, onClose }: { items: readonly MenuItem[]; onClose(): void }): ReactElement {
   const { t } = useLocale();
   useCoverScreen();
   // Paper closes on Back but lets the event go on, which would also leave the screen or the app.
-  useEffect(() => {
-    if (Platform.OS !== 'android') return;
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      onClose();
-      return true;
-    });
-    return () => subscription.remove();
-  }, [onClose]);
+  useAndroidBack(true, onClose);
 
   function choose(item: MenuItem): void {
     onClose();
@@ -66,18 +70,8 @@ function OpenMenu({ items, onClose }: { items: readonly MenuItem[]; onClose(): v
         contentStyle={styles.sheet}
       >
         <View role="menu">
-          {/* Not Paper's Menu.Item, which cuts its title to one line. */}
           {items.map((item) => (
-            <Tappable
-              key={item.label}
-              role="menuitem"
-              aria-label={item.label}
-              onPress={() => choose(item)}
-              style={styles.item}
-            >
-              <Icon name={item.icon} color={palette.action} />
-              <AppText>{item.label}</AppText>
-            </Tappable>
+            <MenuRow key={item.label} {...item} onPress={() => choose(item)} />
           ))}
         </View>
       </PaperMenu>

@@ -11,6 +11,8 @@ import { RevealingScrollView } from './RevealingScrollView';
 
 interface PageProps {
   title: string;
+  /** Read out when it changes. */
+  subtitle?: string;
   onBack?(): void;
   headerRight?: ReactNode;
   /** Stays in view under the content, and above the keyboard. */
@@ -19,7 +21,7 @@ interface PageProps {
 }
 
 /** The frame of every screen: clear of the system bars, and of the keyboard, which Android draws over the app. */
-export function Page({ title, onBack, headerRight, footer, children }: PageProps): ReactElement {
+export function Page({ title, subtitle, onBack, headerRight, footer, children }: PageProps): ReactElement {
   const { t } = useLocale();
   const { top, right, bottom, left } = useSafeAreaInsets();
   return (
@@ -32,14 +34,16 @@ export function Page({ title, onBack, headerRight, footer, children }: PageProps
       <KeyboardAvoidingView behavior="padding" style={styles.column}>
         <View style={styles.header}>
           {onBack && <IconButton icon="arrow-left" label={t.action.back} onPress={onBack} />}
-          <AppText
-            variant="heading"
-            role="heading"
-            maxFontSizeMultiplier={1.3}
-            style={[styles.title, !onBack && styles.firstTitle]}
-          >
-            {title}
-          </AppText>
+          <View style={[styles.title, !onBack && styles.firstTitle]}>
+            <AppText variant="heading" role="heading" maxFontSizeMultiplier={1.3}>
+              {title}
+            </AppText>
+            {subtitle && (
+              <AppText variant="label" color={palette.secondaryText} aria-live="polite">
+                {subtitle}
+              </AppText>
+            )}
+          </View>
           {headerRight}
         </View>
         <View style={styles.content}>{children}</View>

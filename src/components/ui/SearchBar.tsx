@@ -1,4 +1,4 @@
-import type { ReactElement, Ref } from 'react';
+import type { ReactElement, ReactNode, Ref } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
 
 import { useLocale } from '@/hooks/useLocale';
@@ -12,8 +12,11 @@ export function SearchBar({
   query,
   onChange,
   inputRef,
+  children,
 }: {
   inputRef?: Ref<TextInput>;
+  /** A control at the end of the box. */
+  children?: ReactNode;
   query: string;
   onChange(query: string): void;
 }): ReactElement {
@@ -36,6 +39,7 @@ export function SearchBar({
         style={styles.input}
       />
       {query !== '' && <IconButton icon="close" label={t.list.clearText} onPress={() => onChange('')} />}
+      {children}
     </View>
   );
 }

@@ -27,7 +27,7 @@ import { reproStateOf } from '@/selectors/damHistories';
 
 import { herdWorkbook } from './herdWorkbook';
 
-const NO_RECORDS = { fiberRecords: [], conditionEntries: [], matings: [], plannedSires: [] };
+const NO_RECORDS = { fiberRecords: [], conditionEntries: [], matings: [], plannedSires: [], treatments: [] };
 const TAGS = ['007', '11-3', '68E4458', 'Ñ-1', '-5', '7', 'TRUE', 'TOTAL'];
 const orNull = (arbitrary) => fc.option(arbitrary, { freq: 3 });
 const typed = fc.constantFrom('=1+1', '@A1', 'La "Negra" <b>&amp;', '0012', '1/2', '_x0041_', 'Ch’aska 🦙');
@@ -40,6 +40,13 @@ const details = fc.record({
   birthWeightKg: orNull(fc.constantFrom(6.25, 8)),
   status: fc.constantFrom(...STATUSES),
   leftDate: orNull(fc.constant('2025-12-31')),
+  formerTags: orNull(fc.constantFrom('V-1', '0045 Ñ-9')),
+  flock: orNull(typed),
+  arrivalDate: orNull(fc.constant('2025-06-01')),
+  buyer: orNull(typed),
+  salePrice: orNull(fc.constantFrom(0, 420.5)),
+  saleCurrency: fc.constantFrom(...CURRENCIES),
+  cause: orNull(fc.oneof(typed, fc.constantFrom('Fox', 'Old age'))),
   category: orNull(fc.constantFrom(...CATEGORIES)),
   reproStatus: fc.constantFrom(...REPRO_STATUSES),
   bredDate: orNull(fc.constant('2026-02-01')),
@@ -103,7 +110,12 @@ test('export then import is lossless, and changes nothing in the same herd', asy
         const herd = Herd.of(animals);
         const bytes = await herdWorkbook({
           herd,
-          records: { ...NO_RECORDS, fiberRecords: fiber, matings },
+          records: {
+            ...NO_RECORDS,
+            fiberRecords: fiber,
+            matings,
+            treatments: [{ animalId: 'T-0', date: TODAY, product: 'ADE' }],
+          },
           fleeceUnit,
           today: TODAY,
           locale,
@@ -132,7 +144,11 @@ test('export then import is lossless, and changes nothing in the same herd', asy
 test('text stays text, dates and numbers are real, and a herd over the import limit goes whole', async () => {
   const first = anAnimal('007', { name: '=1+1', birthDate: '2018-03-01', valueAmount: 12.5 });
   const herd = Herd.of([first, ...Array.from({ length: 5001 }, (_, i) => anAnimal(`A-${i}`))]);
-  const records = { ...NO_RECORDS, matings: [aMating('m', '007', null)] };
+  const records = {
+    ...NO_RECORDS,
+    matings: [aMating('m', '007', null)],
+    treatments: [{ id: 't', animalId: '007', date: '2026-01-05', product: '=Ivermectina', note: '1 ml' }],
+  };
   const { sheets } = await readXlsx(
     await herdWorkbook({ herd, records, fleeceUnit: 'kg', today: TODAY, locale: english }),
   );
@@ -141,7 +157,9 @@ test('text stays text, dates and numbers are real, and a herd over the import li
     'Fiber 1',
     'Condition 1',
     'Matings 2',
+    'Treatments 2',
   ]);
+  expect(sheets[4].rows[1]).toEqual(['007', new Date('2026-01-05T00:00Z'), '=Ivermectina', '1 ml']);
   expect(sheets[0].rows[1]).toEqual(
     expect.arrayContaining(['007', '=1+1', new Date('2018-03-01T00:00Z'), 12.5]),
   );

@@ -13,9 +13,9 @@ import { withSubheadings } from './rowShapes';
 
 const NEVER_FROM_A_LAB: readonly Column[] = ['sire_tag', 'dam_tag', 'status', 'repro_status', 'value'];
 
-/** The export's sheet of condition scores, which no import reads. */
-const isExportedScores = ({ headings }: Header) =>
-  [english, spanish].some(({ field }) => headings[2] === field.score);
+/** The export's sheets of condition scores and of treatments, which no import reads. */
+const isOnlyExported = ({ headings }: Header) =>
+  [english, spanish].some(({ field }) => headings[2] === field.score || headings[2] === field.product);
 
 /** Those with an ear tag column or, if none has one, all. The first with the most known columns is assumed. */
 export function chooseSheet(
@@ -27,7 +27,7 @@ export function chooseSheet(
     .map((sheet) => withSubheadings(sheet, currency))
     .map((sheet) => ({ sheet, header: readHeader(sheet.headings, currency) }));
   const tagged = all.filter(
-    ({ header }) => header.positions.ear_tag !== undefined && !isExportedScores(header),
+    ({ header }) => header.positions.ear_tag !== undefined && !isOnlyExported(header),
   );
   const candidates = tagged.length > 0 ? tagged : all;
   const known = ({ header }: (typeof all)[number]) => Object.keys(header.positions).length;
@@ -47,7 +47,7 @@ export function chooseKind(
   const hasMeasure = Object.values(COLUMN_OF_MEASURE).some((column) => positions[column] !== undefined);
   const isMostlyInHerd = () =>
     positions.ear_tag !== undefined &&
-    shownAt(sheet, positions.ear_tag).filter((tag) => herd.withTag(tag)).length * 2 > sheet.rows.length;
+    shownAt(sheet, positions.ear_tag).filter((tag) => herd.knownAs(tag)).length * 2 > sheet.rows.length;
   const canBeAnimals = positions.sex !== undefined;
   // Without a known measure it may still be a lab's file, under headings of its own.
   if (

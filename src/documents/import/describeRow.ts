@@ -1,4 +1,4 @@
-import { animalFacts, type AnimalFact } from '@/i18n/animalFacts';
+import { animalFacts, factsIn, type AnimalFact } from '@/i18n/animalFacts';
 import { measureLabel } from '@/i18n/labels';
 import type { Locale } from '@/i18n/locale';
 import { describeEntry } from '@/i18n/matingNotes';
@@ -18,23 +18,34 @@ import { excerpt } from './report';
 type Field = keyof AnimalInput;
 
 const ANIMAL_FIELDS = Object.keys(COLUMN_OF_FIELD) as Field[];
-const UNDERSTOOD: readonly Field[] = [
-  'sex',
-  'breed',
-  'birthDate',
-  'fiberColor',
-  'status',
-  'leftDate',
-  'category',
-  'reproStatus',
-  'bredDate',
-  'birthWeightKg',
-  'valueAmount',
-  'sireId',
-  'damId',
-  'notes',
-];
-const LABELLED: readonly Field[] = ['leftDate', 'bredDate', 'birthWeightKg', 'sireId', 'damId'];
+/** How a new animal's row shows each field. A currency is part of its amount. */
+const LAYOUT: Record<Field, 'title' | 'bare' | 'labelled' | 'withAmount'> = {
+  earTag: 'title',
+  name: 'title',
+  sex: 'bare',
+  breed: 'bare',
+  birthDate: 'bare',
+  fiberColor: 'bare',
+  isAncestorOnly: 'labelled',
+  status: 'bare',
+  flock: 'labelled',
+  arrivalDate: 'labelled',
+  leftDate: 'labelled',
+  buyer: 'labelled',
+  salePrice: 'labelled',
+  saleCurrency: 'withAmount',
+  cause: 'labelled',
+  category: 'bare',
+  reproStatus: 'bare',
+  bredDate: 'labelled',
+  birthWeightKg: 'labelled',
+  valueAmount: 'bare',
+  valueCurrency: 'withAmount',
+  sireId: 'labelled',
+  damId: 'labelled',
+  formerTags: 'labelled',
+  notes: 'bare',
+};
 
 /** Gives the lines that say what a row does: each field as the app understood it, or as it was and will be. */
 export function rowDescriber(
@@ -61,6 +72,7 @@ export function rowDescriber(
       sireId: parent('sire'),
       damId: parent('dam'),
       valueCurrency: { label: t.settings.currency, value: animal.valueCurrency },
+      saleCurrency: { label: t.field.saleCurrency, value: animal.saleCurrency },
     };
   }
 
@@ -97,10 +109,11 @@ export function rowDescriber(
     }
     if (after.reproStatus.value === t.reproStatus.NotApplicable) after.reproStatus.value = null;
     return [
-      UNDERSTOOD.filter((field) => after[field].value)
+      factsIn(LAYOUT, 'bare', 'labelled')
+        .filter((field) => after[field].value)
         .map(
           (field) =>
-            (LABELLED.includes(field) ? `${after[field].label}: ` : '') + excerpt(after[field].value!),
+            (LAYOUT[field] === 'labelled' ? `${after[field].label}: ` : '') + excerpt(after[field].value!),
         )
         .join(' · '),
       ...origin,

@@ -1,6 +1,6 @@
 import type { Sheet } from '@/documents/table/sheet';
 import type { DamHistory, MatingEdits } from '@/models/breeding/damHistory';
-import { Herd } from '@/models/herd';
+import type { Herd } from '@/models/herd';
 import type { Commitments } from '@/models/herdRules';
 import type { Column } from '@/models/importColumns';
 import type { ImportIssue } from '@/models/importIssues';
@@ -75,7 +75,14 @@ export interface Reading {
 }
 
 /** An unreadable cell in one of these is not worth losing the animal over. */
-const SIDE_COLUMNS: readonly Column[] = ['birth_weight', 'left_date', 'bred_date'];
+const SIDE_COLUMNS: readonly Column[] = [
+  'birth_weight',
+  'former_tags',
+  'arrival_date',
+  'left_date',
+  'sale_price',
+  'bred_date',
+];
 
 function cellOf({ sheet, header }: Reading, index: number, column: Column): string {
   return sheet.rows[index].cells[header.positions[column]!]?.trim() ?? '';

@@ -82,7 +82,7 @@ export async function planImport(
   if (plan.blocker) return plan;
 
   const rows = shownAt(sheet, header.positions.ear_tag!).map((earTag, index): ImportRow => {
-    const stored = herd.animals.length > 0 ? herd.withTag(earTag) : undefined;
+    const stored = herd.animals.length > 0 ? herd.knownAs(earTag) : undefined;
     return {
       rowNumber: sheet.rows[index].rowNumber,
       earTag,

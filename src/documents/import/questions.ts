@@ -20,6 +20,7 @@ interface Asked<Choice extends string> {
     | 'column'
     | 'word'
     | 'parentWord'
+    | 'sameAnimal'
     | 'criaSire'
     | 'breed'
     | 'dateOrder'
@@ -31,6 +32,8 @@ interface Asked<Choice extends string> {
   /** The heading that it is about, and the word or a sample cell. */
   heading?: string;
   text?: string;
+  /** The animal that it may be. */
+  other?: string;
   /** How many rows depend on it. */
   rows: number;
   /** Empty where the answer is a day. */

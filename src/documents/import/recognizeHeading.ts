@@ -52,13 +52,14 @@ const below = (known: KnownHeading, unit?: string): KnownHeading => ({
   rank: known.rank + REMARK_RANK,
   unit,
 });
+const isAmount = ({ column }: KnownHeading) => column === 'value' || column === 'sale_price';
 const isParent = ({ column }: KnownHeading) =>
   column === 'sire_tag' || column === 'dam_tag' || column === 'genetic_dam';
 
 /** "Sexo (M/H)" is the sex, but "Valor (USD)", "Madre (raza)" and "Dam (recipient)" are not the value and the dam. */
 function withRemark(name: string, remark: string, currency: Currency): KnownHeading | undefined {
   const known = recognizeHeading(name.trim(), currency);
-  if (!known?.column || known.column === 'value' || hasUnits(known.column)) return undefined;
+  if (!known?.column || isAmount(known) || hasUnits(known.column)) return undefined;
   const remarked = recognizeHeading(remark, currency)?.column;
   if (!isParent(known)) return remarked && remarked !== 'ear_tag' ? undefined : below(known);
   const isHarmless =
@@ -86,7 +87,7 @@ export function recognizeHeading(heading: string, currency: Currency): KnownHead
 
   const withoutSign = heading.replace(/[()]/g, '').trim().replace(signPattern(currency), '');
   const priced = hasCurrencySign(withoutSign) ? undefined : lookUp(withoutSign);
-  if (priced?.column === 'value') return below(priced);
+  if (priced && isAmount(priced)) return below(priced);
 
   const [, name, remark] = WITH_REMARK.exec(heading) ?? [];
   return name ? withRemark(name, remark, currency) : undefined;

@@ -1,7 +1,7 @@
-import { animalFacts, type FactName } from '@/i18n/animalFacts';
+import { animalFacts, factsIn, type FactName } from '@/i18n/animalFacts';
 import { measureLabel } from '@/i18n/labels';
 import type { Locale } from '@/i18n/locale';
-import { describeDue, describeMating } from '@/i18n/matingNotes';
+import { describeAwaited, describeDue } from '@/i18n/matingNotes';
 import { describeAncestor, describeCompleteness, describeOffspring } from '@/i18n/pedigreeNotes';
 import { endsReproduction, stateOfMale } from '@/models/animalRules';
 import type { DamHistory } from '@/models/breeding/damHistory';
@@ -17,7 +17,7 @@ import { recordOf } from '@/models/recordOf';
 import type { Animal, CalendarDay, ConditionEntry, FiberRecord, Preferences } from '@/models/types';
 import { shownMeasure } from '@/models/units';
 import { ancestorTree, type TreeNode } from '@/selectors/ancestorTree';
-import { conditionNewestFirst, fiberNewestFirst, type OffspringFiber } from '@/selectors/history';
+import { datedNewestFirst, fiberNewestFirst, type OffspringFiber } from '@/selectors/history';
 
 import { markup, type Html } from './html';
 import { printedPage } from './printedPage';
@@ -38,20 +38,31 @@ export interface SheetSource {
   locale: Locale;
 }
 
-/** The sheet goes to buyers, so the owner's value and notes stay off it. */
-const SHOWN_FACTS: readonly FactName[] = [
-  'breed',
-  'sex',
-  'birthDate',
-  'age',
-  'birthWeightKg',
-  'fiberColor',
-  'category',
-  'status',
-  'leftDate',
-  'reproStatus',
-  'bredDate',
-];
+/** The sheet goes to buyers, so the owner's prices, notes and own arrangements stay off it. */
+const LAYOUT: Record<FactName, 'title' | 'fact' | 'off'> = {
+  earTag: 'title',
+  name: 'title',
+  breed: 'fact',
+  sex: 'fact',
+  birthDate: 'fact',
+  age: 'fact',
+  birthWeightKg: 'fact',
+  fiberColor: 'fact',
+  category: 'fact',
+  status: 'fact',
+  leftDate: 'fact',
+  reproStatus: 'fact',
+  bredDate: 'fact',
+  formerTags: 'fact',
+  flock: 'off',
+  arrivalDate: 'off',
+  buyer: 'off',
+  salePrice: 'off',
+  cause: 'off',
+  valueAmount: 'off',
+  notes: 'off',
+  isAncestorOnly: 'off',
+};
 
 function facts({ animal, history, conditionEntries, today, locale }: SheetSource): Html {
   const { t, format } = locale;
@@ -59,12 +70,12 @@ function facts({ animal, history, conditionEntries, today, locale }: SheetSource
   all.birthDate.value ??= BLANK;
   all.fiberColor.value ??= BLANK;
   if (endsReproduction(animal.status)) all.reproStatus.value = null;
-  const [latest] = conditionNewestFirst(conditionEntries, today);
+  const [latest] = datedNewestFirst(conditionEntries, today);
   const condition = {
     label: t.history.condition,
     value: latest ? t.history.scoreOn(format.number(latest.score), format.day(latest.date)) : null,
   };
-  const shown = [...SHOWN_FACTS.map((name) => all[name]), condition].map(({ label, value }) =>
+  const shown = [...factsIn(LAYOUT, 'fact').map((name) => all[name]), condition].map(({ label, value }) =>
     value ? markup`<div><dt>${label}</dt><dd>${value}</dd></div>` : null,
   );
   return markup`<dl class="facts">${shown}</dl>`;
@@ -77,7 +88,7 @@ function pregnancy({ animal, history, herd, today, locale }: SheetSource): Html[
     .filter((span) => !isLongOverdue(span, dayNumber(today)))
     .map(
       (span) =>
-        markup`<p class="key">${describeMating(span.mating, herd, locale)}. <b>${describeDue(span, locale)}</b></p>`,
+        markup`<p class="key">${describeAwaited(span, history!, herd, locale)}. <b>${describeDue(span, locale)}</b></p>`,
     );
 }
 

@@ -1,4 +1,3 @@
-import { datedFileName } from '@/documents/fileName';
 import { describeCarrying } from '@/i18n/matingNotes';
 import { isUnproven, pairsBySire, type MatingPlan, type Pair } from '@/models/breeding/matingPlan';
 import { animalLabel } from '@/models/earTag';
@@ -7,9 +6,10 @@ import type { Animal } from '@/models/types';
 import { historyOf, type BreedingBook } from '@/selectors/damHistories';
 
 import { markup, type Html } from './html';
-import { printedPage, type Letterhead } from './printedPage';
+import type { Letterhead } from './printedPage';
+import { writeInPage, writeInTables } from './writeInTables';
 
-/** Two fit a page. WebKit does not repeat a table's head, so no table may run on to the next. */
+/** Two fit a page. */
 const ROWS_PER_TABLE = 10;
 
 /** The plan as an A4 list, sire by sire and then the dams without one, with room to write each date. */
@@ -18,7 +18,7 @@ export function penList(
   book: BreedingBook,
   letterhead: Letterhead,
 ): { name: string; html: string } {
-  const { locale, settings, today } = letterhead;
+  const { locale } = letterhead;
   const { t, format } = locale;
   const headings = [t.sex.F, t.field.fiberColor, t.breeding.inbreeding, t.field.bredDate, t.field.result];
 
@@ -42,16 +42,13 @@ export function penList(
   }
 
   const tablesOf = (title: string, rows: Html[]) =>
-    Array.from(
-      { length: Math.ceil(rows.length / ROWS_PER_TABLE) },
-      (_, index) => markup`<div class="pen">
-      <h2>${title} · ${index === 0 ? t.plan.dams(rows.length) : t.plan.continued}</h2>
-      <table class="data">
-        <thead><tr>${headings.map((heading) => markup`<th>${heading}</th>`)}</tr></thead>
-        <tbody>${rows.slice(index * ROWS_PER_TABLE, (index + 1) * ROWS_PER_TABLE)}</tbody>
-      </table>
-    </div>`,
-    );
+    writeInTables({
+      titleOf: (isContinued) => `${title} · ${isContinued ? t.plan.continued : t.plan.dams(rows.length)}`,
+      headings,
+      rows,
+      rowsPerTable: ROWS_PER_TABLE,
+      layout: 'pairs',
+    });
 
   const tables = [
     ...pairsBySire(pairs).flatMap(([sire, own]) =>
@@ -65,12 +62,6 @@ export function penList(
       unplaced.map(({ dam }) => rowOf(dam, null)),
     ),
   ];
-  const name = datedFileName(t.plan.fileName, settings.farmName, today, 'pdf');
-  const content = {
-    title: t.plan.title,
-    subject: t.plan.dams(pairs.length + unplaced.length),
-    fileName: name.replace(/\.pdf$/, ''),
-    body: markup`${tables}`,
-  };
-  return { name, html: printedPage(letterhead, content) };
+  const subject = t.plan.dams(pairs.length + unplaced.length);
+  return writeInPage(letterhead, t.plan.fileName, { title: t.plan.title, subject, tables });
 }

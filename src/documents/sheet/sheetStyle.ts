@@ -63,7 +63,12 @@ td { padding: 0; font-size: 13px; }
   .pen th, .pen td { text-align: left; }
   .pen tbody td { height: 30px; border-bottom: ${LINE}; }
   .pen td:first-child { white-space: normal; }
-  .pen th:first-child { width: 26%; }
-  .pen th:nth-child(2) { width: 15%; }
-  .pen .blank { width: 17%; border-left: ${LINE}; }
+  .pen .blank { border-left: ${LINE}; }
+  .pairs th:first-child { width: 26%; }
+  .pairs th:nth-child(2) { width: 15%; }
+  .pairs .blank { width: 17%; }
+  .animals tbody td { height: 42px; padding-top: 2px; padding-bottom: 2px; }
+  .animals th:first-child, .animals th:nth-child(6) { width: 5%; }
+  .animals th:nth-child(2) { width: 24%; }
+  .animals th:last-child { width: 28%; }
 `);

@@ -32,6 +32,10 @@ const WIDTH = { min: 14, max: 50 };
 /** Excel reads "_x0041_" as "A", and the library does not guard typed text against that. */
 const NEEDS_ESCAPE = /_(?=x[\da-f]{4}_)/gi;
 
+export function textColumn<Item>(heading: string, valueOf: OutColumn<Item>['valueOf']): OutColumn<Item> {
+  return { heading, type: 'text', valueOf };
+}
+
 export function outSheet<Item>(name: string, items: readonly Item[], columns: OutColumn<Item>[]): OutSheet {
   return {
     name,

@@ -98,6 +98,7 @@ export const workbook = {
   fiber: 'Fiber',
   condition: 'Condition',
   matings: 'Matings',
+  treatments: 'Treatments',
   fate: 'How it stands',
   sixGenerations: 'Inbreeding, 6 generations',
   allGenerations: 'Inbreeding, all generations',

@@ -4,6 +4,7 @@ import { counted, firstNames } from '@/i18n/phrases';
 interface Subject {
   heading: string;
   text: string;
+  other: string;
   rows: number;
 }
 
@@ -50,6 +51,7 @@ export const csv = {
       `What does "${text}" mean under ${heading}? (${inRows(rows)})`,
     parentWord: ({ heading, text, rows }: Subject) =>
       `Is "${text}" under ${heading} one animal? (${inRows(rows)})`,
+    sameAnimal: ({ text, other }: Subject) => `Is ${text} the same animal as ${other}?`,
     criaSire: ({ text }: Subject) => `Who is the sire of ${text}? Its dam's matings leave a doubt.`,
     breed: ({ rows }: Subject) => `Which breed, where the file gives none? (${inRows(rows)})`,
     dateOrder: ({ heading, text, rows }: Subject) =>
@@ -62,6 +64,7 @@ export const csv = {
   dateOrder: { dmy: 'Day, month, year', mdy: 'Month, day, year', ymd: 'Year, month, day' },
   swappedDates: { right: 'Yes, it is right', swapped: 'No, swap them back' },
   parentWord: { animal: 'Yes, one animal', remark: 'No, parent unknown' },
+  sameAnimal: { same: 'Yes, the same', other: 'No, another animal' },
   readInOrder: (heading: string, order: string) => `${heading} is read as: ${order}`,
   sireByMatings: "The sire comes from its dam's mating.",
   leaveOut: 'Leave out',

@@ -15,6 +15,7 @@ const accepted: Record<WordColumn, readonly string[]> = {
   category: Object.values(terms.category),
   repro_status: Object.values(terms.reproStatus),
   currency: CURRENCIES,
+  sale_currency: CURRENCIES,
   ancestor_only: [terms.yes, terms.no],
 };
 
@@ -26,8 +27,14 @@ const cell: Wording<CellIssueDetails> = {
     `This column does not show whether the day or the month comes first. Choose the order above. ${ISO_DATE}`,
   againstDateOrder: ({ order }) =>
     `The dates in this column are read as ${csv.dateOrder[order].toLowerCase()}, and this one can't be. ${ISO_DATE}`,
-  dateNotKept: ({ field }) =>
-    `This date is left out, since the animal is not ${field === 'bredDate' ? 'Bred or Pregnant' : 'Sold, Dead or Culled'}.`,
+  bredDateNotKept: () => 'This date is left out, since the animal is not Bred or Pregnant.',
+  onlyIfLeft: ({ statuses }) =>
+    `This is left out, since the animal is not ${listed(
+      statuses.map((status) => terms.status[status]),
+      'or',
+    )}.`,
+  formerTagInDoubt: ({ animal }) =>
+    `This was the ear tag of ${animal}, whose dam or birth is another. Say above whether it is the same animal.`,
   statusNotKept: ({ shown }) => `By her matings and crias she shows as ${terms.reproStatus[shown]}.`,
   sireUndecided: () => "Its dam's matings leave a doubt about the sire. Choose him above.",
   shortYear: () => 'A two-digit year must fall within the last 50 years. Write all four digits.',

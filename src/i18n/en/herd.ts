@@ -9,6 +9,8 @@ export const list = {
   emptyTitle: 'No animals yet',
   emptyText: 'Register your first alpaca, or bring in the spreadsheet that you already keep.',
   addAnimal: 'Add animal',
+  hidden: (count: number) => `Show ${count} hidden by the filters`,
+  formerly: (tags: string) => `formerly ${tags}`,
   noMatch: 'No animals match',
   update: 'Update to the new version',
   clearFilters: 'Clear filters',
@@ -52,6 +54,9 @@ export const form = {
   chooseMonth: 'Choose month',
   year: { earlier: 'Earlier year', later: 'Later year' },
   lastUsedDate: 'The date that you used last.',
+  lastUsedSire: 'The sire that you used last.',
+  formerTagsHint: 'They still find this animal. Remove one that was only a typing slip.',
+  arrivalHint: 'Only for a bought animal.',
   todaysScore: 'Body condition score today',
   lastScore: (score: string) => `The latest is ${score}.`,
   discardTitle: 'Discard changes?',
@@ -87,7 +92,6 @@ export const detail = {
   },
   instead: 'Set its status to Dead or Sold instead.',
   markAs: (status: string) => `Set to ${status}`,
-  marked: (animal: string, status: string) => `${animal} is now marked as ${status}.`,
 };
 
 export const history = {
@@ -99,6 +103,8 @@ export const history = {
   editCondition: 'Edit condition entry',
   scoreHint: '1 is very thin, 3 is ideal, 5 is obese.',
   fiber: 'Fiber records',
+  treatments: 'Treatments',
+  editTreatment: 'Edit treatment',
   fiberShort: 'Fiber',
   conditionShort: 'Condition',
   fineness: 'Class',

@@ -4,6 +4,7 @@ import { csv } from './csv';
 import { csvIssues } from './csvIssues';
 import { erase } from './erase';
 import { errors } from './errors';
+import { group } from './group';
 import { detail, form, history, list, sheet } from './herd';
 import { issues } from './issues';
 import { mating, plan } from './mating';
@@ -23,6 +24,7 @@ export const english = {
   mating,
   plan,
   shearing,
+  group,
   undo,
   list,
   form,

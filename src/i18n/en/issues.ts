@@ -23,6 +23,8 @@ export const issues: Wording<IssueDetails> = {
   notADate: () => 'There is no such date. Check the day, month and year.',
   futureDate: () => 'The date must not be in the future.',
   beforeBirth: ({ birthDate }, { day }) => `The date must not be before the birth (${day(birthDate)}).`,
+  beforeArrival: ({ arrivalDate }, { day }) =>
+    `The date must not be before its arrival (${day(arrivalDate)}).`,
   dateTaken: () => 'This animal already has a record for that date. Open that one to change it.',
   bornAfterRecords: ({ earliest }, { day }) =>
     `The birth must not be after this animal's record of ${day(earliest)}.`,

@@ -1,4 +1,4 @@
-import { counted } from '@/i18n/phrases';
+import { counted, listed } from '@/i18n/phrases';
 
 const days = counted('day', 'days');
 const dams = counted('dam', 'dams');
@@ -25,6 +25,7 @@ export const mating = {
   plannedSire: 'Planned sire',
   mated: (day: string | null, mate: string | null) =>
     (day ?? mate) ? `Mated${day ? ` ${day}` : ''}${mate ? ` with ${mate}` : ''}` : 'Mating with no date',
+  either: (sires: readonly string[]) => listed(sires, 'or'),
   together: (first: string, last: string, mate: string | null) =>
     `With ${mate ?? 'unknown sires'} from ${first} to ${last}`,
   due: (day: string, daysLeft: number | null) =>
@@ -86,6 +87,7 @@ export const plan = {
   dams,
   sires: counted('sire', 'sires'),
   onlyBreed: 'Only one breed',
+  onlyFlock: 'Only one flock',
   onlyColor: 'Only one color',
   choose: { dam: 'Choose dams', sire: 'Choose sires' },
   all: 'All',

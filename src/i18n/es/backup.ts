@@ -98,6 +98,7 @@ export const workbook: Messages['workbook'] = {
   fiber: 'Fibra',
   condition: 'Condición',
   matings: 'Empadres',
+  treatments: 'Tratamientos',
   fate: 'Cómo quedó',
   sixGenerations: 'Consanguinidad, 6 generaciones',
   allGenerations: 'Consanguinidad, todas las generaciones',

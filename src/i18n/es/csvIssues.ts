@@ -17,6 +17,7 @@ const accepted: Record<WordColumn, readonly string[]> = {
   category: Object.values(terms.category),
   repro_status: Object.values(terms.reproStatus),
   currency: CURRENCIES,
+  sale_currency: CURRENCIES,
   ancestor_only: [terms.yes, terms.no],
 };
 const requiredColumn = { ear_tag: terms.field.earTag, breed: terms.field.breed, sex: terms.field.sex };
@@ -30,8 +31,14 @@ export const csvIssues: Messages['csvIssues'] = {
       `La columna no muestra si va primero el día o el mes. Elija el orden arriba. ${ISO_DATE}`,
     againstDateOrder: ({ order }) =>
       `Las fechas de esta columna se leen como ${csv.dateOrder[order].toLowerCase()}, y esta no se puede. ${ISO_DATE}`,
-    dateNotKept: ({ field }) =>
-      `Esta fecha no se guarda, porque el animal no figura como ${field === 'bredDate' ? 'Empadrada ni Preñada' : 'Vendido, Muerto ni Saca'}.`,
+    bredDateNotKept: () => 'Esta fecha no se guarda, porque el animal no figura como Empadrada ni Preñada.',
+    onlyIfLeft: ({ statuses }) =>
+      `Este dato no se guarda, porque el animal no figura como ${listed(
+        statuses.map((status) => terms.status[status]),
+        'ni',
+      )}.`,
+    formerTagInDoubt: ({ animal }) =>
+      `Este era el arete de ${animal}, que tiene otra madre u otro nacimiento. Indique arriba si es el mismo animal.`,
     statusNotKept: ({ shown }) => `Por sus empadres y crías figura como ${terms.reproStatus[shown]}.`,
     sireUndecided: () => 'Los empadres de su madre dejan duda sobre el padre. Elíjalo arriba.',
     shortYear: () => 'Un año de dos cifras debe ser de los últimos 50 años. Escriba las cuatro cifras.',

@@ -11,6 +11,8 @@ export const list: typeof english.list = {
   emptyTitle: 'Aún no hay animales',
   emptyText: 'Registre su primera alpaca o traiga la hoja de cálculo que ya lleva.',
   addAnimal: 'Agregar animal',
+  hidden: (count) => `Ver ${counted('oculto', 'ocultos')(count)} por los filtros`,
+  formerly: (tags) => `antes ${tags}`,
   noMatch: 'Ningún animal coincide',
   update: 'Actualizar a la versión nueva',
   clearFilters: 'Quitar filtros',
@@ -54,6 +56,9 @@ export const form: typeof english.form = {
   chooseMonth: 'Elegir mes',
   year: { earlier: 'Año anterior', later: 'Año siguiente' },
   lastUsedDate: 'Es la última fecha que usó.',
+  lastUsedSire: 'Es el último padrillo que usó.',
+  formerTagsHint: 'Con ellos aún se encuentra a este animal. Quite el que solo fue un error al escribir.',
+  arrivalHint: 'Solo para un animal comprado.',
   todaysScore: 'Condición corporal de hoy',
   lastScore: (score) => `La última es ${score}.`,
   discardTitle: '¿Descartar los cambios?',
@@ -88,7 +93,6 @@ export const detail: typeof english.detail = {
   },
   instead: 'Puede cambiar su estado a Muerto o Vendido.',
   markAs: (status) => `Marcar como ${status}`,
-  marked: (animal, status) => `${animal} quedó como ${status}.`,
 };
 
 export const history: typeof english.history = {
@@ -100,6 +104,8 @@ export const history: typeof english.history = {
   editCondition: 'Editar condición',
   scoreHint: '1 es muy flaca, 3 es ideal, 5 es obesa.',
   fiber: 'Registros de fibra',
+  treatments: 'Tratamientos',
+  editTreatment: 'Editar tratamiento',
   fiberShort: 'Fibra',
   conditionShort: 'Condición',
   fineness: 'Calidad',

@@ -1,10 +1,10 @@
-import type { Messages } from '../en';
 import { backup, workbook } from './backup';
 import { breeding } from './breeding';
 import { csv } from './csv';
 import { csvIssues } from './csvIssues';
 import { erase } from './erase';
 import { errors } from './errors';
+import { group } from './group';
 import { detail, form, history, list, sheet } from './herd';
 import { issues } from './issues';
 import { mating, plan } from './mating';
@@ -13,6 +13,7 @@ import { demo, settings } from './settings';
 import { shearing } from './shearing';
 import { terms } from './terms';
 import { undo } from './undo';
+import type { Messages } from '../en';
 
 export const spanish: Messages = {
   ...terms,
@@ -24,6 +25,7 @@ export const spanish: Messages = {
   mating,
   plan,
   shearing,
+  group,
   undo,
   list,
   form,

@@ -20,6 +20,8 @@ export const issues: typeof english = {
   tagAmbiguous: () => 'Ningún arete es justo así. Escríbalo completo o toque el animal.',
   notADate: () => 'Esa fecha no existe. Revise el día, el mes y el año.',
   futureDate: () => 'La fecha no puede ser futura.',
+  beforeArrival: ({ arrivalDate }, { day }) =>
+    `La fecha no puede ser anterior a su llegada (${day(arrivalDate)}).`,
   dateTaken: () => 'Este animal ya tiene un registro en esa fecha. Ábralo para cambiarlo.',
   beforeBirth: ({ birthDate }, { day }) =>
     `La fecha no puede ser anterior al nacimiento (${day(birthDate)}).`,

@@ -1,4 +1,4 @@
-import { counted } from '@/i18n/phrases';
+import { counted, listed } from '@/i18n/phrases';
 
 import type { Messages } from '../en';
 
@@ -27,6 +27,7 @@ export const mating: Messages['mating'] = {
   plannedSire: 'Padrillo asignado',
   mated: (day, mate) =>
     (day ?? mate) ? `Empadre${day ? ` del ${day}` : ''}${mate ? ` con ${mate}` : ''}` : 'Empadre sin fecha',
+  either: (sires) => listed(sires, 'o'),
   together: (first, last, mate) => `Con ${mate ?? 'padrillos sin registro'} del ${first} al ${last}`,
   due: (day, daysLeft) => `Parto: ${day}${daysLeft === null ? '' : `, ${fromToday(daysLeft)}`}`,
   readyFrom: { toMate: (day) => `Empadrar desde el ${day}`, toCheck: (day) => `Revisar desde el ${day}` },
@@ -87,6 +88,7 @@ export const plan: Messages['plan'] = {
   dams,
   sires: counted('padrillo', 'padrillos'),
   onlyBreed: 'Solo una raza',
+  onlyFlock: 'Solo una punta',
   onlyColor: 'Solo un color',
   choose: { dam: 'Elegir hembras', sire: 'Elegir padrillos' },
   all: 'Marcar todo',

@@ -10,10 +10,14 @@ export const undo: Messages['undo'] = {
     names.length === 1
       ? `${names[0]} se cambió o se usó después, y se queda como está.`
       : `${names.length} animales se cambiaron o se usaron después, y se quedan como están: ${firstNames(names)}.`,
+  change: (action, count) => `Deshacer: ${action}, ${animals(count)}`,
+  nothingElse: (moment) => `Todo lo demás se queda. Se guardó: ${moment}`,
+  undone: {
+    import: (kept) =>
+      kept === 0 ? 'Se deshizo la importación' : `Se deshizo la importación, menos ${animals(kept)}`,
+    change: (kept) => (kept === 0 ? 'Se deshizo el cambio' : `Se deshizo el cambio, menos ${animals(kept)}`),
+  },
   removes: 'Se quitará:',
   setsBack: 'Volverá a como estaba:',
-  onlyImport: (moment) => `Todo lo demás se queda. Se importó: ${moment}`,
   working: 'Deshaciendo…',
-  importUndone: (kept) =>
-    kept === 0 ? 'Se deshizo la importación' : `Se deshizo la importación, menos ${animals(kept)}`,
 };

@@ -15,7 +15,7 @@ const MAX_DAYS_TOGETHER = 366;
 export type MatingInput = Omit<Mating, 'notedDate' | 'isDemo'>;
 export type MatingIssues = FieldIssues<'sireId' | 'date' | 'lastDate' | 'result' | 'resultDate'>;
 
-function checkLastDate({ date, lastDate }: Mating): Issue | undefined {
+export function checkLastDate({ date, lastDate }: Pick<Mating, 'date' | 'lastDate'>): Issue | undefined {
   if (lastDate === null || date === null) return undefined;
   if (!isCalendarDay(lastDate)) return { code: 'notADate' };
   const days = daysBetween(date, lastDate);

@@ -8,7 +8,7 @@ import { ShortList } from '@/components/ui/ShortList';
 import { useLocale } from '@/hooks/useLocale';
 import { useRecords } from '@/hooks/useRecords';
 import { currentDay } from '@/models/dates';
-import { conditionNewestFirst } from '@/selectors/history';
+import { datedNewestFirst } from '@/selectors/history';
 import { palette } from '@/theme';
 
 interface Props {
@@ -21,7 +21,7 @@ export function ConditionCard({ animalId, onOpen }: Props): ReactElement {
   const { t, format } = locale;
   const today = currentDay();
   const { records, failure } = useRecords('conditionEntries', animalId);
-  const entries = conditionNewestFirst(records ?? [], today);
+  const entries = datedNewestFirst(records ?? [], today);
   const [latest] = entries;
   return (
     <Card title={t.history.condition}>

@@ -6,22 +6,23 @@ import { Card, Fact } from '@/components/ui/Card';
 import { Notice } from '@/components/ui/Notice';
 import { useDamHistory } from '@/hooks/useDamHistory';
 import { useLocale } from '@/hooks/useLocale';
-import { isOnFarm } from '@/models/animalRules';
 import type { DamHistory } from '@/models/breeding/damHistory';
 import { isMatedThisSeason, placesOf, type WorkPlace } from '@/models/breeding/workPlaces';
-import { checkMatingAge } from '@/models/parentRules';
-import type { Animal } from '@/models/types';
+import { currentDay } from '@/models/dates';
+import { unsuitedFor } from '@/models/group/suitability';
+import type { Animal, CalendarDay } from '@/models/types';
 import { AwaitedLines, PlannedSireLine } from '@/screens/breeding/DamOutlook';
 import { NextStep } from '@/screens/breeding/NextStep';
 import { timelineOfDam } from '@/selectors/timeline';
 
 import { Timeline } from './Timeline';
 
+const canBeMated = (dam: Animal, today: CalendarDay) => !unsuitedFor('mate', dam, today);
+
 /** A tui is in no list until her first mating, but she can have one. */
 function placeToActOn(history: DamHistory): WorkPlace | undefined {
   const { dam, today } = history;
-  const canBeMated = isOnFarm(dam) && !checkMatingAge(dam, today);
-  return placesOf(history)[0] ?? (canBeMated ? { part: 'toMate', readyOn: 0 } : undefined);
+  return placesOf(history)[0] ?? (canBeMated(dam, today) ? { part: 'toMate', readyOn: 0 } : undefined);
 }
 
 /** What is happening to a female now, what to do next, and her history. */
@@ -41,7 +42,7 @@ export function DamCard({ dam, onCheck }: { dam: Animal; onCheck(): void }): Rea
         </View>
       )}
       {place && <NextStep history={history} place={place} />}
-      <Button label={t.breeding.matingCheck} onPress={onCheck} />
+      {canBeMated(dam, currentDay()) && <Button label={t.breeding.matingCheck} onPress={onCheck} />}
       {history && <Timeline entries={timelineOfDam(history)} mate="sire" />}
     </Card>
   );

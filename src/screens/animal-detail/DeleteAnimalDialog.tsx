@@ -1,6 +1,6 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 
-import { DoubtDialog } from '@/components/form/DoubtDialog';
+import { GroupDialog } from '@/components/group/GroupDialog';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Dialog } from '@/components/ui/Dialog';
@@ -8,9 +8,12 @@ import { Notice } from '@/components/ui/Notice';
 import type { AnimalDetail } from '@/hooks/useAnimalDetail';
 import { useAnimalRemoval } from '@/hooks/useAnimalRemoval';
 import { useLocale } from '@/hooks/useLocale';
+import { isOnFarm } from '@/models/animalRules';
 import { animalLabel } from '@/models/earTag';
+import type { GroupAction } from '@/models/enums';
+import { LEAVES_AS } from '@/models/group/order';
 
-const INSTEAD = ['Dead', 'Sold'] as const;
+const INSTEAD = ['die', 'sell'] as const;
 
 interface Props {
   detail: AnimalDetail;
@@ -24,24 +27,23 @@ export function DeleteAnimalDialog({
   onClose,
 }: Props): ReactElement | null {
   const { t } = useLocale();
-  const { isBusy, error, asking, block, remove, setStatus } = useAnimalRemoval(animal, onDeleted, onClose);
+  const { isBusy, error, block, remove } = useAnimalRemoval(animal, onDeleted);
+  const [instead, setInstead] = useState<GroupAction | null>(null);
   const failure = error && <Notice scrollsIntoView tone="error" text={error} />;
   if (block === undefined) return null;
-  if (asking) return <DoubtDialog asking={asking} />;
+  if (instead) return <GroupDialog action={instead} animals={[animal]} onClose={onClose} onSaved={onClose} />;
 
   if (block) {
     const reason = t.detail.blocked[block](offspring.map((child) => animalLabel(child.animal)));
-    const statuses = INSTEAD.filter((status) => status !== animal.status && !animal.isAncestorOnly);
+    const actions = isOnFarm(animal) ? INSTEAD : [];
     return (
       <Dialog title={t.detail.blockedTitle} dismissLabel={t.action.close} onDismiss={onClose}>
-        <AppText>{statuses.length > 0 ? `${reason} ${t.detail.instead}` : reason}</AppText>
-        {failure}
-        {statuses.map((status) => (
+        <AppText>{actions.length > 0 ? `${reason} ${t.detail.instead}` : reason}</AppText>
+        {actions.map((action) => (
           <Button
-            key={status}
-            label={t.detail.markAs(t.status[status])}
-            onPress={() => setStatus(status)}
-            disabled={isBusy}
+            key={action}
+            label={t.detail.markAs(t.status[LEAVES_AS[action]])}
+            onPress={() => setInstead(action)}
           />
         ))}
       </Dialog>

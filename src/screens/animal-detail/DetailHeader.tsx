@@ -14,7 +14,9 @@ import type { Animal } from '@/models/types';
 import { faintShadow, palette, radius, space } from '@/theme';
 
 export function DetailHeader({ animal }: { animal: Animal }): ReactElement {
-  const { breed, sex, age, category } = animalFacts(animal, useLocale(), currentDay());
+  const facts = animalFacts(animal, useLocale(), currentDay());
+  const { breed, sex, age, category, flock } = facts;
+  const leaving = [facts.leftDate, facts.cause, facts.buyer, facts.salePrice].filter(({ value }) => value);
   return (
     <View style={styles.card}>
       <SexAvatar sex={animal.sex} />
@@ -26,7 +28,11 @@ export function DetailHeader({ animal }: { animal: Animal }): ReactElement {
         <WrapRow>
           <AnimalStatusBadge animal={animal} />
           {category.value && <Badge label={category.value} tone="plain" />}
+          {flock.value && <Badge label={`${flock.label}: ${flock.value}`} tone="plain" />}
         </WrapRow>
+        {leaving.map(({ label, value }) => (
+          <AppText key={label} variant="small" color={palette.text}>{`${label}: ${value}`}</AppText>
+        ))}
       </View>
     </View>
   );

@@ -5,7 +5,7 @@ import type { AnimalForm } from '@/hooks/useAnimalForm';
 import { useLocale } from '@/hooks/useLocale';
 import { useRecords } from '@/hooks/useRecords';
 import { currentDay } from '@/models/dates';
-import { conditionNewestFirst } from '@/selectors/history';
+import { datedNewestFirst } from '@/selectors/history';
 
 /** Starts with today's score, if there is one. An earlier one is only quoted, so that any choice is a new entry. */
 export function TodaysScoreField({
@@ -15,7 +15,7 @@ export function TodaysScoreField({
 }): ReactElement {
   const { t, format } = useLocale();
   const today = currentDay();
-  const [latest] = conditionNewestFirst(useRecords('conditionEntries', id).records ?? [], today);
+  const [latest] = datedNewestFirst(useRecords('conditionEntries', id).records ?? [], today);
   const todays = latest?.date === today ? latest.score : null;
   const quoted =
     latest && todays === null

@@ -4,7 +4,7 @@ import { AppText } from '@/components/ui/AppText';
 import { useHerd } from '@/hooks/useBook';
 import { useLocale } from '@/hooks/useLocale';
 import { useRecords } from '@/hooks/useRecords';
-import { describeDue, describeMating } from '@/i18n/matingNotes';
+import { describeAwaited, describeDue } from '@/i18n/matingNotes';
 import { isConfirmed, type DamHistory } from '@/models/breeding/damHistory';
 import { planOfDam, suitableSire } from '@/models/breeding/plannedSire';
 import type { Span } from '@/models/breeding/spans';
@@ -29,16 +29,17 @@ export function PlannedSireLine({ history: { dam, today } }: { history: DamHisto
 /** Each of these matings, with its due date. */
 export function AwaitedLines({
   spans,
-  history: { today },
+  history,
 }: {
   spans: readonly Span[];
   history: DamHistory;
 }): ReactElement[] {
   const locale = useLocale();
   const herd = useHerd();
+  const { today } = history;
   return spans.map((span, index) => (
     <Fragment key={index}>
-      <AppText variant="small">{describeMating(span.mating, herd, locale)}</AppText>
+      <AppText variant="small">{describeAwaited(span, history, herd, locale)}</AppText>
       <AppText variant={isConfirmed(span) ? 'strong' : 'body'}>{describeDue(span, locale, today)}</AppText>
       {isLongOverdue(span, dayNumber(today)) && (
         <AppText color={palette.error}>{locale.t.mating.whatHappened}</AppText>

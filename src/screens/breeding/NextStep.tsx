@@ -8,8 +8,8 @@ import { Dialog } from '@/components/ui/Dialog';
 import { useHerd } from '@/hooks/useBook';
 import { useLocale } from '@/hooks/useLocale';
 import { useMatingResult } from '@/hooks/useMatingResult';
-import { describeMating } from '@/i18n/matingNotes';
-import type { DamHistory } from '@/models/breeding/damHistory';
+import { describeAwaited } from '@/i18n/matingNotes';
+import { isConfirmed, type DamHistory } from '@/models/breeding/damHistory';
 import type { WorkPlace } from '@/models/breeding/workPlaces';
 import { dayAt, dayNumber } from '@/models/dates';
 import { animalLabel } from '@/models/earTag';
@@ -85,13 +85,13 @@ export function NextStep({
         <Dialog title={animalLabel(dam)} onDismiss={() => setShowsMore(false)}>
           {formButton('MatingForm')}
           {formButton('CriaForm')}
-          {awaited.map(({ mating }, index) => (
+          {awaited.map((each, index) => (
             <Fragment key={index}>
-              <AppText variant="strong">{describeMating(mating, herd, locale)}</AppText>
+              <AppText variant="strong">{describeAwaited(each, history, herd, locale)}</AppText>
               <ButtonRow>
-                {mating.result !== 'pregnant' && resultButton(mating, 'pregnant')}
-                {resultButton(mating, 'empty')}
-                {resultButton(mating, 'aborted')}
+                {!isConfirmed(each) && resultButton(each.mating, 'pregnant')}
+                {resultButton(each.mating, 'empty')}
+                {resultButton(each.mating, 'aborted')}
               </ButtonRow>
             </Fragment>
           ))}

@@ -3,12 +3,12 @@ import { StyleSheet, View } from 'react-native';
 
 import { BackupProgress } from '@/components/data/BackupProgress';
 import { AppText } from '@/components/ui/AppText';
-import { Button, ButtonRow } from '@/components/ui/Button';
+import { IconButton, TextButton } from '@/components/ui/Button';
 import { useBackupReminder } from '@/hooks/useBackupReminder';
 import { useLocale } from '@/hooks/useLocale';
 import { useSaveBackup } from '@/hooks/useSaveBackup';
 import { useToast } from '@/hooks/useToast';
-import { palette, radius, space } from '@/theme';
+import { palette, radius, size, space } from '@/theme';
 
 export const BackupReminder = memo(function BackupReminder(): ReactElement | null {
   const { backup } = useLocale().t;
@@ -20,17 +20,29 @@ export const BackupReminder = memo(function BackupReminder(): ReactElement | nul
   if (saving.shared) return <BackupProgress saving={saving} />;
   return (
     <View style={styles.reminder}>
-      <AppText variant="small" color={palette.text}>
+      <AppText variant="small" color={palette.text} style={styles.text}>
         {isBusy ? backup.making : backup.reminder(changes)}
       </AppText>
-      <ButtonRow>
-        <Button label={backup.later} onPress={putOff} />
-        <Button label={backup.save} onPress={share} disabled={isBusy} />
-      </ButtonRow>
+      <TextButton label={backup.save} onPress={share} />
+      <IconButton icon="close" label={backup.later} onPress={putOff} />
     </View>
   );
 });
 
 const styles = StyleSheet.create({
-  reminder: { gap: space.xs, padding: space.sm, borderRadius: radius.field, backgroundColor: palette.muted },
+  reminder: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    paddingLeft: space.md,
+    borderRadius: radius.field,
+    backgroundColor: palette.muted,
+  },
+  text: {
+    flexGrow: 1,
+    flexBasis: size.halfButton + space.xl,
+    paddingVertical: space.xs,
+    paddingRight: space.sm,
+  },
 });

@@ -1,56 +1,63 @@
 import { memo, type ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
-import { Chip } from '@/components/ui/Chip';
+import { FlockChip } from '@/components/animal/FlockChip';
+import { Chip, ChipRow } from '@/components/ui/Chip';
 import { useLocale } from '@/hooks/useLocale';
 import type { Filters } from '@/selectors/filters';
-import { space } from '@/theme';
+import { size, space } from '@/theme';
 
-import { filterChoices } from './filterChoices';
+import { filterChoices, type FilterChoices } from './filterChoices';
 
-const ALWAYS_SHOWN = 3;
+const ALWAYS_OFFERED: readonly (keyof Filters)[] = ['sex', 'breed', 'status'];
 
 interface Props {
   filters: Filters;
   onChange(filters: Filters): void;
 }
 
-/** One row that slides sideways. A filter chosen on the filter page joins it at the front. */
+/** The filters in force come first and wrap, so that each is in view. The others slide sideways after them. */
 export const FilterChips = memo(function FilterChips({ filters, onChange }: Props): ReactElement {
-  const all = filterChoices(useLocale(), filters.fiberColor === null ? [] : [filters.fiberColor]);
-  const chosen = all
-    .slice(ALWAYS_SHOWN)
-    .map(({ key, choices }) => ({ key, choices: choices.filter(([value]) => value === filters[key]) }));
+  const [colors, flocks] = [filters.fiberColor, filters.flock].map((name) => (name === null ? [] : [name]));
+  const all = filterChoices(useLocale(), colors, flocks);
+  const chips = (groups: readonly FilterChoices[], isSelected: boolean) =>
+    groups.flatMap(({ key, choices }) =>
+      choices
+        .filter(([value]) => (filters[key] === value) === isSelected)
+        .map(([value, label]) => (
+          <Chip
+            key={`${key} ${value}`}
+            role="checkbox"
+            label={label}
+            isSelected={isSelected}
+            onPress={() => onChange({ ...filters, [key]: isSelected ? null : value })}
+          />
+        )),
+    );
   return (
-    <ScrollView
-      // So that the row goes back to its front, where the new chip is.
-      key={chosen.flatMap(({ choices }) => choices).join()}
-      horizontal
-      testID="sideways"
-      showsHorizontalScrollIndicator={false}
-      keyboardShouldPersistTaps="handled"
-      style={styles.toEdges}
-      contentContainerStyle={styles.row}
-    >
-      {[...chosen, ...all.slice(0, ALWAYS_SHOWN)].flatMap(({ key, choices }) =>
-        choices.map(([value, label]) => {
-          const isSelected = filters[key] === value;
-          return (
-            <Chip
-              key={`${key} ${value}`}
-              role="checkbox"
-              label={label}
-              isSelected={isSelected}
-              onPress={() => onChange({ ...filters, [key]: isSelected ? null : value })}
-            />
-          );
-        }),
-      )}
-    </ScrollView>
+    <ChipRow>
+      {chips(all, true)}
+      <ScrollView
+        horizontal
+        testID="sideways"
+        showsHorizontalScrollIndicator={false}
+        keyboardShouldPersistTaps="handled"
+        style={styles.rest}
+        contentContainerStyle={styles.row}
+      >
+        {filters.flock === null && (
+          <FlockChip flock={null} onChange={(flock) => onChange({ ...filters, flock })} />
+        )}
+        {chips(
+          all.filter(({ key }) => ALWAYS_OFFERED.includes(key)),
+          false,
+        )}
+      </ScrollView>
+    </ChipRow>
   );
 });
 
 const styles = StyleSheet.create({
-  toEdges: { marginHorizontal: -space.lg },
-  row: { gap: space.sm, paddingHorizontal: space.lg },
+  rest: { flexGrow: 1, flexBasis: size.halfButton, marginRight: -space.lg },
+  row: { gap: space.sm, paddingRight: space.lg },
 });

@@ -34,7 +34,7 @@ export function FilterPage({ list, onClose }: { list: HerdList; onClose(): void 
           value={list.sort}
           onChange={list.setSort}
         />
-        {filterChoices(locale, colors).map(
+        {filterChoices(locale, colors, [...new Set([...herd.flocks, filters.flock ?? []].flat())]).map(
           ({ key, choices }) =>
             choices.length > 0 && (
               <ChoiceField

@@ -1,14 +1,17 @@
 import { useState, type ReactElement } from 'react';
 
 import { DemoDialog } from '@/components/data/DemoDialog';
+import { StoredUndoDialog } from '@/components/data/StoredUndo';
 import { Menu } from '@/components/ui/Menu';
 import { useLocale } from '@/hooks/useLocale';
+import { useStoredUndo } from '@/hooks/useStoredUndo';
 
 type MenuScreen = 'Breeding' | 'Shearing' | 'Import' | 'Backup' | 'Settings';
 
 export function HerdMenu({ onOpen }: { onOpen(screen: MenuScreen): void }): ReactElement {
   const { t } = useLocale();
   const [isOfferingDemo, setOfferingDemo] = useState(false);
+  const undo = useStoredUndo();
   return (
     <>
       <Menu
@@ -20,9 +23,11 @@ export function HerdMenu({ onOpen }: { onOpen(screen: MenuScreen): void }): Reac
           { icon: 'content-save-outline', label: t.backup.title, onPress: () => onOpen('Backup') },
           { icon: 'cog-outline', label: t.settings.title, onPress: () => onOpen('Settings') },
           { icon: 'flask-outline', label: t.demo.title, onPress: () => setOfferingDemo(true) },
+          ...(undo.latest ? [{ icon: 'undo', label: undo.latest.label, onPress: undo.open } as const] : []),
         ]}
       />
       {isOfferingDemo && <DemoDialog onClose={() => setOfferingDemo(false)} />}
+      <StoredUndoDialog undo={undo} />
     </>
   );
 }

@@ -8,9 +8,13 @@ export interface FilterChoices {
   choices: [value: string, label: string][];
 }
 
-/** The first three have chips of their own on the list. */
-export function filterChoices({ t, color }: Locale, colors: readonly string[] = []): FilterChoices[] {
+export function filterChoices(
+  { t, color }: Locale,
+  colors: readonly string[],
+  flocks: readonly string[],
+): FilterChoices[] {
   return [
+    { key: 'flock', choices: flocks.map((flock) => [flock, flock]) },
     { key: 'sex', choices: Object.entries(t.sex) },
     { key: 'breed', choices: BREEDS.map((breed) => [breed, breed]) },
     { key: 'status', choices: Object.entries(t.status) },

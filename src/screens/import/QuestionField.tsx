@@ -26,15 +26,16 @@ function choiceLabels({ kind, column }: Question, t: Messages): Record<string, s
   if (kind === 'word') return { ...wordLabels(t)[column as WordColumn], [LEAVE_OUT]: t.csv.leaveOut };
   if (kind === 'criaSire') return Object.assign(Object.create(null), { [LEAVE_OUT]: t.unknown });
   if (kind === 'column') return { ...columnLabels(t), notes: t.csv.addToNotes, [LEAVE_OUT]: t.csv.leaveOut };
-  if (kind === 'dateOrder' || kind === 'swappedDates' || kind === 'parentWord') return t.csv[kind];
+  if (kind === 'dateOrder' || kind === 'swappedDates' || kind === 'parentWord' || kind === 'sameAnimal')
+    return t.csv[kind];
   return kind === 'importKind' ? t.csv.kind : Object.create(null);
 }
 
 export function QuestionField({ question, onAnswer }: Props): ReactElement {
   const { t } = useLocale();
   const [isChoosing, setChoosing] = useState(false);
-  const { id, kind, choices, answer, assumed, heading = '', text = '', rows } = question;
-  const label = t.csv.question[kind]({ heading: excerpt(heading), text: excerpt(text), rows });
+  const { id, kind, choices, answer, assumed, heading = '', text = '', other = '', rows } = question;
+  const label = t.csv.question[kind]({ heading: excerpt(heading), text: excerpt(text), other, rows });
   const labels = choiceLabels(question, t);
   const labelOf = (choice: string) => labels[choice] ?? choice;
 

@@ -1,11 +1,12 @@
 import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { AnimalRow } from '@/components/animal/AnimalRow';
 import { PairMarks } from '@/components/animal/PairMarks';
 import { SearchableList } from '@/components/animal/SearchableList';
 import { AppText } from '@/components/ui/AppText';
 import { Badge } from '@/components/ui/Badge';
-import { Button, ButtonRow } from '@/components/ui/Button';
+import { Button, ButtonRow, TextButton } from '@/components/ui/Button';
 import { Card, Fact } from '@/components/ui/Card';
 import { ListHeading } from '@/components/ui/ListHeading';
 import { useLocale } from '@/hooks/useLocale';
@@ -18,7 +19,7 @@ import type { Animal } from '@/models/types';
 import { SirePicker } from '@/screens/mating-check/SirePicker';
 import { historyOf, type BreedingBook } from '@/selectors/damHistories';
 import { fitToBreed } from '@/selectors/planChoices';
-import { palette } from '@/theme';
+import { palette, space } from '@/theme';
 
 import { planLines, type PlanLine } from './planLines';
 
@@ -30,11 +31,22 @@ interface Props {
   sires?: PlanRequest['sires'];
   relinked?: ReadonlySet<string>;
   notes?: ReactNode;
+  /** Offered under each sire's name. */
+  onStartPen?(sire: Animal, dams: Animal[]): void;
   /** Buttons for the plan as a whole. */
   children: ReactNode;
 }
 
-export function PlanResult({ plan, edits, book, sires, relinked, notes, children }: Props): ReactElement {
+export function PlanResult({
+  plan,
+  edits,
+  book,
+  sires,
+  relinked,
+  notes,
+  onStartPen,
+  children,
+}: Props): ReactElement {
   const locale = useLocale();
   const { t, format } = locale;
   const { herd } = book;
@@ -72,6 +84,23 @@ export function PlanResult({ plan, edits, book, sires, relinked, notes, children
     );
   }
 
+  const startButton = (sire: Animal) =>
+    onStartPen && (
+      <View style={styles.start}>
+        <TextButton
+          icon="gender-male-female"
+          label={t.group.startPen}
+          spokenLabel={`${t.group.startPen}: ${animalLabel(sire)}`}
+          onPress={() =>
+            onStartPen(
+              sire,
+              pairs.flatMap((pair) => (pair.sire === sire ? pair.dam : [])),
+            )
+          }
+        />
+      </View>
+    );
+
   const closingWith = (edit: (dam: Animal) => void) => () => {
     setMovingId(null);
     edit(moving!);
@@ -107,6 +136,7 @@ export function PlanResult({ plan, edits, book, sires, relinked, notes, children
             {line.heading !== previous?.heading && (
               <ListHeading text={line.heading} isWarning={'reason' in line.place} />
             )}
+            {line.heading !== previous?.heading && !('reason' in line.place) && startButton(line.place.sire)}
             <AnimalRow
               animal={line.animal}
               details={locale.color(line.animal.fiberColor)}
@@ -135,3 +165,5 @@ export function PlanResult({ plan, edits, book, sires, relinked, notes, children
     </>
   );
 }
+
+const styles = StyleSheet.create({ start: { alignItems: 'flex-start', marginTop: -space.sm } });

@@ -42,6 +42,16 @@ export function PlanSetupForm({ setup, book }: { setup: PlanSetup; book: Breedin
           onChange={(breed) => narrow({ breed, color: null })}
           onClear={() => narrow({ breed: null })}
         />
+        {setup.flocks.length > 0 && (
+          <ChoiceField
+            label={t.plan.onlyFlock}
+            choices={setup.flocks}
+            labelOf={String}
+            value={choices.flock}
+            onChange={(flock) => narrow({ flock })}
+            onClear={() => narrow({ flock: null })}
+          />
+        )}
         {setup.colors.length > 1 && (
           <ChoiceField
             label={t.plan.onlyColor}

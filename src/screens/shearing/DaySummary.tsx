@@ -2,9 +2,11 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AnimalPicker } from '@/components/animal/AnimalPicker';
+import { FlockChip } from '@/components/animal/FlockChip';
 import { AppText } from '@/components/ui/AppText';
 import { Button, TextButton } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
+import { ChipRow } from '@/components/ui/Chip';
 import { Icon } from '@/components/ui/Icon';
 import { ShortList } from '@/components/ui/ShortList';
 import { Tappable } from '@/components/ui/Tappable';
@@ -62,6 +64,9 @@ export function DaySummary({ shearing, undo, onChoose, onOpen }: Props): ReactEl
           );
         }}
       />
+      <ChipRow>
+        <FlockChip flock={shearing.flock} onChange={shearing.setFlock} />
+      </ChipRow>
       {toShear.length > 0 ? (
         <Button label={t.shearing.toShear(toShear.length)} onPress={() => setListing(true)} />
       ) : (

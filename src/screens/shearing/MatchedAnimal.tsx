@@ -11,6 +11,7 @@ import { useHerd } from '@/hooks/useBook';
 import type { FleeceEntry } from '@/hooks/useFleeceEntry';
 import { useFleeceWeight } from '@/hooks/useFleeceWeight';
 import { useLocale } from '@/hooks/useLocale';
+import { describeFormerTags } from '@/i18n/animalFacts';
 import { isOnFarm } from '@/models/animalRules';
 import { animalLabel } from '@/models/earTag';
 import { size, space } from '@/theme';
@@ -69,7 +70,9 @@ export function MatchedAnimal({
       {animal && (
         <WrapRow>
           <AppText variant="small">
-            {[t.sex[animal.sex], animal.breed, color(animal.fiberColor)].filter(Boolean).join(' · ')}
+            {[t.sex[animal.sex], animal.breed, color(animal.fiberColor), describeFormerTags(animal, t)]
+              .filter(Boolean)
+              .join(' · ')}
           </AppText>
           {!isOnFarm(animal) && <AnimalStatusBadge animal={animal} />}
           {shorn && <Badge tone="caution" label={t.shearing.alreadyShorn(weightOf(shorn))} />}

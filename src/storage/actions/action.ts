@@ -1,8 +1,16 @@
 import type { DoubtAnswers, Doubtful } from '@/models/doubts';
 import type { Failure } from '@/models/failure';
-import { Herd } from '@/models/herd';
+import type { Herd } from '@/models/herd';
 import { memoize } from '@/models/memoize';
-import type { ByAnimal, CalendarDay, CollectionName, HistoryName, Records, Settings } from '@/models/types';
+import type {
+  ByAnimal,
+  CalendarDay,
+  CollectionName,
+  HistoryName,
+  Records,
+  Settings,
+  Treatment,
+} from '@/models/types';
 import type { BookStatus } from '@/storage/format/bookStatus';
 
 import { herdAfter, mergeChanges, type Change, type Edits } from '../change';
@@ -24,6 +32,9 @@ export interface ActionContext {
   createId(): string;
   readSafetyCopy(name: string): Promise<Uint8Array>;
   readStoredUndo(): Promise<Undo | undefined>;
+  /** Those of the stored treatments, the latest first. */
+  readProducts(): Promise<string[]>;
+  readTreatmentsOn(day: CalendarDay): Promise<Treatment[]>;
   /** By their own ids, and as they are stored: within a sequence, without its earlier changes. */
   find(name: CollectionName, ids: readonly string[]): Promise<AnyRecord[]>;
   /** Holds at least the records of these animals or, without any ids, of all. One query at most. */

@@ -1,6 +1,6 @@
 import { afterEach, describe, expect, test, vi } from 'vitest';
 
-import { add, aFiberRecord, aMating, edit, recordsFor } from '@test/bookActions';
+import { add, aFiberRecord, aMating, edit, ordering, recordsFor } from '@test/bookActions';
 import { bytesIn, damagePage, launch, storedCounts, storedRecords } from '@test/folderDevice';
 import { english } from '@test/importing';
 
@@ -9,11 +9,10 @@ import { categoryOn } from '@/models/category';
 import { currentDay } from '@/models/dates';
 import { unfitnessOf } from '@/models/fitness';
 import { finish } from '@/models/steps';
-import { conditionNewestFirst, offspringFiber } from '@/selectors/history';
+import { datedNewestFirst, offspringFiber } from '@/selectors/history';
 import { rankSires } from '@/selectors/sireRanking';
 
 import { done } from './action';
-import { markAsLeft } from './animals';
 import { saveFiberRecord, setTodaysScore } from './records';
 import { deleteAnimal } from './removal';
 
@@ -66,7 +65,7 @@ describe('category', () => {
   });
 
   test.each([
-    ['a date', (book) => book.run(markAsLeft('M', 'Sold'))],
+    ['a date', (book) => book.run(ordering(['M'], 'sell'))],
     ['no date', (book) => edit(book, 'M', { status: 'Sold' })],
   ])('an animal that leaves with %s keeps that day’s', async (_, leave) => {
     setClock('2027-01-06');
@@ -150,7 +149,7 @@ describe('a wrong clock', () => {
     await add(book, 'A', {}, 3);
     setClock('2027-01-06');
     await book.run(setTodaysScore('A', 3));
-    const entries = conditionNewestFirst(await recordsFor(book, 'conditionEntries', 'A'), currentDay());
+    const entries = datedNewestFirst(await recordsFor(book, 'conditionEntries', 'A'), currentDay());
     expect(entries.map(({ date }) => date)).toEqual(['2027-01-06', '2040-01-01']);
   });
 });
@@ -205,5 +204,5 @@ test('matings protect a sire, bound both births, and go with their dam', async (
   }
   await book.run(deleteAnimal('D'));
   await book.run(deleteAnimal('S'));
-  expect(storedCounts(device)).toEqual([0, 0, 0, 0, 0]);
+  expect(storedCounts(device)).toEqual([0, 0, 0, 0, 0, 0]);
 });

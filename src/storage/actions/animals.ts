@@ -6,19 +6,12 @@ import {
   sireDoubt,
   type DamHistories,
 } from '@/models/animalDoubts';
-import {
-  checkStatusAge,
-  completeAnimal,
-  unchangedInput,
-  type AnimalInput,
-  type AnimalIssues,
-} from '@/models/animalRules';
+import { checkStatusAge, completeAnimal, type AnimalInput, type AnimalIssues } from '@/models/animalRules';
 import { birthDoubts, outdatedPregnancy } from '@/models/breeding/birthDoubts';
 import { enterStatus } from '@/models/breeding/statusEntry';
 import { firstUnanswered, toConfirm } from '@/models/doubts';
 import { DEMO_TAG_PREFIX } from '@/models/earTag';
-import type { Status } from '@/models/enums';
-import { GONE } from '@/models/failure';
+import { flockAsInUse } from '@/models/flocks';
 import { checkAnimal, NO_COMMITMENTS, touchesRecords, warnOfLeaving } from '@/models/herdRules';
 import { hasIssues } from '@/models/issues';
 import { kinWarner } from '@/models/kinDoubts';
@@ -47,7 +40,8 @@ function saveFields(id: string, input: AnimalInput, isSireChosen: boolean): Form
       : sireByMatings(input, stored, histories);
     const answered = answeredSire(id, answers);
     const sireId = answered === undefined ? evidence.sireId : answered;
-    const filledIn = { ...input, earTag: tagToStore(id, input, herd), sireId };
+    const flock = input.flock === stored?.flock ? input.flock : flockAsInUse(input.flock, herd, [id]);
+    const filledIn = { ...input, earTag: tagToStore(id, input, herd), sireId, flock };
 
     const needsRecords = stored && touchesRecords(stored, input, today);
     const commitments = needsRecords ? (await readCommitments(context, [id]))(id) : NO_COMMITMENTS;
@@ -96,14 +90,4 @@ export function saveAnimal(
   { isSireChosen = false } = {},
 ): FormAction<AnimalIssues> {
   return inSequence(saveFields(id, input, isSireChosen), saveStatus(id, input));
-}
-
-/** Marks an animal as gone from the farm, today unless it had left already. */
-export function markAsLeft(id: string, status: Status): FormAction<AnimalIssues> {
-  return async (context) => {
-    const animal = context.herd.get(id);
-    if (!animal) return GONE;
-    const leftDate = animal.status === 'Active' ? context.today : animal.leftDate;
-    return saveAnimal(id, { ...unchangedInput(animal), status, leftDate })(context);
-  };
 }

@@ -2,13 +2,12 @@
 import fc from 'fast-check';
 import { afterEach, expect, test, vi } from 'vitest';
 
-import { answering, edit, editing, importText, planOf } from '@test/bookActions';
+import { answering, edit, editing, importText, ordering, planOf } from '@test/bookActions';
 import { cria, day, found, mating, newFarm, on, screensOf } from '@test/breedingYear';
 
 import { BEARS_ON_TODAY_DAYS } from '@/models/breeding/calendar';
 import { UNKNOWN_SIRE, YES } from '@/models/doubts';
 
-import { markAsLeft } from './animals';
 import { setResult } from './matings';
 import { deleteRecord } from './records';
 import { deleteAnimal } from './removal';
@@ -136,7 +135,7 @@ test('a record added and deleted changes nothing, and neither does Sold and back
             deleteRecord('matings', 'slip'),
           ],
           [cria('SLIP', day(today - ago)), deleteAnimal('SLIP')],
-          [markAsLeft('D', 'Sold'), editing(book, 'D', { status: 'Active' })],
+          [ordering(['D'], 'sell'), editing(book, 'D', { status: 'Active' })],
         ];
         for (const actions of slipsAndMends) {
           for (const action of actions) await answering(book, action, keeping);

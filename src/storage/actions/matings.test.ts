@@ -1,6 +1,6 @@
 import { afterEach, beforeEach, describe, expect, test, vi } from 'vitest';
 
-import { add, answering, edit, editing, importText, planOf, recordsFor } from '@test/bookActions';
+import { add, answering, edit, editing, importText, ordering, planOf, recordsFor } from '@test/bookActions';
 import { breedingBook, cria, day, found, mating, newFarm, on, screensOf } from '@test/breedingYear';
 import { english } from '@test/importing';
 
@@ -15,7 +15,7 @@ import { timelineOfSire } from '@/selectors/timeline';
 import { undoable } from '@/storage/undo/inverse';
 import { takeBack } from '@/storage/undo/takeBack';
 
-import { markAsLeft, saveAnimal } from './animals';
+import { saveAnimal } from './animals';
 import { loadDemo, removeDemo } from './demo';
 import { setResult } from './matings';
 import { deleteRecord } from './records';
@@ -46,7 +46,7 @@ describe('a status set by hand', () => {
   test('stays in her history and on the buyer’s sheet once she is sold', async () => {
     on(100);
     await setStatus('Pregnant', day(0));
-    await book.run(markAsLeft('D', 'Sold'));
+    await book.run(ordering(['D'], 'sell'));
     expect(await shown()).toEqual({
       status: 'NotApplicable',
       bredDate: null,

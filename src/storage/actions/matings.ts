@@ -1,16 +1,16 @@
 import { answeredSire, sireDoubt } from '@/models/animalDoubts';
 import { unchangedInput } from '@/models/animalRules';
 import { namesSire, sireEvidence, withPresentSire, type SireEvidence } from '@/models/breeding/criaSire';
-import { editsOf, historyAfter, type DamHistory } from '@/models/breeding/damHistory';
+import { editsOf, historyAfter, type DamHistory, type MatingEdits } from '@/models/breeding/damHistory';
 import { checkMating, type MatingInput, type MatingIssues } from '@/models/breeding/matingRules';
-import { firstUnanswered } from '@/models/doubts';
+import { firstUnanswered, type Doubt } from '@/models/doubts';
 import type { MatingResult } from '@/models/enums';
 import { GONE, type Failure } from '@/models/failure';
 import { checkAnimal, NO_COMMITMENTS } from '@/models/herdRules';
-import { hasIssues, newIssues } from '@/models/issues';
+import { hasIssues, newIssues, type Issue } from '@/models/issues';
 import type { Animal, Mating } from '@/models/types';
 
-import { done, type BookAction, type Done, type FormAction } from './action';
+import { done, type ActionContext, type BookAction, type Done, type FormAction } from './action';
 import { readHistory } from './readHistory';
 
 /** A mating that is entered or corrected after the cria asks about its sire, and never decides. */
@@ -23,10 +23,29 @@ function evidenceAbout({ birthDate, sireId }: Animal, ...histories: [DamHistory,
   return { candidates: after.candidates, sireId, doubt: hasNewSire ? 'matingFits' : undefined };
 }
 
+/** A dam's matings, with the questions that they raise about her crias and the crias as the answers leave them. */
+export function enterMatings(
+  history: DamHistory,
+  entered: Mating[],
+  context: ActionContext,
+): { matings: MatingEdits; animals: Animal[]; questions: (Doubt | undefined)[]; sireIssue?: Issue } {
+  const matings = editsOf(history, entered);
+  const after = historyAfter(history, matings);
+  const questions = history.offspring.map((cria) => sireDoubt(cria, evidenceAbout(cria, history, after)));
+  const animals = history.offspring.flatMap((cria) => {
+    const sireId = answeredSire(cria.id, context.answers);
+    return sireId === undefined || sireId === cria.sireId ? [] : { ...cria, sireId, updatedAt: context.now };
+  });
+  const [sireIssue] = animals.flatMap(
+    (cria) => checkAnimal(cria.id, unchangedInput(cria), context, NO_COMMITMENTS).sireId ?? [],
+  );
+  return { matings, animals, questions, sireIssue };
+}
+
 /** Records or corrects a mating. */
 export function saveMating(input: MatingInput): FormAction<MatingIssues> {
   return async (context) => {
-    const { herd, answers, now } = context;
+    const { herd, answers } = context;
     const history = await readHistory(context, herd.get(input.damId));
     if (!history) return GONE;
     const stored = history.records.find(({ id }) => id === input.id);
@@ -39,18 +58,9 @@ export function saveMating(input: MatingInput): FormAction<MatingIssues> {
     const issues = newIssues((each: Mating) => checkMating(each, history, herd), mating, stored);
     if (hasIssues(issues)) return { kind: 'invalid', issues };
 
-    const matings = editsOf(history, [mating]);
-    const after = historyAfter(history, matings);
-    const doubts = history.offspring.map((cria) => sireDoubt(cria, evidenceAbout(cria, history, after)));
-    const relinked = history.offspring.flatMap((cria) => {
-      const sireId = answeredSire(cria.id, answers);
-      return sireId === undefined || sireId === cria.sireId ? [] : { ...cria, sireId, updatedAt: now };
-    });
-    const [sireIssue] = relinked.flatMap(
-      (cria) => checkAnimal(cria.id, unchangedInput(cria), context, NO_COMMITMENTS).sireId ?? [],
-    );
+    const { matings, animals, questions, sireIssue } = enterMatings(history, [mating], context);
     if (sireIssue) return { kind: 'invalid', issues: { sireId: sireIssue } };
-    return firstUnanswered(doubts, answers) ?? done({ matings, animals: { save: relinked } });
+    return firstUnanswered(questions, answers) ?? done({ matings, animals: { save: animals } });
   };
 }
 

@@ -1,6 +1,6 @@
 import { afterEach, beforeEach, expect, test, vi } from 'vitest';
 
-import { add, edit } from '@test/bookActions';
+import { add, edit, ordering } from '@test/bookActions';
 import { breedingBook, day, found, mating, newFarm, on } from '@test/breedingYear';
 import { english } from '@test/importing';
 
@@ -11,7 +11,6 @@ import { fitToBreed, planCandidates, startingChoices } from '@/selectors/planCho
 import { fixedPairs, plannedDams, reviewPlan } from '@/selectors/savedPlan';
 import { rankSires } from '@/selectors/sireRanking';
 
-import { markAsLeft } from './animals';
 import { loadDemo } from './demo';
 import { savePlan } from './plan';
 import { deleteAnimal } from './removal';
@@ -123,7 +122,7 @@ test('a plan for some dams keeps the others’ pairs', async () => {
 test.each([
   ['her breed is corrected', () => edit(book, 'D', { breed: 'Suri' }), 'D sireGone'],
   ['he turns out to be female', () => edit(book, 'B', { sex: 'F' }), 'D sireGone'],
-  ['he is sold', () => book.run(markAsLeft('B', 'Sold')), 'D sireGone'],
+  ['he is sold', () => book.run(ordering(['B'], 'sell')), 'D sireGone'],
   ['he is deleted', () => book.run(deleteAnimal('B')), 'D notYet'],
 ])('a dam is unplaced when %s', async (_, change, line) => {
   await (await newPlan({ fixed: [['D', 'B']] })).save();

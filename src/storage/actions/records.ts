@@ -4,6 +4,8 @@ import { hasIssues, newIssues } from '@/models/issues';
 import {
   checkConditionEntry,
   checkFiberRecord,
+  checkRecordDate,
+  checkTreatmentText,
   completeFiberRecord,
   fleeceOfSeason,
   recordOfShearing,
@@ -13,6 +15,8 @@ import {
   type ConditionIssues,
   type FiberInput,
   type FiberIssues,
+  type TreatmentInput,
+  type TreatmentIssues,
 } from '@/models/recordRules';
 import type { FiberRecord, HistoryName } from '@/models/types';
 import { fromKg } from '@/models/units';
@@ -96,6 +100,25 @@ export function saveFiberRecord(input: FiberInput): FormAction<FiberIssues> {
     return (
       firstUnanswered(warnings.map(toConfirm), context.answers) ?? done({ fiberRecords: { save: [record] } })
     );
+  };
+}
+
+export function saveTreatment(input: TreatmentInput): FormAction<TreatmentIssues> {
+  return async (context) => {
+    const animal = context.herd.get(input.animalId);
+    if (!animal) return GONE;
+    const stored = (await readFor(context, 'treatments', animal.id)).find(({ id }) => id === input.id);
+    const issues = newIssues(
+      (each: TreatmentInput) => ({
+        ...checkTreatmentText(each),
+        date: checkRecordDate(each.date, animal, context.today),
+      }),
+      input,
+      stored,
+    );
+    return hasIssues(issues)
+      ? { kind: 'invalid', issues }
+      : done({ treatments: { save: [{ ...input, isDemo: false }] } });
   };
 }
 

@@ -1,6 +1,6 @@
 import { afterEach, beforeEach, expect, test, vi } from 'vitest';
 
-import { answering, edit, planOf, recordsFor } from '@test/bookActions';
+import { answering, edit, ordering, planOf, recordsFor } from '@test/bookActions';
 import { breedingBook, cria, day, found, mating, newFarm, on, screensOf } from '@test/breedingYear';
 
 import { matingAsShown } from '@/models/breeding/damHistory';
@@ -9,7 +9,6 @@ import { NO } from '@/models/doubts';
 import { historyOf } from '@/selectors/damHistories';
 import { timelineOfSire } from '@/selectors/timeline';
 
-import { markAsLeft } from './animals';
 import { saveMating } from './matings';
 import { deleteRecord } from './records';
 import { saveStillbirth } from './stillbirth';
@@ -142,6 +141,6 @@ test('what was set with the clock ahead is marked, and loses no check', async ()
 
 test('a dead dam is not among her sire’s pregnant ones', async () => {
   on(60);
-  await record(PREGNANT_A, markAsLeft('D', 'Dead'));
+  await record(PREGNANT_A, ordering(['D'], 'die'));
   expect(await fatesOf('A')).toEqual(['lapsed']);
 });

@@ -1,6 +1,7 @@
 import * as v from 'valibot';
 
-import type { Animal, Settings } from '@/models/types';
+import { GROUP_ACTIONS } from '@/models/enums';
+import type { Animal, GroupChange, Settings } from '@/models/types';
 import type { Tables } from '@/storage/repository';
 
 import { conform, parseJson, SETTINGS_SCHEMA } from './schemas';
@@ -28,8 +29,8 @@ export interface BookStatus {
   pendingSettings: Settings | null;
   unsaved: Unsaved;
   safetyCopy: SafetyCopy | null;
-  /** Set while an undo is stored. */
-  undo: { id: string; madeAt: string } | null;
+  /** Set while an undo is stored. Without a group, it is an import's. */
+  undo: { id: string; madeAt: string; group: GroupChange | null } | null;
 }
 
 const ROW_ID = 'status';
@@ -38,11 +39,12 @@ const UNSAVED = v.object({
   lastAt: v.nullable(v.string()),
   remindFrom: v.nullable(v.object({ at: v.string(), changes: v.number() })),
 });
+const GROUP = v.object({ action: v.picklist(GROUP_ACTIONS), animals: v.number() });
 const SCHEMA: v.GenericSchema<unknown, BookStatus> = v.object({
   pendingSettings: v.nullable(SETTINGS_SCHEMA),
   unsaved: UNSAVED,
   safetyCopy: v.nullable(v.object({ name: v.string(), madeAt: v.string(), unsaved: UNSAVED })),
-  undo: v.nullish(v.object({ id: v.string(), madeAt: v.string() }), null),
+  undo: v.nullish(v.object({ id: v.string(), madeAt: v.string(), group: v.nullish(GROUP, null) }), null),
 });
 
 /** For a book without a status of its own, each of whose real animals is then a change that no backup holds. */

@@ -10,6 +10,7 @@ import {
   FIBER_RECORD_SCHEMA,
   MATING_SCHEMA,
   PLANNED_SIRE_SCHEMA,
+  TREATMENT_SCHEMA,
 } from './schemas';
 
 /** What deleting an animal does to a record that names it: takes it along, is refused, or empties that field. */
@@ -59,6 +60,13 @@ export const HISTORIES: { [Name in HistoryName]: History<Records[Name]> } = {
     owner: 'damId',
     links: { sireId: 'unlink' },
     dateOf: () => null,
+  },
+  treatments: {
+    table: 'treatments',
+    schema: TREATMENT_SCHEMA,
+    owner: 'animalId',
+    links: {},
+    dateOf: (treatment) => treatment.date,
   },
 };
 

@@ -27,14 +27,21 @@ const orNull = <Value>(schema: v.GenericSchema<unknown, Value>) => v.nullish(sch
 export const ANIMAL_SCHEMA = v.strictObject({
   id: text,
   earTag: text,
+  formerTags: orNull(text),
   name: orNull(text),
   breed: v.picklist(BREEDS),
   sex: v.picklist(SEXES),
   fiberColor: text,
   birthDate: orNull(birthDate),
   birthWeightKg: orNull(v.number()),
+  flock: orNull(text),
+  arrivalDate: orNull(day),
   status: v.picklist(STATUSES),
   leftDate: orNull(day),
+  buyer: orNull(text),
+  salePrice: orNull(v.number()),
+  saleCurrency: orNull(v.picklist(CURRENCIES)),
+  cause: orNull(text),
   category: orNull(v.picklist(CATEGORIES)),
   sireId: orNull(text),
   damId: orNull(text),
@@ -61,6 +68,15 @@ export const FIBER_RECORD_SCHEMA = v.strictObject({
   animalId: text,
   shearDate: day,
   ...recordOf(FIBER_MEASURES, () => orNull(v.number())),
+  isDemo: v.boolean(),
+});
+
+export const TREATMENT_SCHEMA = v.strictObject({
+  id: text,
+  animalId: text,
+  date: day,
+  product: text,
+  note: orNull(text),
   isDemo: v.boolean(),
 });
 

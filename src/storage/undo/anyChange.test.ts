@@ -62,7 +62,7 @@ test('any change and then its undo leave the book as it was, and the undo can be
     }),
     RUNS,
   );
-  expect(undone.size).toBe(14);
+  expect(undone.size).toBe(15);
 });
 
 test('an undo after other work touches none of it, and leaves a sound book', async () => {

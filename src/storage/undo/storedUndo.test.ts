@@ -29,7 +29,7 @@ test('the sheets of one file go back together after a restart, and later work st
 
   const { book, device } = await launch(first.device.root);
   expect(await book.run(takeBackStored)).toMatchObject({ kind: 'done', kept: [] });
-  expect(storedCounts(device)).toEqual([2, 0, 0, 0, 0]);
+  expect(storedCounts(device)).toEqual([2, 0, 0, 0, 0, 0]);
   expect(book.state).toMatchObject({
     settings: { lastBackupAt },
     status: { undo: null, unsaved: { changes: 1 } },
@@ -86,7 +86,7 @@ test.each(['2025-11-15', '2025-11-14'])('a fleece is not put back beside one ent
   const undone = await book.run(undoable(takeBack((await weighAgain(book)).undo)));
   await book.run(saveFiberRecord(aFiberRecord('second', 'H', { shearDate: day })));
   expect(tagsOf((await book.run(takeBack(undone.undo))).kept)).toEqual(['H']);
-  expect(storedCounts(device)).toEqual([1, 0, 1, 0, 0]);
+  expect(storedCounts(device)).toEqual([1, 0, 1, 0, 0, 0]);
 });
 
 test('an undo does not silence a reminder that was put off', async () => {

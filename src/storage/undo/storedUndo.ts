@@ -1,5 +1,6 @@
-// The undo of the latest import, which outlasts a restart.
+// The undo of the latest import or change to many animals, which outlasts a restart.
 import { GONE, type Failure } from '@/models/failure';
+import type { GroupChange } from '@/models/types';
 import type { ActionContext, BookAction, Done } from '@/storage/actions/action';
 import type { Change } from '@/storage/change';
 import type { BookStatus } from '@/storage/format/bookStatus';
@@ -45,16 +46,18 @@ function joined(first: Undo, second: Undo): Undo {
 export function withStoredUndo<Outcome extends Done>(
   action: BookAction<Outcome>,
   id: string,
-): BookAction<Outcome> {
+  group: GroupChange | null = null,
+): BookAction<Outcome & { undo: Undo }> {
   return async (context) => {
-    const { undo, ...outcome } = (await undoable(action)(context)) as Outcome & { undo: Undo };
-    if (isEmpty(undo)) return outcome as Done as Outcome;
+    const outcome = (await undoable(action)(context)) as Outcome & { undo: Undo };
+    const { undo } = outcome;
+    if (isEmpty(undo)) return outcome;
     const earlier = context.status.undo?.id === id ? await context.readStoredUndo() : undefined;
     const stored = {
       storedUndo: earlier ? joined(earlier, undo) : undo,
-      status: { undo: { id, madeAt: context.now } },
+      status: { undo: { id, madeAt: context.now, group } },
     };
-    return { ...outcome, change: { ...outcome.change, ...stored } } as Done as Outcome;
+    return { ...outcome, change: { ...outcome.change, ...stored } };
   };
 }
 

@@ -1,6 +1,7 @@
 import { isUnknownMark } from '@/documents/import/cells/words';
 import {
   addError,
+  addWarning,
   hasError,
   type ImportContext,
   type ImportRow,
@@ -10,6 +11,7 @@ import {
   blankAnimal,
   checkOwnFields,
   completeAnimal,
+  LEAVING_FIELDS,
   stateOfMale,
   unchangedInput,
   type AnimalIdentity,
@@ -113,7 +115,11 @@ export function applyRows(reading: Reading, byField: FieldValues, defaultBreed: 
   const check = (input: AnimalInput) => checkOwnFields(input, today);
   const fields = Object.entries(byField).filter(([, values]) => values) as FieldColumn[];
 
-  function complete(row: ImportRow, input: AnimalInput): void {
+  const leaving = (Object.keys(LEAVING_FIELDS) as (keyof typeof LEAVING_FIELDS)[]).filter(
+    (field) => byField[field],
+  );
+
+  function complete(row: ImportRow, index: number, input: AnimalInput): void {
     const { stored } = row;
     const animal = (row.animal = completeAnimal(
       input,
@@ -121,14 +127,14 @@ export function applyRows(reading: Reading, byField: FieldValues, defaultBreed: 
       stored,
       today,
     ));
-    const { leftDate: value } = input;
-    if (value === null || value === animal.leftDate || value === stored?.leftDate) return;
-    row.problems.push({
-      level: 'warning',
-      column: 'left_date',
-      value,
-      issue: { code: 'dateNotKept', field: 'leftDate' },
-    });
+    for (let i = 0; i < leaving.length; i++) {
+      const field = leaving[i];
+      if (input[field] === animal[field] || input[field] === stored?.[field]) continue;
+      addWarning(reading, index, COLUMN_OF_FIELD[field], {
+        code: 'onlyIfLeft',
+        statuses: LEAVING_FIELDS[field],
+      });
+    }
   }
 
   function add(row: ImportRow, index: number): void {
@@ -139,7 +145,7 @@ export function applyRows(reading: Reading, byField: FieldValues, defaultBreed: 
       addError(reading, index, 'ear_tag', { code: 'tagIsMark' });
     const issues = checkOwnFields(input, today);
     if (hasIssues(issues)) reportIssues(reading, index, issues);
-    else if (!hasError(row)) complete(row, input);
+    else if (!hasError(row)) complete(row, index, input);
   }
 
   function update(row: ImportRow, index: number, stored: Animal): void {
@@ -148,7 +154,7 @@ export function applyRows(reading: Reading, byField: FieldValues, defaultBreed: 
     if (!edit) return void (row.animal = stored);
     const issues = newIssues(check, edit.input, unchangedInput(stored));
     if (hasIssues(issues)) return reportIssues(reading, index, issues);
-    complete(row, edit.input);
+    complete(row, index, edit.input);
     // The rules may override a cell, as the age does a category.
     if (!edit.differing.some((field) => readsDifferently(field, stored, row.animal!, today)))
       row.animal = stored;

@@ -64,7 +64,7 @@ export async function enterStatuses(
     const stated = statedIn(fields, index);
     const reproStatus = stated.reproStatus ?? before.reproStatus;
     if (stated.bredDate && (dam.sex === 'M' || !takesBredDate(reproStatus)))
-      addWarning(reading, index, 'bred_date', { code: 'dateNotKept', field: 'bredDate' });
+      addWarning(reading, index, 'bred_date', { code: 'bredDateNotKept' });
     if (dam.sex === 'M') continue;
 
     const edits = enterStatus(before, { ...stated, reproStatus }, NEW_NOTE);

@@ -4,9 +4,11 @@ import { KEEP_PARENTS, MAX_WORD_QUESTIONS } from '@/documents/import/questions';
 import { readShown, shownAt } from '@/documents/table/sheet';
 import { checkEarTag, tagKey } from '@/models/earTag';
 import type { ParentRole } from '@/models/enums';
-import { groupBy } from '@/models/groups';
+import { tagsIn } from '@/models/formerTags';
+import { addTo, groupBy } from '@/models/groups';
 import type { Column } from '@/models/importColumns';
 import type { ImportIssue } from '@/models/importIssues';
+import { memoize } from '@/models/memoize';
 import type { Animal } from '@/models/types';
 
 import type { TagClaim } from './claimTags';
@@ -73,13 +75,25 @@ function withoutRemarks({ header, questions }: Reading, parents: NamedParents['d
 export function readNamedParents(reading: Reading, claims: Map<string, TagClaim>): NamedParents {
   const { sheet, header, rows, context } = reading;
 
+  const byFormerTag = memoize<void, Map<string, TagClaim[]>>(() => {
+    const wearers = new Map<string, TagClaim[]>();
+    if (header.positions.former_tags !== undefined)
+      for (const claim of claims.values())
+        for (const tag of tagsIn(claim.row.animal?.formerTags ?? null)) addTo(wearers, tagKey(tag), claim);
+    return wearers;
+  });
+  function formerClaim(tag: string): TagClaim | undefined {
+    const wearers = byFormerTag().get(tagKey(tag));
+    return wearers?.length === 1 ? wearers[0] : undefined;
+  }
+
   function namedIn(column: Column): (NamedParent | null)[] {
     const position = header.positions[column];
     if (position === undefined) return rows.map(() => null);
     return readShown(sheet, position, (tag): NamedParent | null => {
       if (tag === '') return null;
-      const claim = claims.get(tagKey(tag));
-      const stored = claim ? claim.row.stored : context.herd.withTag(tag);
+      const claim = claims.get(tagKey(tag)) ?? (context.herd.withTag(tag) ? undefined : formerClaim(tag));
+      const stored = claim ? claim.row.stored : context.herd.knownAs(tag);
       if (!claim && !stored && NONE_UNLESS_A_TAG.test(tag)) return null;
       const isMark = isNoParentMark(tag);
       if (isMark && !stored && !claim?.row.animal) return null;

@@ -2,6 +2,7 @@ import { addError, type Reading } from '@/documents/import/importRow';
 import { UPDATE } from '@/documents/import/questions';
 import { skipShiftedRows } from '@/documents/import/rowShapes';
 import { BREEDS, PARENT_ROLES, type Breed } from '@/models/enums';
+import { startingFlock } from '@/models/flocks';
 import { checkParent } from '@/models/parentRules';
 import type { Animal } from '@/models/types';
 
@@ -75,6 +76,12 @@ function askForBreed({ header, rows, questions, sheet }: Reading): Breed | null 
   return lacking > 0 ? questions.ask({ id: 'breed', kind: 'breed', rows: lacking, choices: BREEDS }) : null;
 }
 
+function putCriasWithDams({ rows, context: { herd, today } }: Reading): void {
+  if (herd.flocks.length === 0) return;
+  for (const { animal, stored } of rows)
+    if (animal && !stored) animal.flock = startingFlock(animal, herd.get(animal.damId), today);
+}
+
 /** Settles what each row does to the herd, and returns the paper ancestors that the rows need. */
 export async function planAnimals(reading: Reading, intoNotes: readonly number[]): Promise<Animal[]> {
   const { rows, offers, questions } = reading;
@@ -95,6 +102,7 @@ export async function planAnimals(reading: Reading, intoNotes: readonly number[]
   do linkParents({ reading, parents, missing });
   while (skipAgainstKin(reading));
   await nameSiresByMatings(reading, parents);
+  if (!fields.flock) putCriasWithDams(reading);
   // Only now do the new dams have their crias, which a status of Lactating may stand for.
   await enterStatuses(reading, fields, (row) => row.stored === undefined);
 

@@ -3,14 +3,19 @@ import { readDates, readDays } from '@/documents/import/cells/dateColumn';
 import { readMeasures } from '@/documents/import/cells/measureColumn';
 import { readWords } from '@/documents/import/cells/wordColumn';
 import { isFormulaError, isUnknownMark, meaningOf } from '@/documents/import/cells/words';
-import { valuesOf, type Reading } from '@/documents/import/importRow';
+import { valuesOf, type CellReading, type Reading } from '@/documents/import/importRow';
 import { readShown, shownAt } from '@/documents/table/sheet';
-import { colorSpeller } from '@/i18n/colors';
+import { causeSpeller, colorSpeller } from '@/i18n/spellers';
 import { BIRTH_WEIGHT_RANGE, type AnimalInput } from '@/models/animalRules';
+import { checkEarTag } from '@/models/earTag';
 import type { Currency } from '@/models/enums';
+import { withoutTag, withTags } from '@/models/formerTags';
 import { COLUMN_OF_FIELD } from '@/models/importColumns';
 import { checkRange } from '@/models/issues';
-import { singleLine } from '@/models/text';
+import { nameSpeller, singleLine } from '@/models/text';
+import type { BirthDate } from '@/models/types';
+
+import { identifyRows } from './identifyRows';
 
 export type OwnField = Exclude<keyof AnimalInput, 'earTag' | 'sireId' | 'damId'>;
 
@@ -30,6 +35,19 @@ function readNames({ sheet, rows }: Reading, position: number): (string | null)[
   return marks.size > 0
     ? names.map((name, index) => (rows[index].stored && marks.has(name) ? null : name))
     : names;
+}
+
+/** They are added to those that the animal has. */
+function readFormerTags(reading: Reading, position: number): (string | null)[] {
+  const cells = shownAt(reading.sheet, position).map((cell, index): CellReading<string> => {
+    const { stored } = reading.rows[index];
+    const tags = isMark(cell) ? [] : cell.split(/\s*[,;/]\s*/).filter(Boolean);
+    const added = tags.filter(
+      (tag) => withoutTag(stored?.formerTags ?? null, tag) === (stored?.formerTags ?? null),
+    );
+    return tags.map(checkEarTag).find(Boolean) ?? withTags(stored?.formerTags ?? null, added);
+  });
+  return valuesOf(reading, 'former_tags', cells);
 }
 
 /** Further columns add their lines to the notes, be those the file's or the herd's. */
@@ -82,15 +100,25 @@ export function readFields(reading: Reading, intoNotes: readonly number[]): Fiel
     const position = positions[COLUMN_OF_FIELD[field]];
     if (position !== undefined) fields[field] = valuesAt(position);
   }
-  const spellColor = colorSpeller(context.preferences.fiberColors);
+  function readLine(field: OwnField, spell: (line: string) => string = String): void {
+    read(field, (position) =>
+      readShown(sheet, position, (cell) => (cell === '' || isMark(cell) ? null : spell(singleLine(cell)))),
+    );
+  }
+
+  // First, since what a row means depends on whose it is.
+  read('birthDate', () => readDates(reading, 'birth_date'));
+  identifyRows(reading, fields.birthDate as (BirthDate | null)[] | undefined);
 
   read('name', (position) => readNames(reading, position));
   read('breed', () => readWords(reading, 'breed'));
   read('sex', () => readWords(reading, 'sex'));
-  read('fiberColor', (position) =>
-    readShown(sheet, position, (cell) => (cell === '' || isMark(cell) ? null : spellColor(cell))),
-  );
-  read('birthDate', () => readDates(reading, 'birth_date'));
+  read('formerTags', (position) => readFormerTags(reading, position));
+  readLine('fiberColor', colorSpeller(context.preferences.fiberColors));
+  readLine('flock', nameSpeller(context.herd.flocks));
+  readLine('buyer');
+  readLine('cause', causeSpeller());
+  read('arrivalDate', () => readDays(reading, 'arrival_date'));
   read('birthWeightKg', () => {
     const weights = readMeasures(reading, 'birth_weight', BIRTH_WEIGHT_RANGE);
     return valuesOf<number>(
@@ -105,7 +133,17 @@ export function readFields(reading: Reading, intoNotes: readonly number[]): Fiel
   read('reproStatus', () => readWords(reading, 'repro_status'));
   read('bredDate', () => readDays(reading, 'bred_date'));
   read('valueCurrency', () => readWords(reading, 'currency'));
-  read('valueAmount', () => readAmounts(reading, fields.valueCurrency as Currency[]));
+  read('valueAmount', () => readAmounts(reading, 'value', fields.valueCurrency as Currency[]));
+  read('saleCurrency', () => readWords(reading, 'sale_currency'));
+  // One column of currencies serves both amounts.
+  const saleCurrencies = (fields.saleCurrency ?? fields.valueCurrency) as Currency[] | undefined;
+  read('salePrice', () => readAmounts(reading, 'sale_price', saleCurrencies));
+  if (fields.salePrice)
+    fields.saleCurrency = fields.salePrice.map((price, index) => {
+      const { stored } = reading.rows[index];
+      const unstated = price === stored?.salePrice ? null : context.preferences.currency;
+      return price === null ? null : (saleCurrencies?.[index] ?? unstated);
+    });
   read('isAncestorOnly', () => readWords(reading, 'ancestor_only').map((word) => word && word === 'yes'));
   // A row with a sex is a herd animal's, also where an earlier sheet left a paper ancestor in its place.
   if (reading.rows.some(({ stored }) => stored?.isAncestorOnly))

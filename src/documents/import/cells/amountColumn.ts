@@ -28,10 +28,11 @@ function parse(text: string, mark: Mark): number | undefined {
  */
 export function readAmounts(
   reading: Reading,
+  column: 'value' | 'sale_price',
   currencies: readonly (Currency | null)[] = [],
 ): (number | null)[] {
   const { sheet, header, context } = reading;
-  const position = header.positions.value!;
+  const position = header.positions[column]!;
   const currencyAt = (index: number) => currencies[index] ?? context.preferences.currency;
   const cells = cellsAt(sheet, position);
   if (!sheet.typedCell && cells.every((cell) => cell === '' || PLAIN['.'].test(cell)))
@@ -72,5 +73,5 @@ export function readAmounts(
       ? { code: 'foreignCurrency', currency }
       : { code: 'unreadableAmount', decimalMark: columnMark };
   });
-  return valuesOf(reading, 'value', amounts);
+  return valuesOf(reading, column, amounts);
 }

@@ -24,6 +24,7 @@ export const OTHER_WORDS: Record<WordColumn, Record<string, OtherNames>> = {
   },
   repro_status: { Bred: ['servida', ''], Pregnant: ['gestante', ''], Lactating: ['lactante', ''] },
   currency: {},
+  sale_currency: {},
   ancestor_only: {},
 };
 

@@ -2,10 +2,10 @@ import { dayOfMoment, daysBetween, isCalendarDay, isMonthsBefore } from '@/model
 import { groupBy } from '@/models/groups';
 import type { CalendarDay } from '@/models/types';
 
+import { objectsIn, withFields, type Migration } from './migration';
 import { rowOf, type Row } from '../rows';
 import { parseJson } from '../schemas';
-import { createIndexSql } from '../tableSql';
-import { objectsIn, withFields, type Migration } from './migration';
+import { createIndexSql, createTableSql } from '../tableSql';
 
 // Format 2 had a female's status and bred date on her own record too, and a birth on its mating too.
 
@@ -106,6 +106,10 @@ export const format3: Migration = {
     'DROP INDEX matings_cria',
     createIndexSql('matings', 'date', 'date'),
     createIndexSql('matings', 'noted', 'notedDate'),
+    createTableSql('treatments'),
+    createIndexSql('treatments', 'owner', 'animalId'),
+    createIndexSql('treatments', 'date', 'date'),
+    createIndexSql('treatments', 'product', 'product'),
   ],
 
   async upgradeRecords(tables, today) {

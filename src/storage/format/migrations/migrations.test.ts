@@ -35,7 +35,11 @@ async function phoneInFormat1(sql = '') {
 async function asShownOn(book, today) {
   const breeding = { ...(await breedingBook(book)), today };
   return breeding.herd.animals.map((animal) => {
-    const { maleStatus, ...fields } = animal;
+    const { maleStatus, formerTags, flock, arrivalDate, buyer, salePrice, saleCurrency, cause, ...fields } =
+      animal;
+    expect(new Set([formerTags, flock, arrivalDate, buyer, salePrice, saleCurrency, cause])).toEqual(
+      new Set([null]),
+    );
     const { reproStatus, bredDate } = reproStateOf(animal, breeding);
     return { ...fields, category: categoryOn(animal, today), reproStatus, bredDate };
   });

@@ -19,12 +19,11 @@ export interface UndoPreview {
   setBack: RecordCounts;
 }
 
-export interface UndoImport {
-  /** Null when there is no import to undo. */
-  madeAt: string | null;
+export interface StoredUndo {
+  /** Null when there is nothing to undo. */
+  latest: { label: string; madeAt: string; isImport: boolean } | null;
   preview: UndoPreview | null;
   isBusy: boolean;
-  error: string | null;
   open(): void;
   confirm(): void;
   cancel(): void;
@@ -39,30 +38,34 @@ function previewOf({ kept, steps }: TakenBack): UndoPreview {
   return { kept, removed: count(true), setBack: count(false) };
 }
 
-export function useUndoImport(onUndone?: () => void): UndoImport {
+export function useStoredUndo(onUndone?: () => void): StoredUndo {
   const book = useBook();
   const toast = useToast();
   const locale = useLocale();
   const { isBusy, run } = useTask();
   const status = useBookState((state) => state.status);
   const [preview, setPreview] = useState<UndoPreview | null>(null);
-  const [error, setError] = useState<string | null>(null);
+
+  const { undo: text } = locale.t;
+  const group = status.undo?.group;
+  const label = group ? text.change(locale.t.group.action[group.action], group.animals) : text.import;
 
   async function attempt(how: 'preview' | 'run'): Promise<void> {
     await nextPaint();
     const outcome = await book[how](takeBackStored);
-    setError(outcome.kind === 'failed' ? locale.failure(outcome) : null);
+    if (outcome.kind === 'failed') toast(locale.failure(outcome));
     setPreview(outcome.kind === 'done' && how === 'preview' ? previewOf(outcome) : null);
     if (outcome.kind === 'failed' || how === 'preview') return;
-    toast(locale.t.undo.importUndone(outcome.kept.length));
+    toast(text.undone[group ? 'change' : 'import'](outcome.kept.length));
     onUndone?.();
   }
 
   return {
-    madeAt: canUndo(status, new Date().toISOString()) ? status.undo!.madeAt : null,
+    latest: canUndo(status, new Date().toISOString())
+      ? { label, madeAt: status.undo!.madeAt, isImport: !group }
+      : null,
     preview,
     isBusy,
-    error,
     open: () => void run(() => attempt('preview')),
     confirm: () => void run(() => attempt('run')),
     cancel: () => !isBusy && setPreview(null),

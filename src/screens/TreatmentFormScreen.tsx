@@ -1,0 +1,33 @@
+import type { ReactElement } from 'react';
+
+import { DateField } from '@/components/form/DateField';
+import { NameField } from '@/components/form/NameField';
+import { PendingPage } from '@/components/form/PendingPage';
+import { RecordFormPage } from '@/components/form/RecordFormPage';
+import { TextField } from '@/components/form/TextField';
+import { useEditedRecord } from '@/hooks/useEditedRecord';
+import { useLocale } from '@/hooks/useLocale';
+import { useProducts } from '@/hooks/useProducts';
+import { useTreatmentForm } from '@/hooks/useTreatmentForm';
+import type { Treatment } from '@/models/types';
+
+import type { RecordFormProps, ScreenProps } from './screenProps';
+
+function TreatmentFields({ title, edited, onDone }: RecordFormProps<Treatment>): ReactElement {
+  const { field } = useLocale().t;
+  const form = useTreatmentForm(edited.record!, onDone);
+  return (
+    <RecordFormPage title={title} animal={edited.animal} form={form}>
+      <NameField isRequired label={field.product} offered={useProducts()} {...form.bind('product')} />
+      <DateField isRequired label={field.date} {...form.bind('date')} />
+      <TextField label={field.note} keyboard="phrase" {...form.bind('note')} />
+    </RecordFormPage>
+  );
+}
+
+export function TreatmentFormScreen({ navigation, route }: ScreenProps<'TreatmentForm'>): ReactElement {
+  const title = useLocale().t.history.editTreatment;
+  const edited = useEditedRecord('treatments', route.params);
+  if (edited === 'loading' || 'cause' in edited) return <PendingPage title={title} state={edited} />;
+  return <TreatmentFields title={title} edited={edited} onDone={navigation.goBack} />;
+}
