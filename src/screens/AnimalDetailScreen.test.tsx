@@ -66,7 +66,7 @@ test('records can be corrected and deleted, and go with their animal', async () 
   phone.before = () => {};
   await tap('Delete');
   await sees('No animals yet');
-  expect(storedCounts(phone)).toEqual([0, 0, 0, 0, 0]);
+  expect(storedCounts(phone)).toEqual([0, 0, 0, 0, 0, 0]);
 });
 
 test('the pedigree shows unknown parents and opens an ancestor', async () => {

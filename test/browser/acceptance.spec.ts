@@ -78,9 +78,10 @@ test('8. a dam with offspring cannot be deleted', async ({ app }) => {
   await app.tap('Delete');
   await expect(app.dialog()).toContainText('It is a parent of D, S');
   await app.tapInDialog('Set to Sold');
+  await app.tapInDialog('Save');
   await expect(app.text('Sold')).toBeVisible();
   await app.home();
-  await expect(app.text('6 of 6')).toBeVisible();
+  await expect(app.text('5 of 6')).toBeVisible();
 });
 
 test('9. one llama among ten rows is skipped and reported', async ({ app }) => {
@@ -106,7 +107,7 @@ test('10. a parent is linked from a later row', async ({ app, page }) => {
 test('11. removing demo data leaves the real animal', async ({ app, page }) => {
   await app.tap('Load demo data');
   await app.add({ tag: 'REAL-1', dam: 'DEMO-10' });
-  await expect(app.text('26 of 26')).toBeVisible();
+  await expect(app.text('22 of 26')).toBeVisible();
   await app.menu('Settings');
   await app.tap('Remove demo data');
   await expect(app.dialog()).toContainText('REAL-1 loses its dam');

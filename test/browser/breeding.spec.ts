@@ -254,7 +254,7 @@ test('Register cria fits the screen, keeps the sire for a month, and takes a dea
   await expect(app.text('Stillborn · Jan 2027')).toBeVisible();
   await expect(app.text('Gave a stillborn cria')).toBeVisible();
   await app.home();
-  await expect(app.text('26 of 26')).toBeVisible();
+  await expect(app.text('21 of 26')).toBeVisible();
 });
 
 test('the list keeps its place while a mating is recorded', async ({ app, page }) => {

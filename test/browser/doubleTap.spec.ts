@@ -19,7 +19,7 @@ for (const gapMs of [0, 50, 250]) {
   test.describe(`two taps ${gapMs} ms apart are one action`, () => {
     test('on "+", a parent field, a color and Save', async ({ app, page }) => {
       await app.tap('Load demo data');
-      await expect(app.text('25 of 25')).toBeVisible();
+      await expect(app.text('21 of 25')).toBeVisible();
       await doubleTap(page, app.button('Add animal'), gapMs);
       await expect(app.field('Ear tag')).toBeVisible();
       await expect(page.getByRole('alert')).toHaveCount(0);
@@ -35,7 +35,7 @@ for (const gapMs of [0, 50, 250]) {
       await expect(page.getByRole('heading', { name: 'A-1', level: 2 })).toBeVisible();
       await expect(app.dialog()).toHaveCount(0);
       await app.tap('Herd list');
-      await expect(app.text('26 of 26')).toBeVisible();
+      await expect(app.text('22 of 26')).toBeVisible();
     });
 
     test('on a removable color, Delete all data and Delete everything', async ({ app, page }) => {

@@ -54,6 +54,7 @@ for (const locale of ['en-US', 'es-PE']) {
     await page.goto('/');
     await phone.pick(backup, t.backup.from.file.start);
     await phone.tapInDialog(t.backup.from.file.confirm);
+    await expect(phone.text(t.backup.restored)).toBeVisible();
     await phone.tap(t.group.select);
     await phone.tap(t.group.selectAll);
     await phone.tap(t.group.chooseAction);

@@ -29,7 +29,7 @@ test.describe('in Spanish', () => {
     await app.tap('Importar filas válidas');
     await expect(app.text('3 agregados, 0 omitidos')).toBeVisible();
     await app.tap('Listo');
-    await expect(app.text('3 de 3')).toBeVisible();
+    await expect(app.text('2 de 3')).toBeVisible();
     await app.open('X-1');
     await expect(app.text('12.50%')).toBeVisible();
   });

@@ -99,20 +99,18 @@ export function DaysFields({ form: { draft, issues, change, bind } }: { form: Gr
         value={draft.lastDate}
         issue={issues.lastDate}
         onChange={(day) => choose(undefined, day)}
-        beside={
-          <ChipRow role="radiogroup" aria-label={group.chooseFrom(group.to)}>
-            {USUAL_DAYS.map((days) => (
-              <Chip
-                key={days}
-                role="radio"
-                label={days === 0 ? group.oneDay : group.days(days)}
-                isSelected={days === chosen}
-                onPress={() => choose(days, after(draft.date, days))}
-              />
-            ))}
-          </ChipRow>
-        }
       />
+      <ChipRow role="radiogroup" aria-label={group.chooseFrom(group.to)}>
+        {USUAL_DAYS.map((days) => (
+          <Chip
+            key={days}
+            role="radio"
+            label={days === 0 ? group.oneDay : group.days(days)}
+            isSelected={days === chosen}
+            onPress={() => choose(days, after(draft.date, days))}
+          />
+        ))}
+      </ChipRow>
     </>
   );
 }

@@ -4,7 +4,7 @@ import { ScrollView, StyleSheet } from 'react-native';
 import { FlockChip } from '@/components/animal/FlockChip';
 import { Chip, ChipRow } from '@/components/ui/Chip';
 import { useLocale } from '@/hooks/useLocale';
-import type { Filters } from '@/selectors/filters';
+import { activeFilters, type Filters } from '@/selectors/filters';
 import { size, space } from '@/theme';
 
 import { filterChoices, type FilterChoices } from './filterChoices';
@@ -38,6 +38,8 @@ export const FilterChips = memo(function FilterChips({ filters, onChange }: Prop
     <ChipRow>
       {chips(all, true)}
       <ScrollView
+        // So that the row goes back to its front after each choice.
+        key={activeFilters(filters).join()}
         horizontal
         testID="sideways"
         showsHorizontalScrollIndicator={false}
