@@ -1,7 +1,9 @@
 import { useCallback, useMemo, useState } from 'react';
 
+import { isOnFarm } from '@/models/animalRules';
 import type { Failure } from '@/models/failure';
 import { isMember, type HerdEntry } from '@/models/herd';
+import type { Animal } from '@/models/types';
 import {
   activeFilters,
   filterHerd,
@@ -98,11 +100,18 @@ export function useHerdList(): HerdList {
     setFilters(opening);
   }
 
-  // An old search must not hide an animal that was just added.
-  const [knownCount, setKnownCount] = useState(herd.animals.length);
-  if (knownCount !== herd.animals.length) {
-    setKnownCount(herd.animals.length);
-    if (herd.animals.length > knownCount) clearFilters();
+  // An old search or filter must not hide an animal that was just added, nor outlast its flock.
+  const [known, setKnown] = useState(herd);
+  if (known !== herd) {
+    setKnown(herd);
+    if (herd.animals.length > known.animals.length) {
+      const isNew = (animal: Animal) => isOnFarm(animal) && !known.get(animal.id);
+      const isHidden =
+        filtered.filter(({ animal }) => isNew(animal)).length < herd.animals.filter(isNew).length;
+      setQuery('');
+      if (isHidden || !known.animals.some(isOnFarm)) setFilters(opening);
+    } else if (chosen.flock !== null && !herd.flocks.includes(chosen.flock))
+      setChosen({ ...chosen, flock: null });
   }
 
   return {

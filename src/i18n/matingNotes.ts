@@ -66,7 +66,7 @@ export function describeAwaited(
 ): string {
   const { date, lastDate } = mating;
   const together = matings.filter(
-    (other) => date !== null && other.date === date && other.lastDate === lastDate,
+    (other) => date !== null && other.date === date && !other.lastDate === !lastDate,
   );
   if (together.length < 2) return describeMating(mating, herd, locale);
   const sires = together

@@ -68,7 +68,7 @@ export interface IssueDetails {
   replacesWeight: { weight: number; unit: FleeceUnit };
   replacesMeasures: NoDetails;
   shornNearby: { weight: number; unit: FleeceUnit; date: CalendarDay };
-  shornAfterLeaving: { date: CalendarDay | null };
+  afterLeaving: { date: CalendarDay | null };
   leftBeforeRecords: { latest: CalendarDay };
   weightOfNothing: NoDetails;
   newDay: { today: CalendarDay; chosen: CalendarDay };

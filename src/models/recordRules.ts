@@ -82,19 +82,23 @@ export function checkFiberRecord(
   return issues;
 }
 
-/** About the figures and the date that this record brings, compared with what was stored. */
-export function warnOfFleece(
-  record: FiberInput,
-  stored: FiberRecord | undefined,
+export function warnOfLateRecord(
   { status, leftDate }: Animal,
-): Issue[] {
-  const hasLeft =
-    status !== 'Active' && record.shearDate > (leftDate ?? '') && record.shearDate !== stored?.shearDate;
+  day: CalendarDay,
+  storedDay: CalendarDay | undefined,
+): Issue | undefined {
+  return status !== 'Active' && day > (leftDate ?? '') && day !== storedDay
+    ? { code: 'afterLeaving', date: leftDate }
+    : undefined;
+}
+
+/** About the figures and the date that this record brings, compared with what was stored. */
+export function warnOfFleece(record: FiberInput, stored: FiberRecord | undefined, animal: Animal): Issue[] {
   const weighsNothing = record.fleeceWeightKg === 0 && stored?.fleeceWeightKg !== 0;
   return [
-    ...(hasLeft ? [{ code: 'shornAfterLeaving', date: leftDate } as const] : []),
-    ...(weighsNothing ? [{ code: 'weightOfNothing' } as const] : []),
-  ];
+    warnOfLateRecord(animal, record.shearDate, stored?.shearDate),
+    weighsNothing ? ({ code: 'weightOfNothing' } as const) : undefined,
+  ].filter((issue) => issue !== undefined);
 }
 
 /** The weighed fleece that is nearest to this day, before or after it, within the season. */

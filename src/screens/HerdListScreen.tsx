@@ -137,6 +137,9 @@ export function HerdListScreen({ navigation }: ScreenProps<'HerdList'>): ReactEl
         ListEmptyComponent={
           list.reading ? null : (
             <EmptyState title={t.list.noMatch}>
+              {list.hidden > 0 && (
+                <Button variant="primary" label={t.list.hidden(list.hidden)} onPress={list.showHidden} />
+              )}
               <Button label={t.list.clearFilters} onPress={list.clearFilters} />
             </EmptyState>
           )

@@ -1,5 +1,5 @@
 import { isOnFarm, stateOfMale } from '@/models/animalRules';
-import { damHistory, type DamHistory } from '@/models/breeding/damHistory';
+import { damHistory, penSiresOf, type DamHistory } from '@/models/breeding/damHistory';
 import type { Herd, HerdEntry } from '@/models/herd';
 import type { Animal, ByAnimal, CalendarDay, Mating, ReproState } from '@/models/types';
 
@@ -14,16 +14,19 @@ const NONE: readonly Mating[] = [];
 /** So that a list of all dams works out again only those whose facts a save has changed. */
 const worked = new WeakMap<Animal, { named: readonly Mating[]; history: DamHistory }>();
 
+const areSame = (a: readonly Animal[], b: readonly Animal[]) =>
+  a.length === b.length && a.every((animal, index) => animal === b[index]);
+
 export function historyOf(dam: Animal, { herd, matings, today }: BreedingBook): DamHistory {
   const named = matings.get(dam.id) ?? NONE;
   const offspring = herd.offspringOf(dam.id);
   const known = worked.get(dam);
   if (known?.named === named && known.history.today === today) {
-    const before = known.history.offspring;
-    if (before.length === offspring.length && before.every((cria, index) => cria === offspring[index]))
-      return known.history;
+    const { history } = known;
+    if (areSame(history.offspring, offspring) && areSame(history.penSires, penSiresOf(named, herd)))
+      return history;
   }
-  const history = damHistory(dam, named, offspring, today);
+  const history = damHistory(dam, named, offspring, { herd, today });
   worked.set(dam, { named, history });
   return history;
 }

@@ -4,12 +4,12 @@ import { drive, expect, test } from './app';
 
 const DAMS = Array.from(
   { length: 30 },
-  (_, i) => `D-${i + 1},Huacaya,F,2020,${i < 2 ? 'S-1' : ''},Alta,Active`,
+  (_, i) => `D-${i + 1},Huacaya,F,2013,${i < 2 ? 'S-1' : ''},Alta,Active`,
 );
 const OTHERS = Array.from({ length: 368 }, (_, i) => `T-${i + 1},Huacaya,F,2021,,Baja,Active`);
 const FARM = [
   'ear_tag,breed,sex,birth_date,sire_tag,flock,status',
-  'S-1,Huacaya,M,2015,,Machos,Active',
+  'S-1,Huacaya,M,2010,,Machos,Active',
   'S-2,Huacaya,M,2015,,Machos,Active',
   'A-1,Huacaya,F,2015,,,Sold',
   ...DAMS,
@@ -45,6 +45,7 @@ for (const locale of ['en-US', 'es-PE']) {
     app,
     baseURL,
   }) => {
+    await app.importCsv(`tag,date,micron\n${[1, 2, 3, 4].map((n) => `D-${n},2025-11-15,21.5`).join('\n')}`);
     const backup = await app.backUp();
     const { t } = createLocale(locale);
     const page = await (
@@ -72,6 +73,7 @@ for (const locale of ['en-US', 'es-PE']) {
       phone.button(`398 ${t.mating.part.toMate}`),
       phone.rows().nth(3),
     ];
+    await expect(phone.rows().nth(3)).toContainText('µm');
     for (const part of whole) await expect(part).toBeInViewport({ ratio: 1 });
     await page.context().close();
   });
@@ -275,4 +277,30 @@ test('a changed tag still finds its animal, unless it is removed as a slip', asy
   await app.field('Fleece weight (kg)').fill('2');
   await app.tap('Save and next');
   await expect(app.text(/^Saved N-5/)).toBeVisible();
+});
+
+test('a flock’s filter outlasts a birth in it but not the flock, and typing is not lost without a word', async ({
+  app,
+  page,
+}) => {
+  await app.tap('Flock');
+  await app.tapInDialog('Alta');
+  await app.tap('Add animal');
+  await app.fillAnimal({ tag: 'C-1', born: new Date(Date.now() - 864e6).toJSON().slice(0, 10), dam: 'D-30' });
+  await app.tap('Save');
+  await app.home();
+  await expect(app.text('31 of 402')).toBeVisible();
+  await app.tap('Select');
+  await app.tap('Select all');
+  await act(app, page, 'Move to flock');
+  await app.field('Flock').last().fill('Cumbre');
+  await app.tapInDialog('Cancel');
+  await app.tapInDialog('Keep editing');
+  await app.tapInDialog('Save for 31');
+  await expect(app.text('401 of 402')).toBeVisible();
+  await app.tap('Select');
+  await search(page).fill('s-2');
+  await app.rows().click();
+  await app.tap('Undo');
+  await expect(app.text('31 selected')).toBeVisible();
 });

@@ -126,8 +126,8 @@ for (const [tag, width, textScale] of [
       await see('list-hidden', t.list.hidden(1));
       await app.tap(t.list.clearText);
       await app.tap(t.field.flock);
-      await see('flocks', 'Tuis');
-      await app.tapInDialog('Madres');
+      await see('flocks', 'DEMO-Tuis');
+      await app.tapInDialog('DEMO-Madres');
       await app.tap(t.group.select);
       await app.tap(t.group.selectAll);
       await see('select', t.group.selected(12));
@@ -147,6 +147,7 @@ for (const [tag, width, textScale] of [
         }
         await see(`group-${action}`, t.group.animals(12));
         if (action !== 'treat') await app.tapInDialog(t.action.cancel);
+        if (action === 'mate') await app.tapInDialog(t.form.discard);
       }
       await app.field(t.field.product).fill('Ivermectina');
       await app.tapInDialog(t.group.saveFor(12));

@@ -46,11 +46,11 @@ export const AnimalRow = memo(function AnimalRow({
     >
       <SexAvatar sex={animal.sex} />
       <View style={styles.text}>
-        <AppText variant="title">{animalLabel(animal)}</AppText>
         <WrapRow>
-          <AppText variant="small">{[animal.breed, age, details].filter(Boolean).join(' · ')}</AppText>
+          <AppText variant="title">{animalLabel(animal)}</AppText>
           {marks ? null : <AnimalStatusBadge animal={animal} />}
         </WrapRow>
+        <AppText variant="small">{[animal.breed, age, details].filter(Boolean).join(' · ')}</AppText>
         {marks && <WrapRow>{marks}</WrapRow>}
       </View>
       {isTicked !== undefined && (

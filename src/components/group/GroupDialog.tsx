@@ -12,6 +12,7 @@ import { LeftOut } from './LeftOut';
 import { DaysFields, PenSirePicker, SiresField } from './PenFields';
 import { DateField } from '../form/DateField';
 import { DialogTextField } from '../form/DialogTextField';
+import { DiscardDialog } from '../form/DiscardGuard';
 import { DoubtDialog } from '../form/DoubtDialog';
 import { RefusalsContext } from '../form/Field';
 import { NameField } from '../form/NameField';
@@ -47,6 +48,8 @@ export function GroupDialog({ onClose, onSaved, onUndone, ...target }: Props): R
   const { draft, screening, bind } = form;
   const [isPicking, setPicking] = useState(action === 'mate' && draft.sireIds.length === 0);
   const [lookups, lookUp] = useReducer((count: number) => count + 1, 0);
+  const [isLeaving, setLeaving] = useState(false);
+  if (isLeaving) return <DiscardDialog onKeep={() => setLeaving(false)} onDiscard={onClose} />;
   if (isPicking) return <PenSirePicker form={form} onClose={() => setPicking(false)} />;
   if (form.asking) return <DoubtDialog asking={form.asking} />;
 
@@ -98,7 +101,7 @@ export function GroupDialog({ onClose, onSaved, onUndone, ...target }: Props): R
   return (
     <Dialog
       title={t.group.action[action]}
-      onDismiss={onClose}
+      onDismiss={form.hasUnsavedChanges ? () => setLeaving(true) : onClose}
       footer={
         <>
           {error && <Notice tone="error" text={error} />}

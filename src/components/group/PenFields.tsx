@@ -30,12 +30,12 @@ export function SiresField({
   dams: readonly Animal[];
   onAdd(): void;
 }): ReactElement {
-  const { t } = useLocale();
+  const { t, format } = useLocale();
   const herd = useHerd();
   const { sireIds, date } = form.draft;
   const sires = sireIds.flatMap((id) => herd.get(id) ?? []);
   const day = date !== null && isCalendarDay(date) ? date : currentDay();
-  const warnings = [
+  const aboutSires = [
     ...sires.map((sire) => {
       const unfitness = unfitnessOf(sire, day);
       const wasHere = unfitness === sire.status && day < (sire.leftDate ?? '');
@@ -45,8 +45,15 @@ export function SiresField({
         `${t.breeding.unfitSire} ${animalLabel(sire)}, ${unfitnessLabel(unfitness, t)}.`
       );
     }),
-    sires.some((sire) => dams.some((dam) => colorGroupOf(dam) !== colorGroupOf(sire))) && t.group.mixesColors,
+    ...sires.map(
+      (sire) =>
+        day < (sire.arrivalDate ?? '') &&
+        t.group.arrivedLater(animalLabel(sire), format.day(sire.arrivalDate!)),
+    ),
   ].filter(Boolean);
+  const isSireInDoubt = aboutSires.length > 0;
+  const mixesColors = sires.some((sire) => dams.some((dam) => colorGroupOf(dam) !== colorGroupOf(sire)));
+  const warnings = mixesColors ? [...aboutSires, t.group.mixesColors] : aboutSires;
   return (
     <Field
       label={t.mating.sire}
@@ -64,7 +71,9 @@ export function SiresField({
         })}
         <Chip role="button" icon="plus" label={t.group.addSire} onPress={onAdd} />
       </ChipRow>
-      {warnings.length > 0 && <Notice tone="caution" text={warnings.join('\n')} />}
+      {warnings.length > 0 && (
+        <Notice tone="caution" scrollsIntoView={isSireInDoubt} text={warnings.join('\n')} />
+      )}
     </Field>
   );
 }

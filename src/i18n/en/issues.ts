@@ -39,7 +39,7 @@ export const issues: Wording<IssueDetails> = {
   replacesMeasures: () => 'Its record of this date has other figures. Replace them with what you typed?',
   shornNearby: ({ weight, unit, date }, show) =>
     `It already gave ${show.weight(weight, unit)} on ${show.day(date)}. Check the ear tag and the date.`,
-  shornAfterLeaving: ({ date }, { day }) =>
+  afterLeaving: ({ date }, { day }) =>
     `This animal ${date ? `left the farm on ${day(date)}` : 'has left the farm'}. Check the ear tag and the date.`,
   leftBeforeRecords: ({ latest }, { day }) =>
     `This animal has a record of ${day(latest)}, after the day that it left. Check the animal and the date.`,

@@ -39,7 +39,7 @@ export const issues: typeof english = {
   replacesMeasures: () => 'Su registro de esta fecha tiene otras cifras. ¿Las reemplaza por lo que escribió?',
   shornNearby: ({ weight, unit, date }, show) =>
     `Ya dio ${show.weight(weight, unit)} el ${show.day(date)}. Revise el arete y la fecha.`,
-  shornAfterLeaving: ({ date }, { day }) =>
+  afterLeaving: ({ date }, { day }) =>
     `Este animal ${date ? `salió del rebaño el ${day(date)}` : 'ya salió del rebaño'}. Revise el arete y la fecha.`,
   leftBeforeRecords: ({ latest }, { day }) =>
     `Este animal tiene un registro del ${day(latest)}, después de su salida. Revise el animal y la fecha.`,

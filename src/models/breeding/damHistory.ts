@@ -17,6 +17,8 @@ export interface DamHistory extends DamFacts, ReproState {
   /** Her own matings, as they are stored. */
   records: readonly Mating[];
   offspring: readonly Animal[];
+  /** The sires that were left with her for some days, since their leaving ends those. */
+  penSires: readonly Animal[];
   /** Every span that may still bring a cria. */
   open: Span[];
   /** Of those, the ones that she is checked or due by. The latest comes last. */
@@ -67,15 +69,38 @@ function statusOf({ dam, today, matings, offspring, awaited, isNursing }: DamHis
   return dam.isAncestorOnly || (!hasBred && isYoung(categoryOn(dam, today))) ? 'NotApplicable' : 'Open';
 }
 
+export function penSiresOf(named: readonly Mating[], herd: Pick<Herd, 'get'>): Animal[] {
+  const sires: Animal[] = [];
+  for (const { sireId, lastDate } of named) {
+    const sire = lastDate !== null && herd.get(sireId);
+    if (sire) sires.push(sire);
+  }
+  return sires;
+}
+
+/** A dam and a sire are together only until one of them leaves the farm. */
+function whileTogether(mating: Mating, dam: Animal, sires: readonly Animal[]): Mating {
+  if (mating.lastDate === null) return mating;
+  const [parted] = [dam.leftDate, sires.find(({ id }) => id === mating.sireId)?.leftDate]
+    .filter((day) => day && day >= mating.date! && day < mating.lastDate!)
+    .sort();
+  return parted ? { ...mating, lastDate: parted } : mating;
+}
+
 /** `named` are the matings that name her. One who was taken for a male can be named as a sire too. */
 export function damHistory(
   dam: Animal,
   named: readonly Mating[],
   offspring: readonly Animal[],
-  today: CalendarDay,
+  { herd, today }: { herd: Pick<Herd, 'get'>; today: CalendarDay },
 ): DamHistory {
   const records = named.filter(({ damId }) => damId === dam.id);
-  const facts = damFacts(records, offspring, today);
+  const penSires = penSiresOf(named, herd);
+  const facts = damFacts(
+    records.map((mating) => whileTogether(mating, dam, penSires)),
+    offspring,
+    today,
+  );
   const open = openSpans(facts.matings, facts.births, dayNumber(today));
   const seasons = open.length > 1 ? [...groupBy(open, ({ birthFrom }) => birthFrom).values()] : undefined;
   const awaited = seasons?.flatMap(leadsOf).sort((a, b) => a.last - b.last) ?? open;
@@ -88,6 +113,7 @@ export function damHistory(
     today,
     records,
     offspring,
+    penSires,
     open,
     awaited,
     isNursing: isNursing(facts, offspring, today),
@@ -108,7 +134,7 @@ export function historyWithout(
   { herd, today }: { herd: Herd; today: CalendarDay },
 ): DamHistory {
   const others = herd.offspringOf(dam.id).filter(({ id }) => id !== criaId);
-  return damHistory(dam, named, others, today);
+  return damHistory(dam, named, others, { herd, today });
 }
 
 export interface MatingEdits {
@@ -136,8 +162,12 @@ export function editsOf(history: DamHistory, matings: Mating[], remove: string[]
   for (const mating of matings) {
     const shown = matingAsShown(history, mating.id);
     const isAsShown = shown?.result === mating.result && shown.resultDate === mating.resultDate;
-    const { result, resultDate } = isAsShown ? history.records.find(({ id }) => id === mating.id)! : mating;
-    edits.save.push({ ...mating, result, resultDate, isDemo: false });
+    const stored = history.records.find(({ id }) => id === mating.id);
+    const { result, resultDate } = isAsShown ? stored! : mating;
+    // Nor is a last day stored that only the leaving of one of the two has given.
+    const derived = history.matings.find(({ id }) => id === mating.id);
+    const { lastDate } = stored && derived?.lastDate === mating.lastDate ? stored : mating;
+    edits.save.push({ ...mating, lastDate, result, resultDate, isDemo: false });
     for (const note of history.notesOf.get(mating.id) ?? [])
       if (!isAsShown && isCorrectedBy(mating, note)) edits.remove.push(note.id);
   }
@@ -145,9 +175,13 @@ export function editsOf(history: DamHistory, matings: Mating[], remove: string[]
 }
 
 export function historyAfter(
-  { dam, records, offspring, today }: DamHistory,
+  { dam, records, offspring, penSires, today }: DamHistory,
   { save, remove }: MatingEdits,
 ): DamHistory {
+  const herd = { get: (id: string | null) => penSires.find((sire) => sire.id === id) };
   const gone = [...remove, ...save.map(({ id }) => id)];
-  return damHistory(dam, [...records.filter(({ id }) => !gone.includes(id)), ...save], offspring, today);
+  return damHistory(dam, [...records.filter(({ id }) => !gone.includes(id)), ...save], offspring, {
+    herd,
+    today,
+  });
 }

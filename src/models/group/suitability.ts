@@ -21,6 +21,8 @@ export const GROUP_DOUBTS = [
   'young',
   'pregnant',
   'withSire',
+  'otherLastDay',
+  'foundEmpty',
   'tooEarly',
   'noMatingOnRecord',
   'laterRecords',

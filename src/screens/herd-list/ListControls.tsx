@@ -22,7 +22,7 @@ export function ListControls({ list }: { list: HerdList }): ReactElement {
       <FilterChips filters={filters} onChange={list.setFilters} />
       <View style={styles.line}>
         {order && <AppText variant="small">{order}</AppText>}
-        {hidden > 0 ? (
+        {hidden > 0 && list.shown.length > 0 ? (
           <TextButton icon="eye-outline" label={t.list.hidden(hidden)} onPress={list.showHidden} />
         ) : (
           canClear && <TextButton label={t.list.clearFilters} onPress={list.clearFilters} />

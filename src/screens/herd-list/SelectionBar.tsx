@@ -24,6 +24,15 @@ export function SelectionBar({ selection: { animals, ticked, tick, stop }, shown
   const members = shown.filter(isMember).map(({ animal }) => animal.id);
   const hasAll = members.length > 0 && members.every((id) => ticked!.has(id));
 
+  /** So that a wrong date does not cost her the ticks. */
+  function tickAgain(): void {
+    stop();
+    tick(
+      chosen!.map(({ id }) => id),
+      true,
+    );
+  }
+
   function printChosen(): void {
     setChosen(null);
     print(chosen!);
@@ -45,13 +54,7 @@ export function SelectionBar({ selection: { animals, ticked, tick, stop }, shown
           onPrint={printChosen}
           onClose={() => setChosen(null)}
           onSaved={stop}
-          // So that a wrong date does not cost her the ticks.
-          onUndone={() =>
-            tick(
-              chosen.map(({ id }) => id),
-              true,
-            )
-          }
+          onUndone={tickAgain}
         />
       )}
     </ButtonRow>

@@ -11,6 +11,7 @@ import {
   recordOfShearing,
   replacedMeasures,
   warnOfFleece,
+  warnOfLateRecord,
   type ConditionInput,
   type ConditionIssues,
   type FiberInput,
@@ -116,9 +117,12 @@ export function saveTreatment(input: TreatmentInput): FormAction<TreatmentIssues
       input,
       stored,
     );
-    return hasIssues(issues)
-      ? { kind: 'invalid', issues }
-      : done({ treatments: { save: [{ ...input, isDemo: false }] } });
+    if (hasIssues(issues)) return { kind: 'invalid', issues };
+    const doubt = toConfirm(warnOfLateRecord(animal, input.date, stored?.date));
+    return (
+      firstUnanswered([doubt], context.answers) ??
+      done({ treatments: { save: [{ ...input, isDemo: false }] } })
+    );
   };
 }
 

@@ -60,7 +60,7 @@ export async function enterStatuses(
     const row = rows[index];
     const dam = row.animal!;
     const offspring = [...context.herd.offspringOf(dam.id), ...(newOffspring.get(dam.id) ?? [])];
-    const before = damHistory(dam, matings.get(dam.id) ?? [], offspring, context.today);
+    const before = damHistory(dam, matings.get(dam.id) ?? [], offspring, context);
     const stated = statedIn(fields, index);
     const reproStatus = stated.reproStatus ?? before.reproStatus;
     if (stated.bredDate && (dam.sex === 'M' || !takesBredDate(reproStatus)))

@@ -1,5 +1,6 @@
-import { CHECK_AFTER_DAYS, daysOfMating } from '@/models/breeding/calendar';
+import { CHECK_AFTER_DAYS, daysOfMating, SEASON_GAP_DAYS } from '@/models/breeding/calendar';
 import { damHistory, editsOf, matingAsShown, type DamHistory } from '@/models/breeding/damHistory';
+import { spansOf, type Span } from '@/models/breeding/spans';
 import { noteOf } from '@/models/breeding/statusEntry';
 import { isMatedThisSeason } from '@/models/breeding/workPlaces';
 import { categoryOn, isYoung } from '@/models/category';
@@ -17,7 +18,8 @@ async function historiesOf(
   { herd, read }: ActionContext,
 ): Promise<(dam: Animal, day: CalendarDay) => DamHistory> {
   const matings = await read('matings', idsOf(dams));
-  return (dam, day) => damHistory(dam, matings.get(dam.id) ?? [], herd.offspringOf(dam.id), day);
+  return (dam, day) =>
+    damHistory(dam, matings.get(dam.id) ?? [], herd.offspringOf(dam.id), { herd, today: day });
 }
 
 function closeKinOf(sires: readonly Animal[], dams: readonly Animal[], { pedigree }: Herd): Set<Animal> {
@@ -39,10 +41,16 @@ export const judgeMating: Judge = async ({ sireIds, date, lastDate }, dams, cont
 
   return (dam) => {
     const then = historyOn(dam, date);
-    const newSires = sireIds.filter(
-      (id) => !then.records.some((each) => each.sireId === id && each.date === date),
-    );
-    if (newSires.length === 0) return 'recorded';
+    const begun = then.records.filter((each) => each.date === date && sireIds.includes(each.sireId));
+    const newSires = sireIds.filter((id) => !begun.some(({ sireId }) => sireId === id));
+    const resized = begun
+      .filter((each) => each.lastDate !== lastDate)
+      .map((each) => ({ ...each, lastDate, notedDate: null }));
+    const entering = (matings: Mating[]) => enterMatings(historyOn(dam, today), matings, context);
+    if (newSires.length === 0)
+      return resized.length === 0
+        ? 'recorded'
+        : { doubts: { otherLastDay: true }, effect: () => entering(resized) };
     const overlaps = (mating: Mating) =>
       daysOfMating(mating).first <= last && daysOfMating(mating).last >= first;
     const unchecked = {
@@ -56,6 +64,7 @@ export const judgeMating: Judge = async ({ sireIds, date, lastDate }, dams, cont
     } as const;
     return {
       doubts: {
+        otherLastDay: resized.length > 0,
         closeKin: kin.has(dam),
         otherBreed: sires.some(({ breed }) => breed !== dam.breed),
         young: isYoung(categoryOn(dam, date)),
@@ -66,14 +75,16 @@ export const judgeMating: Judge = async ({ sireIds, date, lastDate }, dams, cont
         ),
       },
       effect: () =>
-        enterMatings(
-          historyOn(dam, today),
-          newSires.map((sireId) => ({ ...unchecked, id: createId(), sireId })),
-          context,
-        ),
+        entering([...resized, ...newSires.map((sireId) => ({ ...unchecked, id: createId(), sireId }))]),
     };
   };
 };
+
+/** Her latest mating, if it is this season's and a check has ended it, which may have been wrong. */
+function lastFoundEmpty({ matings, today }: DamHistory): Span | undefined {
+  const span = spansOf(matings).pop();
+  return span?.mating.result === 'empty' && dayNumber(today) - span.last < SEASON_GAP_DAYS ? span : undefined;
+}
 
 /** The result is that of the mating which she was awaited by on the day of the check. */
 export const judgeCheck: Judge = async ({ action, date }, dams, context) => {
@@ -81,7 +92,9 @@ export const judgeCheck: Judge = async ({ action, date }, dams, context) => {
   const historyOn = await historiesOf(dams, context);
 
   return (dam) => {
-    const span = historyOn(dam, date).awaited.pop();
+    const then = historyOn(dam, date);
+    const open = then.awaited.pop();
+    const span = open ?? (result === 'pregnant' ? lastFoundEmpty(then) : undefined);
     const history = historyOn(dam, context.today);
     const saving = (mating: () => Mating) => () => ({ matings: editsOf(history, [mating()]) });
     if (!span && result === 'empty') return 'notMated';
@@ -94,7 +107,10 @@ export const judgeCheck: Judge = async ({ action, date }, dams, context) => {
     if ((mating.resultDate ?? '') > date) return 'laterResult';
     if (mating.result === result && (result === 'pregnant' || mating.resultDate === date)) return 'recorded';
     return {
-      doubts: { tooEarly: mating.date !== null && daysBetween(mating.date, date) < CHECK_AFTER_DAYS },
+      doubts: {
+        foundEmpty: !open,
+        tooEarly: mating.date !== null && daysBetween(mating.date, date) < CHECK_AFTER_DAYS,
+      },
       effect: saving(() => ({ ...mating, result, resultDate: date })),
     };
   };

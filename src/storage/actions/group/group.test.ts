@@ -1,15 +1,17 @@
 import { afterEach, beforeEach, expect, test, vi } from 'vitest';
 
 import { add, answering, csvOf, edit, importText, ordering, recordsFor } from '@test/bookActions';
-import { cria, day, found, mating, newFarm, on, screensOf } from '@test/breedingYear';
+import { breedingBook, cria, day, found, mating, newFarm, on, screensOf } from '@test/breedingYear';
 import { launch } from '@test/folderDevice';
 
 import { currentDay } from '@/models/dates';
 import { blankOrder } from '@/models/group/order';
 import { Herd } from '@/models/herd';
+import { historyOf } from '@/selectors/damHistories';
 import { takeBackStored } from '@/storage/undo/storedUndo';
 
 import { screenGroup } from './group';
+import { saveTreatment } from '../records';
 
 let book;
 const tags = (animals) => animals.map(({ earTag }) => earTag).join(' ');
@@ -182,4 +184,53 @@ test.each(['sell', 'move'])('%s for 500 among 5,000 rebuilds the herd once', asy
   const { suited } = await book.run(ordering(ids, action, { flock: 'Alta', date: day(-1) }));
   expect([suited.length, rebuilds.mock.calls.length]).toEqual([500, 1]);
   rebuilds.mockRestore();
+});
+
+test('a pen ends when the sire leaves, whichever is entered first, and goes on if that was a slip', async () => {
+  on(70);
+  await book.run(ordering(['D'], 'mate', { sireIds: ['A'], date: day(0), lastDate: day(90) }));
+  await screensOf(book);
+  await book.run(ordering(['A'], 'die', { date: day(5) }));
+  await book.run(ordering(['E'], 'mate', { sireIds: ['A'], date: day(0), lastDate: day(90) }));
+  await book.run(ordering(['D', 'E'], 'empty'));
+  const statuses = async () =>
+    breedingBook(book).then((all) => ['D', 'E'].map((id) => historyOf(get(id), all).reproStatus));
+  expect(await statuses()).toEqual(['Open', 'Open']);
+  await edit(book, 'A', { status: 'Active' });
+  expect(await statuses()).toEqual(['Bred', 'Bred']);
+});
+
+test('a cria born too long after its dam’s pen lost its sire is asked about', async () => {
+  await book.run(ordering(['D'], 'mate', { sireIds: ['A'], lastDate: day(90) }));
+  on(406);
+  await book.run(ordering(['A'], 'sell', { date: day(5) }));
+  expect((await book.run(cria('C', day(406)))).doubt).toMatchObject({ asks: 'forSire' });
+});
+
+test('a wrong Empty and a wrong last day are corrected for the whole pen', async () => {
+  await book.run(ordering(['D', 'E'], 'mate', { sireIds: ['A'] }));
+  on(31);
+  await book.run(ordering(['D', 'E'], 'empty'));
+  on(32);
+  expect(await screened(['D', 'E'], 'pregnant')).toEqual({ suited: '', foundEmpty: 'D E' });
+  await book.run(ordering(['D', 'E'], 'pregnant', { insistsOn: ['foundEmpty'] }));
+  await book.run(
+    ordering(['D', 'E'], 'mate', {
+      sireIds: ['A'],
+      date: day(0),
+      lastDate: day(10),
+      insistsOn: ['otherLastDay'],
+    }),
+  );
+  expect(await recordsFor(book, 'matings', 'E')).toMatchObject([
+    { sireId: 'A', lastDate: day(10), result: 'pregnant' },
+  ]);
+});
+
+test('a treatment that is moved past the animal’s death is asked about', async () => {
+  await book.run(ordering(['D'], 'treat', { product: 'ADE' }));
+  await book.run(ordering(['D'], 'die'));
+  on(9);
+  const [dose] = await recordsFor(book, 'treatments', 'D');
+  expect((await book.run(saveTreatment({ ...dose, date: day(9) }))).doubt.issue.code).toBe('afterLeaving');
 });
