@@ -102,7 +102,7 @@ test('start-up reports damage, and offers Delete all only for a damaged database
   phone.sql.raw.exec("UPDATE animals SET json = '' WHERE rowid = 1");
   await AsyncStorage.setItem('alpaca-herd-records/settings', '{');
   await restart();
-  await sees('20 of 24');
+  await sees('21 of 24');
   await sees(/1 damaged record can't be shown/);
   await sees(/Your settings can't be read/);
 

@@ -66,7 +66,7 @@ test('7. a half brother gives 12.50% and a warning', async ({ app, page }) => {
   await app.open('D');
   await app.tap('Mating check');
   await expect(app.rows()).toHaveText([
-    /HActive12.50%Too close/,
+    /HSuri12.50%Too close/,
     /GS.*25.00%.*Parent unknown/,
     /SSuri25.00%/,
   ]);
