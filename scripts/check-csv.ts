@@ -1,11 +1,9 @@
-// Runs the app's import on a file, in a book that is only in memory, and prints the result as JSON.
 import { randomUUID } from 'node:crypto';
 import { readFileSync, statSync } from 'node:fs';
 import { resolve } from 'node:path';
 import { parseArgs } from 'node:util';
 
-import { planImport, type ImportPlan } from '@/documents/import/plan';
-import { recordsOf } from '@/documents/import/planRecords';
+import type { ImportPlan } from '@/documents/import/plan';
 import { KEEP_PARENTS, UPDATE, type Answers } from '@/documents/import/questions';
 import { readImportFile } from '@/documents/import/readFile';
 import { describeProblem, totalsOf } from '@/documents/import/report';
@@ -14,74 +12,67 @@ import { createLocale } from '@/i18n/locale';
 import { categoryOn } from '@/models/category';
 import { currentDay } from '@/models/dates';
 import { FIBER_MEASURES } from '@/models/enums';
-import { groupBy } from '@/models/groups';
-import { Herd } from '@/models/herd';
-import { NO_COMMITMENTS } from '@/models/herdRules';
+import type { Failure } from '@/models/failure';
+import { tagsIn } from '@/models/formerTags';
 import type { Refusal } from '@/models/importIssues';
 import { recordOf } from '@/models/recordOf';
-import { DEFAULT_SETTINGS } from '@/models/settings';
 import { compareText } from '@/models/text';
-import type { FiberRecord, Mating } from '@/models/types';
 import { reproStateOf } from '@/selectors/damHistories';
+import { importRows, planWith } from '@/storage/actions/import';
+import type { Device } from '@/storage/device';
+import { HerdBook } from '@/storage/herdBook';
+import { createMemoryRepository } from '@/storage/memoryRepository';
+
+// Runs the app's import on a file, in a book that is only in memory, and prints the result as JSON.
 
 const USAGE =
   'Usage: npm run -s check-csv -- FILE [--encoding windows-1252] [--onto HERD_FILE] [--update] [--keep-parents]';
 const locale = createLocale('en-US');
 const today = currentDay();
 
-interface Book {
-  herd: Herd;
-  fiber: FiberRecord[];
-  matings: Mating[];
+/** Nothing is kept, and an import makes no safety copy. */
+const DEVICE = {
+  keyValues: { getItem: async () => null, setItem: async () => {}, removeItem: async () => {} },
+  safetyCopies: { removeAllBut: async () => {} },
+  createId: randomUUID,
+} as unknown as Device;
+
+function succeeded<Outcome extends { kind: string }>(outcome: Outcome | Failure): Outcome {
+  if (outcome.kind === 'failed') throw new Error((outcome as Failure).detail);
+  return outcome as Outcome;
 }
 
-const fiberByAnimal = ({ fiber }: Book) => groupBy(fiber, (record) => record.animalId);
-
-const matingsByDam = ({ matings }: Book) => groupBy(matings, (mating) => mating.damId);
-
-/** Imports the file into the book. */
 async function importInto(
-  book: Book,
+  book: HerdBook,
   file: string,
   encoding: Encoding,
   answers: Answers,
 ): Promise<ImportPlan | Refusal> {
   const path = resolve(process.env.INIT_CWD ?? '.', file);
   if (statSync(path).size > MAX_FILE_BYTES) return TOO_LARGE;
-  const sheets = await readImportFile(readFileSync(path), encoding, DEFAULT_SETTINGS.currency);
+  const sheets = await readImportFile(readFileSync(path), encoding, book.state.settings.currency);
   if ('code' in sheets) return sheets;
-  const plan = await planImport(sheets, answers, {
-    herd: book.herd,
-    preferences: DEFAULT_SETTINGS,
-    today,
-    // One earlier file brings either animals or records of animals that are not there, so there are no records yet.
-    readCommitments: async () => () => NO_COMMITMENTS,
-    readFiber: async () => fiberByAnimal(book),
-    readMatings: async () => matingsByDam(book),
-  });
-  const { animals, fiberRecords, matings } = recordsOf(plan, randomUUID, new Date().toISOString());
-  book.herd = book.herd.changed(animals, []);
-  book.fiber = fiberRecords;
-  const replaced = new Set([...matings.remove, ...matings.save.map(({ id }) => id)]);
-  book.matings = [...book.matings.filter(({ id }) => !replaced.has(id)), ...matings.save];
-  return plan.blocker ?? plan;
+  const { plan } = succeeded(await book.preview(planWith(sheets, answers)));
+  return plan.blocker ?? succeeded(await book.run(importRows(plan, book.createId()))).plan;
 }
 
 /** In the file's order, then the rest of the herd. */
-function listAnimals(book: Book, plan: ImportPlan): object[] {
-  const { herd } = book;
+async function listAnimals(book: HerdBook, plan: ImportPlan): Promise<object[]> {
+  await Promise.all([book.loadAll('fiberRecords'), book.loadAll('matings')]);
+  const { herd, histories } = book.state;
   const animals = [
     ...new Set([...plan.rows.flatMap((row) => herd.withTag(row.earTag) ?? []), ...herd.animals]),
   ];
   const ids = animals.map((animal) => animal.id);
   const [inbreeding, inbreedingAll] = [herd.pedigree.sixGenerations(ids), herd.pedigree.allGenerations(ids)];
-  const fiber = fiberByAnimal(book);
-  const breeding = { herd, matings: matingsByDam(book), today };
+  const fiber = histories.fiberRecords.byAnimal;
+  const breeding = { herd, matings: histories.matings.byAnimal, today };
   return animals.map((animal, index) => {
     const { reproStatus, bredDate } = reproStateOf(animal, breeding);
     const { id, sireId, damId, maleStatus, isDemo, createdAt, updatedAt, ...fields } = animal;
     return {
       ...fields,
+      formerTags: tagsIn(fields.formerTags),
       fiberColor: fields.fiberColor || null,
       category: categoryOn(animal, today),
       reproStatus,
@@ -90,7 +81,7 @@ function listAnimals(book: Book, plan: ImportPlan): object[] {
       damTag: herd.get(damId)?.earTag ?? null,
       inbreeding: inbreeding[index],
       inbreedingAll: inbreedingAll[index],
-      fiber: (fiber.get(id) ?? [])
+      fiber: [...(fiber.get(id) ?? [])]
         .sort((a, b) => compareText(a.shearDate, b.shearDate))
         .map((record) => ({
           shearDate: record.shearDate,
@@ -114,7 +105,7 @@ async function check(): Promise<object> {
   if (positionals.length !== 1 || (encoding !== 'utf-8' && encoding !== 'windows-1252'))
     throw new Error(USAGE);
 
-  const book: Book = { herd: Herd.empty, fiber: [], matings: [] };
+  const book = await HerdBook.open(createMemoryRepository(), DEVICE);
   const first = values.onto ? await importInto(book, values.onto, encoding, {}) : undefined;
   if (first && 'code' in first) throw new Error(`${values.onto}: ${locale.refusal(first)}`);
   const plan = await importInto(book, positionals[0], encoding, {
@@ -139,8 +130,11 @@ async function check(): Promise<object> {
     updated,
     skipped,
     problems,
+    heldBack: plan.rows.flatMap(({ rowNumber, hold }) =>
+      hold ? { row: rowNumber, message: locale.t.csv.hold[hold] } : [],
+    ),
     ignoredColumns: plan.ignoredColumns,
-    animals: listAnimals(book, plan),
+    animals: await listAnimals(book, plan),
   };
 }
 

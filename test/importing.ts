@@ -53,6 +53,8 @@ export async function importFile(content, { encoding = 'utf-8', answers = {}, ..
   return {
     plan,
     refusal: plan.blocker,
+    /** Without the columns that their headings explain. */
+    questions: plan.questions.filter(({ kind, assumed }) => kind !== 'column' || !assumed),
     records,
     fiberRecords,
     herd,

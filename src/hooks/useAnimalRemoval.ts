@@ -2,7 +2,8 @@ import { useEffect, useState } from 'react';
 
 import { animalLabel } from '@/models/earTag';
 import type { Animal } from '@/models/types';
-import { deleteAnimal, type DeletionBlock } from '@/storage/actions/removal';
+import type { Done } from '@/storage/actions/action';
+import { deleteAnimal, removeFalseAncestor, type DeletionBlock } from '@/storage/actions/removal';
 
 import { useBook } from './useBook';
 import { useBookAction, type BookActionRunner } from './useBookAction';
@@ -12,6 +13,7 @@ import { useToast } from './useToast';
 export interface AnimalRemoval extends Pick<BookActionRunner, 'isBusy' | 'error'> {
   /** Undefined until the animal's records have been looked at. */
   block: DeletionBlock | null | undefined;
+  /** A paper ancestor goes in spite of its offspring, which lose it as their parent. */
   remove(): void;
 }
 
@@ -32,9 +34,14 @@ export function useAnimalRemoval(animal: Animal, onDeleted: () => void): AnimalR
     error,
     block,
     remove: () =>
-      run(deleteAnimal(animal.id), () => {
-        toast(t.detail.deleted(animalLabel(animal)));
-        onDeleted();
-      }),
+      run<Done>(
+        animal.isAncestorOnly && block === 'offspring'
+          ? removeFalseAncestor(animal.id)
+          : deleteAnimal(animal.id),
+        () => {
+          toast(t.detail.deleted(animalLabel(animal)));
+          onDeleted();
+        },
+      ),
   };
 }

@@ -25,7 +25,7 @@ import { useToday } from './useToday';
 
 export interface HerdList {
   shown: readonly HerdEntry[];
-  /** The counts leave out paper ancestors. */
+  /** The counts leave out paper ancestors, unless the filter is for them. */
   matching: number;
   total: number;
   isEmpty: boolean;
@@ -61,8 +61,9 @@ export function useHerdList(): HerdList {
   const isSearching = query.trim() !== '';
   if (isLifted && !isSearching) setLifted(false);
   const filters = isLifted ? NO_FILTERS : chosen;
-  // Only a search finds the ancestors that are known on paper, unless they are all that the book holds.
-  const showsAncestors = isSearching || herd.members.length === 0;
+  const isOfAncestors = filters.status === 'ancestorOnly';
+  // Only a search or their own filter finds the ancestors that are known on paper, unless they are all that the book holds.
+  const showsAncestors = isSearching || isOfAncestors || herd.members.length === 0;
   const [sort, setSort] = useState<Sort>('tag');
   const fiber = useAllRecords('fiberRecords', needsFiber(sort));
   const needsMatings = filters.reproStatus !== null;
@@ -117,10 +118,10 @@ export function useHerdList(): HerdList {
   return {
     shown,
     matching:
-      showsAncestors && herd.members.length < herd.entries.length
+      showsAncestors && !isOfAncestors && herd.members.length < herd.entries.length
         ? shown.filter(isMember).length
         : shown.length,
-    total: herd.members.length,
+    total: isOfAncestors ? herd.entries.length - herd.members.length : herd.members.length,
     isEmpty: herd.animals.length === 0,
     query,
     setQuery,

@@ -1,7 +1,8 @@
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 
+import { offeredAgain } from '@/documents/import/lastAnswers';
 import type { ImportPlan } from '@/documents/import/plan';
-import { SHEET, type Answers } from '@/documents/import/questions';
+import { SHEET, type Answers, type Question } from '@/documents/import/questions';
 import { readImportFile } from '@/documents/import/readFile';
 import { MAX_FILE_BYTES, TOO_LARGE, type Encoding } from '@/documents/table/readSheets';
 import type { Sheet } from '@/documents/table/sheet';
@@ -29,8 +30,10 @@ export interface Import {
   pick(): void;
   /** Present only after a file has failed as UTF-8. */
   readAsWindows?: () => void;
-  /** Undefined takes the answer back. */
-  answer(id: string, value: string | undefined): void;
+  /** Undefined takes an answer back. */
+  answer(answers: Answers): void;
+  /** What she said last time to the questions that she has not answered now. */
+  lastAnswers: ReadonlyMap<Question, string>;
   commit(): void;
 }
 
@@ -43,6 +46,7 @@ export function useImport(): Import {
   const [step, setStep] = useState<Import['step']>(null);
   const [message, setMessage] = useState<Import['message']>(null);
   const [undecoded, setUndecoded] = useState<PickedFile | null>(null);
+  const remembered = useBookState((state) => state.status.importAnswers);
   const [importId, setImportId] = useState('');
 
   function refuse(text: string, isError = true): void {
@@ -81,13 +85,13 @@ export function useImport(): Import {
     refuse(picked.kind === 'tooLarge' ? locale.refusal(TOO_LARGE) : t.csv.unreadable);
   }
 
-  async function answer(id: string, value: string | undefined): Promise<void> {
+  async function answer(answers: Answers): Promise<void> {
     if (stage.kind === 'start') return;
     await begin('checking');
     // Answers about one sheet say nothing about another.
     await preview(
       stage.plan.sheets,
-      { ...(id !== SHEET && stage.plan.answers), [id]: value },
+      { ...(!(SHEET in answers) && stage.plan.answers), ...answers },
       stage.fileName,
     );
   }
@@ -109,7 +113,11 @@ export function useImport(): Import {
     isUndoable: useBookState((state) => state.status.undo?.id) === importId,
     pick: () => start(pick),
     readAsWindows: undecoded ? () => start(() => read(undecoded, 'windows-1252')) : undefined,
-    answer: (id, value) => start(() => answer(id, value)),
+    answer: (answers) => start(() => answer(answers)),
+    lastAnswers: useMemo(
+      () => offeredAgain(stage.kind === 'preview' ? stage.plan.questions : [], remembered),
+      [stage, remembered],
+    ),
     commit: () => start(commit),
   };
 }

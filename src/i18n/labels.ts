@@ -23,7 +23,13 @@ export function unfitnessLabel(unfitness: Unfitness, t: Messages): string {
   return labels[unfitness];
 }
 
-export function columnLabels({ field, measure, settings }: Messages): Record<Column, string> {
+export function columnLabels({
+  field,
+  measure,
+  mating,
+  settings,
+  workbook,
+}: Messages): Record<Column, string> {
   return {
     ear_tag: field.earTag,
     name: field.name,
@@ -43,6 +49,8 @@ export function columnLabels({ field, measure, settings }: Messages): Record<Col
     flock: field.flock,
     arrival_date: field.arrivalDate,
     left_date: field.leftDate,
+    sale_date: field.saleDate,
+    death_date: mating.deathDate,
     buyer: field.buyer,
     sale_price: field.salePrice,
     sale_currency: field.saleCurrency,
@@ -51,6 +59,9 @@ export function columnLabels({ field, measure, settings }: Messages): Record<Col
     currency: settings.currency,
     ancestor_only: field.isAncestorOnly,
     notes: field.notes,
+    last_changed: workbook.lastChanged,
+    as_exported: workbook.asExported,
+    demo: workbook.demo,
     shear_date: field.shearDate,
     fleece_weight: measure.fleeceWeightKg,
     micron: measure.micron,
@@ -71,5 +82,6 @@ export function wordLabels(t: Messages): Record<WordColumn, Record<string, strin
     currency: recordOf(CURRENCIES, String),
     sale_currency: recordOf(CURRENCIES, String),
     ancestor_only: { yes: t.yes, no: t.no },
+    demo: { yes: t.yes, no: t.no },
   };
 }

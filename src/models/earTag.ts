@@ -57,3 +57,7 @@ export function animalLabel(animal: Named): string {
   const tag = shownTag(animal);
   return tag && animal.name ? `${tag} – ${animal.name}` : (tag ?? animal.name!);
 }
+
+export function isDemoTag(earTag: string): boolean {
+  return earTag.toUpperCase().startsWith(DEMO_TAG_PREFIX);
+}

@@ -23,3 +23,8 @@ export function withoutTag(formerTags: string | null, earTag: string): string | 
 export function formerTagsIfRetagged({ earTag, formerTags, isAncestorOnly, isDemo }: Animal): string | null {
   return isAncestorOnly || isDemo ? formerTags : withTags(formerTags, [earTag]);
 }
+
+/** The tags in a spreadsheet's cell. */
+export function listedTags(cell: string): string[] {
+  return cell.split(/\s*[,;/]\s*/).filter(Boolean);
+}

@@ -19,6 +19,9 @@ export const TEMPLATE_COLUMNS = [
 export const IMPORT_KINDS = ['animals', 'fiber'] as const;
 export type ImportKind = (typeof IMPORT_KINDS)[number];
 
+/** The export's own, by which its rows are known again. */
+const EXPORT_COLUMNS = ['demo', 'as_exported'] as const;
+
 /** The columns that each kind of import reads. */
 export const COLUMNS_OF = {
   animals: [
@@ -29,6 +32,8 @@ export const COLUMNS_OF = {
     'flock',
     'arrival_date',
     'left_date',
+    'sale_date',
+    'death_date',
     'buyer',
     'sale_price',
     'sale_currency',
@@ -37,11 +42,28 @@ export const COLUMNS_OF = {
     'currency',
     'ancestor_only',
     'notes',
+    'last_changed',
+    ...EXPORT_COLUMNS,
   ],
-  fiber: ['ear_tag', 'shear_date', 'fleece_weight', 'micron', 'sd', 'comfort_factor', 'staple_length'],
+  fiber: [
+    'ear_tag',
+    'shear_date',
+    'fleece_weight',
+    'micron',
+    'sd',
+    'comfort_factor',
+    'staple_length',
+    ...EXPORT_COLUMNS,
+  ],
 } as const;
 
 export type Column = (typeof COLUMNS_OF)[ImportKind][number];
+
+/** Those that a breeder's own file can hold. */
+export function ownColumnsOf(kind: ImportKind): Column[] {
+  const exported: readonly Column[] = ['last_changed', ...EXPORT_COLUMNS];
+  return COLUMNS_OF[kind].filter((column) => !exported.includes(column));
+}
 
 export const COLUMN_OF_FIELD = {
   earTag: 'ear_tag',

@@ -3,7 +3,18 @@ import type { Coded, IssueDetails, NoDetails } from './issues';
 import type { CalendarDay } from './types';
 
 export type WordColumn =
-  'breed' | 'sex' | 'status' | 'category' | 'repro_status' | 'currency' | 'sale_currency' | 'ancestor_only';
+  | 'breed'
+  | 'sex'
+  | 'status'
+  | 'category'
+  | 'repro_status'
+  | 'currency'
+  | 'sale_currency'
+  | 'ancestor_only'
+  | 'demo';
+
+/** Why a row goes in only if the breeder ticks it. */
+export type Hold = 'changedSince' | 'returns' | 'altersMating' | 'demo';
 
 export const DATE_ORDERS = ['dmy', 'mdy', 'ymd'] as const;
 export type DateOrder = (typeof DATE_ORDERS)[number];
@@ -18,6 +29,8 @@ export interface CellIssueDetails {
   bredDateNotKept: NoDetails;
   onlyIfLeft: { statuses: readonly Status[] };
   formerTagInDoubt: { animal: string };
+  mayBeKnown: { animal: string };
+  formulaNotSaved: NoDetails;
   statusNotKept: { shown: ReproStatus };
   sireUndecided: NoDetails;
   unreadableDate: NoDetails;
@@ -34,7 +47,8 @@ export interface CellIssueDetails {
   tagAlsoSkipped: { skippedRow: number };
   extraCells: { cells: number; columns: number };
   parentMissing: NoDetails;
-  parentIsName: { earTag: string };
+  parentAlike: { animals: readonly string[] };
+  parentMayBeRemark: NoDetails;
   parentInBothRoles: NoDetails;
   parentSkipped: { parentRow: number };
   parentInLoop: { tags: readonly string[]; size: number };
@@ -43,8 +57,7 @@ export interface CellIssueDetails {
   parentIsRecipient: NoDetails;
   shornAtBirth: NoDetails;
   parentDiffers: { parentRow: number };
-  otherShearDate: { date: CalendarDay };
-  measureInHerd: NoDetails;
+  measureInHerd: { date: CalendarDay };
   measureRepeated: { otherRow: number };
 }
 
@@ -64,7 +77,6 @@ export interface RefusalDetails {
   notText: NoDetails;
   empty: NoDetails;
   missingColumns: { columns: readonly ('ear_tag' | 'breed' | 'sex')[] };
-  repeatedColumn: { heading: string };
   brokenQuote: { row: number };
 }
 

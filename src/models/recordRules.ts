@@ -101,14 +101,20 @@ export function warnOfFleece(record: FiberInput, stored: FiberRecord | undefined
   ].filter((issue) => issue !== undefined);
 }
 
-/** The weighed fleece that is nearest to this day, before or after it, within the season. */
-export function fleeceOfSeason(records: readonly FiberRecord[], day: CalendarDay): FiberRecord | undefined {
+/** The record that is nearest to this day, before or after it, within the season. An invented one is none. */
+export function nearestOfSeason(records: readonly FiberRecord[], day: CalendarDay): FiberRecord | undefined {
   const gap = ({ shearDate }: FiberRecord) => Math.abs(daysBetween(shearDate, day));
   return records
-    .filter(
-      (record) => record.fleeceWeightKg !== null && !record.isDemo && gap(record) <= SHEARING_SEASON_DAYS,
-    )
+    .filter((record) => !record.isDemo && gap(record) <= SHEARING_SEASON_DAYS)
     .sort((a, b) => gap(a) - gap(b))[0];
+}
+
+/** The same among the weighed fleeces. */
+export function fleeceOfSeason(records: readonly FiberRecord[], day: CalendarDay): FiberRecord | undefined {
+  return nearestOfSeason(
+    records.filter(({ fleeceWeightKg }) => fleeceWeightKg !== null),
+    day,
+  );
 }
 
 /** The measures that would take the place of a different one. */

@@ -1,6 +1,5 @@
 import { memoize } from './memoize';
 
-const NON_ASCII = /[\u0080-\uffff]/;
 const EACH_NON_ASCII = /[\u0080-\uffff]/g;
 const ACCENTS = /[\u0300-\u036f]/g;
 
@@ -19,9 +18,19 @@ export function searchKey(text: string): string {
   return fold(text).replace(UNSPOKEN, '');
 }
 
-/** Trimmed, with each accented letter as one character, so that equal-looking text is equal. */
+/** One kind of line end, no invisible marks, and each accented letter as one character. */
+export function plainText(text: string): string {
+  if (!/[^ -~]/.test(text)) return text;
+  return text
+    .replaceAll('\r\n', '\n')
+    .replaceAll('\r', '\n')
+    .replace(/[\u200b\ufeff]/g, '')
+    .normalize('NFC');
+}
+
+/** Typed text as it is stored, so that equal-looking text is equal, also after a trip through a spreadsheet. */
 export function tidy(text: string): string {
-  return (NON_ASCII.test(text) ? text.normalize('NFC') : text).trim();
+  return plainText(text).trim();
 }
 
 export function singleLine(text: string): string {

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 
 import { UndoImportButton } from '@/components/data/StoredUndo';
 import { AppText } from '@/components/ui/AppText';
@@ -7,18 +7,21 @@ import { Notice } from '@/components/ui/Notice';
 import { Page, PageScrollView } from '@/components/ui/Page';
 import { Working } from '@/components/ui/Working';
 import { isWritten } from '@/documents/import/planRecords';
-import { SHEET } from '@/documents/import/questions';
+import { isOpen, SHEET } from '@/documents/import/questions';
 import { useImport } from '@/hooks/useImport';
 import { useImportDownloads } from '@/hooks/useImportDownloads';
 import { useLocale } from '@/hooks/useLocale';
+import { palette } from '@/theme';
 
 import { ImportHelp } from './import/ImportHelp';
+import { OpenQuestions } from './import/OpenQuestions';
 import { PlanList } from './import/PlanList';
 import type { ScreenProps } from './screenProps';
 
 export function ImportScreen({ navigation }: ScreenProps<'Import'>): ReactElement {
   const { t } = useLocale();
-  const { stage, step, message, isUndoable, pick, readAsWindows, answer, commit } = useImport();
+  const { stage, step, message, isUndoable, pick, readAsWindows, answer, lastAnswers, commit } = useImport();
+  const [isAsking, setAsking] = useState(false);
   const { downloadTemplate, downloadErrors } = useImportDownloads();
   const isBusy = step !== null;
   const status = (
@@ -58,11 +61,22 @@ export function ImportScreen({ navigation }: ScreenProps<'Import'>): ReactElemen
   const writes = plan.rows.some(isWritten);
   const sheetQuestion = plan.questions.find(({ id }) => id === SHEET);
   const nextSheet = sheetQuestion?.choices[sheetQuestion.choices.indexOf(sheetQuestion.answer!) + 1];
+  const open = isPreview ? plan.questions.filter(isOpen).length : 0;
   const footer = (
     <>
       {status}
+      {open > 0 && (
+        <AppText variant="label" color={palette.onCaution} aria-live="polite">
+          {t.csv.open(open)}
+        </AppText>
+      )}
       {isPreview && (
-        <Button variant="primary" label={t.csv.importValid} onPress={commit} disabled={isBusy || !writes} />
+        <Button
+          variant="primary"
+          label={t.csv.importValid}
+          onPress={open > 0 ? () => setAsking(true) : commit}
+          disabled={isBusy || (!writes && open === 0)}
+        />
       )}
     </>
   );
@@ -73,17 +87,21 @@ export function ImportScreen({ navigation }: ScreenProps<'Import'>): ReactElemen
         key={stage.kind}
         plan={plan}
         fileName={isPreview ? fileName : undefined}
-        onAnswer={answer}
+        answer={answer}
+        lastAnswers={lastAnswers}
         onDownloadErrors={() => downloadErrors(plan)}
       >
         {/* Done is not in the footer, where a second tap on Import would hit it and hide the summary. */}
         {!isPreview && <Button variant="primary" label={t.action.done} onPress={navigation.goBack} />}
         {!isPreview && nextSheet && (
-          <Button label={t.csv.nextSheet(nextSheet)} onPress={() => answer(SHEET, nextSheet)} />
+          <Button label={t.csv.nextSheet(nextSheet)} onPress={() => answer({ [SHEET]: nextSheet })} />
         )}
         {!isPreview && isUndoable && <UndoImportButton onUndone={navigation.popToTop} />}
         {pickButton}
       </PlanList>
+      {isAsking && isPreview && (
+        <OpenQuestions {...{ plan, answer, lastAnswers, commit, isBusy }} onClose={() => setAsking(false)} />
+      )}
     </Page>
   );
 }

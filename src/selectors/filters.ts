@@ -12,7 +12,7 @@ import { latestMicron } from './history';
 export interface Filters {
   sex: Sex | null;
   breed: Breed | null;
-  status: Status | null;
+  status: Status | 'ancestorOnly' | null;
   category: Category | null;
   reproStatus: ReproStatus | null;
   fiberColor: string | null;
@@ -52,7 +52,12 @@ export function filterHerd(
   book: BreedingBook,
 ): readonly HerdEntry[] {
   return activeFilters(filters).reduce(
-    (left, key) => left.filter(({ animal }) => valueOf(animal, key, book) === filters[key]),
+    (left, key) =>
+      left.filter(({ animal }) =>
+        key === 'status' && filters.status === 'ancestorOnly'
+          ? animal.isAncestorOnly
+          : valueOf(animal, key, book) === filters[key],
+      ),
     entries,
   );
 }

@@ -34,7 +34,7 @@ export interface TagMatch {
 }
 
 /** Each run of letters, and each number whatever its leading zeros. */
-const partsOf = (text: string) =>
+export const partsOf = (text: string): string[] =>
   (searchKey(text.replaceAll('-', ' ')).match(/\d+|\p{L}+/gu) ?? []).map((part) =>
     part.replace(/^0+(?=\d)/, ''),
   );

@@ -34,6 +34,7 @@ const MARKERS = [
   'ZQSCORE',
   'ZQMATING',
   'ZQPLAN',
+  'sex zqword',
   'ZQFLOCK',
   'ZQDOSE',
   'ZQBUYER',
@@ -70,6 +71,7 @@ beforeAll(async () => {
   const { book, device } = await launch();
   await add(book, 'ZQTAG', { notes: 'ZQNOTE '.repeat(1000) });
   await importText(book, csvOf('ZQIMPORT', 200));
+  await importText(book, 'Arete,Raza,Sexo\nW,Suri,zqword', { 'sex zqword': 'F' });
   await book.run(saveFiberRecord(aFiberRecord('ZQFIBER', 'ZQTAG')));
   await book.run(saveConditionEntry({ id: 'ZQSCORE', animalId: 'ZQTAG', date: '2025-01-01', score: 3 }));
   const plan = {

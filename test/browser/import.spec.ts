@@ -87,3 +87,79 @@ test('the parent picker adds an ancestor on the spot', async ({ app, page }) => 
   await app.home();
   await expect(app.text('1 of 1')).toBeVisible();
 });
+
+test.describe('in Spanish on a small phone', () => {
+  test.use({ locale: 'es-PE', viewport: { width: 360, height: 640 } });
+
+  test('every open question of a two-sheet workbook comes into view before it is imported', async ({
+    app,
+    page,
+  }) => {
+    const head = ['N°', 'Nombre', 'Sexo', 'Estado', 'Padre', 'Corral'];
+    const bytes = await workbookOf({
+      Machos: [head, ['M-1', 'Túpac', '♂', '✓', 'Comprado', 'Alto'], ['M-2', '', '♂', '†', '', 'Alto']],
+      Hembras: [head, ['H-1', '', '♀', '✓', 'Comprado', 'Bajo'], ['H-2', '', '♀', '✓', 'Tupac', 'Bajo']],
+    });
+    const inDialog = (role, name) => app.dialog().getByRole(role, { name, exact: true });
+    async function answer(question, choice) {
+      await expect(app.dialog().getByText(question)).toBeInViewport();
+      await inDialog('radio', choice).click();
+    }
+    await app.tap('Importar CSV');
+    await app.pick(bytes, 'Elegir archivo', 'alpacas.xlsx');
+    await expect(app.text('2 preguntas sin responder')).toBeInViewport();
+    await app.tap('Importar filas válidas');
+    await answer('¿En qué columna están los aretes?', 'A: N°');
+    await answer('"Corral"', 'Punta');
+    await answer('"✓"', 'Activo');
+    await answer('"†"', 'Muerto');
+    await answer('¿De qué raza son', 'Suri');
+    await inDialog('checkbox', 'Guardar como ancestros a los padres que faltan (1)').click();
+    await answer('¿"Comprado" en Padre es un solo animal?', 'No se sabe cuál');
+    await app.tapInDialog('Importar filas válidas');
+    await expect(app.text('2 agregados, 0 omitidos')).toBeVisible();
+
+    await app.tap('Seguir con la hoja "Hembras"');
+    await app.tap('Responder como la última vez (2)');
+    await app.tap('Responder como la última vez (1)');
+    await app.tap('Importar filas válidas');
+    await answer('¿De qué raza son', 'Suri');
+    await answer('¿Quién es "Tupac" en Padre?', 'M-1 – Túpac');
+    await expect(app.dialog().getByText(/1 padre o madre quedará sin enlazar/)).toBeInViewport();
+    await app.tapInDialog('Importar filas válidas');
+    await app.tap('Listo');
+    await app.open('H-2');
+    await expect(app.button('Padre M-1 – Túpac')).toBeVisible();
+    await expect(app.text('Punta: Bajo')).toBeVisible();
+    await app.tap('Lista del rebaño');
+    await page.getByRole('searchbox').fill('comprado');
+    await expect(app.rows()).toHaveCount(0);
+  });
+});
+
+test('a row is unticked, a held one ticked, and a false ancestor is found and removed', async ({ app }) => {
+  await app.menu('Import CSV');
+  await app.pick('tag,breed,sex,sire,status\nA,Suri,F,Bought,Sold\nB,Suri,M,Bought,Active\nC,Suri,F,,Active');
+  await app.chip('Keep missing parents as ancestors (1)').click();
+  await app.radio('Yes, one animal').click();
+  await app.chip('Import this row: 4').click();
+  await app.tap('Import valid rows');
+  await expect(app.text('2 added, 1 skipped')).toBeVisible();
+  await app.pick('tag,status\nA,Active');
+  await app.chip('Update animals already in the herd (1)').click();
+  await expect(app.button('Import valid rows')).toBeDisabled();
+  await expect(app.text('Status: Sold → Active')).toBeVisible();
+  await app.chip('Import this row: 2').click();
+  await app.tap('Import valid rows');
+  await app.tap('Done');
+
+  await app.tap('Filter and sort');
+  await app.radio('Ancestor only').click();
+  await app.tapInDialog('Show 1');
+  await app.rows().click();
+  await app.tap('Delete');
+  await expect(app.dialog()).toContainText('These lose it as their parent: A, B.');
+  await app.tapInDialog('Delete');
+  await app.tap('Clear filters');
+  await expect(app.text('2 of 2')).toBeVisible();
+});

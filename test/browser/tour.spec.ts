@@ -245,11 +245,26 @@ for (const [tag, width, textScale] of [
       await scrollTo(page.getByTestId('import-row'));
       await see('import-rows', t.csv.level.ok);
       await app.tap(t.csv.importValid);
+      await see('import-open', t.csv.skipQuestion);
+      await app.tapInDialog(t.csv.skipQuestion);
+      await see('import-confirm', new RegExp(t.csv.leftOpen(1)));
+      await app.tapInDialog(t.csv.importValid);
       await see('import-summary', t.csv.summary(2, 1));
       await app.pick('Arete;Nombre;Padre\nP-2;Sisa;ajeno\nDEMO-05;;ajeno', t.csv.pickFile);
       await app.chip(t.csv.update.animals(2)).click();
       await app.chip(t.csv.keepParents(1)).click();
-      await see('import-update', t.csv.parentWord.remark);
+      await see('import-update', t.csv.parent.unknown);
+      await app.pick(
+        'Arete;Estado;Padre;Corral\nDEMO-08;Activo;;1\nDEMO-20;Activo;;1\nDEMO-22;;tupaq;2',
+        t.csv.pickFile,
+      );
+      await app.chip(t.csv.update.animals(3)).click();
+      await app.tap(t.csv.columns(3));
+      await scrollTo(app.button(t.csv.useLast(1)));
+      await see('import-columns', t.csv.parent.unknown);
+      await app.chip(t.csv.only.held).click();
+      await scrollTo(app.chip(t.csv.only.held));
+      await see('import-held', t.csv.hold.returns);
       await app.tap(t.action.back);
 
       await app.open(LONG_TAG);

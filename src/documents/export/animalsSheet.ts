@@ -1,3 +1,4 @@
+import type { Messages } from '@/i18n/en';
 import { columnLabels } from '@/i18n/labels';
 import type { Locale } from '@/i18n/locale';
 import type { AnimalInput } from '@/models/animalRules';
@@ -7,9 +8,20 @@ import { COLUMN_OF_FIELD } from '@/models/importColumns';
 import type { Animal } from '@/models/types';
 import { reproStateOf, type BreedingBook } from '@/selectors/damHistories';
 
-import { outSheet, type ColumnType, type OutColumn, type OutSheet } from '../table/writeWorkbook';
+import { asExported, DERIVED_FIELDS } from '../import/exportedCells';
+import { outSheet, textColumn, type ColumnType, type OutColumn, type OutSheet } from '../table/writeWorkbook';
 
 type Cells = [type: ColumnType, valueOf: OutColumn<Animal>['valueOf']];
+
+/** Only where there is anything invented, which then stays so when it is imported. */
+export function demoColumn<Item extends { isDemo: boolean }>(
+  items: readonly Item[],
+  t: Messages,
+): OutColumn<Item>[] {
+  return items.some(({ isDemo }) => isDemo)
+    ? [textColumn(columnLabels(t).demo, ({ isDemo }) => (isDemo ? t.yes : null))]
+    : [];
+}
 
 /** Its headings and words are the app's own, which the import reads back. */
 export function animalsSheet(book: BreedingBook, { t, color, cause }: Locale): OutSheet {
@@ -54,5 +66,19 @@ export function animalsSheet(book: BreedingBook, { t, color, cause }: Locale): O
     const heading = labels[COLUMN_OF_FIELD[field]] + (field === 'birthWeightKg' ? ' (kg)' : '');
     return [{ heading, type, valueOf }, ...(field === 'damId' ? inbreeding : [])];
   });
-  return outSheet(t.workbook.animals, herd.animals, columns);
+  function derivedCells(animal: Animal): string {
+    const { reproStatus, bredDate } = reproStateOf(animal, book);
+    const [sireId, damId] = [animal.sireId, animal.damId].map((id) => herd.get(id)?.earTag);
+    const values = { category: categoryOn(animal, today), reproStatus, bredDate, sireId, damId };
+    return asExported(
+      animal.earTag,
+      DERIVED_FIELDS.map((field) => values[field]),
+    );
+  }
+  return outSheet(t.workbook.animals, herd.animals, [
+    ...columns,
+    ...demoColumn(herd.animals, t),
+    textColumn(labels.last_changed, (animal) => animal.updatedAt),
+    textColumn(labels.as_exported, derivedCells),
+  ]);
 }

@@ -123,7 +123,7 @@ test('export then import is lossless, and changes nothing in the same herd', asy
         const fiberSheet = { sheet: locale.t.workbook.fiber };
 
         const first = await importFile(bytes);
-        expect([first.problems, first.plan.questions.map(({ id }) => id)]).toEqual([[], ['sheet']]);
+        expect([first.problems, first.questions.map(({ id }) => id)]).toEqual([[], ['sheet']]);
         expect(portable(first.herd, first.matings)).toEqual(portable(herd, matings));
         const second = await importFile(bytes, { herd: first.herd, answers: fiberSheet });
         const byTag = (records, owners) =>
@@ -192,6 +192,6 @@ test('more fiber records than one import takes come back sheet by sheet', async 
   const [first, second] = await Promise.all(
     ['Fiber', 'Fiber 2'].map((sheet) => importFile(bytes, { herd, answers: { sheet } })),
   );
-  expect(first.plan.questions[0].choices).toEqual(['Animals', 'Fiber', 'Fiber 2']);
+  expect(first.questions[0].choices).toEqual(['Animals', 'Fiber', 'Fiber 2']);
   expect([first.fiberRecords.length, second.fiberRecords.length]).toEqual([5000, 200]);
 });

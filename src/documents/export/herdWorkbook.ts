@@ -4,7 +4,7 @@ import { measureLabel } from '@/i18n/labels';
 import type { Locale } from '@/i18n/locale';
 import { fatesOf, type FatedMating } from '@/models/breeding/fates';
 import { FIBER_MEASURES, type FleeceUnit } from '@/models/enums';
-import { groupBy, inParts } from '@/models/groups';
+import { groupBy } from '@/models/groups';
 import type { Herd } from '@/models/herd';
 import { compareText } from '@/models/text';
 import type {
@@ -18,7 +18,8 @@ import type {
 import { exactlyFromKg } from '@/models/units';
 import { historyOf } from '@/selectors/damHistories';
 
-import { animalsSheet } from './animalsSheet';
+import { animalsSheet, demoColumn } from './animalsSheet';
+import { asExported } from '../import/exportedCells';
 
 export interface ExportSource {
   herd: Herd;
@@ -26,6 +27,16 @@ export interface ExportSource {
   fleeceUnit: FleeceUnit;
   today: CalendarDay;
   locale: Locale;
+}
+
+/** An animal's records stay together, since a later sheet would complete a fleece of the same season. */
+function inSheets(records: readonly FiberRecord[]): FiberRecord[][] {
+  const sheets: FiberRecord[][] = [[]];
+  for (const own of groupBy(records, ({ animalId }) => animalId).values()) {
+    if (sheets[sheets.length - 1].length + own.length > MAX_ROWS) sheets.push([]);
+    sheets[sheets.length - 1].push(...own);
+  }
+  return sheets;
 }
 
 /** One workbook with the animals and their records, in the phone's language. */
@@ -69,8 +80,7 @@ export function herdWorkbook(source: ExportSource): Promise<Uint8Array> {
   );
 
   // A herd that can be imported again gets its fiber records in sheets that can be too.
-  const perSheet = herd.animals.length <= MAX_ROWS ? MAX_ROWS : fiber.length;
-  const fiberParts = fiber.length > 0 ? inParts(fiber, perSheet) : [[]];
+  const fiberParts = herd.animals.length <= MAX_ROWS ? inSheets(fiber) : [fiber];
   return writeWorkbook([
     animalsSheet(book, locale),
     ...fiberParts.map((part, index) =>
@@ -83,6 +93,13 @@ export function herdWorkbook(source: ExportSource): Promise<Uint8Array> {
           valueOf: ({ [measure]: value }) =>
             value !== null && measure === 'fleeceWeightKg' ? exactlyFromKg(value, fleeceUnit) : value,
         })),
+        ...demoColumn(part, t),
+        textColumn(t.workbook.asExported, (record) =>
+          asExported(
+            tagOf(record.animalId),
+            FIBER_MEASURES.map((measure) => record[measure]),
+          ),
+        ),
       ]),
     ),
     outSheet<ConditionEntry>(t.workbook.condition, condition, [

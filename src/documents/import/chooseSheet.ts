@@ -7,9 +7,9 @@ import type { Currency } from '@/models/enums';
 import type { Herd } from '@/models/herd';
 import { COLUMN_OF_MEASURE, IMPORT_KINDS, type Column, type ImportKind } from '@/models/importColumns';
 
+import { withGroupedHeadings } from './groupedHeadings';
 import { readHeader, type Header } from './header';
 import { SHEET, type Questions } from './questions';
-import { withSubheadings } from './rowShapes';
 
 const NEVER_FROM_A_LAB: readonly Column[] = ['sire_tag', 'dam_tag', 'status', 'repro_status', 'value'];
 
@@ -24,7 +24,7 @@ export function chooseSheet(
   questions: Questions,
 ): { sheet: Sheet; header: Header } {
   const all = sheets
-    .map((sheet) => withSubheadings(sheet, currency))
+    .map((sheet) => withGroupedHeadings(sheet, currency))
     .map((sheet) => ({ sheet, header: readHeader(sheet.headings, currency) }));
   const tagged = all.filter(
     ({ header }) => header.positions.ear_tag !== undefined && !isOnlyExported(header),

@@ -58,14 +58,20 @@ export function rowDescriber(
   const planned = new Map(
     [...plan.ancestors, ...plan.rows.flatMap((row) => row.animal ?? [])].map((animal) => [animal.id, animal]),
   );
+  const ancestors = new Set(plan.ancestors);
   const change = (label: string, before: string | null, after: string | null) =>
     `${label}: ${excerpt(before || '–')} → ${excerpt(after || '–')}`;
 
-  function factsOf(animal: Animal, repro: ReproState = stateOfMale(animal)): Record<Field, AnimalFact> {
+  function factsOf(
+    animal: Animal,
+    repro: ReproState = stateOfMale(animal),
+    named: Partial<Record<ParentRole, string>> = {},
+  ): Record<Field, AnimalFact> {
     const facts = animalFacts(animal, locale, today, repro);
     const parent = (role: ParentRole) => {
       const found = planned.get(animal[PARENT_FIELD[role]]!) ?? plan.herd.get(animal[PARENT_FIELD[role]]);
-      return { label: t.field[role], value: found ? animalLabel(found) : null };
+      const isNew = found && ancestors.has(found) ? ` (${t.csv.newAncestor})` : '';
+      return { label: t.field[role], value: named[role] ?? (found ? animalLabel(found) + isNew : null) };
     };
     return {
       ...facts,
@@ -87,14 +93,21 @@ export function rowDescriber(
           : `${measureLabel(measure, unit, t)}: ${next}`;
       },
     );
-    return [[format.day(after.shearDate), ...lines].join(' · ')];
+    const day = format.day(after.shearDate);
+    return [[before ? t.csv.completes(day) : day, ...lines].join(' · ')];
   }
 
-  return ({ animal, stored, fiber, breeding, isSireByMatings }) => {
+  return ({ stored, fiber, breeding, isSireByMatings, damChanges = [], unticked, ...row }) => {
+    const animal = row.animal ?? unticked?.animal;
     if (fiber) return describeFiber(fiber);
     if (!animal) return [];
-    const after = factsOf(animal, breeding?.after);
-    const origin = isSireByMatings ? [t.csv.sireByMatings] : [];
+    const after = factsOf(animal, breeding?.after, unticked?.parents);
+    const further = [
+      ...(isSireByMatings ? [t.csv.sireByMatings] : []),
+      ...damChanges.map(({ dam, before, after: then }) =>
+        change(`${t.field.dam} ${animalLabel(dam)}`, t.reproStatus[before], t.reproStatus[then]),
+      ),
+    ];
     if (stored) {
       const before = factsOf(stored, breeding?.before);
       const differs = (field: Field) =>
@@ -103,7 +116,7 @@ export function rowDescriber(
         ...ANIMAL_FIELDS.filter((field) => differs(field) && (before[field].value ?? after[field].value)).map(
           (field) => change(after[field].label, before[field].value, after[field].value),
         ),
-        ...origin,
+        ...further,
         ...(breeding ? describeEntry(breeding.edits, breeding.before, plan.herd, locale) : []),
       ];
     }
@@ -116,7 +129,7 @@ export function rowDescriber(
             (LAYOUT[field] === 'labelled' ? `${after[field].label}: ` : '') + excerpt(after[field].value!),
         )
         .join(' · '),
-      ...origin,
+      ...further,
     ];
   };
 }

@@ -15,8 +15,6 @@ export interface Header {
   passedOver: Set<number>;
   /** Among those, the dams that only carried the cria. */
   recipient?: number;
-  /** The known headings that stand twice. */
-  repeated: Map<Column, string>;
 }
 
 const NUMBER_WORD = /\b(n|no|nro|num|numero)\b/;
@@ -42,41 +40,50 @@ function dropDoubtful({ headings, positions }: Header, known: readonly (KnownHea
       if (word.test(heading) && !/arete|tag/.test(heading)) delete positions[column];
     }
   }
-  // Nothing tells which of "Arete (antiguo)" and "Arete (nuevo)" to use.
+  // Nothing tells which of two alike to use, such as "Arete (izquierdo)" and "Arete (derecho)".
   known.forEach((found, position) => {
     const chosen = positions[found?.column as Column];
-    if (chosen === undefined || known[chosen]!.rank !== found!.rank || found!.unit) return;
-    if (!Number.isInteger(found!.rank) && wordKey(headings[chosen]) !== wordKey(headings[position]))
+    if (
+      chosen !== undefined &&
+      chosen !== position &&
+      known[chosen]!.rank === found!.rank &&
+      known[chosen]!.unit === found!.unit
+    )
       delete positions[found!.column!];
   });
 }
 
-export function readHeader(cells: readonly string[], currency: Currency): Header {
+function readEachHeading(
+  cells: readonly string[],
+  currency: Currency,
+): [Header, (KnownHeading | undefined)[]] {
   const headings = cells.map((cell) => singleLine(cell.trim()));
-  const header: Header = { headings, positions: {}, units: {}, passedOver: new Set(), repeated: new Map() };
+  const header: Header = { headings, positions: {}, units: {}, passedOver: new Set() };
   const { positions } = header;
   const known = headings.map((heading) => recognizeHeading(heading, currency));
-  const seen = new Set<string>();
 
   known.forEach((found, position) => {
     if (!found) return;
     const { column, rank, unit } = found;
     if (column === null && /rec[ei]p/i.test(headings[position])) header.recipient = position;
     if (column === null) return void header.passedOver.add(position);
-    if (seen.size === seen.add(wordKey(headings[position])).size)
-      header.repeated.set(column, headings[position]);
     if (rank >= (known[positions[column]!]?.rank ?? Infinity)) return;
     positions[column] = position;
     header.units[column] = unit;
   });
 
+  return [header, known];
+}
+
+export function readHeader(cells: readonly string[], currency: Currency): Header {
+  const [header, known] = readEachHeading(cells, currency);
   dropDoubtful(header, known);
   return header;
 }
 
 /** A tag and two more known headings make a header for certain. With none known, the widest row is the best guess. */
 export function headerScore(cells: readonly string[], currency: Currency): number {
-  const { positions } = readHeader(cells, currency);
+  const [{ positions }] = readEachHeading(cells, currency);
   const known = Object.keys(positions).length;
   if (positions.ear_tag !== undefined) return known >= 3 ? Infinity : known + 0.5;
   return known >= 2 ? known : cells.filter(isFilled).length / (MAX_COLUMNS + 1);

@@ -9,7 +9,7 @@ export const HEADING_NAMES: Record<Column, OtherNames> = {
   name: ['', ''],
   breed: ['', 'type'],
   sex: ['', 'gender'],
-  fiber_color: ['color, color de vellón, color de manto', 'color, colour, fibre colour'],
+  fiber_color: ['color, color de vellón, color de manto', 'color, colour, fiber colour'],
   birth_date: [
     'F. Nac., F. nacimiento, fecha de nac., fecha de nacim., nacimiento, año de nacimiento',
     'DOB, born, birth year',
@@ -26,6 +26,8 @@ export const HEADING_NAMES: Record<Column, OtherNames> = {
   flock: ['majada, lote', ''],
   arrival_date: ['fecha de compra, fecha de ingreso', 'purchase date'],
   left_date: ['fecha de baja', ''],
+  sale_date: ['F. venta', 'date sold, date of sale'],
+  death_date: ['F. muerte, fecha de fallecimiento', 'date died, death date'],
   buyer: ['', ''],
   sale_price: ['', ''],
   sale_currency: ['', ''],
@@ -34,17 +36,29 @@ export const HEADING_NAMES: Record<Column, OtherNames> = {
   currency: ['', ''],
   ancestor_only: ['', ''],
   notes: ['notas, observación, obs.', 'comments'],
-  shear_date: ['F. esquila, fecha', 'date'],
-  fleece_weight: ['vellón', ''],
-  micron: ['MDF, diámetro de fibra, micras', 'MFD, AFD, Mic Ave'],
-  sd: ['DE', 'SD, SD Mic'],
-  comfort_factor: ['FC', 'CF'],
-  staple_length: ['mecha, longitud de mecha', 'staple'],
+  last_changed: ['', ''],
+  as_exported: ['', ''],
+  demo: ['', ''],
+  shear_date: [
+    'F. esquila, fecha de muestreo, fecha, fecha de análisis',
+    'shearing date, sample date, date, test date, analysis date',
+  ],
+  fleece_weight: ['vellón, peso de vellón sucio', 'greasy fleece weight, GFW'],
+  micron: [
+    'MDF, DF, diámetro de fibra, diámetro medio de fibra, media del diámetro de fibra, diámetro promedio, micras, micronaje',
+    'MFD, AFD, Mic Ave, mean fiber diameter, average fiber diameter, fiber diameter',
+  ],
+  sd: [
+    'DE, DS, desv. est., desviación estándar del diámetro de fibra',
+    'SD, SD Mic, std dev, standard deviation of fiber diameter',
+  ],
+  comfort_factor: ['FC, índice de confort', 'CF'],
+  staple_length: ['mecha, longitud de mecha, LM', 'staple, SL'],
 };
 
 /** Known, and of no use to an import, so nothing is asked about them. A recipient is no kin of the cria. */
 export const PASSED_OVER =
-  'receptora, madre receptora, recipient, recipient dam, CV, CV Mic, N°, ítem, edad, age';
+  'receptora, madre receptora, recipient, recipient dam, CV, CV Mic, coeficiente de variación, coefficient of variation, N°, ítem, edad, age';
 
 /** Remarks that leave a parent's heading as it is. */
 export const HARMLESS_REMARKS = 'N°, ID, birth';

@@ -1,9 +1,10 @@
 import type { Sheet } from '@/documents/table/sheet';
 import type { DamHistory, MatingEdits } from '@/models/breeding/damHistory';
+import type { ParentRole, ReproStatus } from '@/models/enums';
 import type { Herd } from '@/models/herd';
 import type { Commitments } from '@/models/herdRules';
-import type { Column } from '@/models/importColumns';
-import type { ImportIssue } from '@/models/importIssues';
+import { COLUMN_OF_FIELD, type Column } from '@/models/importColumns';
+import type { Hold, ImportIssue } from '@/models/importIssues';
 import type {
   Animal,
   ByAnimal,
@@ -42,7 +43,7 @@ export interface ImportRow {
   rowNumber: number;
   /** As written, even if the row is skipped. */
   earTag: string;
-  outcome: 'added' | 'updated' | 'unchanged' | 'skipped';
+  outcome: 'added' | 'updated' | 'unchanged' | 'skipped' | 'unticked';
   problems: Problem[];
   /** The herd's animal with this tag. */
   stored: Animal | undefined;
@@ -51,16 +52,28 @@ export interface ImportRow {
   /** For a female whose status or bred date the row gives: what that enters, and how she then stands. */
   breeding?: { before: DamHistory; edits: MatingEdits; after: ReproState };
   isSireByMatings?: boolean;
+  /** It gives its animal a new ear tag. */
+  isRetagging?: boolean;
+  /** For a row of the app's own export: its derived cells as they were written. */
+  exported?: readonly string[];
+  /** Why it goes in only if the breeder ticks it. */
+  hold?: Hold;
+  /** What it would have made of its animal, with the parents as the file names them. */
+  unticked?: { animal: Animal; parents: Partial<Record<ParentRole, string>> };
+  /** What its birth or its leaving does to its dam. */
+  damChanges?: { dam: Animal; before: ReproStatus; after: ReproStatus }[];
   /** For a row of fiber results. */
   fiber?: { before: FiberRecord | undefined; after: FiberRecord };
 }
 
-/** How much each of the two choices would do. */
+/** How much each choice would do. */
 export interface Offers {
   updates: number;
   /** Of parents that the herd lacks and an update would set. */
   restoredLinks: number;
   missingParents: number;
+  /** Fiber rows that complete a fleece of another date. */
+  nearFleeces: number;
 }
 
 /** One sheet while it is being read. */
@@ -74,32 +87,42 @@ export interface Reading {
   context: ImportContext;
 }
 
-/** An unreadable cell in one of these is not worth losing the animal over. */
+/** A wrong cell in one of these is not worth losing the animal over. */
+export const SIDE_FIELDS = [
+  'birthWeightKg',
+  'formerTags',
+  'flock',
+  'arrivalDate',
+  'leftDate',
+  'buyer',
+  'salePrice',
+  'cause',
+] as const;
+export const LEAVING_COLUMNS = ['left_date', 'sale_date', 'death_date'] as const;
 const SIDE_COLUMNS: readonly Column[] = [
-  'birth_weight',
-  'former_tags',
-  'arrival_date',
-  'left_date',
-  'sale_price',
+  ...SIDE_FIELDS.map((field) => COLUMN_OF_FIELD[field]),
+  ...LEAVING_COLUMNS,
   'bred_date',
 ];
 
-function cellOf({ sheet, header }: Reading, index: number, column: Column): string {
+export function cellOf({ sheet, header }: Reading, index: number, column: Column): string {
   return sheet.rows[index].cells[header.positions[column]!]?.trim() ?? '';
 }
 
 export function addWarning(
   reading: Reading,
   index: number,
-  column: Column,
+  about: Column,
   issue: ImportIssue,
   effect?: { dropsCell: true },
 ): void {
+  const column =
+    (about === 'left_date' && LEAVING_COLUMNS.find((each) => cellOf(reading, index, each))) || about;
   const value = cellOf(reading, index, column);
   reading.rows[index].problems.push({ level: 'warning', column, value, issue, ...effect });
 }
 
-function leaveCellOut(reading: Reading, index: number, column: Column, issue: ImportIssue): void {
+export function leaveCellOut(reading: Reading, index: number, column: Column, issue: ImportIssue): void {
   addWarning(reading, index, column, issue, { dropsCell: true });
 }
 

@@ -1,17 +1,25 @@
-import { shownAt, type Sheet } from '@/documents/table/sheet';
+import { cellsAt, shownAt, type Sheet } from '@/documents/table/sheet';
 import type { Herd } from '@/models/herd';
-import type { ImportKind } from '@/models/importColumns';
+import type { Column, ImportKind } from '@/models/importColumns';
 import type { Refusal } from '@/models/importIssues';
 import type { Animal } from '@/models/types';
 
 import { planAnimals } from './animals/planAnimals';
 import { assignColumns } from './assignColumns';
 import { chooseKind, chooseSheet } from './chooseSheet';
+import { exportedValues } from './exportedCells';
 import { planFiber } from './fiber/planFiber';
 import type { Header } from './header';
-import type { ImportContext, ImportRow, Offers, Reading } from './importRow';
+import {
+  addError,
+  addWarning,
+  type ImportContext,
+  type ImportRow,
+  type Offers,
+  type Reading,
+} from './importRow';
 import { Questions, type Answers, type Question } from './questions';
-import { findFoldedRow, withoutTotalRow } from './rowShapes';
+import { findFoldedRow, withoutOtherRows } from './rowShapes';
 
 /** What importing a file would do, given the answers so far. Making one writes nothing. */
 export interface ImportPlan {
@@ -22,6 +30,9 @@ export interface ImportPlan {
   kind: ImportKind;
   header: Header;
   ignoredColumns: string[];
+  /** The numbers of the rows that hold headings or totals. */
+  passedOverRows: number[];
+  /** With one for each column that holds anything. */
   questions: Question[];
   offers: Offers;
   /** Why no row can go in as things stand. An answer may lift it. */
@@ -32,8 +43,6 @@ export interface ImportPlan {
 }
 
 function findBlocker(sheet: Sheet, header: Header): Refusal | undefined {
-  for (const [column, heading] of header.repeated)
-    if (header.positions[column] !== undefined) return { code: 'repeatedColumn', heading };
   if (header.positions.ear_tag === undefined) return { code: 'missingColumns', columns: ['ear_tag'] };
   const row = findFoldedRow(sheet, header);
   return row === undefined ? undefined : { code: 'brokenQuote', row };
@@ -41,13 +50,31 @@ function findBlocker(sheet: Sheet, header: Header): Refusal | undefined {
 
 /** Only a new animal needs a breed and a sex. */
 function findMissingColumns({ header: { positions }, rows, questions }: Reading): Refusal | undefined {
-  const isBreedGiven = questions.asked.some(({ kind, answer }) => kind === 'breed' && answer);
+  const isGiven = (column: Column) => questions.asked.some(({ kind, answer }) => kind === column && answer);
   const columns = (['breed', 'sex'] as const).filter(
-    (column) => positions[column] === undefined && !(column === 'breed' && isBreedGiven),
+    (column) => positions[column] === undefined && !isGiven(column),
   );
   return columns.length > 0 && !rows.some((row) => row.stored)
     ? { code: 'missingColumns', columns }
     : undefined;
+}
+
+function readExported({ sheet, header: { positions }, rows }: Reading): void {
+  if (positions.as_exported !== undefined)
+    cellsAt(sheet, positions.as_exported).forEach(
+      (cell, index) => (rows[index].exported = exportedValues(cell, rows[index].earTag)),
+    );
+}
+
+/** Such a cell reads as empty. Only an empty status has a meaning, which must not be assumed. */
+function warnOfFormulas(reading: Reading): void {
+  if (reading.sheet.delimiter !== null) return;
+  const columns = Object.entries(reading.header.positions) as [Column, number][];
+  reading.sheet.rows.forEach(({ uncomputed }, index) => {
+    for (const [column, position] of uncomputed ? columns : [])
+      if (uncomputed!.includes(position))
+        (column === 'status' ? addError : addWarning)(reading, index, column, { code: 'formulaNotSaved' });
+  });
 }
 
 export async function planImport(
@@ -57,19 +84,24 @@ export async function planImport(
 ): Promise<ImportPlan> {
   const { herd } = context;
   const questions = new Questions(answers);
-  const offers = { updates: 0, restoredLinks: 0, missingParents: 0 };
+  const offers = { updates: 0, restoredLinks: 0, missingParents: 0, nearFleeces: 0 };
   const chosen = chooseSheet(sheets, context.preferences.currency, questions);
-  const empty = { sheets, answers, herd, questions: questions.asked, offers, rows: [], ancestors: [] };
-  if (chosen.sheet.refusal)
-    return {
-      ...empty,
-      kind: 'animals',
-      header: chosen.header,
-      ignoredColumns: [],
-      blocker: chosen.sheet.refusal,
-    };
+  const { sheet, passedOver: passedOverRows } = withoutOtherRows(chosen.sheet, chosen.header, herd);
+  const empty = {
+    sheets,
+    answers,
+    herd,
+    questions: questions.asked,
+    passedOverRows,
+    offers,
+    rows: [],
+    ancestors: [],
+  };
+  const refusal: Refusal | undefined =
+    sheet.refusal ?? (sheet.rows.length === 0 ? { code: 'empty' } : undefined);
+  if (refusal)
+    return { ...empty, kind: 'animals', header: chosen.header, ignoredColumns: [], blocker: refusal };
 
-  const sheet = withoutTotalRow(chosen.sheet, chosen.header);
   const kind = chooseKind(sheet, chosen.header, herd, questions);
   const { header, intoNotes, ignored } = assignColumns(sheet, chosen.header, kind, questions);
   const plan: ImportPlan = {
@@ -93,6 +125,8 @@ export async function planImport(
     };
   });
   const reading: Reading = { sheet, header, rows, questions, offers, context };
+  readExported(reading);
+  warnOfFormulas(reading);
   if (kind === 'fiber') return planFiber(reading).then(() => ({ ...plan, rows }));
 
   const ancestors = await planAnimals(reading, intoNotes);

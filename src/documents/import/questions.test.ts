@@ -1,10 +1,14 @@
 import { expect, test } from 'vitest';
 
 import { female } from '@test/animals';
+import { importText, planOf } from '@test/bookActions';
+import { launch } from '@test/folderDevice';
 import { importColumn, importFile } from '@test/importing';
 import { workbookOf } from '@test/workbooks';
 
 import { Herd } from '@/models/herd';
+
+import { offeredAgain } from './lastAnswers';
 
 const FILE = `ID;Sexo;Estado;Nacimiento;Corral;Potrero
 A-1;H;Saca;03/04/2021;Norte;7
@@ -12,21 +16,21 @@ A-2;M;SACA;05/06/2020;;8
 A-3;H;vivo;2019;Sur;9`;
 
 test('a clean file asks nothing', async () => {
-  expect((await importFile('arete,raza,sexo,nacimiento\nA,Suri,H,2021-03-04')).plan.questions).toEqual([]);
+  expect((await importFile('arete,raza,sexo,nacimiento\nA,Suri,H,2021-03-04')).questions).toEqual([]);
 });
 
 test('each answer lets more of the file in, with no edit to it', async () => {
   const answers = { 'column 0': 'ear_tag' };
   expect((await importFile(FILE)).refusal).toEqual({ code: 'missingColumns', columns: ['ear_tag'] });
-  const { plan, refusal } = await importFile(FILE, { answers });
+  const { questions, refusal } = await importFile(FILE, { answers });
   expect(refusal).toEqual({ code: 'missingColumns', columns: ['breed'] });
-  expect(plan.questions.map(({ id, rows }) => `${id}: ${rows}`)).toEqual([
-    'column 0: 3',
-    'column 4: 2',
-    'column 5: 3',
-    'breed: 3',
+  expect(questions.map(({ id, rows }) => `${id}: ${rows}`)).toEqual([
+    'column 0: 0',
+    'column 4: 0',
+    'column 5: 0',
     'dateOrder birth_date: 2',
     'status saco: 2',
+    'breed: 3',
   ]);
 
   Object.assign(answers, {
@@ -78,8 +82,8 @@ test('a column sent to the notes adds to those in the herd, once', async () => {
 test.each(['Valor ($)', 'Precio €', 'N° madre'])(
   '%s is asked about, not taken for what it may not be',
   async (heading) => {
-    const { plan } = await importFile(`N°;Arete;Raza;Sexo;${heading}\n1;A;Suri;H;500`);
-    expect(plan.questions).toMatchObject([{ kind: 'column', heading }]);
+    const { questions } = await importFile(`N°;Arete;Raza;Sexo;${heading}\n1;A;Suri;H;500`);
+    expect(questions).toMatchObject([{ kind: 'column', heading }]);
   },
 );
 
@@ -89,7 +93,7 @@ test('side columns cost no animal, even repeated or unreadable', async () => {
   );
   expect([outcomes, problems]).toEqual([
     ['added'],
-    ['2 warning birth_weight outOfRange', '2 warning left_date unreadableDate'],
+    ['2 warning left_date unreadableDate', '2 warning birth_weight outOfRange'],
   ]);
 });
 
@@ -135,4 +139,78 @@ test('subheadings join their heading, and a first animal is not taken for them',
 test('Preñada under Estado counts beside an empty reproductive status', async () => {
   const { animals } = await importFile('Arete,Raza,Sexo,Estado,Estado reproductivo\nA,Suri,H,Preñada,');
   expect(animals.A.reproStatus).toBe('Pregnant');
+});
+
+test('each symbol is a word of its own', async () => {
+  const text = 'Arete,Raza,Sexo,Estado\nA,Suri,♀,✓\nB,Suri,♂️,†';
+  expect((await importFile(text)).questions.map(({ text: word }) => word)).toEqual(['✓', '†']);
+  expect((await importFile(text, { answers: { 'status ✓': 'Active' } })).outcomes).toEqual([
+    'added',
+    'skipped',
+  ]);
+  expect(
+    (await importFile(text, { answers: { 'status ✓': 'Active', 'status †': 'Dead' } })).records,
+  ).toMatchObject([
+    { sex: 'F', status: 'Active' },
+    { sex: 'M', status: 'Dead' },
+  ]);
+});
+
+test('a missing tag column or sex has a question that mends it', async () => {
+  const text = 'N°,Nombre,Raza\n001,Max,Suri';
+  expect((await importFile(text)).questions).toMatchObject([{ id: 'tagColumn', choices: ['A: N°'] }]);
+  expect((await importFile(text, { answers: { tagColumn: 'A: N°' } })).questions.at(-1).id).toBe('sex');
+  expect((await importFile(text, { answers: { tagColumn: 'A: N°', sex: 'F' } })).records).toMatchObject([
+    { earTag: '001', name: 'Max', sex: 'F' },
+  ]);
+});
+
+test('a known column can be given another use, and the one that had it gives way', async () => {
+  const text = 'Arete,Nombre,Raza,Sexo,Color,Precio\n1,A-1,Suri,H,Rojo,5';
+  const answers = { 'column 1': 'ear_tag', 'column 4': 'notes', 'column 5': 'leaveOut' };
+  const { records, plan } = await importFile(text, { answers });
+  expect(records).toMatchObject([
+    { earTag: 'A-1', name: null, fiberColor: '', notes: 'Color: Rojo', valueAmount: null },
+  ]);
+  expect(plan.ignoredColumns).toEqual(['Arete', 'Precio']);
+});
+
+test('an unticked row stays out, and so does the link to it', async () => {
+  const { outcomes, problems } = await importFile('Arete,Raza,Sexo,Madre\nD,Suri,H,\nC,Suri,H,D', {
+    answers: { 'row 2': 'no', keepParents: 'yes' },
+  });
+  expect([outcomes, problems]).toEqual([['unticked', 'added'], ['3 warning dam_tag parentSkipped']]);
+});
+
+test('a date of sale or of death says that the animal has left, and a wrong one costs only itself', async () => {
+  const { records, problems } = await importFile(
+    'Arete;Raza;Sexo;Nacimiento;Fecha de venta;Fecha de muerte\nA;Suri;H;aprox. 2018;25/04/2024;\nB;Suri;H;2018?;;2017-08-13\nC;Suri;H;~2019;-;',
+  );
+  expect(records).toMatchObject([
+    { birthDate: '2018', status: 'Sold', leftDate: '2024-04-25' },
+    { birthDate: '2018', status: 'Dead', leftDate: null },
+    { birthDate: '2019', status: 'Active' },
+  ]);
+  expect(problems).toEqual(['3 warning death_date beforeBirth']);
+});
+
+test('her answers are offered with the next file, also after a restart, and are never applied unasked', async () => {
+  const first = await launch();
+  await importText(first.book, 'Arete,Raza,Sexo,Estado,Corral\nA,Suri,H,Saca,1', {
+    'status saco': 'Sold',
+    'column 4': 'flock',
+  });
+  await first.device.sql.closeAsync();
+  const { book } = await launch(first.device.root);
+  const { questions } = await planOf(book, 'CORRAL,Arete,Raza,Sexo,Estado\n2,B,Suri,H,SACA');
+  expect(
+    [...offeredAgain(questions, book.state.status.importAnswers)].map(([{ id, answer }, last]) => [
+      id,
+      answer,
+      last,
+    ]),
+  ).toEqual([
+    ['column 0', null, 'flock'],
+    ['status saco', null, 'Sold'],
+  ]);
 });

@@ -23,6 +23,7 @@ describe('text', () => {
     ['tooManyColumns', `${HEAD}${',x'.repeat(16_384)}\nA,Suri,F`],
     ['lockedWorkbook', Buffer.from([0xd0, 0xcf, 0x11, 0xe0, 0xa1])],
     ['notText', Buffer.from(`${HEAD}\nA,Suri,F`, 'utf16le')],
+    ['notText', Buffer.from([0xff, 0xd8, 0xff, 0xe0, 0, 0x10, 0x4a, 0x46])],
     ['tooLarge', Buffer.alloc(10 * 1024 * 1024 + 1, 'a')],
     ['empty', ''],
     ['empty', ' \n;;;\n'],
@@ -101,10 +102,8 @@ describe('the header', () => {
       code: 'missingColumns',
       columns: ['sex'],
     });
-    expect((await importFile(`${HEAD},Padre,padre\nA,Suri,F,,`)).refusal).toEqual({
-      code: 'repeatedColumn',
-      heading: 'padre',
-    });
+    const { questions, animals } = await importFile(`${HEAD},Padre,padre\nS,Suri,M,,\nA,Suri,F,S,T`);
+    expect([questions.map(({ heading }) => heading), animals.A.sire]).toEqual([['Padre', 'padre'], null]);
   });
 });
 

@@ -26,7 +26,11 @@ const UNIT_AT_END = /[\s([_]+([a-z]+|[µμ]m?)\.?[)\]]?$|[\s([]*(%)[)\]]?$/;
 const REMARK_RANK = 0.5;
 
 function headingKey(heading: string): string {
-  return wordKey(fold(heading).replace(/(?<=\S) (de la|del|de) (?=\S)/g, ' '));
+  return wordKey(
+    fold(heading)
+      .replace('fibre', 'fiber')
+      .replace(/(?<=\S) (de la|del|de) (?=\S)/g, ' '),
+  );
 }
 
 const knownHeadings = memoize<void, Map<string, KnownHeading>>(() => {
@@ -53,14 +57,16 @@ const below = (known: KnownHeading, unit?: string): KnownHeading => ({
   unit,
 });
 const isAmount = ({ column }: KnownHeading) => column === 'value' || column === 'sale_price';
-const isParent = ({ column }: KnownHeading) =>
+export const isParent = ({ column }: KnownHeading) =>
   column === 'sire_tag' || column === 'dam_tag' || column === 'genetic_dam';
 
 /** "Sexo (M/H)" is the sex, but "Valor (USD)", "Madre (raza)" and "Dam (recipient)" are not the value and the dam. */
 function withRemark(name: string, remark: string, currency: Currency): KnownHeading | undefined {
   const known = recognizeHeading(name.trim(), currency);
-  if (!known?.column || isAmount(known) || hasUnits(known.column)) return undefined;
   const remarked = recognizeHeading(remark, currency)?.column;
+  // A lab spells a measure out, and adds its short name.
+  if (known && remarked === known.column) return below(known, known.unit);
+  if (!known?.column || isAmount(known) || hasUnits(known.column)) return undefined;
   if (!isParent(known)) return remarked && remarked !== 'ear_tag' ? undefined : below(known);
   const isHarmless =
     remarked === 'ear_tag' || namesIn(HARMLESS_REMARKS).map(wordKey).includes(wordKey(remark));
@@ -80,8 +86,9 @@ export function recognizeHeading(heading: string, currency: Currency): KnownHead
   if (numbered && (numbered.column === 'ear_tag' || isParent(numbered))) return below(numbered);
 
   const unit = UNIT_AT_END.exec(folded);
-  const measured = unit ? lookUp(folded.slice(0, unit.index)) : undefined;
-  if (measured?.column === null) return measured;
+  const measured = unit ? recognizeHeading(folded.slice(0, unit.index), currency) : undefined;
+  if (measured?.column === null && /^(%|[µμu]m?|anos|meses|years|months)$/.test(unit![1] ?? unit![2]))
+    return measured;
   if (measured && factorOf(measured.column!, unit![1] ?? unit![2]))
     return below(measured, unit![1] ?? unit![2]);
 

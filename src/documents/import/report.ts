@@ -22,6 +22,8 @@ export interface ImportTotals {
   /** Without an update these count as skipped too. */
   unchanged: number;
   skipped: number;
+  /** Held back, and not ticked. They count as skipped too. */
+  heldBack: number;
   females: number;
   males: number;
   withWarnings: number;
@@ -50,10 +52,13 @@ export function totalsOf({ rows, answers }: ImportPlan): ImportTotals {
     added: count('added'),
     updated: count('updated'),
     unchanged: count('unchanged'),
-    skipped: count('skipped') + (answers[UPDATE] ? 0 : count('unchanged')),
+    skipped: count('skipped') + count('unticked') + (answers[UPDATE] ? 0 : count('unchanged')),
+    heldBack: rows.filter(({ outcome, hold }) => hold && outcome === 'unticked').length,
     females: added('F'),
     males: added('M'),
-    withWarnings: rows.filter((row) => row.outcome !== 'skipped' && row.problems.length > 0).length,
+    withWarnings: rows.filter(
+      (row) => row.outcome !== 'skipped' && row.outcome !== 'unticked' && row.problems.length > 0,
+    ).length,
     lostLinks: lostLinks.length,
     blockingRows: [...blocking.values()].sort((a, b) => b.offspring - a.offspring),
   };

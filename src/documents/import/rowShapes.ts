@@ -1,43 +1,39 @@
-import { isFilled, type Sheet } from '@/documents/table/sheet';
+import { isFilled, type Sheet, type SheetRow } from '@/documents/table/sheet';
 import { checkEarTag } from '@/models/earTag';
-import type { Currency } from '@/models/enums';
+import type { Herd } from '@/models/herd';
 import type { ImportIssue } from '@/models/importIssues';
 
 import { breedOf, sexOf } from './cells/words';
-import { readHeader, type Header } from './header';
+import type { Header } from './header';
 import type { Reading } from './importRow';
-import { recognizeHeading } from './recognizeHeading';
 
-// What is not an ordinary row: a second row of headings, a closing total, rows folded into one by stray quotes, and
-// rows whose cells have shifted.
+// What is not an ordinary row: headings printed again, a total, rows folded into one by stray quotes, and rows whose
+// cells have shifted.
 const LINES_LOOKED_AT = 100;
-const TOTAL = /^(sub ?)?total(es|s)?\b/i;
+const TOTAL = /^(sub ?)?(total(es|s)?|promedios?|averages?)(?![\p{L}\d-])/iu;
+/** These can be names too. */
+const STATISTIC =
+  /^(suma?|prom|media|avg|mean|m[ií]n(imo|imum)?|m[aá]x(imo|imum)?|desv\p{L}*|std?\.? ?dev\p{L}*)(?![\p{L}\d-])/iu;
 
-/** "Padre" merged over "Color" and "Arete" becomes "Padre (Color)" and the known "Arete Padre". */
-export function withSubheadings(sheet: Sheet, currency: Currency): Sheet {
-  const { headings, rows } = sheet;
-  if (rows.length < 2) return sheet;
-  const below = rows[0].cells.map((cell) => cell.trim());
-  const isSpanned = below.some((cell, position) => cell && !headings[position]?.trim());
-  const { ear_tag: tagAt, sex: sexAt } = readHeader(headings, currency).positions;
-  const mayBeAnimal = tagAt === undefined || below[tagAt] || below[sexAt!];
-  if (!isSpanned || mayBeAnimal || !below.some((cell) => recognizeHeading(cell, currency))) return sheet;
-
-  let above = '';
-  const joined = Array.from({ length: Math.max(headings.length, below.length) }, (_, position) => {
-    const own = headings[position]?.trim() ?? '';
-    above = own || above;
-    if (!below[position]) return own;
-    const phrase = `${below[position]} ${above}`.trim();
-    return !above || recognizeHeading(phrase, currency) ? phrase : `${above} (${below[position]})`;
-  });
-  return { ...sheet, headings: joined, rows: rows.slice(1) };
-}
-
-export function withoutTotalRow(sheet: Sheet, { positions }: Header): Sheet {
-  const { cells } = sheet.rows[sheet.rows.length - 1];
-  const isTotal = TOTAL.test(cells.find(isFilled)!.trim()) && !sexOf(cells[positions.sex!] ?? '');
-  return isTotal && sheet.rows.length > 1 ? { ...sheet, rows: sheet.rows.slice(0, -1) } : sheet;
+/** Parts the rows about animals from the others. */
+export function withoutOtherRows(
+  sheet: Sheet,
+  { positions }: Header,
+  herd: Herd,
+): { sheet: Sheet; passedOver: number[] } {
+  const headings = new Set(sheet.above.map((cell) => cell.trim()));
+  function isOther({ cells }: SheetRow): boolean {
+    const first = (cells[0]?.trim() || cells.find(isFilled)?.trim()) ?? '';
+    if (first !== '' && headings.has(first))
+      return cells.every((cell) => !isFilled(cell) || headings.has(cell.trim()));
+    if (!TOTAL.test(first) && !STATISTIC.test(first)) return false;
+    const tag = cells[positions.ear_tag!]?.trim() ?? '';
+    const isAnimal = sexOf(cells[positions.sex!] ?? '') ?? herd.knownAs(tag);
+    return !isAnimal && (TOTAL.test(first) || tag === '' || tag === first);
+  }
+  const others = new Set(sheet.rows.filter(isOther));
+  const rows = others.size > 0 ? sheet.rows.filter((row) => !others.has(row)) : sheet.rows;
+  return { sheet: { ...sheet, rows }, passedOver: [...others].map(({ rowNumber }) => rowNumber) };
 }
 
 /** Two stray quotes are valid CSV, yet fold the rows between them into one cell. */
@@ -70,12 +66,13 @@ function rowWidth({ headings, rows }: Sheet): number {
 
 /** Call it once the cells are read: whatever else seems wrong with a shifted row would mislead. */
 export function skipShiftedRows({ sheet, rows }: Reading): void {
+  if (sheet.delimiter === null) return;
   const width = rowWidth(sheet);
   sheet.rows.forEach(({ cells }, index) => {
     if (cells.length <= width) return;
     const issue: ImportIssue = { code: 'extraCells', cells: cells.length, columns: sheet.headings.length };
     rows[index].problems = [
-      { level: 'error', column: null, value: cells.slice(width).join(sheet.delimiter ?? ' '), issue },
+      { level: 'error', column: null, value: cells.slice(width).join(sheet.delimiter!), issue },
     ];
   });
 }

@@ -1,6 +1,6 @@
 import { columnLabels, wordLabels } from '@/i18n/labels';
 import type { Locale } from '@/i18n/locale';
-import { COLUMNS_OF, type Column, type ImportKind } from '@/models/importColumns';
+import { ownColumnsOf, type Column, type ImportKind } from '@/models/importColumns';
 import type { WordColumn } from '@/models/importIssues';
 
 import { OTHER_WORDS } from './cells/words';
@@ -13,7 +13,7 @@ export function understoodColumns(
 ): { label: string; headings: string[]; words: string[] }[] {
   const inLanguage = (names?: OtherNames) => namesIn(names?.[language === 'es' ? 0 : 1] ?? '');
   const labels: Partial<Record<Column, Record<string, string>>> = wordLabels(t);
-  return COLUMNS_OF[kind].map((column) => ({
+  return ownColumnsOf(kind).map((column) => ({
     label: columnLabels(t)[column],
     headings: inLanguage(HEADING_NAMES[column]),
     words: Object.entries(labels[column] ?? {}).map(([value, label]) => {

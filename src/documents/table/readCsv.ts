@@ -1,6 +1,7 @@
 import Papa from 'papaparse';
 
 import type { Refusal } from '@/models/importIssues';
+import { plainText } from '@/models/text';
 
 import {
   bestHeader,
@@ -8,7 +9,6 @@ import {
   isFilled,
   MAX_COLUMNS,
   MAX_ROWS,
-  plainText,
   TOO_MANY_COLUMNS,
   TOO_MANY_ROWS,
   type HeaderScore,
@@ -64,7 +64,6 @@ function findHeader(text: string, scoreOf: HeaderScore): { delimiter: string; in
 }
 
 export function readCsv(fileText: string, scoreOf: HeaderScore): Sheet | Refusal {
-  if (fileText.includes('\0')) return { code: 'notText' };
   if (hasMoreThan(MAX_QUOTES, '"', fileText)) return { code: 'notATable' };
   if (['\n', '\r'].some((lineEnd) => hasMoreThan(MAX_LINES, lineEnd, fileText))) return TOO_MANY_ROWS;
   // Papa Parse merges rows on mixed line ends. Excel hides a "sep=" line and gives it no row number.
@@ -84,5 +83,12 @@ export function readCsv(fileText: string, scoreOf: HeaderScore): Sheet | Refusal
     if (row > index && cells.some(isFilled)) rows.push({ rowNumber: row + 1, cells });
   }
   if (meta.truncated || rows.length > MAX_ROWS) return TOO_MANY_ROWS;
-  return { name: '', headings: data[index] ?? [], rows, delimiter, hasQuotes: text.includes('"') };
+  return {
+    name: '',
+    above: data[index - 1] ?? [],
+    headings: data[index] ?? [],
+    rows,
+    delimiter,
+    hasQuotes: text.includes('"'),
+  };
 }

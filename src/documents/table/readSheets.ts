@@ -34,6 +34,7 @@ export async function readSheets(
   if (bytes.length > MAX_FILE_BYTES) return TOO_LARGE;
   if (startsWith(OLE_START)) return { code: 'lockedWorkbook' };
   if (startsWith(ZIP_START)) return readWorkbook(bytes, scoreOf);
+  if (bytes.includes(0)) return { code: 'notText' };
   const text = decode(bytes, encoding);
   const sheet = text === undefined ? ({ code: 'notUtf8' } as const) : readCsv(text, scoreOf);
   return 'code' in sheet ? sheet : [sheet];

@@ -24,14 +24,14 @@ test('a tag is the text shown, a date its day, and a number its value', async ()
       [day('2026-09-17', 'd-mmm'), 'Suri', 'H'],
     ],
   });
-  const { animals, problems, plan } = await importFile(bytes);
+  const { animals, problems, questions } = await importFile(bytes);
   expect(animals).toMatchObject({
     '0457': { birthDate: '2018-03-01', valueAmount: 1200.5 },
     123: { birthDate: '2021', dam: '0457', valueAmount: 0.3 },
     B: { birthDate: '2021-03', valueAmount: 1.23 },
   });
   expect(problems).toEqual(['6 error value foreignCurrency', '7 warning ear_tag tagLikeDate']);
-  expect(plan.questions).toEqual([]);
+  expect(questions).toEqual([]);
 });
 
 test('of several sheets it asks which, and a cell merged down counts for each row', async () => {
@@ -40,7 +40,7 @@ test('of several sheets it asks which, and a cell merged down counts for each ro
     { A: rows('A'), B: rows('B') },
     { merges: [{ startRow: 1, endRow: 2, startCol: 1, endCol: 1 }] },
   );
-  expect((await importFile(bytes)).plan.questions).toMatchObject([
+  expect((await importFile(bytes)).questions).toMatchObject([
     { id: 'sheet', choices: ['A', 'B'], answer: 'A' },
   ]);
   expect(Object.keys((await importFile(bytes, { answers: { sheet: 'B' } })).animals)).toEqual(['B1', 'B2']);
@@ -95,4 +95,71 @@ test('a cell of four million quotes is refused before it is unpacked', async () 
   const strings = Buffer.from(parts['xl/sharedStrings.xml']).toString();
   parts['xl/sharedStrings.xml'] = Buffer.from(strings.replace('Suri', '&quot;'.repeat(4e6)));
   expect((await importFile(zipSync(parts))).refusal.code).toBe('notATable');
+});
+
+async function withXml(sheets, part, edit) {
+  const parts = unzipSync(await workbookOf(sheets));
+  for (const name of Object.keys(parts).filter((each) => part.test(each)))
+    parts[name] = Buffer.from(edit(Buffer.from(parts[name]).toString()));
+  return zipSync(parts);
+}
+const ONE = { A: [HEAD, ['A-3', 'Suri', 'H', 43114]] };
+
+test.each([
+  [
+    'plain text before a rich run',
+    /sharedStrings/,
+    (xml) => xml.replace(/<t[^>]*>A-3<\/t>/, '<t>A-</t><r><rPr><b/></rPr><t>3</t></r>'),
+    { earTag: 'A-3' },
+  ],
+  [
+    'a bare day of 1904',
+    /workbook.xml$/,
+    (xml) => xml.replace(/<workbookPr[^>]*>/, '').replace('<sheets>', '<workbookPr date1904="1"/><sheets>'),
+    { birthDate: '2022-01-15' },
+  ],
+  [
+    'formatting in the last row',
+    /sheet1.xml$/,
+    (xml) => xml.replace('</sheetData>', '<row r="1048576"><c r="T1048576" s="0"/></row></sheetData>'),
+    { earTag: 'A-3' },
+  ],
+  [
+    'a formula that gives an empty text',
+    /sheet1.xml$/,
+    (xml) => xml.replace('</row></sheetData>', '<c r="E2" t="str"><f>""</f><v></v></c></row></sheetData>'),
+    { damId: null },
+  ],
+])('%s is read as it shows', async (_, part, edit, fields) => {
+  const { records, problems } = await importFile(await withXml(ONE, part, edit));
+  expect([records, problems]).toMatchObject([[fields], []]);
+});
+
+test('a formula with no saved value gets a warning', async () => {
+  const bytes = await withXml(ONE, /sheet1.xml$/, (xml) =>
+    xml.replace('</row></sheetData>', '<c r="E2"><f>A1</f><v/></c></row></sheetData>'),
+  );
+  expect((await importFile(bytes)).problems).toEqual(['2 warning dam_tag formulaNotSaved']);
+});
+
+test('30 sheets with a stray far cell each take little memory', async () => {
+  const sheets = Object.fromEntries(Array.from({ length: 30 }, (_, i) => [`S${i}`, ONE.A]));
+  const bytes = await withXml(sheets, /sheet\d+.xml$/, (xml) =>
+    xml.replace('</sheetData>', '<row r="1048576"><c r="IV1048576"><v>1</v></c></row></sheetData>'),
+  );
+  const before = process.memoryUsage().heapUsed;
+  expect((await importFile(bytes)).outcomes).toEqual(['added', 'skipped']);
+  expect(process.memoryUsage().heapUsed - before).toBeLessThan(50e6);
+});
+
+test.each(['0.0\\%', '0.0"%"'])('98.5 shown with the literal sign of %s is 98.5', async (numFmt) => {
+  const bytes = await workbookOf({
+    Lab: [
+      ['Arete', 'Fecha', 'FC'],
+      ['A', day('2025-11-15'), { value: 98.5, numFmt }],
+    ],
+  });
+  expect((await importFile(bytes, { herd: Herd.of([female('A')]) })).fiberRecords).toMatchObject([
+    { comfortFactorPct: 98.5 },
+  ]);
 });

@@ -1,8 +1,10 @@
 import { unzipSync } from 'fflate';
-import type { CellValue, Sheet as WorkbookSheet } from 'hucre';
+import type { Cell, Sheet as WorkbookSheet } from 'hucre';
 
+import { sortByNumber } from '@/models/groups';
 import type { Refusal } from '@/models/importIssues';
 
+import { hasRichText, withWholeRuns } from './richText';
 import {
   bestHeader,
   columnLetters,
@@ -21,8 +23,8 @@ import { cellReader, type CellReader } from './workbookCells';
 const MAX_UNPACKED_MEGABYTES = 50;
 /** Rows that are only formatted count too, so reading goes well past the limit on filled ones. */
 const ROWS_READ = 12_000;
-/** This many empty rows at the end of those show that the table has ended. */
-const CLOSING_GAP = 1000;
+/** More filled rows than a few strays near the end of those show that the table goes on. */
+const LAST_STRETCH = { from: ROWS_READ - 1000, strays: 10 };
 
 /** No table packs this well. One cell of millions of quotes does, and exhausts the library's memory. */
 const MAX_PACKING = { from: 2 ** 20, ratio: 200 };
@@ -45,43 +47,61 @@ function checkSizes(bytes: Uint8Array): Refusal | undefined {
   return isRepetitive ? { code: 'notATable' } : undefined;
 }
 
+type Grid = Map<number, Cell[]>;
+
+const isUncomputed = ({ value, formula }: Cell) => value === null && formula !== undefined;
+
+/** The cells that hold something, by row. */
+function gridOf({ cells }: WorkbookSheet): Grid {
+  const grid: Grid = new Map();
+  cells?.forEach((cell, key) => {
+    if (cell.value === null && cell.formula === undefined) return;
+    const row = parseInt(key, 10);
+    if (!grid.has(row)) grid.set(row, []);
+    grid.get(row)![Number(key.slice(key.indexOf(',') + 1))] = cell;
+  });
+  return grid;
+}
+
 /** A sire written once beside several rows is the sire of each. */
-function fillMergedDown({ rows, cells, merges = [] }: WorkbookSheet, below: number): void {
+function fillMergedDown(grid: Grid, { merges = [] }: WorkbookSheet, below: number): void {
   for (const { startRow, endRow, startCol, endCol } of merges) {
-    if (startRow <= below || startCol !== endCol) continue;
-    const styled = cells?.get(`${startRow},${startCol}`);
-    for (let row = startRow + 1; row <= endRow && row < rows.length; row++) {
-      rows[row][startCol] = rows[startRow][startCol];
-      if (styled) cells!.set(`${row},${startCol}`, styled);
-    }
+    const cell = startRow > below && startCol === endCol && grid.get(startRow)?.[startCol];
+    for (let row = startRow + 1; cell && row <= endRow && row < ROWS_READ; row++)
+      if (grid.has(row)) grid.get(row)![startCol] = cell;
   }
 }
 
 function toSheet(source: WorkbookSheet, scoreOf: HeaderScore, { text, typed }: CellReader): Sheet {
-  const cellsOf = (values: CellValue[], index: number) =>
-    values.map((value, position) => text(value, index, position));
-
-  const top = source.rows.slice(0, HEADER_WITHIN_ROWS).map(cellsOf);
-  const header = bestHeader(top, scoreOf).index;
-  fillMergedDown(source, header);
-
-  const rows: SheetRow[] = [];
-  for (let index = header + 1; index < source.rows.length && rows.length <= MAX_ROWS; index++) {
-    const cells = cellsOf(source.rows[index], index);
-    if (cells.some(isFilled)) rows.push({ rowNumber: index + 1, cells });
+  const grid = gridOf(source);
+  function rowAt(index: number): SheetRow {
+    const own = grid.get(index) ?? [];
+    const row: SheetRow = { rowNumber: index + 1, cells: [] };
+    for (let position = 0; position < own.length; position++) {
+      const cell = own[position];
+      row.cells.push(cell ? text(cell) : '');
+      if (cell && isUncomputed(cell)) (row.uncomputed ??= []).push(position);
+    }
+    return row;
   }
-  const headings = top[header] ?? [];
-  const mayGoOn =
-    source.rows.length >= ROWS_READ && rows.some((row) => row.rowNumber > source.rows.length - CLOSING_GAP);
-  const isWide = [headings, ...rows.map((row) => row.cells)].some((cells) => cells[MAX_COLUMNS]);
+
+  const top = Array.from({ length: HEADER_WITHIN_ROWS }, (_, index) => rowAt(index).cells);
+  const header = bestHeader(top, scoreOf).index;
+  fillMergedDown(grid, source, header);
+  const rows = sortByNumber([...grid.keys()], (index) => index)
+    .filter((index) => index > header)
+    .map(rowAt)
+    .filter(({ cells, uncomputed }) => uncomputed ?? cells.some(isFilled));
+  const mayGoOn = rows.filter(({ rowNumber }) => rowNumber > LAST_STRETCH.from).length > LAST_STRETCH.strays;
+  const isWide = top[header][MAX_COLUMNS] || rows.some(({ cells }) => cells[MAX_COLUMNS]);
 
   return {
     name: source.name,
-    headings: headings.slice(0, MAX_COLUMNS),
+    above: top[header - 1] ?? [],
+    headings: top[header].slice(0, MAX_COLUMNS),
     rows,
     delimiter: null,
-    typedCell: ({ rowNumber }, position) =>
-      typed(source.rows[rowNumber - 1][position], rowNumber - 1, position),
+    typedCell: ({ rowNumber }, position) => typed(grid.get(rowNumber - 1)![position]),
     refusal: isWide ? TOO_MANY_COLUMNS : rows.length > MAX_ROWS || mayGoOn ? TOO_MANY_ROWS : undefined,
   };
 }
@@ -93,14 +113,21 @@ export async function readWorkbook(bytes: Uint8Array, scoreOf: HeaderScore): Pro
     const refusal = checkSizes(bytes);
     if (refusal) return refusal;
     const range = `A1:${columnLetters(MAX_COLUMNS)}1048576`;
-    const { sheets, dateSystem } = await library.readXlsx(bytes, {
-      readStyles: true,
-      maxRows: ROWS_READ,
-      range,
-    });
-    return sheets
-      .filter(({ hidden, veryHidden }) => !hidden && !veryHidden)
-      .map((sheet) => toSheet(sheet, scoreOf, cellReader(sheet, dateSystem === '1904', library)));
+    const read = (packed: Uint8Array) =>
+      library.readXlsx(packed, {
+        readStyles: true,
+        sparse: true,
+        dates: 'serial',
+        sheets: ({ hidden, veryHidden }) => !hidden && !veryHidden,
+        maxRows: ROWS_READ,
+        range,
+      });
+    const workbook = await read(bytes);
+    const mended = workbook.sheets.some(hasRichText) && withWholeRuns(bytes);
+    const { sheets, dateSystem } = mended ? await read(mended) : workbook;
+    const is1904 = dateSystem === '1904';
+    const reader = cellReader(is1904, library);
+    return sheets.map((sheet) => ({ ...toSheet(sheet, scoreOf, reader), is1904 }));
   } catch {
     return { code: 'damagedWorkbook' };
   }

@@ -12,9 +12,11 @@ export interface SheetRow {
   rowNumber: number;
   /** A workbook's number is in full, and its date is year-month-day. */
   cells: string[];
+  /** Where a formula was saved without its value. */
+  uncomputed?: number[];
 }
 
-/** A workbook's cell that holds a number or a date: the text that it shows, and its number unless it is a date. */
+/** A workbook's cell that holds a number or a date: the text that it shows, and its number unless it is a date. 95% is 95. */
 export interface TypedCell {
   shown: string;
   number: number | null;
@@ -23,6 +25,8 @@ export interface TypedCell {
 /** A CSV file or one sheet of a workbook: its header row, and the filled rows below. */
 export interface Sheet {
   name: string;
+  /** The row over the headings, which may group them. */
+  above: string[];
   headings: string[];
   rows: SheetRow[];
   /** Null for a workbook. */
@@ -30,6 +34,8 @@ export interface Sheet {
   /** Only then can a CSV cell hold a line break. */
   hasQuotes?: boolean;
   typedCell?(row: SheetRow, position: number): TypedCell | undefined;
+  /** Its days are numbered from 1904 and not from 1900. */
+  is1904?: boolean;
   /** Why its rows can't be used. */
   refusal?: Refusal;
 }
@@ -49,15 +55,6 @@ export function bestHeader(
     if (score > best.score) best = { index, score };
   }
   return best;
-}
-
-/** One kind of line end, no invisible marks, and each accented letter as one character. */
-export function plainText(text: string): string {
-  return text
-    .replaceAll('\r\n', '\n')
-    .replaceAll('\r', '\n')
-    .replace(/[\u200b\ufeff]/g, '')
-    .normalize('NFC');
 }
 
 export function columnLetters(position: number): string {

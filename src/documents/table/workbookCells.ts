@@ -1,8 +1,9 @@
-import type { CellValue, Sheet as WorkbookSheet } from 'hucre';
+import type { Cell } from 'hucre';
 
 import { memoize } from '@/models/memoize';
+import { plainText } from '@/models/text';
 
-import { plainText, type TypedCell } from './sheet';
+import type { TypedCell } from './sheet';
 
 type Library = typeof import('hucre');
 
@@ -10,15 +11,14 @@ type Library = typeof import('hucre');
 const YEARS = { min: 1900, max: 2100 };
 
 export interface CellReader {
-  text(value: CellValue, row: number, column: number): string;
-  typed(value: CellValue, row: number, column: number): TypedCell | undefined;
+  text(cell: Cell): string;
+  typed(cell: Cell | undefined): TypedCell | undefined;
 }
 
-/** Reads a sheet's cells by their number formats. */
+/** Reads a workbook's cells by their number formats. */
 export function cellReader(
-  { cells }: WorkbookSheet,
   is1904: boolean,
-  { dateToSerial, formatValue, isDateFormat }: Library,
+  { formatValue, isDateFormat, serialToDate }: Library,
 ): CellReader {
   const understand = memoize((written: string) => {
     // The library takes the S of `[$S/-280A]` for seconds, and spells out a General that follows a prefix.
@@ -31,32 +31,34 @@ export function cellReader(
       fields: code.replace(/"[^"]*"|\\.|\[[^\]]*\]/g, '').toLowerCase(),
     };
   });
-  const formatAt = (row: number, column: number, otherwise: string) =>
-    understand(cells?.get(`${row},${column}`)?.style?.numFmt ?? otherwise);
+  const formatOf = ({ style }: Cell) => understand(style?.numFmt ?? 'General');
+  const isYear = (value: number) => Number.isInteger(value) && value >= YEARS.min && value <= YEARS.max;
 
-  /** A number where the library has taken one for a date. */
-  function readDate(value: Date, row: number, column: number): string | number {
-    const { isDate, fields } = formatAt(row, column, 'yyyy-mm-dd');
-    const serial = dateToSerial(value, is1904);
-    if (!isDate || (Number.isInteger(serial) && serial >= YEARS.min && serial <= YEARS.max)) return serial;
+  function dateText(serial: number, fields: string): string {
     // The library gives UTC midnight. Excel stores a typed "03/2021" as its first day, and shows no day.
-    const day = value.toJSON()?.slice(0, 10) ?? '#';
+    const day = serialToDate(serial, is1904).toJSON()?.slice(0, 10) ?? '#';
     if (!day.endsWith('-01') || fields.includes('d') || !fields.includes('y')) return day;
     return day.slice(0, day.endsWith('-01-01') && !fields.includes('m') ? 4 : 7);
   }
 
   return {
-    text(value, row, column) {
-      if (typeof value === 'string') return /[^ -~]/.test(value) ? plainText(value) : value;
-      return String(value instanceof Date ? readDate(value, row, column) : (value ?? ''));
+    text(cell) {
+      const { value } = cell;
+      if (typeof value !== 'number') return plainText(String(value ?? ''));
+      const { isDate, fields } = formatOf(cell);
+      return isDate && !isYear(value) ? dateText(value, fields) : String(value);
     },
-    typed(value, row, column) {
-      if (typeof value !== 'number' && !(value instanceof Date)) return undefined;
-      const { code, isDate } = formatAt(row, column, 'General');
-      const read = value instanceof Date ? readDate(value, row, column) : value;
-      const number = typeof read === 'number' ? read : null;
-      const isPlain = /^(General|@)$/i.test(code) || (isDate && number !== null);
-      return { shown: isPlain ? String(read) : formatValue(number ?? value, code), number };
+    typed(cell) {
+      const value = cell?.value;
+      if (typeof value !== 'number') return undefined;
+      const { code, isDate, fields } = formatOf(cell!);
+      if (isDate && !isYear(value))
+        return { shown: formatValue(serialToDate(value, is1904), code), number: null };
+      const isPlain = isDate || /^(General|@)$/i.test(code);
+      return {
+        shown: isPlain ? String(value) : formatValue(value, code),
+        number: fields.includes('%') ? value * 100 : value,
+      };
     },
   };
 }

@@ -29,8 +29,9 @@ const STYLES: Record<ColumnType, CellStyle | undefined> = {
 };
 const HEADING: CellStyle = { font: { name: 'Calibri', size: 11, bold: true } };
 const WIDTH = { min: 14, max: 50 };
-/** Excel reads "_x0041_" as "A", and the library does not guard typed text against that. */
-const NEEDS_ESCAPE = /_(?=x[\da-f]{4}_)/gi;
+/** XML can't hold these two characters or half of a pair, and Excel reads "_x0041_" as "A". The library guards against neither. */
+const NEEDS_ESCAPE =
+  /_(?=x[\da-f]{4})|[\ufffe\uffff]|[\ud800-\udbff](?![\udc00-\udfff])|(?<![\ud800-\udbff])[\udc00-\udfff]/gi;
 
 export function textColumn<Item>(heading: string, valueOf: OutColumn<Item>['valueOf']): OutColumn<Item> {
   return { heading, type: 'text', valueOf };

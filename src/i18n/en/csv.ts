@@ -1,4 +1,5 @@
 import { counted, firstNames } from '@/i18n/phrases';
+import type { Hold } from '@/models/importIssues';
 
 /** What a question is about. */
 interface Subject {
@@ -21,6 +22,7 @@ export const csv = {
     ok: 'OK',
     updated: 'Update',
     unchanged: 'Already in the herd',
+    unticked: 'Not ticked',
     warning: 'Warning',
     error: 'Error',
   },
@@ -44,14 +46,16 @@ export const csv = {
   step: { reading: 'Reading the file…', checking: 'Checking the rows…', saving: 'Saving…' },
   kind: { animals: 'Animals', fiber: 'Fiber results' },
   question: {
-    sheet: () => 'Which sheet?',
-    importKind: () => 'What does it hold?',
     column: ({ heading, text }: Subject) => `What is in the column "${heading}"? For example: ${text}`,
     word: ({ heading, text, rows }: Subject) =>
       `What does "${text}" mean under ${heading}? (${inRows(rows)})`,
-    parentWord: ({ heading, text, rows }: Subject) =>
-      `Is "${text}" under ${heading} one animal? (${inRows(rows)})`,
     sameAnimal: ({ text, other }: Subject) => `Is ${text} the same animal as ${other}?`,
+    sheet: () => 'Sheet',
+    importKind: () => 'It holds',
+    tagColumn: () => 'Which column holds the ear tags?',
+    sex: ({ rows }: Subject) => `The file gives no sex. Which are they? (${inRows(rows)})`,
+    parent: ({ heading, text, other, rows }: Subject) =>
+      `${other ? `Who is "${text}" under ${heading}?` : `Is "${text}" under ${heading} one animal?`} (${inRows(rows)})`,
     criaSire: ({ text }: Subject) => `Who is the sire of ${text}? Its dam's matings leave a doubt.`,
     breed: ({ rows }: Subject) => `Which breed, where the file gives none? (${inRows(rows)})`,
     dateOrder: ({ heading, text, rows }: Subject) =>
@@ -63,9 +67,37 @@ export const csv = {
   },
   dateOrder: { dmy: 'Day, month, year', mdy: 'Month, day, year', ymd: 'Year, month, day' },
   swappedDates: { right: 'Yes, it is right', swapped: 'No, swap them back' },
-  parentWord: { animal: 'Yes, one animal', remark: 'No, parent unknown' },
   sameAnimal: { same: 'Yes, the same', other: 'No, another animal' },
-  readInOrder: (heading: string, order: string) => `${heading} is read as: ${order}`,
+  parent: { ancestor: 'Yes, one animal', another: 'Another ancestor', unknown: 'Parent unknown' },
+  readAs: (what: string, reading: string) => `${what}: ${reading}`,
+  datesUnder: (heading: string) => `Dates under ${heading}`,
+  columns: (count: number) => `Change what a column means (${count})`,
+  lastTime: (answer: string) => `Last time: ${answer}`,
+  useLast: (count: number) => `Answer as last time (${count})`,
+  open: counted('question is open', 'questions are open'),
+  skipQuestion: 'Leave it open',
+  skipAll: (count: number) => `Leave all ${count} open`,
+  leftOpen: (count: number) => `Left open: ${count}. What depends on them is left out.`,
+  backToRows: 'Back to the rows',
+  newAncestor: 'new ancestor',
+  ancestors: (names: readonly string[]) =>
+    `Besides, ${counted('ancestor', 'ancestors')(names.length)}: ${firstNames(names)}`,
+  passedOver: (rows: readonly number[]) =>
+    `Rows with headings or totals, passed over: ${firstNames(rows.map(String))}`,
+  completes: (day: string) => `Completes the fleece of ${day}`,
+  newRecords: (count: number) => `Make new records of these (${count})`,
+  newRecordsHint: "Otherwise each completes its animal's fleece of another date within 90 days.",
+  tickRow: 'Import this row',
+  tickAll: (count: number) => `Tick all ${count}`,
+  heldBack: (count: number) =>
+    `${counted('row is', 'rows are')(count)} held back, so as not to undo newer work. Tick those that are right.`,
+  hold: {
+    changedSince: 'This animal was changed on this phone or another since the file was made.',
+    returns: 'This would bring back an animal that has left.',
+    altersMating: 'This would end or alter a recorded mating.',
+    demo: 'This is a demo animal.',
+  } satisfies Record<Hold, string>,
+  only: { problems: 'Problems only', updates: 'Updates only', held: 'Held back only' },
   sireByMatings: "The sire comes from its dam's mating.",
   leaveOut: 'Leave out',
   addToNotes: 'Add to notes',
@@ -83,14 +115,12 @@ export const csv = {
     `${added} added, ${updated > 0 ? `${updated} updated, ` : ''}${skipped} skipped`,
   bySex: (females: number, males: number) =>
     `${counted('female', 'females')(females)}, ${counted('male', 'males')(males)}`,
-  ancestors: counted('ancestor besides', 'ancestors besides'),
   unchanged: (count: number) => `${count} already in the herd`,
   withWarnings: counted('row has a warning', 'rows have a warning'),
   ignoredColumns: (headings: readonly string[]) => `Ignored columns: ${firstNames(headings)}`,
   fixFirst: (row: number, role: 'sire' | 'dam', count: number) =>
     `Fix row ${row} first, or ${animalsLose(count)} ${count === 1 ? 'its' : 'their'} ${role}.`,
   lostLinks: (count: number) => `${links(count)} will be left out, so inbreeding may read too low.`,
-  only: { problems: 'Problems only', updates: 'Updates only' },
   importValid: 'Import valid rows',
   nextSheet: (name: string) => `Go on to the sheet "${name}"`,
   downloadErrors: 'Download error list',

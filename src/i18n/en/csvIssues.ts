@@ -17,7 +17,9 @@ const accepted: Record<WordColumn, readonly string[]> = {
   currency: CURRENCIES,
   sale_currency: CURRENCIES,
   ancestor_only: [terms.yes, terms.no],
+  demo: [terms.yes, terms.no],
 };
+const requiredColumn = { ear_tag: terms.field.earTag, breed: terms.field.breed, sex: terms.field.sex };
 
 const cell: Wording<CellIssueDetails> = {
   unknownWord: ({ column }) => `Use ${listed(accepted[column], 'or')}.`,
@@ -59,9 +61,17 @@ const cell: Wording<CellIssueDetails> = {
   extraCells: ({ cells, columns }) =>
     `The row has ${cells} cells for ${columns} columns. Put quotes around a cell that holds the separator.`,
   parentMissing: () => 'No animal in the herd or in this sheet has this ear tag.',
-  parentIsName: ({ earTag }) => `This is the name of ${earTag}, not an ear tag. Write the tag.`,
+  parentAlike: ({ animals }) =>
+    `No animal has exactly this ear tag. It may be ${listed(animals, 'or')}: say above whether it is.`,
+  parentMayBeRemark: () => 'This may be a remark and not an animal. Say above whether it is one animal.',
+  parentSkipped: ({ parentRow }) => `This parent is in row ${parentRow}, which is not imported.`,
+  mayBeKnown: ({ animal }) =>
+    `This may be ${animal} under another ear tag. Say above whether it is the same animal.`,
+  formulaNotSaved: () =>
+    'This formula was saved without its value. Open the workbook in Excel and save it again.',
+  measureInHerd: ({ date }, { day }) =>
+    `The record of ${day(date)} has another figure. To replace it, tick Update.`,
   parentInBothRoles: () => 'No animal has this ear tag, and the file uses it for both a sire and a dam.',
-  parentSkipped: ({ parentRow }) => `This parent is in row ${parentRow}, which is skipped. Fix that row.`,
   parentInLoop: ({ tags, size }) =>
     `These animals would be their own ancestors: ${firstNames(tags, size)}. Check their parents.`,
   parentTagTwice: ({ parentRow }) =>
@@ -72,9 +82,6 @@ const cell: Wording<CellIssueDetails> = {
   shornAtBirth: () => `This is the animal's date of birth. If the file lists animals, choose Animals above.`,
   parentDiffers: ({ parentRow }) =>
     `Linked to the herd's animal with this tag, whose sex or birth differs from row ${parentRow}. Check it.`,
-  otherShearDate: ({ date }, { day }) =>
-    `This makes a second shearing beside that of ${day(date)}. If it is the same fleece, use that date.`,
-  measureInHerd: () => 'The record of that date has another figure. To replace it, tick Update.',
   measureRepeated: ({ otherRow }) => `Row ${otherRow} gives another figure for the same animal and date.`,
 };
 
@@ -93,11 +100,11 @@ const refusal: Wording<RefusalDetails> = {
   damagedWorkbook: () => `This is a damaged workbook, or another kind of packed file. ${SAVE_AS}`,
   backup: () => 'This file is a backup, not a spreadsheet. Go back and choose Backup, then Restore backup.',
   notUtf8: () => `The file is not UTF-8 text. ${SAVE_AS}`,
-  notText: () => `The file is not CSV text that the app can read. ${SAVE_AS}`,
   empty: () => 'The file is empty: it has no rows with animals.',
+  notText: () =>
+    `This is not a spreadsheet that the app can read. A photo or a PDF of a list can't be imported. ${SAVE_AS}`,
   missingColumns: ({ columns }) =>
-    `The header row lacks these columns: ${columns.join(', ')}. Answer below, or name the columns as in the template.`,
-  repeatedColumn: ({ heading }) => `Two columns are named "${heading}". Rename or remove one.`,
+    `No column was found for: ${columns.map((column) => requiredColumn[column]).join(', ')}. Answer below.`,
   brokenQuote: ({ row }) =>
     `Row ${row} has a quote mark (") that does not close its cell, so later rows can't be trusted. Remove it.`,
 };

@@ -82,6 +82,8 @@ export const detail = {
   facts: 'Details',
   deleteTitle: (animal: string) => `Delete ${animal}?`,
   deleteText: "Its records go with it. This can't be undone.",
+  falseAncestor: (offspring: readonly string[]) =>
+    `Delete it only if it is no real animal. These lose it as their parent: ${firstNames(offspring)}.`,
   deleted: (animal: string) => `${animal} was deleted.`,
   blockedTitle: "Can't delete this animal",
   blocked: {

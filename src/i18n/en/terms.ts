@@ -101,6 +101,7 @@ export const terms = {
     flock: 'Flock',
     arrivalDate: 'Arrival date',
     buyer: 'Buyer',
+    saleDate: 'Sale date',
     salePrice: 'Sale price',
     saleCurrency: 'Currency of sale',
     cause: 'Cause',

@@ -19,6 +19,7 @@ const accepted: Record<WordColumn, readonly string[]> = {
   currency: CURRENCIES,
   sale_currency: CURRENCIES,
   ancestor_only: [terms.yes, terms.no],
+  demo: [terms.yes, terms.no],
 };
 const requiredColumn = { ear_tag: terms.field.earTag, breed: terms.field.breed, sex: terms.field.sex };
 
@@ -64,10 +65,15 @@ export const csvIssues: Messages['csvIssues'] = {
     extraCells: ({ cells, columns }) =>
       `La fila tiene ${cells} celdas para ${columns} columnas. Ponga entre comillas la celda que lleva el separador.`,
     parentMissing: () => 'Ningún animal del rebaño ni de esta hoja tiene este arete.',
-    parentIsName: ({ earTag }) => `Es el nombre de ${earTag}, no un arete. Escriba el arete.`,
+    parentAlike: ({ animals }) =>
+      `Ningún animal tiene exactamente este arete. Puede ser ${listed(animals, 'o')}: indíquelo arriba.`,
+    parentMayBeRemark: () => 'Puede ser una anotación y no un animal. Indique arriba si es un solo animal.',
+    parentSkipped: ({ parentRow }) => `Ese animal está en la fila ${parentRow}, que no se importa.`,
+    mayBeKnown: ({ animal }) => `Puede ser ${animal} con otro arete. Indique arriba si es el mismo animal.`,
+    formulaNotSaved: () => 'Esta fórmula se guardó sin su valor. Abra el libro en Excel y guárdelo otra vez.',
+    measureInHerd: ({ date }, { day }) =>
+      `El registro del ${day(date)} tiene otra cifra. Para reemplazarla, marque Actualizar.`,
     parentInBothRoles: () => 'Ningún animal tiene este arete, y el archivo lo usa como padre y como madre.',
-    parentSkipped: ({ parentRow }) =>
-      `Ese animal está en la fila ${parentRow}, que se omite. Corrija esa fila.`,
     parentInLoop: ({ tags, size }) =>
       `Estos animales serían sus propios ancestros: ${firstNames(tags, size)}. Revise sus padres.`,
     parentTagTwice: ({ parentRow }) =>
@@ -78,9 +84,6 @@ export const csvIssues: Messages['csvIssues'] = {
     shornAtBirth: () => 'Es su fecha de nacimiento. Si el archivo es de animales, elija Animales arriba.',
     parentDiffers: ({ parentRow }) =>
       `Se enlaza con el animal del rebaño que tiene este arete, pero su sexo o nacimiento no coincide con la fila ${parentRow}. Revíselo.`,
-    otherShearDate: ({ date }, { day }) =>
-      `Esto crea otra esquila junto a la del ${day(date)}. Si es el mismo vellón, use esa fecha.`,
-    measureInHerd: () => 'El registro de esa fecha tiene otra cifra. Para reemplazarla, marque Actualizar.',
     measureRepeated: ({ otherRow }) =>
       `La fila ${otherRow} da otra cifra para el mismo animal y la misma fecha.`,
   },
@@ -100,12 +103,11 @@ export const csvIssues: Messages['csvIssues'] = {
     backup: () =>
       'Este archivo es una copia de seguridad, no una hoja de cálculo. Vuelva y elija Copia de seguridad, luego Restaurar copia.',
     notUtf8: () => `El archivo no es texto UTF-8. ${SAVE_AS}`,
-    notText: () => `El archivo no es un texto CSV que se pueda leer. ${SAVE_AS}`,
     empty: () => 'El archivo está vacío: no tiene filas con animales.',
+    notText: () =>
+      `No es una hoja de cálculo que se pueda leer. Una foto o un PDF de la lista no se puede importar. ${SAVE_AS}`,
     missingColumns: ({ columns }) =>
-      `En la fila de títulos faltan estas columnas: ${columns.map((column) => requiredColumn[column]).join(', ')}. Responda abajo, o agréguelas al archivo.`,
-    repeatedColumn: ({ heading }) =>
-      `Hay dos columnas llamadas "${heading}". Cambie el nombre de una o quítela.`,
+      `No se encontró la columna de: ${columns.map((column) => requiredColumn[column]).join(', ')}. Responda abajo.`,
     brokenQuote: ({ row }) =>
       `La fila ${row} tiene unas comillas (") que no cierran su celda, y las filas siguientes se leerían mal. Quítelas.`,
   },

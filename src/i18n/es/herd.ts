@@ -84,6 +84,8 @@ export const detail: typeof english.detail = {
   facts: 'Datos',
   deleteTitle: (animal) => `¿Eliminar ${animal}?`,
   deleteText: 'También se eliminan sus registros. No se puede deshacer.',
+  falseAncestor: (offspring) =>
+    `Elimínelo solo si no es un animal de verdad. Dejará de figurar en la genealogía de: ${firstNames(offspring)}.`,
   deleted: (animal) => `Se eliminó ${animal}.`,
   blockedTitle: 'No se puede eliminar este animal',
   blocked: {

@@ -90,6 +90,7 @@ export const terms: typeof english = {
     flock: 'Punta',
     arrivalDate: 'Fecha de llegada',
     buyer: 'Comprador',
+    saleDate: 'Fecha de venta',
     salePrice: 'Precio de venta',
     saleCurrency: 'Moneda de venta',
     cause: 'Causa',

@@ -33,8 +33,9 @@ export function DeleteAnimalDialog({
   if (block === undefined) return null;
   if (instead) return <GroupDialog action={instead} animals={[animal]} onClose={onClose} onSaved={onClose} />;
 
-  if (block) {
-    const reason = t.detail.blocked[block](offspring.map((child) => animalLabel(child.animal)));
+  const names = offspring.map((child) => animalLabel(child.animal));
+  if (block && !(block === 'offspring' && animal.isAncestorOnly)) {
+    const reason = t.detail.blocked[block](names);
     const actions = isOnFarm(animal) ? INSTEAD : [];
     return (
       <Dialog title={t.detail.blockedTitle} dismissLabel={t.action.close} onDismiss={onClose}>
@@ -55,6 +56,7 @@ export function DeleteAnimalDialog({
       onDismiss={onClose}
       actions={<Button variant="destructive" label={t.action.delete} onPress={remove} disabled={isBusy} />}
     >
+      {block && <Notice tone="caution" text={t.detail.falseAncestor(names)} />}
       <AppText>{t.detail.deleteText}</AppText>
       {failure}
     </Dialog>

@@ -17,7 +17,7 @@ export function filterChoices(
     { key: 'flock', choices: flocks.map((flock) => [flock, flock]) },
     { key: 'sex', choices: Object.entries(t.sex) },
     { key: 'breed', choices: BREEDS.map((breed) => [breed, breed]) },
-    { key: 'status', choices: Object.entries(t.status) },
+    { key: 'status', choices: [...Object.entries(t.status), ['ancestorOnly', t.field.isAncestorOnly]] },
     { key: 'category', choices: Object.entries(t.category) },
     { key: 'reproStatus', choices: Object.entries(t.reproStatus) },
     { key: 'fiberColor', choices: colors.map((stored) => [stored, color(stored)]) },

@@ -7,30 +7,42 @@ import { Chip, ChipRow } from '@/components/ui/Chip';
 import { VirtualList } from '@/components/ui/VirtualList';
 import { rowDescriber } from '@/documents/import/describeRow';
 import type { ImportPlan } from '@/documents/import/plan';
+import { tickOf } from '@/documents/import/questions';
 import { totalsOf } from '@/documents/import/report';
 import { useSettings } from '@/hooks/useBook';
+import type { Import } from '@/hooks/useImport';
 import { useLocale } from '@/hooks/useLocale';
 import { currentDay } from '@/models/dates';
+import { YES } from '@/models/doubts';
+import { animalLabel } from '@/models/earTag';
 import { space } from '@/theme';
 
 import { ImportChoices } from './ImportChoices';
 import { PreviewRow } from './PreviewRow';
 
-interface Props {
+type Subset = 'problems' | 'updates' | 'held';
+
+interface Props extends Pick<Import, 'answer' | 'lastAnswers'> {
   plan: ImportPlan;
   /** The file's name in a preview; absent in the summary, which lists only the problems. */
   fileName?: string;
-  onAnswer(id: string, value: string | undefined): void;
   onDownloadErrors(): void;
   children: ReactNode;
 }
 
-export function PlanList({ plan, fileName, onAnswer, onDownloadErrors, children }: Props): ReactElement {
+export function PlanList({
+  plan,
+  fileName,
+  answer,
+  lastAnswers,
+  onDownloadErrors,
+  children,
+}: Props): ReactElement {
   const locale = useLocale();
   const { csv } = locale.t;
   const { fleeceUnit } = useSettings();
   const isPreview = fileName !== undefined;
-  const [only, setOnly] = useState<'problems' | 'updates' | null>(null);
+  const [only, setOnly] = useState<Subset | null>(null);
   const totals = useMemo(() => totalsOf(plan), [plan]);
   const describe = useMemo(
     () => rowDescriber(plan, locale, fleeceUnit, currentDay()),
@@ -40,16 +52,21 @@ export function PlanList({ plan, fileName, onAnswer, onDownloadErrors, children 
     () => ({
       problems: plan.rows.filter((row) => row.problems.length > 0),
       updates: plan.rows.filter((row) => row.outcome === 'updated'),
+      held: plan.rows.filter((row) => row.hold),
     }),
     [plan],
   );
-  const filters = (['problems', 'updates'] as const).filter((subset) => subsets[subset].length > 0);
+  const filters = (Object.keys(subsets) as Subset[]).filter((subset) => subsets[subset].length > 0);
   const details = [
     totals.females + totals.males > 0 && csv.bySex(totals.females, totals.males),
-    plan.ancestors.length > 0 && csv.ancestors(plan.ancestors.length),
+    plan.ancestors.length > 0 && csv.ancestors(plan.ancestors.map(animalLabel)),
     totals.unchanged > 0 && csv.unchanged(totals.unchanged),
     totals.withWarnings > 0 && csv.withWarnings(totals.withWarnings),
+    plan.passedOverRows.length > 0 && csv.passedOver(plan.passedOverRows),
   ];
+
+  const tickHeld = () =>
+    answer(Object.fromEntries(subsets.held.map(({ rowNumber }) => [tickOf(rowNumber), YES])));
 
   const header = (
     <View style={styles.header}>
@@ -62,7 +79,7 @@ export function PlanList({ plan, fileName, onAnswer, onDownloadErrors, children 
         )}
         {details.map((line) => line && <AppText key={line}>{line}</AppText>)}
       </View>
-      {isPreview && <ImportChoices plan={plan} totals={totals} onAnswer={onAnswer} />}
+      {isPreview && <ImportChoices plan={plan} totals={totals} answer={answer} lastAnswers={lastAnswers} />}
       <ButtonRow>
         {children}
         {subsets.problems.length > 0 && (
@@ -80,6 +97,9 @@ export function PlanList({ plan, fileName, onAnswer, onDownloadErrors, children 
           />
         ))}
       </ChipRow>
+      {only === 'held' && totals.heldBack > 1 && (
+        <Button label={csv.tickAll(totals.heldBack)} onPress={tickHeld} />
+      )}
     </View>
   );
 
@@ -88,7 +108,9 @@ export function PlanList({ plan, fileName, onAnswer, onDownloadErrors, children 
     <VirtualList
       data={isPreview ? previewed : subsets.problems}
       resetKey={plan.sheets}
-      renderItem={({ item }) => <PreviewRow plan={plan} row={item} describe={describe} />}
+      renderItem={({ item }) => (
+        <PreviewRow plan={plan} row={item} describe={describe} onAnswer={isPreview ? answer : undefined} />
+      )}
       ListHeaderComponent={header}
     />
   );

@@ -1,13 +1,17 @@
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { CheckboxField } from '@/components/form/CheckboxField';
 import { AppText } from '@/components/ui/AppText';
 import { Badge } from '@/components/ui/Badge';
 import { WrapRow } from '@/components/ui/WrapRow';
 import type { ImportRow } from '@/documents/import/importRow';
 import type { ImportPlan } from '@/documents/import/plan';
+import { isWritten } from '@/documents/import/planRecords';
+import { tickOf, type Answers } from '@/documents/import/questions';
 import { describeProblem, excerpt } from '@/documents/import/report';
 import { useLocale } from '@/hooks/useLocale';
+import { NO, YES } from '@/models/doubts';
 import { animalLabel } from '@/models/earTag';
 import { palette, radius, space } from '@/theme';
 
@@ -15,6 +19,7 @@ const TONES = {
   ok: 'good',
   updated: 'good',
   unchanged: 'muted',
+  unticked: 'muted',
   warning: 'caution',
   error: 'error',
 } as const;
@@ -29,13 +34,15 @@ interface Props {
   plan: ImportPlan;
   row: ImportRow;
   describe(row: ImportRow): string[];
+  /** Absent once the rows are saved. */
+  onAnswer?(answers: Answers): void;
 }
 
-export const PreviewRow = memo(function PreviewRow({ plan, row, describe }: Props): ReactElement {
+export const PreviewRow = memo(function PreviewRow({ plan, row, describe, onAnswer }: Props): ReactElement {
   const locale = useLocale();
   const { csv } = locale.t;
   const status = statusOf(row);
-  const animal = row.animal ?? (status === 'error' ? undefined : row.stored);
+  const animal = row.animal ?? row.unticked?.animal ?? (status === 'error' ? undefined : row.stored);
   return (
     <View testID="import-row" style={styles.row}>
       <WrapRow>
@@ -53,6 +60,15 @@ export const PreviewRow = memo(function PreviewRow({ plan, row, describe }: Prop
           {describeProblem(plan, row, problem, locale)}
         </AppText>
       ))}
+      {row.hold && <AppText color={palette.onCaution}>{csv.hold[row.hold]}</AppText>}
+      {onAnswer && (isWritten(row) || status === 'unticked') && (
+        <CheckboxField
+          label={csv.tickRow}
+          spokenLabel={`${csv.tickRow}: ${row.rowNumber}`}
+          value={status !== 'unticked'}
+          onChange={(isTicked) => onAnswer({ [tickOf(row.rowNumber)]: isTicked ? YES : NO })}
+        />
+      )}
     </View>
   );
 });

@@ -7,76 +7,81 @@ import { PickerBox } from '@/components/form/PickerBox';
 import { AppText } from '@/components/ui/AppText';
 import { Dialog } from '@/components/ui/Dialog';
 import { LinkRow } from '@/components/ui/LinkRow';
-import { LEAVE_OUT, type Question } from '@/documents/import/questions';
-import { excerpt } from '@/documents/import/report';
+import type { Answers, Question } from '@/documents/import/questions';
 import { useLocale } from '@/hooks/useLocale';
-import type { Messages } from '@/i18n/en';
-import { columnLabels, wordLabels } from '@/i18n/labels';
-import type { WordColumn } from '@/models/importIssues';
+import { isCalendarDay } from '@/models/dates';
+
+import { wordsOf } from './questionWords';
 
 /** More choices than this wait behind a button. */
 const MAX_CHIPS = 7;
 
 interface Props {
   question: Question;
-  onAnswer(id: string, value: string | undefined): void;
+  lastAnswer: string | undefined;
+  onAnswer(answers: Answers): void;
 }
 
-function choiceLabels({ kind, column }: Question, t: Messages): Record<string, string | undefined> {
-  if (kind === 'word') return { ...wordLabels(t)[column as WordColumn], [LEAVE_OUT]: t.csv.leaveOut };
-  if (kind === 'criaSire') return Object.assign(Object.create(null), { [LEAVE_OUT]: t.unknown });
-  if (kind === 'column') return { ...columnLabels(t), notes: t.csv.addToNotes, [LEAVE_OUT]: t.csv.leaveOut };
-  if (kind === 'dateOrder' || kind === 'swappedDates' || kind === 'parentWord' || kind === 'sameAnimal')
-    return t.csv[kind];
-  return kind === 'importKind' ? t.csv.kind : Object.create(null);
-}
-
-export function QuestionField({ question, onAnswer }: Props): ReactElement {
+/** A question with all its choices. What she said last time comes first, and is not chosen for her. */
+export function QuestionChoices({ question, lastAnswer, onAnswer }: Props): ReactElement {
   const { t } = useLocale();
-  const [isChoosing, setChoosing] = useState(false);
-  const { id, kind, choices, answer, assumed, heading = '', text = '', other = '', rows } = question;
-  const label = t.csv.question[kind]({ heading: excerpt(heading), text: excerpt(text), other, rows });
-  const labels = choiceLabels(question, t);
-  const labelOf = (choice: string) => labels[choice] ?? choice;
-
-  function choose(choice: string | null): void {
-    setChoosing(false);
-    onAnswer(id, choice ?? undefined);
-  }
-
-  if (kind === 'shearDate') return <DateField label={label} value={answer} onChange={choose} />;
-  if (kind === 'dateOrder' && assumed && !isChoosing) {
+  const { id, kind, choices, answer } = question;
+  const { text, labelOf } = wordsOf(question, t);
+  if (kind === 'shearDate')
     return (
-      <LinkRow icon="pencil-outline" onPress={() => setChoosing(true)}>
-        <AppText variant="small">{t.csv.readInOrder(excerpt(heading), labelOf(answer!))}</AppText>
-      </LinkRow>
+      <DateField
+        label={text}
+        value={answer}
+        onChange={(day) => (day === null || isCalendarDay(day)) && onAnswer({ [id]: day ?? undefined })}
+      />
     );
-  }
-  const chips = (
+  return (
     <ChoiceField
-      label={label}
-      choices={choices}
+      label={text}
+      choices={lastAnswer ? [lastAnswer, ...choices.filter((choice) => choice !== lastAnswer)] : choices}
       value={answer}
-      labelOf={labelOf}
-      onChange={choose}
-      onClear={() => choose(null)}
+      labelOf={(choice) => (choice === lastAnswer ? t.csv.lastTime(labelOf(choice)) : labelOf(choice))}
+      onChange={(choice) => onAnswer({ [id]: choice })}
+      onClear={() => onAnswer({ [id]: undefined })}
     />
   );
-  if (choices.length <= MAX_CHIPS && kind !== 'column') return chips;
+}
+
+/** What the file itself shows is a line that can be changed, and not a question. */
+export function QuestionField(props: Props): ReactElement {
+  const { t } = useLocale();
+  const [isChoosing, setChoosing] = useState(false);
+  const { kind, choices, answer, assumed } = props.question;
+  const { text, topic, labelOf } = wordsOf(props.question, t);
+  if (!assumed && choices.length <= MAX_CHIPS && kind !== 'column') return <QuestionChoices {...props} />;
+
+  function choose(answers: Answers): void {
+    setChoosing(false);
+    props.onAnswer(answers);
+  }
+  const open = () => setChoosing(true);
   return (
-    <Field label={label}>
-      <PickerBox
-        label={excerpt(heading) || label}
-        icon="menu-down"
-        value={answer && labelOf(answer)}
-        placeholder={t.csv.leaveOut}
-        onOpen={() => setChoosing(true)}
-      />
+    <>
+      {assumed ? (
+        <LinkRow isOutlined icon="pencil-outline" onPress={open}>
+          <AppText>{t.csv.readAs(topic, labelOf(answer!))}</AppText>
+        </LinkRow>
+      ) : (
+        <Field label={text}>
+          <PickerBox
+            label={topic}
+            icon="menu-down"
+            value={answer && labelOf(answer)}
+            placeholder={t.form.choose}
+            onOpen={open}
+          />
+        </Field>
+      )}
       {isChoosing && (
-        <Dialog title={excerpt(heading) || t.csv.title} onDismiss={() => setChoosing(false)}>
-          {chips}
+        <Dialog title={t.csv.title} onDismiss={() => setChoosing(false)}>
+          <QuestionChoices {...props} onAnswer={choose} />
         </Dialog>
       )}
-    </Field>
+    </>
   );
 }

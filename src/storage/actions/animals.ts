@@ -10,7 +10,7 @@ import { checkStatusAge, completeAnimal, type AnimalInput, type AnimalIssues } f
 import { birthDoubts, outdatedPregnancy } from '@/models/breeding/birthDoubts';
 import { enterStatus } from '@/models/breeding/statusEntry';
 import { firstUnanswered, toConfirm } from '@/models/doubts';
-import { DEMO_TAG_PREFIX } from '@/models/earTag';
+import { isDemoTag } from '@/models/earTag';
 import { flockAsInUse } from '@/models/flocks';
 import { checkAnimal, NO_COMMITMENTS, touchesRecords, warnOfLeaving } from '@/models/herdRules';
 import { hasIssues } from '@/models/issues';
@@ -49,7 +49,7 @@ function saveFields(id: string, input: AnimalInput, isSireChosen: boolean): Form
     if (hasIssues(issues)) return { kind: 'invalid', issues };
 
     // A demo animal given a tag of the breeder's own is theirs, and must outlive the demo data.
-    const isDemo = Boolean(stored?.isDemo) && input.earTag.toUpperCase().startsWith(DEMO_TAG_PREFIX);
+    const isDemo = Boolean(stored?.isDemo) && isDemoTag(input.earTag);
     const identity = { id, isDemo, createdAt: stored?.createdAt ?? now, updatedAt: now };
     const animal = completeAnimal(filledIn, identity, stored, today);
 

@@ -1,3 +1,4 @@
+import { withAnswersOf } from '@/documents/import/lastAnswers';
 import { planImport, type ImportPlan } from '@/documents/import/plan';
 import { recordsOf } from '@/documents/import/planRecords';
 import type { Answers } from '@/documents/import/questions';
@@ -32,7 +33,11 @@ function writeRows(previewed: ImportPlan): BookAction<Done & { plan: ImportPlan 
       ? { plan: previewed }
       : await planWith(previewed.sheets, previewed.answers)(context);
     const { animals, fiberRecords, matings } = recordsOf(plan, context.createId, context.now);
-    return { ...done({ animals: { save: animals }, fiberRecords: { save: fiberRecords }, matings }), plan };
+    const status = { importAnswers: withAnswersOf(plan.questions, context.status.importAnswers) };
+    return {
+      ...done({ animals: { save: animals }, fiberRecords: { save: fiberRecords }, matings, status }),
+      plan,
+    };
   };
 }
 

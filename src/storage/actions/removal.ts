@@ -1,9 +1,17 @@
 import type { AnimalIssues } from '@/models/animalRules';
 import { recordOf } from '@/models/recordOf';
 
-import type { Change } from '../change';
-import { done, readFor, type ActionContext, type BookAction, type Done, type Invalid } from './action';
+import {
+  done,
+  inSequence,
+  readFor,
+  type ActionContext,
+  type BookAction,
+  type Done,
+  type Invalid,
+} from './action';
 import { isNamedByDamaged } from './commitments';
+import type { Change } from '../change';
 import { HISTORIES, HISTORY_NAMES, linkedId, linksOf } from '../format/collections';
 import type { DamagedRow } from '../format/rows';
 
@@ -36,6 +44,28 @@ export function removeAnimals(animalIds: readonly string[]): BookAction {
     }
     return done(change);
   };
+}
+
+/** The offspring of these animals lose them as parents. */
+export function unlinkOffspring(parentIds: readonly string[]): BookAction {
+  return async ({ herd, now }) => {
+    const gone = new Set<string | null>(parentIds);
+    const unlessGone = (id: string | null) => (gone.has(id) ? null : id);
+    const save = herd.animals
+      .filter(({ id, sireId, damId }) => !gone.has(id) && (gone.has(sireId) || gone.has(damId)))
+      .map((animal) => ({
+        ...animal,
+        sireId: unlessGone(animal.sireId),
+        damId: unlessGone(animal.damId),
+        updatedAt: now,
+      }));
+    return done({ animals: { save } });
+  };
+}
+
+/** For a paper ancestor that never was an animal, such as a remark that was imported as a sire. */
+export function removeFalseAncestor(id: string): BookAction {
+  return inSequence(unlinkOffspring([id]), removeAnimals([id]));
 }
 
 async function deletionBlockOf(context: ActionContext, id: string): Promise<DeletionBlock | null> {

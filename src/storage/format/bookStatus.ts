@@ -1,5 +1,6 @@
 import * as v from 'valibot';
 
+import type { LastAnswers } from '@/documents/import/lastAnswers';
 import { GROUP_ACTIONS } from '@/models/enums';
 import type { Animal, GroupChange, Settings } from '@/models/types';
 import type { Tables } from '@/storage/repository';
@@ -31,6 +32,7 @@ export interface BookStatus {
   safetyCopy: SafetyCopy | null;
   /** Set while an undo is stored. Without a group, it is an import's. */
   undo: { id: string; madeAt: string; group: GroupChange | null } | null;
+  importAnswers: LastAnswers;
 }
 
 const ROW_ID = 'status';
@@ -45,6 +47,7 @@ const SCHEMA: v.GenericSchema<unknown, BookStatus> = v.object({
   unsaved: UNSAVED,
   safetyCopy: v.nullable(v.object({ name: v.string(), madeAt: v.string(), unsaved: UNSAVED })),
   undo: v.nullish(v.object({ id: v.string(), madeAt: v.string(), group: v.nullish(GROUP, null) }), null),
+  importAnswers: v.optional(v.array(v.tuple([v.string(), v.string()])), []),
 });
 
 /** For a book without a status of its own, each of whose real animals is then a change that no backup holds. */
@@ -55,7 +58,7 @@ export function firstStatus(animals: readonly Animal[]): BookStatus {
     .sort();
   const remindFrom = times.length > 0 ? { at: times[0], changes: 0 } : null;
   const unsaved = { changes: times.length, lastAt: times[times.length - 1] ?? null, remindFrom };
-  return { pendingSettings: null, unsaved, safetyCopy: null, undo: null };
+  return { pendingSettings: null, unsaved, safetyCopy: null, undo: null, importAnswers: [] };
 }
 
 export async function readBookStatus({ bookStatus }: Tables): Promise<BookStatus | undefined> {

@@ -72,7 +72,7 @@ test.each([
   await add(book, 'H', fields);
   await weigh(book, '2024-11-15');
   await add(book, 'OLDER', { damId: 'H', birthDate: '2024-02-01' });
-  const importIt = () => importText(book, `ear_tag,${cells}`, { update: 'yes' });
+  const importIt = () => importText(book, `ear_tag,${cells}`, { update: 'yes', 'row 2': 'yes' });
   await importIt();
   expect(await book.run(takeBackStored)).toMatchObject({ kind: 'done', kept: [] });
   await importIt();

@@ -55,7 +55,7 @@ export function withStoredUndo<Outcome extends Done>(
     const earlier = context.status.undo?.id === id ? await context.readStoredUndo() : undefined;
     const stored = {
       storedUndo: earlier ? joined(earlier, undo) : undo,
-      status: { undo: { id, madeAt: context.now, group } },
+      status: { ...outcome.change?.status, undo: { id, madeAt: context.now, group } },
     };
     return { ...outcome, change: { ...outcome.change, ...stored } };
   };

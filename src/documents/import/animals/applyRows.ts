@@ -3,6 +3,8 @@ import {
   addError,
   addWarning,
   hasError,
+  leaveCellOut,
+  SIDE_FIELDS,
   type ImportContext,
   type ImportRow,
   type Reading,
@@ -19,19 +21,21 @@ import {
   type AnimalIssues,
 } from '@/models/animalRules';
 import { categoryOn } from '@/models/category';
-import type { Breed, Category } from '@/models/enums';
+import { isDemoTag } from '@/models/earTag';
+import type { Category } from '@/models/enums';
 import { COLUMN_OF_FIELD } from '@/models/importColumns';
 import { hasIssues, newIssues } from '@/models/issues';
 import type { Animal, CalendarDay } from '@/models/types';
 
 import type { FieldValues, OwnField } from './readFields';
+import { readWords } from '../cells/wordColumn';
 
 type FieldColumn = [field: OwnField, values: readonly unknown[]];
 
 /** Stands for an id until the animal is saved. */
-export const draftIdentity = (id: string): AnimalIdentity => ({
+export const draftIdentity = (id: string, isDemo = false): AnimalIdentity => ({
   id,
-  isDemo: false,
+  isDemo,
   createdAt: '',
   updatedAt: '',
 });
@@ -109,9 +113,14 @@ function reportIssues(reading: Reading, index: number, issues: AnimalIssues): vo
  * Gives each row its animal, under the rules that need no other animal. Its links are still those of the herd, and it
  * is the stored animal itself if no other field changes.
  */
-export function applyRows(reading: Reading, byField: FieldValues, defaultBreed: Breed | null): void {
+export function applyRows(
+  reading: Reading,
+  byField: FieldValues,
+  defaults: Pick<AnimalInput, 'breed' | 'sex'>,
+): void {
   const { rows, context } = reading;
   const { today, preferences } = context;
+  const isDemo = reading.header.positions.demo === undefined ? [] : readWords(reading, 'demo');
   const check = (input: AnimalInput) => checkOwnFields(input, today);
   const fields = Object.entries(byField).filter(([, values]) => values) as FieldColumn[];
 
@@ -123,7 +132,7 @@ export function applyRows(reading: Reading, byField: FieldValues, defaultBreed: 
     const { stored } = row;
     const animal = (row.animal = completeAnimal(
       input,
-      stored ?? draftIdentity(`row ${row.rowNumber}`),
+      stored ?? draftIdentity(`row ${row.rowNumber}`, isDemo[index] === 'yes' && isDemoTag(row.earTag)),
       stored,
       today,
     ));
@@ -137,23 +146,35 @@ export function applyRows(reading: Reading, byField: FieldValues, defaultBreed: 
     }
   }
 
+  /** Leaves out the side cells that break a rule, and reports any other. */
+  function passes(index: number, input: AnimalInput, before: AnimalInput | undefined): boolean {
+    const issues = newIssues(check, input, before);
+    if (!hasIssues(issues)) return true;
+    const side = SIDE_FIELDS.find((field) => issues[field] && input[field] !== (before?.[field] ?? null));
+    if (side) {
+      leaveCellOut(reading, index, COLUMN_OF_FIELD[side], issues[side]!);
+      return passes(index, Object.assign(input, { [side]: before?.[side] ?? null }), before);
+    }
+    reportIssues(reading, index, issues);
+    return false;
+  }
+
   function add(row: ImportRow, index: number): void {
     const input = fill(blankAnimal(preferences.currency), fields, index);
     input.earTag = row.earTag;
-    input.breed ??= defaultBreed;
-    if (row.earTag !== '' && isUnknownMark(row.earTag))
+    input.breed ??= defaults.breed;
+    input.sex ??= defaults.sex;
+    if (row.earTag !== '' && !row.exported && isUnknownMark(row.earTag))
       addError(reading, index, 'ear_tag', { code: 'tagIsMark' });
-    const issues = checkOwnFields(input, today);
-    if (hasIssues(issues)) reportIssues(reading, index, issues);
-    else if (!hasError(row)) complete(row, index, input);
+    if (passes(index, input, undefined) && !hasError(row)) complete(row, index, input);
   }
 
   function update(row: ImportRow, index: number, stored: Animal): void {
     if (hasError(row)) return;
     const edit = editOf(stored, fields, byField, index, context);
     if (!edit) return void (row.animal = stored);
-    const issues = newIssues(check, edit.input, unchangedInput(stored));
-    if (hasIssues(issues)) return reportIssues(reading, index, issues);
+    if (row.isRetagging) edit.input.earTag = row.earTag;
+    if (!passes(index, edit.input, unchangedInput(stored))) return;
     complete(row, index, edit.input);
     // The rules may override a cell, as the age does a category.
     if (!edit.differing.some((field) => readsDifferently(field, stored, row.animal!, today)))

@@ -82,7 +82,7 @@ test('a birth can’t move past the animal’s own records, and an import can be
 
 test('an update never leaves a herd that breaks a rule, and the same file changes nothing the second time', async () => {
   const tag = fc.constantFrom('A', 'B', 'C', 'D', 'E', 'F');
-  const parent = fc.oneof(tag, fc.constantFrom('', '', 'NN', 'OLD'));
+  const parent = fc.oneof(tag, fc.constantFrom('', '', 'NN', 'OLD-1'));
   const birth = fc.constantFrom('', '', '2015', '2017-06', '2019-01-01', '2019-06-01', '2021-01-01');
   const row = fc.tuple(
     tag,

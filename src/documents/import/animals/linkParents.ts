@@ -1,6 +1,4 @@
 import type { ImportRow, Problem, Reading } from '@/documents/import/importRow';
-import { KEEP_PARENTS } from '@/documents/import/questions';
-import { tagKey } from '@/models/earTag';
 import { PARENT_ROLES, type ParentRole } from '@/models/enums';
 import type { ImportIssue } from '@/models/importIssues';
 import { checkParent, PARENT_FIELD } from '@/models/parentRules';
@@ -11,12 +9,6 @@ import type { Animal } from '@/models/types';
 import type { NamedParent, NamedParents } from './namedParents';
 
 const MAX_NAMED_IN_LOOP = 10;
-
-export interface Linking {
-  reading: Reading;
-  parents: NamedParents;
-  missing: Map<string, Animal | ImportIssue>;
-}
 
 const isLinkProblem = ({ issue, level }: Problem) => level === 'warning' && issue.code.startsWith('parent');
 
@@ -40,7 +32,7 @@ function dropLink(row: ImportRow, role: ParentRole, { column, tag }: NamedParent
 }
 
 /** Nothing shows which link of a loop is the wrong one, so all that the file brings go. The herd's own stay. */
-function unlinkLoops({ reading: { rows, context }, parents }: Linking): void {
+function unlinkLoops({ rows, context }: Reading, parents: NamedParents): void {
   const isRelinked = ({ animal, stored }: ImportRow) =>
     animal !== null && (animal.sireId !== stored?.sireId || animal.damId !== stored.damId);
   const changed = rows.filter(isRelinked);
@@ -74,17 +66,13 @@ function unlinkLoops({ reading: { rows, context }, parents }: Linking): void {
 }
 
 /** Links each row to its parents, in the herd or anywhere in the file. A link that the form would refuse is left out. */
-export function linkParents(linking: Linking): void {
-  const { reading, parents, missing } = linking;
+export function linkParents(reading: Reading, parents: NamedParents): void {
   const { rows } = reading;
-  const keepsParents = reading.questions.isChosen(KEEP_PARENTS);
 
-  function resolve({ tag, claim, stored, notKin }: NamedParent): Animal | ImportIssue {
+  function resolve({ claim, stored, standIn, notKin }: NamedParent): Animal | ImportIssue {
     if (notKin) return notKin;
     if (claim) return claim.row.animal ?? stored ?? { code: 'parentSkipped', parentRow: claim.row.rowNumber };
-    if (stored) return stored;
-    const standIn = missing.get(tagKey(tag))!;
-    return keepsParents || 'code' in standIn ? standIn : { code: 'parentMissing' };
+    return stored ?? standIn!;
   }
 
   for (const row of rows)
@@ -105,5 +93,5 @@ export function linkParents(linking: Linking): void {
         row.problems.push({ level: 'warning', column: named.column, value: named.tag, issue: doubt });
     });
   }
-  if (canLoop) unlinkLoops(linking);
+  if (canLoop) unlinkLoops(reading, parents);
 }

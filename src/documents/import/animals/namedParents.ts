@@ -1,17 +1,18 @@
 import { isNoParentMark } from '@/documents/import/cells/words';
 import type { Reading } from '@/documents/import/importRow';
-import { KEEP_PARENTS, MAX_WORD_QUESTIONS } from '@/documents/import/questions';
 import { readShown, shownAt } from '@/documents/table/sheet';
-import { checkEarTag, tagKey } from '@/models/earTag';
+import { tagKey } from '@/models/earTag';
 import type { ParentRole } from '@/models/enums';
 import { tagsIn } from '@/models/formerTags';
-import { addTo, groupBy } from '@/models/groups';
+import { addTo } from '@/models/groups';
 import type { Column } from '@/models/importColumns';
 import type { ImportIssue } from '@/models/importIssues';
 import { memoize } from '@/models/memoize';
 import type { Animal } from '@/models/types';
 
 import type { TagClaim } from './claimTags';
+import { hasChangedSince } from './holds';
+import { isAsExported } from '../exportedCells';
 
 /** A parent as the file names it. Rows that spell its tag alike share one. */
 export interface NamedParent {
@@ -20,8 +21,10 @@ export interface NamedParent {
   /** Its row, if it has one. */
   claim: TagClaim | undefined;
   stored: Animal | undefined;
-  /** Why it is never linked, though it may be some animal's tag. */
+  /** Why it is not linked, though it may be some animal's. */
   notKin: ImportIssue | undefined;
+  /** The paper ancestor that the import adds for it. */
+  standIn?: Animal;
 }
 
 /** For each role, the parent that each row names. */
@@ -43,35 +46,6 @@ function withoutRecipients({ sheet, header }: Reading, dams: NamedParents['dam']
   );
 }
 
-/** A word such as "comprado" would become an ancestor, and make half siblings of its rows. So each is asked about. */
-function withoutRemarks({ header, questions }: Reading, parents: NamedParents['dam']): NamedParents['dam'] {
-  if (!questions.isChosen(KEEP_PARENTS)) return parents;
-  const words = groupBy(
-    parents.filter(isMissing).filter(({ tag }) => !/\d/.test(tag) && !checkEarTag(tag)),
-    ({ tag }) => tagKey(tag),
-  );
-  const remarks = [...words]
-    .filter(([, uses]) => uses.length > 1)
-    .sort(([, a], [, b]) => b.length - a.length)
-    .slice(0, MAX_WORD_QUESTIONS)
-    .filter(([key, uses]) => {
-      const [{ tag: text, column }] = uses;
-      const subject = { heading: header.headings[header.positions[column]!], text, rows: uses.length };
-      const choices = ['animal', 'remark'];
-      return (
-        questions.ask({
-          id: `${column} ${key}`,
-          kind: 'parentWord',
-          choices,
-          assumed: 'animal',
-          ...subject,
-        }) === 'remark'
-      );
-    })
-    .map(([key]) => key);
-  return parents.map((parent) => (parent && remarks.includes(tagKey(parent.tag)) ? null : parent));
-}
-
 export function readNamedParents(reading: Reading, claims: Map<string, TagClaim>): NamedParents {
   const { sheet, header, rows, context } = reading;
 
@@ -87,23 +61,39 @@ export function readNamedParents(reading: Reading, claims: Map<string, TagClaim>
     return wearers?.length === 1 ? wearers[0] : undefined;
   }
 
-  function namedIn(column: Column): (NamedParent | null)[] {
+  function lookUp(tag: string, column: Column): NamedParent {
+    const claim = claims.get(tagKey(tag)) ?? (context.herd.withTag(tag) ? undefined : formerClaim(tag));
+    return {
+      tag,
+      column,
+      claim,
+      stored: claim ? claim.row.stored : context.herd.knownAs(tag),
+      notKin: undefined,
+    };
+  }
+
+  function namedIn(column: Column, field?: 'sireId' | 'damId'): (NamedParent | null)[] {
     const position = header.positions[column];
     if (position === undefined) return rows.map(() => null);
-    return readShown(sheet, position, (tag): NamedParent | null => {
+    const parents = readShown(sheet, position, (tag): NamedParent | null => {
       if (tag === '') return null;
-      const claim = claims.get(tagKey(tag)) ?? (context.herd.withTag(tag) ? undefined : formerClaim(tag));
-      const stored = claim ? claim.row.stored : context.herd.knownAs(tag);
+      const named = lookUp(tag, column);
+      const { claim, stored } = named;
       if (!claim && !stored && NONE_UNLESS_A_TAG.test(tag)) return null;
-      const isMark = isNoParentMark(tag);
-      if (isMark && !stored && !claim?.row.animal) return null;
-      return { tag, column, claim, stored, notKin: isMark ? { code: 'parentLikeMark' } : undefined };
+      if (!isNoParentMark(tag)) return named;
+      return (stored ?? claim?.row.animal) ? { ...named, notKin: { code: 'parentLikeMark' } } : null;
+    });
+    if (!field || header.positions.as_exported === undefined) return parents;
+    // The export writes only tags, and a parent's may have changed since without any change to its offspring.
+    return shownAt(sheet, position).map((tag, index) => {
+      if (tag === '' || !isAsExported(rows[index].exported, field, tag)) return parents[index];
+      return rows[index].stored && !hasChangedSince(reading, index) ? null : lookUp(tag, column);
     });
   }
 
-  const dam = withoutRecipients(reading, namedIn('dam_tag'));
+  const dam = withoutRecipients(reading, namedIn('dam_tag', 'damId'));
   if (header.positions.genetic_dam !== undefined) {
     namedIn('genetic_dam').forEach((genetic, index) => genetic && !genetic.notKin && (dam[index] = genetic));
   }
-  return { sire: withoutRemarks(reading, namedIn('sire_tag')), dam: withoutRemarks(reading, dam) };
+  return { sire: namedIn('sire_tag', 'sireId'), dam };
 }

@@ -1,61 +1,23 @@
-import { addError, type Reading } from '@/documents/import/importRow';
+import type { Reading } from '@/documents/import/importRow';
 import { UPDATE } from '@/documents/import/questions';
 import { skipShiftedRows } from '@/documents/import/rowShapes';
-import { BREEDS, PARENT_ROLES, type Breed } from '@/models/enums';
+import type { AnimalInput } from '@/models/animalRules';
+import { BREEDS, SEXES } from '@/models/enums';
 import { startingFlock } from '@/models/flocks';
-import { checkParent } from '@/models/parentRules';
 import type { Animal } from '@/models/types';
 
+import { admitRows } from './admitRows';
 import { applyRows } from './applyRows';
 import { skipAgainstKin, skipAgainstRecords } from './checkUpdates';
 import { claimTags, type TagClaim } from './claimTags';
+import { findDamChanges } from './damChanges';
 import { enterStatuses, skipTooYoung } from './enterStatuses';
 import { linkParents } from './linkParents';
-import { missingParents } from './missingParents';
-import { readNamedParents, type NamedParents } from './namedParents';
+import { settleMissingParents } from './missingParents';
+import { readNamedParents } from './namedParents';
 import { readFields } from './readFields';
 import { nameSiresByMatings } from './siresByMatings';
 import { warnOfKin } from './warnOfKin';
-
-/**
- * Counts what an update would do and, unless it is chosen, takes the herd's own animals out of the import. The links
- * that the herd has already are taken out of `parents`.
- */
-function offerUpdates(reading: Reading, parents: NamedParents): void {
-  const { rows, offers, questions } = reading;
-  const isUpdating = questions.isChosen(UPDATE);
-  rows.forEach((row, index) => {
-    const { stored, animal } = row;
-    if (!stored || !animal) return;
-    let isRelinked = false;
-    let namesMissingParent = false;
-    for (let side = 0; side < 2; side++) {
-      const column = side === 0 ? parents.sire : parents.dam;
-      const named = column[index];
-      const current = side === 0 ? stored.sireId : stored.damId;
-      if (named?.stored?.id === current) column[index] = null;
-      if (!named || named.notKin || !column[index]) continue;
-      const parent = named.claim?.row.animal ?? named.stored;
-      // A link that would be left out again is no difference from the herd.
-      if (parent && (parent.id === stored.id || checkParent(PARENT_ROLES[side], parent, animal.birthDate)))
-        continue;
-      const isFound = Boolean(parent);
-      isRelinked ||= isFound;
-      namesMissingParent ||= !isFound;
-      if (current === null && (isFound || !named.claim)) offers.restoredLinks++;
-    }
-    const isEdited = animal !== stored;
-    if (isEdited || isRelinked || namesMissingParent) offers.updates++;
-    if (isUpdating) {
-      if (isEdited) row.outcome = 'updated';
-      return;
-    }
-
-    if (isEdited || isRelinked) addError(reading, index, 'ear_tag', { code: 'tagInHerd' });
-    else row.outcome = 'unchanged';
-    row.animal = null;
-  });
-}
 
 /** Without an update, a row that disagrees with the herd may be another animal under a used tag. */
 function doubtOtherAnimals(claims: Map<string, TagClaim>): void {
@@ -68,12 +30,20 @@ function doubtOtherAnimals(claims: Map<string, TagClaim>): void {
   });
 }
 
-function askForBreed({ header, rows, questions, sheet }: Reading): Breed | null {
-  const position = header.positions.breed;
-  const lacking = rows.filter(
-    (row, index) => !row.stored && !sheet.rows[index].cells[position!]?.trim(),
-  ).length;
-  return lacking > 0 ? questions.ask({ id: 'breed', kind: 'breed', rows: lacking, choices: BREEDS }) : null;
+/** A blank breed is the flock's. A blank sex can't be, unless the whole sheet is of one. */
+function askForDefaults({
+  header: { positions },
+  rows,
+  questions,
+  sheet,
+}: Reading): Pick<AnimalInput, 'breed' | 'sex'> {
+  function ask<Choice extends string>(kind: 'breed' | 'sex', choices: readonly Choice[]): Choice | null {
+    const lacking = rows.filter(
+      (row, index) => !row.stored && !sheet.rows[index].cells[positions[kind]!]?.trim(),
+    ).length;
+    return lacking > 0 ? questions.ask({ id: kind, kind, rows: lacking, choices }) : null;
+  }
+  return { breed: ask('breed', BREEDS), sex: positions.sex === undefined ? ask('sex', SEXES) : null };
 }
 
 function putCriasWithDams({ rows, context: { herd, today } }: Reading): void {
@@ -84,22 +54,21 @@ function putCriasWithDams({ rows, context: { herd, today } }: Reading): void {
 
 /** Settles what each row does to the herd, and returns the paper ancestors that the rows need. */
 export async function planAnimals(reading: Reading, intoNotes: readonly number[]): Promise<Animal[]> {
-  const { rows, offers, questions } = reading;
-  const breed = askForBreed(reading);
+  const { rows, questions } = reading;
   const fields = readFields(reading, intoNotes);
   skipShiftedRows(reading);
-  applyRows(reading, fields, breed);
+  applyRows(reading, fields, askForDefaults(reading));
   skipTooYoung(reading, fields);
   await enterStatuses(reading, fields, (row) => row.stored !== undefined);
 
   const claims = claimTags(reading);
   const parents = readNamedParents(reading, claims);
   if (!questions.isChosen(UPDATE)) doubtOtherAnimals(claims);
-  offerUpdates(reading, parents);
+  admitRows(reading, parents);
   await skipAgainstRecords(reading);
 
-  const missing = missingParents(reading, parents);
-  do linkParents({ reading, parents, missing });
+  const ancestors = settleMissingParents(reading, parents, claims);
+  do linkParents(reading, parents);
   while (skipAgainstKin(reading));
   await nameSiresByMatings(reading, parents);
   if (!fields.flock) putCriasWithDams(reading);
@@ -117,8 +86,7 @@ export async function planAnimals(reading: Reading, intoNotes: readonly number[]
 
   warnOfKin(reading);
 
-  const ancestors = [...missing.values()].filter((standIn): standIn is Animal => !('code' in standIn));
-  offers.missingParents = ancestors.length;
+  await findDamChanges(reading);
   if (ancestors.length === 0) return [];
   const linked = new Set(rows.flatMap(({ animal }) => [animal?.sireId, animal?.damId]));
   return ancestors.filter(({ id }) => linked.has(id));

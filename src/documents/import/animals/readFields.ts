@@ -9,39 +9,55 @@ import { causeSpeller, colorSpeller } from '@/i18n/spellers';
 import { BIRTH_WEIGHT_RANGE, type AnimalInput } from '@/models/animalRules';
 import { checkEarTag } from '@/models/earTag';
 import type { Currency } from '@/models/enums';
-import { withoutTag, withTags } from '@/models/formerTags';
+import { listedTags, withoutTag, withTags } from '@/models/formerTags';
 import { COLUMN_OF_FIELD } from '@/models/importColumns';
-import { checkRange } from '@/models/issues';
-import { nameSpeller, singleLine } from '@/models/text';
+import { nameSpeller, singleLine, tidy } from '@/models/text';
 import type { BirthDate } from '@/models/types';
 
 import { identifyRows } from './identifyRows';
+import { readSalesAndDeaths } from './salesAndDeaths';
+import { isAsExported } from '../exportedCells';
 
 export type OwnField = Exclude<keyof AnimalInput, 'earTag' | 'sireId' | 'damId'>;
 
 /** Each field's value in each row, or null where the cell gives none. */
 export type FieldValues = Partial<Record<OwnField, readonly unknown[]>>;
 
+type LineField = 'name' | 'fiberColor' | 'flock' | 'buyer' | 'cause';
+
 const isMark = (text: string) => isUnknownMark(text) || isFormulaError(text);
 
-/** A mark of letters alone, such as "Na", may be a new animal's name. No mark replaces a name. */
-function readNames({ sheet, rows }: Reading, position: number): (string | null)[] {
+/**
+ * One line of text for each row. A mark such as "S/N" stands for nothing, and replaces nothing. It is a new animal's
+ * own text only in the app's export or, if it is a word such as "Na", as a name.
+ */
+function readLines(
+  { sheet, header, rows }: Reading,
+  field: LineField,
+  position: number,
+  spell: (line: string) => string,
+): (string | null)[] {
   const marks = new Set<string | null>();
-  const names = readShown(sheet, position, (cell) => {
-    if (!isMark(cell)) return singleLine(cell) || null;
-    marks.add(cell);
-    return /^\p{L}+$/u.test(cell) ? cell : null;
+  const lines = readShown(sheet, position, (cell) => {
+    if (cell === '') return null;
+    const line = spell(singleLine(cell));
+    if (isMark(cell)) marks.add(line);
+    return line;
   });
-  return marks.size > 0
-    ? names.map((name, index) => (rows[index].stored && marks.has(name) ? null : name))
-    : names;
+  if (marks.size === 0 && header.positions.as_exported === undefined) return lines;
+  return lines.map((line, index) => {
+    const { stored, exported } = rows[index];
+    if (exported && stored?.[field] && spell(tidy(stored[field])) === line) return null;
+    const isOwnText = !stored && (exported ?? (field === 'name' && /^\p{L}+$/u.test(line!)));
+    return marks.has(line) && !isOwnText ? null : line;
+  });
 }
 
 /** They are added to those that the animal has. */
 function readFormerTags(reading: Reading, position: number): (string | null)[] {
   const cells = shownAt(reading.sheet, position).map((cell, index): CellReading<string> => {
-    const { stored } = reading.rows[index];
-    const tags = isMark(cell) ? [] : cell.split(/\s*[,;/]\s*/).filter(Boolean);
+    const { stored, exported } = reading.rows[index];
+    const tags = isMark(cell) && !exported ? [] : listedTags(cell);
     const added = tags.filter(
       (tag) => withoutTag(stored?.formerTags ?? null, tag) === (stored?.formerTags ?? null),
     );
@@ -57,7 +73,8 @@ function readNotes({ sheet, header, rows }: Reading, intoNotes: readonly number[
     shownAt(sheet, position).map((cell) => cell && `${header.headings[position]}: ${cell}`),
   );
   return rows.map(({ stored }, index) => {
-    const notes = own[index] && !(stored && isMark(own[index])) ? own[index] : (stored?.notes ?? '');
+    const isNew = own[index] && !(stored && (isMark(own[index]) || own[index] === tidy(stored.notes ?? '')));
+    const notes = isNew ? own[index] : (stored?.notes ?? '');
     const added = others
       .map((cells) => cells[index])
       .filter((line) => !`\n${notes}\n`.includes(`\n${line}\n`));
@@ -91,26 +108,31 @@ function withStatusWords({ sheet, header }: Reading, stated?: readonly unknown[]
   return stated?.map((word, index) => word ?? implied[index]) ?? implied;
 }
 
+/** These follow from other records, and have moved on since. One that she has not edited enters nothing. */
+function dropAsExported({ rows }: Reading, fields: FieldValues): void {
+  for (const field of ['category', 'reproStatus', 'bredDate'] as const)
+    fields[field] &&= fields[field].map((value, index) =>
+      rows[index].stored && isAsExported(rows[index].exported, field, value) ? null : value,
+    );
+}
+
 /** The fields that the file has, read column by column. */
 export function readFields(reading: Reading, intoNotes: readonly number[]): FieldValues {
-  const { sheet, header, context } = reading;
+  const { header, context } = reading;
   const { positions } = header;
   const fields: FieldValues = {};
   function read(field: OwnField, valuesAt: (position: number) => readonly unknown[]): void {
     const position = positions[COLUMN_OF_FIELD[field]];
     if (position !== undefined) fields[field] = valuesAt(position);
   }
-  function readLine(field: OwnField, spell: (line: string) => string = String): void {
-    read(field, (position) =>
-      readShown(sheet, position, (cell) => (cell === '' || isMark(cell) ? null : spell(singleLine(cell)))),
-    );
-  }
+  const readLine = (field: LineField, spell: (line: string) => string = String) =>
+    read(field, (position) => readLines(reading, field, position, spell));
 
   // First, since what a row means depends on whose it is.
   read('birthDate', () => readDates(reading, 'birth_date'));
   identifyRows(reading, fields.birthDate as (BirthDate | null)[] | undefined);
 
-  read('name', (position) => readNames(reading, position));
+  readLine('name');
   read('breed', () => readWords(reading, 'breed'));
   read('sex', () => readWords(reading, 'sex'));
   read('formerTags', (position) => readFormerTags(reading, position));
@@ -119,14 +141,7 @@ export function readFields(reading: Reading, intoNotes: readonly number[]): Fiel
   readLine('buyer');
   readLine('cause', causeSpeller());
   read('arrivalDate', () => readDays(reading, 'arrival_date'));
-  read('birthWeightKg', () => {
-    const weights = readMeasures(reading, 'birth_weight', BIRTH_WEIGHT_RANGE);
-    return valuesOf<number>(
-      reading,
-      'birth_weight',
-      weights.map((weight) => checkRange(weight, BIRTH_WEIGHT_RANGE) ?? weight),
-    );
-  });
+  read('birthWeightKg', () => readMeasures(reading, 'birth_weight', BIRTH_WEIGHT_RANGE));
   read('status', () => readWords(reading, 'status'));
   read('leftDate', () => readDays(reading, 'left_date'));
   read('category', () => readWords(reading, 'category'));
@@ -149,7 +164,9 @@ export function readFields(reading: Reading, intoNotes: readonly number[]): Fiel
   if (reading.rows.some(({ stored }) => stored?.isAncestorOnly))
     fields.isAncestorOnly ??= fields.sex?.map((sex) => (sex ? false : null));
   if (fields.status) fields.reproStatus = withStatusWords(reading, fields.reproStatus);
+  readSalesAndDeaths(reading, fields);
   if (fields.sex) fields.category = withWethers(reading, fields.category);
   if (positions.notes !== undefined || intoNotes.length > 0) fields.notes = readNotes(reading, intoNotes);
+  if (positions.as_exported !== undefined) dropAsExported(reading, fields);
   return fields;
 }

@@ -74,7 +74,7 @@ export function readDates(reading: Reading, column: Column): (BirthDate | null)[
   const cells = cellsAt(sheet, position);
   if (cells.every((cell) => cell === '' || ISO_DATE.test(cell))) return cells.map((cell) => cell || null);
   const stated = orderInHeading(header.headings[position], cells);
-  const written = cells.map(memoize((cell) => readDateText(cell, thisYear, stated)));
+  const written = cells.map(memoize((cell) => readDateText(cell, thisYear, stated, sheet.is1904)));
 
   const open = written
     .filter(hasOrders)

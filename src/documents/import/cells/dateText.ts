@@ -20,6 +20,10 @@ const YEAR_AS_NUMBER = /^(\d{4})[.,]0+$/;
 const DAY_NUMBER = /^([2-6]\d{4})([.,]\d+)?$/;
 const LIKE_EXCEL_DATE = /^\d\d?-([a-z]{3,4})$|^([a-z]{3,4})-\d\d$|^(?:19|20)\d\d-[01]\d-[0-3]\d$/i;
 
+/** "aprox. 2018" and "2018?" say no more than the year does. */
+const ABOUT =
+  /^(?:(?:app?rox\w*|circa|ca?|hacia|about)\b\.? ?|[~≈±¿] ?)?(.*\d)(?: ?\(?(?:\?+|app?rox\w*\.?)\)?)?$/i;
+
 const SHORT_YEARS_BACK = 50;
 const MONTH_NAMES = [
   'enero january',
@@ -64,7 +68,13 @@ export type DateByOrder = Partial<Record<DateOrder, CalendarDay>>;
 
 export type WrittenDate = CellReading<BirthDate> | { byOrder: DateByOrder };
 
-export function readDateText(cell: string, thisYear: number, stated?: DateOrder): WrittenDate {
+export function readDateText(
+  written: string,
+  thisYear: number,
+  stated?: DateOrder,
+  is1904 = false,
+): WrittenDate {
+  const cell = written.replace(ABOUT, '$1');
   if (ISO_DATE.test(cell)) return cell;
   if (cell === '' || isUnknownMark(cell)) return null;
 
@@ -99,8 +109,9 @@ export function readDateText(cell: string, thisYear: number, stated?: DateOrder)
     return join(parts[2] ?? parts[4], parts[1] ?? monthNumber(parts[3]));
   if ((parts = YEAR_THEN_MONTH.exec(text))) return join(parts[1], parts[2]);
   if ((parts = YEAR_AS_NUMBER.exec(text))) return parts[1];
-  // Excel counts days from the end of 1899.
+  // Excel counts days from the end of 1899, or in some workbooks from 1904.
+  const [year, month, dayZero] = is1904 ? [1904, 0, 1] : [1899, 11, 30];
   if ((parts = DAY_NUMBER.exec(text)))
-    return new Date(Date.UTC(1899, 11, 30 + Number(parts[1]))).toJSON().slice(0, 10);
+    return new Date(Date.UTC(year, month, dayZero + Number(parts[1]))).toJSON().slice(0, 10);
   return { code: 'unreadableDate' };
 }

@@ -3,6 +3,7 @@ import { cellsAt } from '@/documents/table/sheet';
 import { FLEECE_UNITS } from '@/models/enums';
 import type { Column } from '@/models/importColumns';
 import type { Range } from '@/models/issues';
+import { wordKey } from '@/models/text';
 import { roundTo } from '@/models/units';
 
 import { factorOf, GRAM } from './unitNames';
@@ -30,6 +31,7 @@ function columnFactor(
   if (!isOpen || bare.length === 0) return 1;
   const unit = questions.ask<string>({
     id: `unit ${column}`,
+    memoryKey: `unit ${wordKey(header.headings[header.positions[column]!])}`,
     kind: 'unit',
     column,
     heading: header.headings[header.positions[column]!],
@@ -46,9 +48,7 @@ export function readMeasures(reading: Reading, column: Column, { decimals }: Ran
   const position = header.positions[column]!;
   const cells = cellsAt(sheet, position).map((cell, index) => {
     const typed = sheet.typedCell?.(sheet.rows[index], position);
-    // A workbook holds 95.1% as 0.951.
-    if (typeof typed?.number === 'number')
-      return { figure: typed.number * (typed.shown.includes('%') ? 100 : 1), unit: '' };
+    if (typeof typed?.number === 'number') return { figure: typed.number, unit: '' };
     const [, text, unit] = FIGURE.exec(cell.toLowerCase()) ?? [];
     return text ? { figure: Number(text.replace(',', '.')), unit, isGrouped: /[.,]\d{3}$/.test(text) } : cell;
   });

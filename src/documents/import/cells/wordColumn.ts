@@ -1,14 +1,16 @@
 import { valuesOf, type CellReading, type Reading } from '@/documents/import/importRow';
-import { LEAVE_OUT, MAX_WORD_QUESTIONS } from '@/documents/import/questions';
+import { LEAVE_OUT } from '@/documents/import/questions';
 import { readShown, shownAt } from '@/documents/table/sheet';
 import { english } from '@/i18n/en';
 import { wordLabels } from '@/i18n/labels';
 import { MAX_NAME_LENGTH } from '@/models/animalRules';
 import type { WordColumn } from '@/models/importIssues';
 import { memoize } from '@/models/memoize';
-import { wordKey } from '@/models/text';
 
-import { isAmbiguousStatus, isUnknownMark, meaningOf } from './words';
+import { isAmbiguousStatus, isUnknownMark, keyOfWord, meaningOf } from './words';
+
+/** Beyond this many, the column is not what its heading says. */
+const MAX_WORD_QUESTIONS = 20;
 
 /** A column of words as stored values. It asks once about each word that it does not know. */
 export function readWords<Value extends string>(reading: Reading, column: WordColumn): (Value | null)[] {
@@ -25,7 +27,7 @@ export function readWords<Value extends string>(reading: Reading, column: WordCo
   if (!values.includes(undefined)) return values as (Value | null)[];
 
   const cells = shownAt(sheet, position);
-  const keyOf = memoize((cell: string) => wordKey(cell.slice(0, MAX_NAME_LENGTH)));
+  const keyOf = memoize((cell: string) => keyOfWord(cell.slice(0, MAX_NAME_LENGTH)));
   const unknown = new Map<string, { text: string; rows: number }>();
   cells.forEach((text, index) => {
     if (values[index] !== undefined) return;
@@ -40,7 +42,15 @@ export function readWords<Value extends string>(reading: Reading, column: WordCo
       .slice(0, MAX_WORD_QUESTIONS)
       .map(([key, word]) => [
         key,
-        questions.ask({ id: `${column} ${key}`, kind: 'word', column, heading, choices, ...word }),
+        questions.ask({
+          id: `${column} ${key}`,
+          memoryKey: `${column} ${key}`,
+          kind: 'word',
+          column,
+          heading,
+          choices,
+          ...word,
+        }),
       ]),
   );
 

@@ -9,7 +9,7 @@ import { fold, wordKey } from '@/models/text';
 /** Beside each value's stored name and the app's own words for it. */
 export const OTHER_WORDS: Record<WordColumn, Record<string, OtherNames>> = {
   breed: { Huacaya: ['wakaya, wacaya', ''] },
-  sex: { F: ['H', ''], M: ['capón, castrado', 'gelding, wether'] },
+  sex: { F: ['H, ♀', '♀'], M: ['♂, capón, castrado', '♂, gelding, wether'] },
   status: {
     Active: ['vivo', 'alive'],
     Dead: ['fallecido', 'deceased'],
@@ -26,14 +26,20 @@ export const OTHER_WORDS: Record<WordColumn, Record<string, OtherNames>> = {
   currency: {},
   sale_currency: {},
   ancestor_only: {},
+  demo: {},
 };
+
+/** A word's key. Where there is no letter to go by, each symbol is a word of its own. */
+export function keyOfWord(text: string): string {
+  return /\p{L}/u.test(text) ? wordKey(text) : text.replace(/[\s\ufe0e\ufe0f]/g, '');
+}
 
 const vocabularyOf = memoize((column: WordColumn): Map<string, string> => {
   const values = new Map<string, string>();
   for (const labels of [english, spanish].map(wordLabels)) {
     for (const [value, label] of Object.entries(labels[column])) {
       const others = OTHER_WORDS[column][value]?.flatMap(namesIn) ?? [];
-      for (const word of [value, label, ...others]) values.set(wordKey(word), value);
+      for (const word of [value, label, ...others]) values.set(keyOfWord(word), value);
     }
   }
   return values;
@@ -42,7 +48,7 @@ const vocabularyOf = memoize((column: WordColumn): Map<string, string> => {
 /** The stored value that a word stands for. A sex may have a remark, as in "Female (Maiden)". */
 export function meaningOf(column: WordColumn, text: string): string | undefined {
   const word = column === 'sex' ? text.replace(/(?<=\w{4}) \(\D*\)$/, '') : text;
-  const meaning = vocabularyOf(column).get(wordKey(word));
+  const meaning = vocabularyOf(column).get(keyOfWord(word));
   // Many sheets have one "Estado" for both, and a pregnant dam is an active one.
   return (
     meaning ??

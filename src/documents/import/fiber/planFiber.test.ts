@@ -79,9 +79,44 @@ test('a lab’s habits are not misread: a long staple, a fraction, a percent of 
   });
 });
 
-test('a result dated some days after the fleece warns of a second shearing', async () => {
-  expect((await read('Arete,Fecha,Micras\nA,2025-11-28,19.5', { fiber })).problems).toEqual([
-    '2 warning shear_date otherShearDate',
+test('a result completes the nearest fleece within 90 days, unless she chooses new records', async () => {
+  const shorn = [...fiber, aFiberRecord('g', 'B', { shearDate: '2025-11-16', micron: null, isDemo: false })];
+  const completed = [
+    { id: 'f', shearDate: '2025-11-15', fleeceWeightKg: 2.4, micron: 19.5 },
+    { id: 'g', shearDate: '2025-11-16', micron: 21 },
+  ];
+  const dated = 'Arete,Fecha de análisis,Micras\nA,2026-02-13,19.5\nB,2026-02-13,21';
+  const first = await read(dated, { fiber: shorn });
+  expect(first.fiberRecords).toMatchObject(completed);
+  expect((await read(dated, { fiber: first.fiberRecords })).outcomes).toEqual(['unchanged', 'unchanged']);
+  expect(
+    (await read('Arete,Micras\nA,19.5\nB,21', { fiber: shorn, answers: { shearDate: '2025-11-15' } }))
+      .fiberRecords,
+  ).toMatchObject(completed);
+  expect((await read(dated, { fiber: shorn, answers: { newRecords: 'yes' } })).outcomes).toEqual([
+    'added',
+    'added',
+  ]);
+  expect((await read(dated.replaceAll('13', '14'), { fiber: shorn })).outcomes).toEqual(['added', 'updated']);
+});
+
+test('a lab’s long headings are read, and its statistics and repeated headings passed over', async () => {
+  const head =
+    'Ear tag,Shear date,Mean Fibre Diameter (MFD) µm,DS,Coefficient of Variation (CV),Comfort Factor (CF)';
+  const { fiberRecords, questions, plan } = await read(
+    [
+      head,
+      'A,2025-01-10,19.5,4.2,21,98.5',
+      head,
+      'B,2025-01-10,20,4,20,97',
+      'Average,,19.7,4.1,,',
+      'Max,,20,,,',
+    ].join('\n'),
+  );
+  expect([questions.filter(({ answer }) => !answer), plan.passedOverRows]).toEqual([[], [3, 5, 6]]);
+  expect(fiberRecords).toMatchObject([
+    { micron: 19.5, sdMicron: 4.2, comfortFactorPct: 98.5 },
+    { micron: 20 },
   ]);
 });
 

@@ -1,10 +1,8 @@
 import { readDays } from '@/documents/import/cells/dateColumn';
 import { readMeasures } from '@/documents/import/cells/measureColumn';
-import { addError, hasError, type Reading } from '@/documents/import/importRow';
-import { UPDATE } from '@/documents/import/questions';
+import { addError, hasError, type ImportRow, type Reading } from '@/documents/import/importRow';
 import { skipShiftedRows } from '@/documents/import/rowShapes';
-import { daysBetween } from '@/models/dates';
-import { FIBER_MEASURES } from '@/models/enums';
+import { FIBER_MEASURES, type FiberMeasure } from '@/models/enums';
 import { addTo } from '@/models/groups';
 import { COLUMN_OF_MEASURE } from '@/models/importColumns';
 import { memoize } from '@/models/memoize';
@@ -13,12 +11,15 @@ import {
   checkFiberRecord,
   completeFiberRecord,
   FIBER_RANGES,
+  nearestOfSeason,
   recordOfShearing,
   replacedMeasures,
-  SHEARING_SEASON_DAYS,
   warnOfFleece,
 } from '@/models/recordRules';
-import type { CalendarDay, FiberMeasures, FiberRecord } from '@/models/types';
+import type { Animal, CalendarDay, FiberMeasures, FiberRecord } from '@/models/types';
+
+import { readWords } from '../cells/wordColumn';
+import { NEW_RECORDS, UPDATE } from '../questions';
 
 function readShearDates(reading: Reading): (CalendarDay | null)[] {
   const { header, rows, questions } = reading;
@@ -35,7 +36,45 @@ function readShearDates(reading: Reading): (CalendarDay | null)[] {
 const holdsAll = (record: FiberMeasures, given: FiberMeasures) =>
   FIBER_MEASURES.every((measure) => given[measure] === null || given[measure] === record[measure]);
 
-/** Settles each row of lab results: a new record, more measures for the record of that date, or nothing new. */
+/** A figure that is as it was exported may be out of date, so it fills a gap but replaces nothing. */
+function withoutOldFigures(
+  given: FiberRecord,
+  { exported }: ImportRow,
+  before: FiberRecord | undefined,
+): FiberRecord {
+  if (!exported || !before) return given;
+  const isOld = (measure: FiberMeasure) =>
+    before[measure] !== null && exported[FIBER_MEASURES.indexOf(measure)] === String(given[measure]);
+  return { ...given, ...recordOf(FIBER_MEASURES, (measure) => (isOld(measure) ? null : given[measure])) };
+}
+
+/** Reports what makes the row no record at all. */
+function isValid(reading: Reading, index: number, given: FiberRecord, animal: Animal): boolean {
+  const issues = checkFiberRecord(given, animal, reading.context.today);
+  if (issues.shearDate) addError(reading, index, 'shear_date', issues.shearDate);
+  else if (given.shearDate === animal.birthDate && !reading.rows[index].exported)
+    addError(reading, index, 'shear_date', { code: 'shornAtBirth' });
+  for (const measure of FIBER_MEASURES)
+    if (issues[measure]) addError(reading, index, COLUMN_OF_MEASURE[measure], issues[measure]);
+  return !hasError(reading.rows[index]);
+}
+
+function warnOf(row: ImportRow, before: FiberRecord | undefined, after: FiberRecord): void {
+  // Files hold years of old fleeces, so an animal that left on an unknown date is no cause for doubt.
+  for (const issue of warnOfFleece(after, before, row.stored!).filter(
+    (each) => !('date' in each) || each.date,
+  )) {
+    const isWeight = issue.code === 'weightOfNothing';
+    row.problems.push({
+      level: 'warning',
+      column: isWeight ? 'fleece_weight' : 'shear_date',
+      value: isWeight ? '0' : after.shearDate,
+      issue,
+    });
+  }
+}
+
+/** Settles each row of lab results: a new record, more measures for a fleece of that season, or nothing new. */
 export async function planFiber(reading: Reading): Promise<void> {
   const { rows, header, questions, offers, context } = reading;
   const dates = readShearDates(reading);
@@ -43,6 +82,7 @@ export async function planFiber(reading: Reading): Promise<void> {
     const column = COLUMN_OF_MEASURE[measure];
     return header.positions[column] === undefined ? [] : readMeasures(reading, column, FIBER_RANGES[measure]);
   });
+  const demo = header.positions.demo === undefined ? [] : readWords(reading, 'demo');
   skipShiftedRows(reading);
 
   const stored = await context.readFiber(rows.flatMap((row) => row.stored?.id ?? []));
@@ -55,33 +95,36 @@ export async function planFiber(reading: Reading): Promise<void> {
       return addError(reading, index, 'ear_tag', { code: row.earTag === '' ? 'required' : 'tagUnknown' });
     if (hasError(row)) return;
     const shearDate = dates[index] ?? '';
-    if (shearDate === animal.birthDate)
-      return addError(reading, index, 'shear_date', { code: 'shornAtBirth' });
     const measures = recordOf(FIBER_MEASURES, (measure) => columns[measure][index] ?? null);
-    const given: FiberRecord = {
+    const read: FiberRecord = {
       id: `row ${rowNumber}`,
       animalId: animal.id,
       shearDate,
       ...measures,
-      isDemo: false,
+      isDemo: demo[index] === 'yes',
     };
+    const inHerd = stored.get(animal.id) ?? [];
     const records = recordsOf(animal.id);
-    const shearing = `${animal.id} ${shearDate}`;
-    const issues = checkFiberRecord(given, animal, context.today);
+    const isAgain =
+      FIBER_MEASURES.some((measure) => read[measure] !== null) &&
+      records.find((record) => record.shearDate === shearDate && holdsAll(record, read));
+    // Invented records come only as a whole, since each demo herd is dated from its own day.
+    const isInvented = read.isDemo && (!animal.isDemo || inHerd.some(({ isDemo }) => isDemo));
+    if (isAgain) addTo(earlierRows, isAgain.id, { rowNumber, given: read });
+    if (isAgain || isInvented) return void (row.outcome = 'unchanged');
+    if (!isValid(reading, index, read, animal)) return;
 
-    if (
-      !issues.fleeceWeightKg &&
-      records.some((record) => record.shearDate === shearDate && holdsAll(record, given))
-    ) {
-      row.outcome = 'unchanged';
-      return addTo(earlierRows, shearing, { rowNumber, given });
-    }
-    if (issues.shearDate) addError(reading, index, 'shear_date', issues.shearDate);
-    for (const measure of FIBER_MEASURES)
-      if (issues[measure]) addError(reading, index, COLUMN_OF_MEASURE[measure], issues[measure]);
-    if (hasError(row)) return;
+    const sameDay = recordOfShearing(records, shearDate);
+    const near = sameDay || read.isDemo ? undefined : nearestOfSeason(inHerd, shearDate);
+    const completed =
+      sameDay ??
+      (near && !questions.isChosen(NEW_RECORDS) ? records.find(({ id }) => id === near.id) : undefined);
+    const before = read.isDemo ? undefined : completed;
+    const given = withoutOldFigures(read, row, before);
+    const id = before?.id ?? given.id;
+    if (near && !(before && holdsAll(before, given))) offers.nearFleeces++;
 
-    for (const earlier of earlierRows.get(shearing) ?? []) {
+    for (const earlier of earlierRows.get(id) ?? []) {
       const [measure] = replacedMeasures(earlier.given, given);
       if (measure)
         return addError(reading, index, COLUMN_OF_MEASURE[measure], {
@@ -89,32 +132,23 @@ export async function planFiber(reading: Reading): Promise<void> {
           otherRow: earlier.rowNumber,
         });
     }
-    addTo(earlierRows, shearing, { rowNumber, given });
+    const isTicked = questions.isTicked(rowNumber, false);
+    if (isTicked) addTo(earlierRows, id, { rowNumber, given });
+    if (before && holdsAll(before, given)) return void (row.outcome = 'unchanged');
 
-    const before = recordOfShearing(records, shearDate);
     const [replaced] = before ? replacedMeasures(before, given) : [];
     if (replaced) offers.updates++;
     if (replaced && !questions.isChosen(UPDATE))
-      return addError(reading, index, COLUMN_OF_MEASURE[replaced], { code: 'measureInHerd' });
+      return addError(reading, index, COLUMN_OF_MEASURE[replaced], {
+        code: 'measureInHerd',
+        date: before!.shearDate,
+      });
 
-    const near =
-      !before &&
-      records.find((record) => Math.abs(daysBetween(record.shearDate, shearDate)) <= SHEARING_SEASON_DAYS);
-    // Files hold years of old fleeces, so an animal that left on an unknown date is no cause for doubt.
-    const doubts = warnOfFleece(given, before, animal).filter((issue) => !('date' in issue) || issue.date);
-    for (const issue of [
-      ...doubts,
-      ...(near ? [{ code: 'otherShearDate', date: near.shearDate } as const] : []),
-    ]) {
-      const cell =
-        issue.code === 'weightOfNothing'
-          ? { column: COLUMN_OF_MEASURE.fleeceWeightKg, value: '0' }
-          : { column: 'shear_date' as const, value: shearDate };
-      row.problems.push({ level: 'warning', ...cell, issue });
-    }
     const after = before ? completeFiberRecord(before, given) : given;
-    records[before ? records.indexOf(before) : records.length] = after;
     row.fiber = { before, after };
-    row.outcome = before ? 'updated' : 'added';
+    row.outcome = isTicked ? (before ? 'updated' : 'added') : 'unticked';
+    if (!isTicked) return;
+    warnOf(row, before, after);
+    records[before ? records.indexOf(before) : records.length] = after;
   });
 }
