@@ -65,11 +65,7 @@ test('7. a half brother gives 12.50% and a warning', async ({ app, page }) => {
   await app.importCsv(FAMILY);
   await app.open('D');
   await app.tap('Mating check');
-  await expect(app.rows()).toHaveText([
-    /HSuri12.50%Too close/,
-    /GS.*25.00%.*Parent unknown/,
-    /SSuri25.00%/,
-  ]);
+  await expect(app.rows()).toHaveText([/HSuri12.50%Too close/, /GS.*25.00%.*Parent unknown/, /SSuri25.00%/]);
   await app.rows().first().click();
   await expect(page.getByRole('alert')).toContainText('Warning');
   await expect(app.text('12.50%')).toHaveCount(2);
@@ -93,6 +89,8 @@ test('9. one llama among ten rows is skipped and reported', async ({ app }) => {
   await app.tap('Import CSV');
   await app.pick(['ear_tag,breed,sex', ...rows].join('\n'));
   await app.button('Import valid rows').dblclick();
+  await app.tapInDialog('Leave it open');
+  await app.dialog().getByRole('button', { name: 'Import valid rows' }).dblclick();
   await expect(app.text('9 added, 1 skipped')).toBeVisible();
   await expect(app.text('Row 5, breed "Llama": Use Huacaya or Suri.')).toBeVisible();
   expect((await app.download('Download error list')).text).toContain('5,Error,B-3,breed,Llama,');

@@ -66,10 +66,16 @@ export function drive(page) {
       await chooser.setFiles({ name, mimeType: 'application/octet-stream', buffer: Buffer.from(content) });
     },
 
-    async importCsv(content) {
+    async importRows(openQuestions = 0) {
+      await app.tap('Import valid rows');
+      for (let left = 0; left < openQuestions; left++) await app.tapInDialog('Leave it open');
+      if (openQuestions > 0) await app.tapInDialog('Import valid rows');
+    },
+
+    async importCsv(content, { openQuestions = 0 } = {}) {
       await app.menu('Import CSV');
       await app.pick(content);
-      await app.tap('Import valid rows');
+      await app.importRows(openQuestions);
       await app.tap('Done');
     },
 

@@ -38,7 +38,7 @@ test.describe('in Spanish', () => {
 test('a skipped sire is mended by a second import, which can be undone', async ({ app }) => {
   const file = (breed) =>
     `ear_tag,breed,sex,sire_tag,dam_tag\nS,${breed},M,,\nD,Suri,F,S,\nX,Suri,F,S,D\nY,Suri,F,,`;
-  await app.importCsv(file('Llama'));
+  await app.importCsv(file(''), { openQuestions: 1 });
   await app.menu('Import CSV');
   await app.pick(file('Suri'));
   await expect(app.text(/can restore 2 parent links/)).toBeVisible();

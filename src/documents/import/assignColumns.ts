@@ -1,3 +1,4 @@
+import { sortByNumber } from '@/models/groups';
 import { COLUMNS_OF, ownColumnsOf, type Column, type ImportKind } from '@/models/importColumns';
 import { wordKey } from '@/models/text';
 
@@ -61,6 +62,7 @@ export function assignColumns(
     assumed.set(positions[choices.indexOf(answer!)], 'ear_tag');
   }
 
+  const uses = sortByNumber(ownColumnsOf(kind), (column) => Number(column !== 'notes'));
   const header: Header = { ...known, headings, positions: {}, units: {} };
   const assignment: Assignment = { header, intoNotes: [], ignored: [] };
   headings.forEach((heading, position) => {
@@ -73,7 +75,7 @@ export function assignColumns(
           heading,
           text,
           rows: 0,
-          choices: [LEAVE_OUT, ...ownColumnsOf(kind).filter((column) => !isTaken(column, position))],
+          choices: [LEAVE_OUT, ...uses.filter((column) => !isTaken(column, position))],
           assumed: assumed.get(position),
         })
       : assumed.get(position);

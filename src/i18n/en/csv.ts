@@ -70,6 +70,7 @@ export const csv = {
   sameAnimal: { same: 'Yes, the same', other: 'No, another animal' },
   parent: { ancestor: 'Yes, one animal', another: 'Another ancestor', unknown: 'Parent unknown' },
   readAs: (what: string, reading: string) => `${what}: ${reading}`,
+  column: (heading: string) => `Column "${heading}"`,
   datesUnder: (heading: string) => `Dates under ${heading}`,
   columns: (count: number) => `Change what a column means (${count})`,
   lastTime: (answer: string) => `Last time: ${answer}`,

@@ -59,6 +59,7 @@ export const csv: Messages['csv'] = {
   sameAnimal: { same: 'Sí, es el mismo', other: 'No, es otro' },
   parent: { ancestor: 'Sí, un animal', another: 'Otro ancestro', unknown: 'No se sabe cuál' },
   readAs: (what, reading) => `${what}: ${reading}`,
+  column: (heading) => `Columna "${heading}"`,
   datesUnder: (heading) => `Fechas de ${heading}`,
   columns: (count) => `Cambiar el uso de una columna (${count})`,
   lastTime: (answer) => `La última vez: ${answer}`,

@@ -64,7 +64,7 @@ export function QuestionField(props: Props): ReactElement {
     <>
       {assumed ? (
         <LinkRow isOutlined icon="pencil-outline" onPress={open}>
-          <AppText>{t.csv.readAs(topic, labelOf(answer!))}</AppText>
+          <AppText>{t.csv.readAs(kind === 'column' ? t.csv.column(topic) : topic, labelOf(answer!))}</AppText>
         </LinkRow>
       ) : (
         <Field label={text}>
