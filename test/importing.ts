@@ -21,6 +21,7 @@ export function importContext({ herd = Herd.empty, fiber = [], matings = [], ...
     herd,
     preferences: { ...DEFAULT_SETTINGS, ...preferences },
     today: TODAY,
+    deleted: [],
     readCommitments: async () => () => NO_COMMITMENTS,
     readFiber: async () => groupBy(fiber, (record) => record.animalId),
     readMatings: async () => groupBy(matings, (mating) => mating.damId),

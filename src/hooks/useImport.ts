@@ -27,6 +27,8 @@ export interface Import {
   message: { text: string; isError: boolean } | null;
   /** A sheet of this file has changed the book. */
   isUndoable: boolean;
+  /** Of this file, those that have not been imported. */
+  sheetsLeft: readonly string[];
   pick(): void;
   /** Present only after a file has failed as UTF-8. */
   readAsWindows?: () => void;
@@ -46,6 +48,8 @@ export function useImport(): Import {
   const [step, setStep] = useState<Import['step']>(null);
   const [message, setMessage] = useState<Import['message']>(null);
   const [undecoded, setUndecoded] = useState<PickedFile | null>(null);
+  const [sheetsDone, setSheetsDone] = useState<readonly unknown[]>([]);
+  const sheet = stage.kind === 'start' ? undefined : stage.plan.questions.find(({ id }) => id === SHEET);
   const remembered = useBookState((state) => state.status.importAnswers);
   const [importId, setImportId] = useState('');
 
@@ -70,6 +74,7 @@ export function useImport(): Import {
   async function read(file: PickedFile, encoding: Encoding): Promise<void> {
     await begin('checking');
     setImportId(book.createId());
+    setSheetsDone([]);
     const sheets = await readImportFile(file.bytes, encoding, book.state.settings.currency);
     if (!('code' in sheets)) return preview(sheets, {}, file.name);
     if (sheets.code !== 'notUtf8') return refuse(locale.refusal(sheets));
@@ -100,8 +105,9 @@ export function useImport(): Import {
     if (stage.kind !== 'preview') return;
     await begin('saving');
     const result = await book.run(importRows(stage.plan, importId));
-    if (result.kind === 'done') setStage({ ...stage, kind: 'summary', plan: result.plan });
-    else setMessage({ text: locale.failure(result), isError: true });
+    if (result.kind === 'failed') return setMessage({ text: locale.failure(result), isError: true });
+    setStage({ ...stage, kind: 'summary', plan: result.plan });
+    setSheetsDone([...sheetsDone, sheet?.answer]);
   }
 
   const start = (work: () => Promise<void>) =>
@@ -111,6 +117,7 @@ export function useImport(): Import {
     step: isBusy ? step : null,
     message,
     isUndoable: useBookState((state) => state.status.undo?.id) === importId,
+    sheetsLeft: sheet?.choices.filter((name) => !sheetsDone.includes(name)) ?? [],
     pick: () => start(pick),
     readAsWindows: undecoded ? () => start(() => read(undecoded, 'windows-1252')) : undefined,
     answer: (answers) => start(() => answer(answers)),

@@ -14,7 +14,7 @@ export type WordColumn =
   | 'demo';
 
 /** Why a row goes in only if the breeder ticks it. */
-export type Hold = 'changedSince' | 'returns' | 'altersMating' | 'demo';
+export type Hold = 'changedSince' | 'returns' | 'altersMating' | 'deleted' | 'demo';
 
 export const DATE_ORDERS = ['dmy', 'mdy', 'ymd'] as const;
 export type DateOrder = (typeof DATE_ORDERS)[number];
@@ -28,7 +28,9 @@ export interface CellIssueDetails {
   shortYear: NoDetails;
   bredDateNotKept: NoDetails;
   onlyIfLeft: { statuses: readonly Status[] };
-  formerTagInDoubt: { animal: string };
+  tagOfAnother: { animal: string };
+  statusUnclear: NoDetails;
+  dateInHerd: { date: CalendarDay };
   mayBeKnown: { animal: string };
   formulaNotSaved: NoDetails;
   statusNotKept: { shown: ReproStatus };
@@ -77,6 +79,8 @@ export interface RefusalDetails {
   notText: NoDetails;
   empty: NoDetails;
   missingColumns: { columns: readonly ('ear_tag' | 'breed' | 'sex')[] };
+  otherHeadings: { row: number };
+  sections: { row: number; label: string };
   brokenQuote: { row: number };
 }
 

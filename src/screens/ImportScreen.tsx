@@ -20,7 +20,8 @@ import type { ScreenProps } from './screenProps';
 
 export function ImportScreen({ navigation }: ScreenProps<'Import'>): ReactElement {
   const { t } = useLocale();
-  const { stage, step, message, isUndoable, pick, readAsWindows, answer, lastAnswers, commit } = useImport();
+  const { stage, step, message, isUndoable, sheetsLeft, pick, readAsWindows, answer, lastAnswers, commit } =
+    useImport();
   const [isAsking, setAsking] = useState(false);
   const { downloadTemplate, downloadErrors } = useImportDownloads();
   const isBusy = step !== null;
@@ -59,8 +60,6 @@ export function ImportScreen({ navigation }: ScreenProps<'Import'>): ReactElemen
   const { plan, fileName } = stage;
   const isPreview = stage.kind === 'preview';
   const writes = plan.rows.some(isWritten);
-  const sheetQuestion = plan.questions.find(({ id }) => id === SHEET);
-  const nextSheet = sheetQuestion?.choices[sheetQuestion.choices.indexOf(sheetQuestion.answer!) + 1];
   const open = isPreview ? plan.questions.filter(isOpen).length : 0;
   const footer = (
     <>
@@ -93,9 +92,9 @@ export function ImportScreen({ navigation }: ScreenProps<'Import'>): ReactElemen
       >
         {/* Done is not in the footer, where a second tap on Import would hit it and hide the summary. */}
         {!isPreview && <Button variant="primary" label={t.action.done} onPress={navigation.goBack} />}
-        {!isPreview && nextSheet && (
-          <Button label={t.csv.nextSheet(nextSheet)} onPress={() => answer({ [SHEET]: nextSheet })} />
-        )}
+        {(isPreview ? [] : sheetsLeft).map((name) => (
+          <Button key={name} label={t.csv.nextSheet(name)} onPress={() => answer({ [SHEET]: name })} />
+        ))}
         {!isPreview && isUndoable && <UndoImportButton onUndone={navigation.popToTop} />}
         {pickButton}
       </PlanList>

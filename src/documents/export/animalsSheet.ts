@@ -71,7 +71,7 @@ export function animalsSheet(book: BreedingBook, { t, color, cause }: Locale): O
     const [sireId, damId] = [animal.sireId, animal.damId].map((id) => herd.get(id)?.earTag);
     const values = { category: categoryOn(animal, today), reproStatus, bredDate, sireId, damId };
     return asExported(
-      animal.earTag,
+      animal,
       DERIVED_FIELDS.map((field) => values[field]),
     );
   }
@@ -79,6 +79,6 @@ export function animalsSheet(book: BreedingBook, { t, color, cause }: Locale): O
     ...columns,
     ...demoColumn(herd.animals, t),
     textColumn(labels.last_changed, (animal) => animal.updatedAt),
-    textColumn(labels.as_exported, derivedCells),
+    { heading: labels.as_exported, type: 'hidden', valueOf: derivedCells },
   ]);
 }

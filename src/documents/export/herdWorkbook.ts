@@ -19,7 +19,7 @@ import { exactlyFromKg } from '@/models/units';
 import { historyOf } from '@/selectors/damHistories';
 
 import { animalsSheet, demoColumn } from './animalsSheet';
-import { asExported } from '../import/exportedCells';
+import { asExported, shortId } from '../import/exportedCells';
 
 export interface ExportSource {
   herd: Herd;
@@ -94,12 +94,16 @@ export function herdWorkbook(source: ExportSource): Promise<Uint8Array> {
             value !== null && measure === 'fleeceWeightKg' ? exactlyFromKg(value, fleeceUnit) : value,
         })),
         ...demoColumn(part, t),
-        textColumn(t.workbook.asExported, (record) =>
-          asExported(
-            tagOf(record.animalId),
-            FIBER_MEASURES.map((measure) => record[measure]),
-          ),
-        ),
+        {
+          heading: t.workbook.asExported,
+          type: 'hidden',
+          valueOf: (record) =>
+            asExported(herd.get(record.animalId), [
+              shortId(record.id),
+              record.shearDate,
+              ...FIBER_MEASURES.map((measure) => record[measure]),
+            ]),
+        },
       ]),
     ),
     outSheet<ConditionEntry>(t.workbook.condition, condition, [

@@ -1,37 +1,45 @@
 // Which of a file's sheets is read, and as what.
 
-import { shownAt, type Sheet } from '@/documents/table/sheet';
+import { MAX_COLUMNS, shownAt, type Sheet } from '@/documents/table/sheet';
 import { english } from '@/i18n/en';
 import { spanish } from '@/i18n/es';
 import type { Currency } from '@/models/enums';
 import type { Herd } from '@/models/herd';
 import { COLUMN_OF_MEASURE, IMPORT_KINDS, type Column, type ImportKind } from '@/models/importColumns';
 
-import { withGroupedHeadings } from './groupedHeadings';
+import { withGroupedHeadings, type HeadedSheet } from './groupedHeadings';
 import { readHeader, type Header } from './header';
 import { SHEET, type Questions } from './questions';
 
 const NEVER_FROM_A_LAB: readonly Column[] = ['sire_tag', 'dam_tag', 'status', 'repro_status', 'value'];
 
-/** The export's sheets of condition scores and of treatments, which no import reads. */
+/** The export's sheets of condition scores, matings and treatments, which no import reads. */
 const isOnlyExported = ({ headings }: Header) =>
-  [english, spanish].some(({ field }) => headings[2] === field.score || headings[2] === field.product);
+  [english, spanish].some(
+    ({ field, workbook }) =>
+      headings[2] === field.score || headings[2] === field.product || headings.includes(workbook.fate),
+  );
 
-/** Those with an ear tag column or, if none has one, all. The first with the most known columns is assumed. */
+/**
+ * Among those with an ear tag column or two other known ones or, if there are none, all. The first list of animals is
+ * assumed, since later ones often name its animals as parents, or else the one with the most known columns.
+ */
 export function chooseSheet(
   sheets: readonly Sheet[],
   currency: Currency,
   questions: Questions,
-): { sheet: Sheet; header: Header } {
+): { sheet: HeadedSheet; header: Header } {
   const all = sheets
     .map((sheet) => withGroupedHeadings(sheet, currency))
     .map((sheet) => ({ sheet, header: readHeader(sheet.headings, currency) }));
-  const tagged = all.filter(
-    ({ header }) => header.positions.ear_tag !== undefined && !isOnlyExported(header),
-  );
-  const candidates = tagged.length > 0 ? tagged : all;
-  const known = ({ header }: (typeof all)[number]) => Object.keys(header.positions).length;
-  const best = candidates.reduce((sofar, next) => (known(next) > known(sofar) ? next : sofar));
+  const known = ({ header: { positions } }: (typeof all)[number]) =>
+    Object.keys(positions).length + (positions.ear_tag === undefined ? 0 : MAX_COLUMNS);
+  const likely = all.filter((each) => known(each) >= 2 && !isOnlyExported(each.header));
+  const candidates = likely.length > 0 ? likely : all;
+  const best =
+    candidates.find(
+      ({ header: { positions } }) => positions.ear_tag !== undefined && positions.sex !== undefined,
+    ) ?? candidates.reduce((sofar, next) => (known(next) > known(sofar) ? next : sofar));
   if (candidates.length === 1) return best;
   const choices = candidates.map(({ sheet }) => sheet.name);
   const name = questions.ask({ id: SHEET, kind: 'sheet', rows: 0, choices, assumed: best.sheet.name });

@@ -1,27 +1,38 @@
-// An exported row says what its derived cells held, so that an import can tell an edit from a cell that is only old.
+// A hidden cell of an exported row says whose it is and what its derived cells held. An import can then tell an edit
+// from a cell that is only old, and finds the animal whatever tag it wears by then.
+
+import { crc32 } from '@exodus/bytes/crc.js';
+import { utf8fromString } from '@exodus/bytes/utf8.js';
+
+import type { Animal } from '@/models/types';
 
 const SEPARATOR = '|';
 
 export const DERIVED_FIELDS = ['category', 'reproStatus', 'bredDate', 'sireId', 'damId'] as const;
 export type DerivedField = (typeof DERIVED_FIELDS)[number];
 
-/** It starts with the tag, so that it says nothing in a row that was copied for another animal. */
+export interface Exported {
+  earTag: string;
+  animalId: string;
+  /** For an animal, by `DERIVED_FIELDS`. For a fleece, its short id, its date and its measures. */
+  values: readonly string[];
+}
+
+/** A checksum, which is enough to know a record again and holds nothing of it. */
+export const shortId = (id: string): string => crc32(utf8fromString(id)).toString(36);
+
 export function asExported(
-  earTag: string | undefined,
+  animal: Animal | undefined,
   values: readonly (string | number | null | undefined)[],
 ): string {
-  return [earTag, ...values].join(SEPARATOR);
+  return [animal?.earTag, animal?.id, ...values].join(SEPARATOR);
 }
 
-export function exportedValues(cell: string, earTag: string): string[] | undefined {
-  const [tag, ...values] = cell.split(SEPARATOR);
-  return tag === earTag && values.length > 0 ? values : undefined;
+export function readExportedCell(cell: string): Exported | undefined {
+  const [earTag, animalId, ...values] = cell.split(SEPARATOR);
+  return animalId && values.length > 0 ? { earTag, animalId, values } : undefined;
 }
 
-export function isAsExported(
-  exported: readonly string[] | undefined,
-  field: DerivedField,
-  value: unknown,
-): boolean {
-  return exported !== undefined && exported[DERIVED_FIELDS.indexOf(field)] === value;
+export function isAsExported(exported: Exported | undefined, field: DerivedField, value: unknown): boolean {
+  return exported !== undefined && exported.values[DERIVED_FIELDS.indexOf(field)] === value;
 }

@@ -7,9 +7,10 @@ import { readHeader } from './header';
 import { isParent, recognizeHeading } from './recognizeHeading';
 import { isFilled, type Sheet } from '../table/sheet';
 
-/** The columns under these are about another animal than the row's. */
+/** The columns under a heading with one of these words are about another animal than the row's. */
 const OTHER_ANIMAL =
-  /^(?:(?:datos|informacion) de(?:l| la| los| las)? )?(?:(?:madre|padre|padrillo|receptora|donante|dam|sire|mother|father|recipient|donor)(s?)|(?:bis)?abuel.*|.*grand.*(?:dam|sire|mother|father)s?|empadre|servicio|mating|service)(?: details)?$/;
+  /\b(?:madre(?! de dios)|mama|padre|papa|padrillo|progenitora?|reproductora?|receptora|donante|(?:bis)?abuel[oa]|[mp]atern[oa]|empadre|servicio|(?:grand)?(?:dam|sire|mother|father|parent)|recipient|donor|mating|service)(e?s)?\b/;
+const FILLERS = /^(?:(?:datos|informacion|identificacion) )?(?:de(?:l| la| los| las)? )?| details$/g;
 
 /** "Padre" over "Color" and "Arete" gives the unknown "Padre (Color)" and the known "Arete Padre". */
 function joined(upper: readonly string[], lower: readonly string[], currency: Currency): string[] {
@@ -19,14 +20,18 @@ function joined(upper: readonly string[], lower: readonly string[], currency: Cu
     const [over, own] = [upper, lower].map((cells) => singleLine(cells[position]?.trim() ?? ''));
     group = over || group;
     if (!own || !group || own === group) return own || over;
-    const name = group.replace(/^\S+ de(l| la)? (?=(madre|padre)$)/i, '');
-    const other = OTHER_ANIMAL.exec(fold(group));
+    const name = fold(group).replace(/:$/, '').replace(FILLERS, '');
+    const other = OTHER_ANIMAL.exec(name);
     const isPlural = Boolean(other?.[1]);
     const phrase = `${own} ${isPlural ? name.slice(0, -1) : name}`;
     if (known(phrase)) return phrase;
     const meaning = known(own);
-    const standsAlone = other ? isPlural && meaning && isParent(meaning) : (meaning ?? !known(group));
-    return standsAlone ? own : `${group} (${own})`;
+    // Each measure has a spread, and only the micron's is kept.
+    const isOwn =
+      meaning?.column === 'sd'
+        ? known(group)?.column === 'micron'
+        : (meaning ?? (group.includes(':') || !known(group)));
+    return (other ? isPlural && meaning && isParent(meaning) : isOwn) ? own : `${group} (${own})`;
   });
 }
 
@@ -39,23 +44,28 @@ function hasSubheadings({ headings, rows }: Sheet, currency: Currency): boolean 
   return isSpanned && !mayBeAnimal && below.some((cell) => recognizeHeading(cell, currency));
 }
 
-/** With one heading for each column. `above` then holds the texts of both rows. */
-export function withGroupedHeadings(sheet: Sheet, currency: Currency): Sheet {
+export interface HeadedSheet extends Sheet {
+  /** As they were written. */
+  headingRows: string[][];
+}
+
+/** With one heading for each column. */
+export function withGroupedHeadings(sheet: Sheet, currency: Currency): HeadedSheet {
   const { above, headings, rows } = sheet;
   if (hasSubheadings(sheet, currency)) {
     const [{ cells }, ...rest] = rows;
     return {
       ...sheet,
-      above: [...headings, ...cells],
+      headingRows: [above, headings, cells],
       headings: joined(headings, cells, currency),
       rows: rest,
     };
   }
-  // One text at the start of the row is the sheet's title, and one with a colon is a label in it.
-  const isGrouped = above.slice(1).some(isFilled) && !above.some((cell) => cell.includes(':'));
+  // One text at the start of the row is the sheet's title, unless it is a parent and nothing more.
+  const isGrouped = above.slice(1).some(isFilled) || /^(madre|padre|dam|sire)$/i.test(above[0]?.trim() ?? '');
   return {
     ...sheet,
-    above: [...above, ...headings],
+    headingRows: [above, headings],
     headings: isGrouped ? joined(above, headings, currency) : headings,
   };
 }

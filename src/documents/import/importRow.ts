@@ -15,6 +15,7 @@ import type {
   ReproState,
 } from '@/models/types';
 
+import type { Exported } from './exportedCells';
 import type { Header } from './header';
 import { Questions } from './questions';
 
@@ -23,6 +24,8 @@ export interface ImportContext {
   herd: Herd;
   preferences: Preferences;
   today: CalendarDay;
+  /** The short ids of the animals and fleeces that the breeder has deleted. */
+  deleted: readonly string[];
   readCommitments(animalIds: readonly string[]): Promise<(animalId: string) => Commitments>;
   readFiber(animalIds: readonly string[]): Promise<ByAnimal<FiberRecord>>;
   readMatings(animalIds: readonly string[]): Promise<ByAnimal<Mating>>;
@@ -54,8 +57,10 @@ export interface ImportRow {
   isSireByMatings?: boolean;
   /** It gives its animal a new ear tag. */
   isRetagging?: boolean;
-  /** For a row of the app's own export: its derived cells as they were written. */
-  exported?: readonly string[];
+  /** For a row of the app's own export. */
+  exported?: Exported;
+  /** The same where its tag has been edited, so that it may be a copy made for another animal. */
+  copiedFrom?: Exported;
   /** Why it goes in only if the breeder ticks it. */
   hold?: Hold;
   /** What it would have made of its animal, with the parents as the file names them. */

@@ -7,7 +7,7 @@ import type { Animal } from '@/models/types';
 import { planAnimals } from './animals/planAnimals';
 import { assignColumns } from './assignColumns';
 import { chooseKind, chooseSheet } from './chooseSheet';
-import { exportedValues } from './exportedCells';
+import { readExportedCell } from './exportedCells';
 import { planFiber } from './fiber/planFiber';
 import type { Header } from './header';
 import {
@@ -18,8 +18,9 @@ import {
   type Offers,
   type Reading,
 } from './importRow';
+import { withoutOtherRows } from './otherRows';
 import { Questions, type Answers, type Question } from './questions';
-import { findFoldedRow, withoutOtherRows } from './rowShapes';
+import { findFoldedRow } from './rowShapes';
 
 /** What importing a file would do, given the answers so far. Making one writes nothing. */
 export interface ImportPlan {
@@ -59,11 +60,15 @@ function findMissingColumns({ header: { positions }, rows, questions }: Reading)
     : undefined;
 }
 
-function readExported({ sheet, header: { positions }, rows }: Reading): void {
-  if (positions.as_exported !== undefined)
-    cellsAt(sheet, positions.as_exported).forEach(
-      (cell, index) => (rows[index].exported = exportedValues(cell, rows[index].earTag)),
-    );
+function readExported({ sheet, header: { positions }, rows, context }: Reading): void {
+  if (positions.as_exported === undefined) return;
+  cellsAt(sheet, positions.as_exported).forEach((cell, index) => {
+    const row = rows[index];
+    const exported = readExportedCell(cell);
+    if (exported?.earTag !== row.earTag) return void (row.copiedFrom = exported);
+    row.exported = exported;
+    row.stored = context.herd.get(exported.animalId) ?? row.stored;
+  });
 }
 
 /** Such a cell reads as empty. Only an empty status has a meaning, which must not be assumed. */
@@ -86,7 +91,7 @@ export async function planImport(
   const questions = new Questions(answers);
   const offers = { updates: 0, restoredLinks: 0, missingParents: 0, nearFleeces: 0 };
   const chosen = chooseSheet(sheets, context.preferences.currency, questions);
-  const { sheet, passedOver: passedOverRows } = withoutOtherRows(chosen.sheet, chosen.header, herd);
+  const { sheet, passedOver: passedOverRows } = withoutOtherRows(chosen.sheet, chosen.header, context);
   const empty = {
     sheets,
     answers,

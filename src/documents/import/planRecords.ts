@@ -22,10 +22,14 @@ export function recordsOf(
   now: string,
 ): ImportedRecords {
   const written = rows.filter(isWritten);
-  const added = written
-    .filter(({ outcome }) => outcome === 'added')
-    .map(({ animal, fiber }) => animal ?? fiber!.after);
-  const ids = new Map([...ancestors, ...added].map(({ id }) => [id, createId()]));
+  const ids = new Map(ancestors.map(({ id }) => [id, createId()]));
+  // An exported animal keeps its id, so that the two books go on knowing it as one.
+  const used = new Set<string>();
+  for (const { outcome, animal, fiber, exported } of written) {
+    if (outcome !== 'added') continue;
+    const kept = animal && exported && used.size < used.add(exported.animalId).size;
+    ids.set((animal ?? fiber!.after).id, kept ? exported.animalId : createId());
+  }
   const real = <Id extends string | null>(id: Id): Id | string => ids.get(id!) ?? id;
 
   const animals = [...ancestors, ...written.flatMap(({ animal }) => animal ?? [])].map((animal) => ({

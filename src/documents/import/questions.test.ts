@@ -214,3 +214,42 @@ test('her answers are offered with the next file, also after a restart, and are 
     ['status saco', null, 'Sold'],
   ]);
 });
+
+test.each([
+  ['00/00/0000', 'Active'],
+  ['2023', 'Dead'],
+  ['murió', 'statusUnclear'],
+  ['2041-01-01', 'statusUnclear'],
+])('%s under the date of death gives %s', async (cell, expected) => {
+  const { records, plan } = await importFile(`Arete,Raza,Sexo,Fecha de muerte\nA,Suri,H,${cell}`);
+  expect(records[0]?.status ?? plan.rows[0].problems.at(-1).issue.code).toBe(expected);
+});
+
+test.each([
+  ['Arete,Raza,Sexo,Madre,Padre', { code: 'otherHeadings', row: 3 }],
+  ['VENDIDAS', { code: 'sections', row: 3, label: 'VENDIDAS' }],
+  ['HEMBRAS', undefined],
+])('the row %s in the middle of a sheet gives %j', async (row, refusal) => {
+  expect((await importFile(`Arete,Raza,Sexo,Padre,Madre\nA,Suri,H,,\n${row}\nB,Suri,H,,`)).refusal).toEqual(
+    refusal,
+  );
+});
+
+test('a word with a symbol is another word', async () => {
+  expect((await importFile('Arete,Raza,Sexo,Estado\nA,Suri,H,Activo †')).outcomes).toEqual(['skipped']);
+});
+
+test('a sheet whose tag column has an unknown heading is offered too', async () => {
+  const sheet = (heading) => [
+    [heading, 'Raza', 'Sexo'],
+    ['A', 'Suri', 'H'],
+  ];
+  const bytes = await workbookOf({
+    Notas: [['Fundo'], ['2026']],
+    Crías: sheet('N°'),
+    Machos: sheet('Arete'),
+  });
+  expect((await importFile(bytes)).questions).toMatchObject([
+    { choices: ['Crías', 'Machos'], answer: 'Machos' },
+  ]);
+});

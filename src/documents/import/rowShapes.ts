@@ -1,40 +1,13 @@
-import { isFilled, type Sheet, type SheetRow } from '@/documents/table/sheet';
+import type { Sheet } from '@/documents/table/sheet';
 import { checkEarTag } from '@/models/earTag';
-import type { Herd } from '@/models/herd';
 import type { ImportIssue } from '@/models/importIssues';
 
 import { breedOf, sexOf } from './cells/words';
 import type { Header } from './header';
 import type { Reading } from './importRow';
 
-// What is not an ordinary row: headings printed again, a total, rows folded into one by stray quotes, and rows whose
-// cells have shifted.
+// CSV rows that are folded into one by stray quotes, or whose cells have shifted.
 const LINES_LOOKED_AT = 100;
-const TOTAL = /^(sub ?)?(total(es|s)?|promedios?|averages?)(?![\p{L}\d-])/iu;
-/** These can be names too. */
-const STATISTIC =
-  /^(suma?|prom|media|avg|mean|m[ií]n(imo|imum)?|m[aá]x(imo|imum)?|desv\p{L}*|std?\.? ?dev\p{L}*)(?![\p{L}\d-])/iu;
-
-/** Parts the rows about animals from the others. */
-export function withoutOtherRows(
-  sheet: Sheet,
-  { positions }: Header,
-  herd: Herd,
-): { sheet: Sheet; passedOver: number[] } {
-  const headings = new Set(sheet.above.map((cell) => cell.trim()));
-  function isOther({ cells }: SheetRow): boolean {
-    const first = (cells[0]?.trim() || cells.find(isFilled)?.trim()) ?? '';
-    if (first !== '' && headings.has(first))
-      return cells.every((cell) => !isFilled(cell) || headings.has(cell.trim()));
-    if (!TOTAL.test(first) && !STATISTIC.test(first)) return false;
-    const tag = cells[positions.ear_tag!]?.trim() ?? '';
-    const isAnimal = sexOf(cells[positions.sex!] ?? '') ?? herd.knownAs(tag);
-    return !isAnimal && (TOTAL.test(first) || tag === '' || tag === first);
-  }
-  const others = new Set(sheet.rows.filter(isOther));
-  const rows = others.size > 0 ? sheet.rows.filter((row) => !others.has(row)) : sheet.rows;
-  return { sheet: { ...sheet, rows }, passedOver: [...others].map(({ rowNumber }) => rowNumber) };
-}
 
 /** Two stray quotes are valid CSV, yet fold the rows between them into one cell. */
 export function findFoldedRow(

@@ -9,6 +9,7 @@ import {
   isFilled,
   MAX_COLUMNS,
   MAX_ROWS,
+  rowAbove,
   TOO_MANY_COLUMNS,
   TOO_MANY_ROWS,
   type HeaderScore,
@@ -85,7 +86,7 @@ export function readCsv(fileText: string, scoreOf: HeaderScore): Sheet | Refusal
   if (meta.truncated || rows.length > MAX_ROWS) return TOO_MANY_ROWS;
   return {
     name: '',
-    above: data[index - 1] ?? [],
+    above: rowAbove(data, index),
     headings: data[index] ?? [],
     rows,
     delimiter,

@@ -12,6 +12,7 @@ import {
   isFilled,
   MAX_COLUMNS,
   MAX_ROWS,
+  rowAbove,
   TOO_MANY_COLUMNS,
   TOO_MANY_ROWS,
   type HeaderScore,
@@ -97,7 +98,7 @@ function toSheet(source: WorkbookSheet, scoreOf: HeaderScore, { text, typed }: C
 
   return {
     name: source.name,
-    above: top[header - 1] ?? [],
+    above: rowAbove(top, header),
     headings: top[header].slice(0, MAX_COLUMNS),
     rows,
     delimiter: null,

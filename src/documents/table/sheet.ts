@@ -25,7 +25,7 @@ export interface TypedCell {
 /** A CSV file or one sheet of a workbook: its header row, and the filled rows below. */
 export interface Sheet {
   name: string;
-  /** The row over the headings, which may group them. */
+  /** The nearest filled row over the headings, which may group them. */
   above: string[];
   headings: string[];
   rows: SheetRow[];
@@ -98,4 +98,9 @@ export function readShown<Value>(sheet: Sheet, position: number, read: (cell: st
     values[index] = value as Value;
   }
   return values;
+}
+
+/** At most one empty row may lie between. */
+export function rowAbove(rows: readonly string[][], header: number): string[] {
+  return [rows[header - 1], rows[header - 2]].find((cells) => cells?.some(isFilled)) ?? [];
 }

@@ -5,7 +5,7 @@ import { isExactBirth } from '@/models/birthDates';
 import { provideCompressionStream } from './compressionStream';
 
 /** A day is year-month-day. One that is only a year or a month stays text. */
-export type ColumnType = 'text' | 'prose' | 'day' | 'number' | 'money' | 'percent';
+export type ColumnType = 'text' | 'hidden' | 'prose' | 'day' | 'number' | 'money' | 'percent';
 
 export interface OutColumn<Item> {
   heading: string;
@@ -21,6 +21,7 @@ export interface OutSheet {
 const STYLES: Record<ColumnType, CellStyle | undefined> = {
   // So that Excel leaves 007 and 11-3 alone when the cell is edited.
   text: { numFmt: '@' },
+  hidden: { numFmt: '@' },
   prose: { numFmt: '@', alignment: { wrapText: true } },
   day: { numFmt: 'yyyy-mm-dd' },
   number: undefined,
@@ -75,6 +76,7 @@ export async function writeWorkbook(sheets: readonly OutSheet[]): Promise<Uint8A
       freezePane: { rows: 1, columns: 1 },
       columns: columns.map((column) => ({
         width: widthOf(column),
+        hidden: column.type === 'hidden',
         style: STYLES[column.type],
       })),
       rows: [

@@ -95,6 +95,7 @@ export const csv = {
   hold: {
     changedSince: 'This animal was changed on this phone or another since the file was made.',
     returns: 'This would bring back an animal that has left.',
+    deleted: 'You have deleted this since the file was made.',
     altersMating: 'This would end or alter a recorded mating.',
     demo: 'This is a demo animal.',
   } satisfies Record<Hold, string>,

@@ -35,8 +35,6 @@ const cell: Wording<CellIssueDetails> = {
       statuses.map((status) => terms.status[status]),
       'or',
     )}.`,
-  formerTagInDoubt: ({ animal }) =>
-    `This was the ear tag of ${animal}, whose dam or birth is another. Say above whether it is the same animal.`,
   statusNotKept: ({ shown }) => `By her matings and crias she shows as ${terms.reproStatus[shown]}.`,
   sireUndecided: () => "Its dam's matings leave a doubt about the sire. Choose him above.",
   shortYear: () => 'A two-digit year must fall within the last 50 years. Write all four digits.',
@@ -61,16 +59,20 @@ const cell: Wording<CellIssueDetails> = {
   extraCells: ({ cells, columns }) =>
     `The row has ${cells} cells for ${columns} columns. Put quotes around a cell that holds the separator.`,
   parentMissing: () => 'No animal in the herd or in this sheet has this ear tag.',
-  parentAlike: ({ animals }) =>
-    `No animal has exactly this ear tag. It may be ${listed(animals, 'or')}: say above whether it is.`,
   parentMayBeRemark: () => 'This may be a remark and not an animal. Say above whether it is one animal.',
   parentSkipped: ({ parentRow }) => `This parent is in row ${parentRow}, which is not imported.`,
-  mayBeKnown: ({ animal }) =>
-    `This may be ${animal} under another ear tag. Say above whether it is the same animal.`,
   formulaNotSaved: () =>
     'This formula was saved without its value. Open the workbook in Excel and save it again.',
   measureInHerd: ({ date }, { day }) =>
     `The record of ${day(date)} has another figure. To replace it, tick Update.`,
+  parentAlike: ({ animals }) => `This may be ${listed(animals, 'or')}. Say above whether it is.`,
+  mayBeKnown: ({ animal }) => `This may be ${animal}, or another animal. Say above which.`,
+  tagOfAnother: ({ animal }) =>
+    `In this herd that is ${animal}, another animal. Give this one a tag of its own.`,
+  statusUnclear: () =>
+    'This is no past date, so the row does not tell whether the animal has left. Give a date or a status.',
+  dateInHerd: ({ date }, { day }) =>
+    `This fleece is recorded for ${day(date)}. Correct its date on the animal's screen.`,
   parentInBothRoles: () => 'No animal has this ear tag, and the file uses it for both a sire and a dam.',
   parentInLoop: ({ tags, size }) =>
     `These animals would be their own ancestors: ${firstNames(tags, size)}. Check their parents.`,
@@ -105,6 +107,10 @@ const refusal: Wording<RefusalDetails> = {
     `This is not a spreadsheet that the app can read. A photo or a PDF of a list can't be imported. ${SAVE_AS}`,
   missingColumns: ({ columns }) =>
     `No column was found for: ${columns.map((column) => requiredColumn[column]).join(', ')}. Answer below.`,
+  otherHeadings: ({ row }) =>
+    `Row ${row} starts a table with other columns. Put it in a sheet or a file of its own.`,
+  sections: ({ row, label }) =>
+    `Row ${row} says "${label}" for the rows below it. Write that in a column of each row, and remove this one.`,
   brokenQuote: ({ row }) =>
     `Row ${row} has a quote mark (") that does not close its cell, so later rows can't be trusted. Remove it.`,
 };

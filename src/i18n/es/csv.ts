@@ -82,6 +82,7 @@ export const csv: Messages['csv'] = {
   hold: {
     changedSince: 'Este animal se cambió, en este teléfono o en otro, después de hacer el archivo.',
     returns: 'Haría volver a un animal que ya salió.',
+    deleted: 'Usted lo eliminó después de hacer el archivo.',
     altersMating: 'Cerraría o cambiaría un empadre registrado.',
     demo: 'Es un animal de ejemplo.',
   },

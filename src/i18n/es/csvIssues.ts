@@ -38,8 +38,6 @@ export const csvIssues: Messages['csvIssues'] = {
         statuses.map((status) => terms.status[status]),
         'ni',
       )}.`,
-    formerTagInDoubt: ({ animal }) =>
-      `Este era el arete de ${animal}, que tiene otra madre u otro nacimiento. Indique arriba si es el mismo animal.`,
     statusNotKept: ({ shown }) => `Por sus empadres y crías figura como ${terms.reproStatus[shown]}.`,
     sireUndecided: () => 'Los empadres de su madre dejan duda sobre el padre. Elíjalo arriba.',
     shortYear: () => 'Un año de dos cifras debe ser de los últimos 50 años. Escriba las cuatro cifras.',
@@ -65,14 +63,19 @@ export const csvIssues: Messages['csvIssues'] = {
     extraCells: ({ cells, columns }) =>
       `La fila tiene ${cells} celdas para ${columns} columnas. Ponga entre comillas la celda que lleva el separador.`,
     parentMissing: () => 'Ningún animal del rebaño ni de esta hoja tiene este arete.',
-    parentAlike: ({ animals }) =>
-      `Ningún animal tiene exactamente este arete. Puede ser ${listed(animals, 'o')}: indíquelo arriba.`,
     parentMayBeRemark: () => 'Puede ser una anotación y no un animal. Indique arriba si es un solo animal.',
     parentSkipped: ({ parentRow }) => `Ese animal está en la fila ${parentRow}, que no se importa.`,
-    mayBeKnown: ({ animal }) => `Puede ser ${animal} con otro arete. Indique arriba si es el mismo animal.`,
     formulaNotSaved: () => 'Esta fórmula se guardó sin su valor. Abra el libro en Excel y guárdelo otra vez.',
     measureInHerd: ({ date }, { day }) =>
       `El registro del ${day(date)} tiene otra cifra. Para reemplazarla, marque Actualizar.`,
+    parentAlike: ({ animals }) => `Puede ser ${listed(animals, 'o')}. Indique arriba si lo es.`,
+    mayBeKnown: ({ animal }) => `Puede ser ${animal} u otro animal. Indique arriba cuál.`,
+    tagOfAnother: ({ animal }) =>
+      `En este rebaño ese es ${animal}, otro animal. Póngale a este un arete propio.`,
+    statusUnclear: () =>
+      'No es una fecha pasada, y la fila no dice si el animal salió. Ponga una fecha o un estado.',
+    dateInHerd: ({ date }, { day }) =>
+      `Este vellón figura con fecha ${day(date)}. Corríjala en la pantalla del animal.`,
     parentInBothRoles: () => 'Ningún animal tiene este arete, y el archivo lo usa como padre y como madre.',
     parentInLoop: ({ tags, size }) =>
       `Estos animales serían sus propios ancestros: ${firstNames(tags, size)}. Revise sus padres.`,
@@ -108,6 +111,10 @@ export const csvIssues: Messages['csvIssues'] = {
       `No es una hoja de cálculo que se pueda leer. Una foto o un PDF de la lista no se puede importar. ${SAVE_AS}`,
     missingColumns: ({ columns }) =>
       `No se encontró la columna de: ${columns.map((column) => requiredColumn[column]).join(', ')}. Responda abajo.`,
+    otherHeadings: ({ row }) =>
+      `En la fila ${row} empieza una tabla con otras columnas. Póngala en otra hoja o en otro archivo.`,
+    sections: ({ row, label }) =>
+      `La fila ${row} dice "${label}" para las que siguen. Escríbalo en una columna de cada fila, y quite esa fila.`,
     brokenQuote: ({ row }) =>
       `La fila ${row} tiene unas comillas (") que no cierran su celda, y las filas siguientes se leerían mal. Quítelas.`,
   },

@@ -18,6 +18,7 @@ export function planWith(
       herd: context.herd,
       preferences: context.settings,
       today: context.today,
+      deleted: context.status.deleted,
       readCommitments: (animalIds) => readCommitments(context, animalIds),
       readFiber: (animalIds) => context.read('fiberRecords', animalIds),
       readMatings: (animalIds) => context.read('matings', animalIds),

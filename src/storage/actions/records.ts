@@ -22,7 +22,8 @@ import {
 import type { FiberRecord, HistoryName } from '@/models/types';
 import { fromKg } from '@/models/units';
 
-import { done, readFor, type BookAction, type FormAction } from './action';
+import { done, inSequence, readFor, type BookAction, type FormAction } from './action';
+import { rememberDeleted } from './removal';
 
 /** An animal has one score for a day, so a second one corrects the first. */
 export function saveConditionEntry(input: ConditionInput): FormAction<ConditionIssues> {
@@ -127,5 +128,6 @@ export function saveTreatment(input: TreatmentInput): FormAction<TreatmentIssues
 }
 
 export function deleteRecord(name: HistoryName, id: string): BookAction {
-  return async () => done({ [name]: { remove: [id] } });
+  const remove: BookAction = async () => done({ [name]: { remove: [id] } });
+  return name === 'fiberRecords' ? inSequence(remove, rememberDeleted(id)) : remove;
 }

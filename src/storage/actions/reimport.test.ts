@@ -12,6 +12,7 @@ import {
   importText,
   ordering,
   planOf,
+  recordsFor,
   restoreFile,
 } from '@test/bookActions';
 import { cria, day, found, mating, newFarm, on, screensOf } from '@test/breedingYear';
@@ -30,8 +31,8 @@ import { currentDay } from '@/models/dates';
 import { saveAnimal } from './animals';
 import { loadDemo, removeDemo } from './demo';
 import { exportWorkbook } from './export';
-import { saveFiberRecord } from './records';
-import { removeFalseAncestor } from './removal';
+import { deleteRecord, saveFiberRecord } from './records';
+import { deleteAnimal, removeFalseAncestor } from './removal';
 
 const RUNS = { numRuns: import.meta.env.MODE === 'long' ? 300 : 30 };
 const UPDATING = { update: 'yes', keepParents: 'yes' };
@@ -183,10 +184,7 @@ test('an earlier, unedited export with Update changes no animal, whatever was do
       if ((await readXlsx(bytes)).sheets[1].rows.length > 1)
         await importText(book, bytes, { sheet: 'Fiber', ...UPDATING });
       const after = storedRecords(device);
-      for (const name of ['animals', 'fiberRecords'])
-        expect(after[name]).toEqual(expect.arrayContaining(before[name]));
-      const known = new Set(before.animals.map(({ id }) => id));
-      expect(after.matings.filter(({ damId }) => known.has(damId))).toEqual(before.matings);
+      expect(after).toEqual(before);
     }),
     RUNS,
   );
@@ -204,8 +202,8 @@ test('January’s export with one name changed brings only that in March, and a 
   const bytes = await withCell(january, 'D', 'Name', 'Luna');
   const { plan } = await importText(book, bytes, UPDATING);
   expect(plan.rows.map(({ earTag, outcome, hold }) => `${earTag} ${hold ?? outcome}`)).toEqual([
-    'A returns',
-    'B added',
+    'A unchanged',
+    'B returns',
     'C unchanged',
     'D updated',
   ]);
@@ -240,11 +238,11 @@ test.each([
 });
 
 test.each([
-  ['kept the old tag', 'P-1', []],
-  ['removed the old tag', null, ['same p-1']],
+  ['kept the old tag', 'P-1'],
+  ['removed the old tag', null],
 ])(
   'a herder’s export brings his births and nothing else, where the breeder has %s',
-  async (_, formerTags, asked) => {
+  async (_, formerTags) => {
     const book = await newFarm();
     await add(book, 'E');
     await book.run(mating('A', 0, found('pregnant', 0)));
@@ -256,7 +254,7 @@ test.each([
     await herder.session.phase.book.run(cria('C', day(342)));
 
     const { plan } = await importText(book, await exportOf(herder.session.phase.book), UPDATING);
-    expect(plan.questions.filter(isOpen).map(({ id }) => id)).toEqual(asked);
+    expect(plan.questions.filter(isOpen).map(({ id }) => id)).toEqual([]);
     expect(book.state.herd.animals.map(({ earTag }) => earTag)).toEqual(['A', 'B', 'C', 'D', 'E', 'N-9']);
     const row = plan.rows.find(({ earTag }) => earTag === 'C');
     expect(rowDescriber(plan, english, 'kg', currentDay())(row)).toContain('Dam D: Pregnant → Lactating');
@@ -286,4 +284,65 @@ test('a false ancestor goes in one step, with every link to it', async () => {
     { earTag: 'A', sireId: null },
     { earTag: 'B', sireId: null },
   ]);
+});
+
+async function withHerder(book) {
+  const herder = await launch();
+  await restoreFile(herder.session, await backUp(book));
+  return herder.session.phase.book;
+}
+
+test('a tag that was given out again takes neither the cria nor the fleece of its former wearer', async () => {
+  const book = await newFarm();
+  const herder = await withHerder(book);
+  on(345);
+  await edit(book, 'A', { earTag: 'A-2', formerTags: 'A' });
+  await add(book, 'young', { earTag: 'A', sex: 'M' });
+  await herder.run(cria('K', day(342), { sireId: 'A' }));
+  await herder.run(saveFiberRecord(aFiberRecord('f', 'A', { shearDate: day(300) })));
+  const bytes = await exportOf(herder);
+  for (const sheet of ['Animals', 'Fiber']) await importText(book, bytes, { sheet, ...UPDATING });
+  expect([book.state.herd.withTag('K').sireId, (await recordsFor(book, 'fiberRecords', 'A')).length]).toEqual(
+    ['A', 1],
+  );
+});
+
+test('two crias that got one tag on two phones are not taken for one', async () => {
+  const book = await newFarm();
+  const herder = await withHerder(book);
+  on(345);
+  await add(book, 'hers', { earTag: 'C', sex: 'M', birthDate: day(300) });
+  await herder.run(cria('C', day(342)));
+  const problemOf = async (answers) =>
+    (await planOf(book, await exportOf(herder), { ...UPDATING, ...answers })).rows[2].problems[0].issue.code;
+  expect([await problemOf({}), await problemOf({ 'same c': 'other' })]).toEqual([
+    'mayBeKnown',
+    'tagOfAnother',
+  ]);
+});
+
+test('what she has deleted or redated since the export stays so', async () => {
+  const book = await newFarm();
+  for (const id of ['D', 'A'])
+    await book.run(saveFiberRecord(aFiberRecord(`f${id}`, id, { shearDate: day(-400) })));
+  const bytes = await exportOf(book);
+  await book.run(deleteAnimal('B'));
+  await book.run(deleteRecord('fiberRecords', 'fA'));
+  await book.run(saveFiberRecord(aFiberRecord('fD', 'D', { shearDate: day(-35) })));
+  const outcomesOf = async (sheet) =>
+    (await planOf(book, bytes, { sheet, ...UPDATING })).rows.map(({ hold, outcome }) => hold ?? outcome);
+  expect([await outcomesOf('Animals'), await outcomesOf('Fiber')]).toEqual([
+    ['unchanged', 'deleted', 'unchanged'],
+    ['deleted', 'unchanged'],
+  ]);
+});
+
+test('a tag that is edited in the export is asked about, and can retag its animal', async () => {
+  const book = await newFarm();
+  const bytes = await withCell(await exportOf(book), 'A', 'Ear tag', 'A-7');
+  expect((await planOf(book, bytes, UPDATING)).questions.filter(isOpen)).toMatchObject([
+    { id: 'same a-7', other: 'A' },
+  ]);
+  await importText(book, bytes, { ...UPDATING, 'same a-7': 'same' });
+  expect(book.state.herd.get('A')).toMatchObject({ earTag: 'A-7', formerTags: 'A' });
 });

@@ -1,3 +1,4 @@
+import { shortId } from '@/documents/import/exportedCells';
 import type { AnimalIssues } from '@/models/animalRules';
 import { recordOf } from '@/models/recordOf';
 
@@ -46,6 +47,13 @@ export function removeAnimals(animalIds: readonly string[]): BookAction {
   };
 }
 
+const MAX_REMEMBERED = 500;
+
+export function rememberDeleted(id: string): BookAction {
+  return async ({ status }) =>
+    done({ status: { deleted: [...status.deleted, shortId(id)].slice(-MAX_REMEMBERED) } });
+}
+
 /** The offspring of these animals lose them as parents. */
 export function unlinkOffspring(parentIds: readonly string[]): BookAction {
   return async ({ herd, now }) => {
@@ -65,7 +73,7 @@ export function unlinkOffspring(parentIds: readonly string[]): BookAction {
 
 /** For a paper ancestor that never was an animal, such as a remark that was imported as a sire. */
 export function removeFalseAncestor(id: string): BookAction {
-  return inSequence(unlinkOffspring([id]), removeAnimals([id]));
+  return inSequence(unlinkOffspring([id]), removeAnimals([id]), rememberDeleted(id));
 }
 
 async function deletionBlockOf(context: ActionContext, id: string): Promise<DeletionBlock | null> {
@@ -85,6 +93,8 @@ export function deleteAnimal(
 ): BookAction<Done | (Invalid<AnimalIssues> & { block: DeletionBlock })> {
   return async (context) => {
     const block = await deletionBlockOf(context, id);
-    return block ? { kind: 'invalid', issues: {}, block } : removeAnimals([id])(context);
+    return block
+      ? { kind: 'invalid', issues: {}, block }
+      : inSequence(removeAnimals([id]), rememberDeleted(id))(context);
   };
 }

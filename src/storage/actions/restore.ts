@@ -71,7 +71,7 @@ export function replacingChange({ backup, copy }: Pick<Replacement, 'backup' | '
   return {
     ...edits,
     settings,
-    status: { ...status, undo: null },
+    status: { ...status, undo: null, deleted: [] },
     storedUndo: null,
     replacesAll: { damaged },
     countsAs: 0,

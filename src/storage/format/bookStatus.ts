@@ -33,6 +33,8 @@ export interface BookStatus {
   /** Set while an undo is stored. Without a group, it is an import's. */
   undo: { id: string; madeAt: string; group: GroupChange | null } | null;
   importAnswers: LastAnswers;
+  /** The short ids of the last animals and fleeces that she deleted, which an earlier export must not bring back. */
+  deleted: readonly string[];
 }
 
 const ROW_ID = 'status';
@@ -48,6 +50,7 @@ const SCHEMA: v.GenericSchema<unknown, BookStatus> = v.object({
   safetyCopy: v.nullable(v.object({ name: v.string(), madeAt: v.string(), unsaved: UNSAVED })),
   undo: v.nullish(v.object({ id: v.string(), madeAt: v.string(), group: v.nullish(GROUP, null) }), null),
   importAnswers: v.optional(v.array(v.tuple([v.string(), v.string()])), []),
+  deleted: v.optional(v.array(v.string()), []),
 });
 
 /** For a book without a status of its own, each of whose real animals is then a change that no backup holds. */
@@ -58,7 +61,7 @@ export function firstStatus(animals: readonly Animal[]): BookStatus {
     .sort();
   const remindFrom = times.length > 0 ? { at: times[0], changes: 0 } : null;
   const unsaved = { changes: times.length, lastAt: times[times.length - 1] ?? null, remindFrom };
-  return { pendingSettings: null, unsaved, safetyCopy: null, undo: null, importAnswers: [] };
+  return { pendingSettings: null, unsaved, safetyCopy: null, undo: null, importAnswers: [], deleted: [] };
 }
 
 export async function readBookStatus({ bookStatus }: Tables): Promise<BookStatus | undefined> {

@@ -23,6 +23,7 @@ import {
 import { categoryOn } from '@/models/category';
 import { isDemoTag } from '@/models/earTag';
 import type { Category } from '@/models/enums';
+import { formerTagsIfRetagged } from '@/models/formerTags';
 import { COLUMN_OF_FIELD } from '@/models/importColumns';
 import { hasIssues, newIssues } from '@/models/issues';
 import type { Animal, CalendarDay } from '@/models/types';
@@ -171,13 +172,21 @@ export function applyRows(
 
   function update(row: ImportRow, index: number, stored: Animal): void {
     if (hasError(row)) return;
-    const edit = editOf(stored, fields, byField, index, context);
+    const edit =
+      editOf(stored, fields, byField, index, context) ??
+      (row.isRetagging ? { input: unchangedInput(stored), differing: [] } : undefined);
     if (!edit) return void (row.animal = stored);
-    if (row.isRetagging) edit.input.earTag = row.earTag;
+    if (row.isRetagging) {
+      edit.input.formerTags = formerTagsIfRetagged({ ...stored, formerTags: edit.input.formerTags });
+      edit.input.earTag = row.earTag;
+    }
     if (!passes(index, edit.input, unchangedInput(stored))) return;
     complete(row, index, edit.input);
     // The rules may override a cell, as the age does a category.
-    if (!edit.differing.some((field) => readsDifferently(field, stored, row.animal!, today)))
+    if (
+      !row.isRetagging &&
+      !edit.differing.some((field) => readsDifferently(field, stored, row.animal!, today))
+    )
       row.animal = stored;
   }
 

@@ -51,7 +51,7 @@ test('a former tag finds its animal as a row, as a parent and in a lab’s file'
 test('a former tag with another birth is asked about', async () => {
   const text = 'Arete,Raza,Sexo,Nacimiento\nV-7,Suri,M,2026-03-01';
   expect((await importFile(text, { herd, answers: { update: 'yes' } })).problems).toEqual([
-    '2 error ear_tag formerTagInDoubt',
+    '2 error ear_tag mayBeKnown',
   ]);
   expect((await importFile(text, { herd, answers: { 'same v-7': 'other' } })).outcomes).toEqual(['added']);
 });
@@ -61,4 +61,14 @@ test('within a file, a parent can go by its former tag', async () => {
     'Arete (antiguo),Arete (nuevo),Raza,Sexo,Madre\n1,N-1,Suri,H,\n2,N-2,Suri,H,1',
   );
   expect(animals['N-2']).toMatchObject({ formerTags: '2', dam: 'N-1' });
+});
+
+test.each([
+  ['the dam and the birth of a known animal', 'X-1,H,2020-02-01,D', ['same x-1']],
+  ['a tag that has lost its hyphen', 'N07,H,,', ['same n07']],
+  ['such a tag and another sex', 'N07,M,,', []],
+  ['a former tag and another sex', 'V-7,M,,', ['same v-7']],
+])('a row with %s', async (_, row, asked) => {
+  const { questions } = await importFile(`Raza,Arete,Sexo,Nacimiento,Madre\nSuri,${row}`, { herd });
+  expect(questions.map(({ id }) => id)).toEqual(asked);
 });

@@ -4,6 +4,7 @@ import { historyAfter } from '@/models/breeding/damHistory';
 import type { Hold } from '@/models/importIssues';
 import type { Mating } from '@/models/types';
 
+import { shortId } from '../exportedCells';
 import { cellOf, type ImportRow, type Reading } from '../importRow';
 
 /** Only an export says which version of the animal its row is about. */
@@ -25,7 +26,8 @@ function altersMating({ before, edits }: NonNullable<ImportRow['breeding']>): bo
 
 /** For a row that changes something. */
 export function holdOf(reading: Reading, index: number): Hold | undefined {
-  const { stored, animal, breeding } = reading.rows[index];
+  const { stored, animal, breeding, exported } = reading.rows[index];
+  if (!stored && exported && reading.context.deleted.includes(shortId(exported.animalId))) return 'deleted';
   if (!stored) return animal!.isDemo && reading.context.herd.animals.length > 0 ? 'demo' : undefined;
   if (stored.status !== 'Active' && animal!.status === 'Active') return 'returns';
   if (reading.header.positions.last_changed !== undefined && hasChangedSince(reading, index))

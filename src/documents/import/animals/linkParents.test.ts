@@ -203,6 +203,10 @@ test.each([
   ['Cría,,,Madre,\nArete,Raza,Sexo,Nombre,Arete', 'D'],
   [',,,Datos de la madre,\nArete,Raza,Sexo,Nombre,Arete', 'D'],
   ['Crías,,,Madres,\nArete,Raza,Sexo,Nombre,Arete', 'D'],
+  ['Cría:,,,Madre:,\nArete,Raza,Sexo,Nombre,Arete', 'D'],
+  [',,,Datos madre,\n\nArete,Raza,Sexo,Nombre,Arete', 'D'],
+  [',,,Mamá,\nArete,Raza,Sexo,Nombre,Chapa', null],
+  [',,,Progenitores,\nArete,Raza,Sexo,Nombre,Madre', 'D'],
   [',,,Empadre,\nArete,Raza,Sexo,Nombre,Madre', null],
   ['Arete,Raza,Sexo,Madre,\n,,,Nombre,Arete', 'D'],
 ])('under %j the other animal’s columns are not the cria’s', async (head, dam) => {
@@ -222,3 +226,8 @@ test.each(['Madres,,,,', 'Fundo Alto,,Madre de Dios,,', ',,,Padres,'])(
     expect(animals.C).toMatchObject({ name: 'Luna', dam: 'D' });
   },
 );
+
+test('a remark that is an ancestor already links no further animal unasked', async () => {
+  const herd = Herd.of([male('Comprado', null, null, { isAncestorOnly: true })]);
+  expect((await read(['A,F,Comprado,,'], { herd })).problems).toEqual(['2 warning sire_tag parentAlike']);
+});

@@ -63,7 +63,7 @@ export function settleMissingParents(
   const standIns = new Map<string, Animal>();
 
   function standInFor(text: string, role: ParentRole, { breed }: Animal): Animal {
-    const isTag = !checkEarTag(text);
+    const isTag = !checkEarTag(text) && !context.herd.withTag(text);
     const isUsed = (tag: string) =>
       [claims, standIns, uses.sire, uses.dam].some((used) => used.has(tagKey(tag))) ||
       Boolean(context.herd.withTag(tag));

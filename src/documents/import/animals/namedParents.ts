@@ -80,6 +80,8 @@ export function readNamedParents(reading: Reading, claims: Map<string, TagClaim>
       const named = lookUp(tag, column);
       const { claim, stored } = named;
       if (!claim && !stored && NONE_UNLESS_A_TAG.test(tag)) return null;
+      // An earlier file can have made an ancestor of a remark.
+      if (!claim && stored?.isAncestorOnly && !/\d/.test(tag)) return { ...named, stored: undefined };
       if (!isNoParentMark(tag)) return named;
       return (stored ?? claim?.row.animal) ? { ...named, notKin: { code: 'parentLikeMark' } } : null;
     });

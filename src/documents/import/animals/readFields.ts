@@ -12,7 +12,6 @@ import type { Currency } from '@/models/enums';
 import { listedTags, withoutTag, withTags } from '@/models/formerTags';
 import { COLUMN_OF_FIELD } from '@/models/importColumns';
 import { nameSpeller, singleLine, tidy } from '@/models/text';
-import type { BirthDate } from '@/models/types';
 
 import { identifyRows } from './identifyRows';
 import { readSalesAndDeaths } from './salesAndDeaths';
@@ -130,11 +129,11 @@ export function readFields(reading: Reading, intoNotes: readonly number[]): Fiel
 
   // First, since what a row means depends on whose it is.
   read('birthDate', () => readDates(reading, 'birth_date'));
-  identifyRows(reading, fields.birthDate as (BirthDate | null)[] | undefined);
+  read('sex', () => readWords(reading, 'sex'));
+  identifyRows(reading, fields);
 
   readLine('name');
   read('breed', () => readWords(reading, 'breed'));
-  read('sex', () => readWords(reading, 'sex'));
   read('formerTags', (position) => readFormerTags(reading, position));
   readLine('fiberColor', colorSpeller(context.preferences.fiberColors));
   readLine('flock', nameSpeller(context.herd.flocks));

@@ -75,8 +75,8 @@ export function readDateText(
   is1904 = false,
 ): WrittenDate {
   const cell = written.replace(ABOUT, '$1');
-  if (ISO_DATE.test(cell)) return cell;
-  if (cell === '' || isUnknownMark(cell)) return null;
+  if (ISO_DATE.test(cell) && !cell.startsWith('0000')) return cell;
+  if (cell === '' || isUnknownMark(cell) || /^0[0/.-]*$/.test(cell)) return null;
 
   function join(year: string, ...rest: (string | number)[]): BirthDate | ImportIssue {
     const back = (thisYear - Number(year)) % 100;

@@ -29,9 +29,11 @@ export const OTHER_WORDS: Record<WordColumn, Record<string, OtherNames>> = {
   demo: {},
 };
 
-/** A word's key. Where there is no letter to go by, each symbol is a word of its own. */
+/** A word's key, in which each symbol counts: "Activo †" is not "Activo". */
 export function keyOfWord(text: string): string {
-  return /\p{L}/u.test(text) ? wordKey(text) : text.replace(/[\s\ufe0e\ufe0f]/g, '');
+  return /\p{L}/u.test(text)
+    ? wordKey(text) + (text.match(/[\p{S}†‡]/gu) ?? []).join('')
+    : text.replace(/[\s\ufe0e\ufe0f]/g, '');
 }
 
 const vocabularyOf = memoize((column: WordColumn): Map<string, string> => {

@@ -127,3 +127,10 @@ test('a herd’s own sheet with a micron column adds no shearing the second time
     (await read('Arete,Raza,Sexo,Fecha,Finura\nA,Huacaya,H,2020-02-03,21', { herd: born })).problems,
   ).toEqual(['2 error shear_date shornAtBirth']);
 });
+
+test('the spread of another measure is not the micron’s', async () => {
+  const { fiberRecords } = await read(
+    ',,Finura,,Longitud de mecha,\nArete,Fecha,Micras,DE,Media,DS\nA,2025-11-15,20,4,90,8',
+  );
+  expect(fiberRecords).toMatchObject([{ micron: 20, sdMicron: 4 }]);
+});

@@ -19,6 +19,7 @@ import {
 import type { Animal, CalendarDay, FiberMeasures, FiberRecord } from '@/models/types';
 
 import { readWords } from '../cells/wordColumn';
+import { shortId } from '../exportedCells';
 import { NEW_RECORDS, UPDATE } from '../questions';
 
 function readShearDates(reading: Reading): (CalendarDay | null)[] {
@@ -44,7 +45,8 @@ function withoutOldFigures(
 ): FiberRecord {
   if (!exported || !before) return given;
   const isOld = (measure: FiberMeasure) =>
-    before[measure] !== null && exported[FIBER_MEASURES.indexOf(measure)] === String(given[measure]);
+    before[measure] !== null &&
+    exported.values[2 + FIBER_MEASURES.indexOf(measure)] === String(given[measure]);
   return { ...given, ...recordOf(FIBER_MEASURES, (measure) => (isOld(measure) ? null : given[measure])) };
 }
 
@@ -114,7 +116,13 @@ export async function planFiber(reading: Reading): Promise<void> {
     if (isAgain || isInvented) return void (row.outcome = 'unchanged');
     if (!isValid(reading, index, read, animal)) return;
 
-    const sameDay = recordOfShearing(records, shearDate);
+    const [exportedId, exportedDate] = row.exported?.values ?? [];
+    const itself = exportedId && records.find(({ id }) => shortId(id) === exportedId);
+    if (itself && shearDate !== exportedDate && shearDate !== itself.shearDate)
+      return addError(reading, index, 'shear_date', { code: 'dateInHerd', date: itself.shearDate });
+    if (exportedId && !itself && context.deleted.includes(exportedId)) row.hold = 'deleted';
+
+    const sameDay = itself || recordOfShearing(records, shearDate);
     const near = sameDay || read.isDemo ? undefined : nearestOfSeason(inHerd, shearDate);
     const completed =
       sameDay ??
@@ -132,7 +140,7 @@ export async function planFiber(reading: Reading): Promise<void> {
           otherRow: earlier.rowNumber,
         });
     }
-    const isTicked = questions.isTicked(rowNumber, false);
+    const isTicked = questions.isTicked(rowNumber, row.hold !== undefined);
     if (isTicked) addTo(earlierRows, id, { rowNumber, given });
     if (before && holdsAll(before, given)) return void (row.outcome = 'unchanged');
 
