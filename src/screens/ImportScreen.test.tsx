@@ -1,10 +1,9 @@
 // Here, so that Jest transforms the library before the clock of a test runs.
-import 'hucre';
-
 import { filesIn, storedRecords } from '@test/folderDevice';
 import { importCsv, menu, phone, sees, start, tap, waitFor } from '@test/phone/drive';
-
 import { currentDay } from '@/models/dates';
+
+import 'hucre';
 
 const SHEET = 'Arete;Raza;Sexo\r\nÑ-1;Suri;H\r\nL-1;Llama;M\r\n';
 
@@ -39,6 +38,9 @@ test('the herd goes out as a workbook, and that workbook changes nothing', async
 });
 
 test('a Spanish phone imports a Windows file, keeps the preview if saving fails, and shares Spanish files', async () => {
+  async function importLeavingOpen() {
+    for (const name of ['Importar filas válidas', 'No responder', 'Importar filas válidas']) await tap(name);
+  }
   phone.language = 'qu-BO';
   phone.toPick = Buffer.from(SHEET, 'latin1');
   await start();
@@ -48,11 +50,11 @@ test('a Spanish phone imports a Windows file, keeps the preview if saving fails,
   await tap('Leer como texto de Excel (Windows)');
   await sees('1 por agregar, 1 por omitir');
   phone.failAt(/^INSERT/);
-  await tap('Importar filas válidas');
+  await importLeavingOpen();
   await sees(/No se pudo guardar/);
   expect(storedRecords(phone).animals).toEqual([]);
   phone.before = () => {};
-  await tap('Importar filas válidas');
+  await importLeavingOpen();
   await sees('1 agregado, 1 omitido');
   await tap('Descargar lista de errores');
   expect(storedRecords(phone).animals).toMatchObject([{ earTag: 'Ñ-1' }]);

@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-
 import { AppText } from '@/components/ui/AppText';
 import { Card, Fact } from '@/components/ui/Card';
 import { LinkRow } from '@/components/ui/LinkRow';
@@ -9,7 +8,7 @@ import { useLocale } from '@/hooks/useLocale';
 import { useRecords } from '@/hooks/useRecords';
 import { currentDay } from '@/models/dates';
 import { datedNewestFirst } from '@/selectors/history';
-import { palette } from '@/theme';
+import { FutureMark } from './FutureMark';
 
 interface Props {
   animalId: string;
@@ -39,11 +38,7 @@ export function ConditionCard({ animalId, onOpen }: Props): ReactElement {
         renderItem={({ id, date, score }) => (
           <LinkRow icon="pencil-outline" onPress={() => onOpen(id)}>
             <Fact label={format.day(date)} value={format.number(score)} />
-            {date > today && (
-              <AppText variant="label" color={palette.error}>
-                {t.history.futureDate}
-              </AppText>
-            )}
+            <FutureMark date={date} />
           </LinkRow>
         )}
       />

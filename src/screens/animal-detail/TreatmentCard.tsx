@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import { LinkRow } from '@/components/ui/LinkRow';
@@ -9,7 +8,7 @@ import { useLocale } from '@/hooks/useLocale';
 import { useRecords } from '@/hooks/useRecords';
 import { currentDay } from '@/models/dates';
 import { datedNewestFirst } from '@/selectors/history';
-import { palette } from '@/theme';
+import { FutureMark } from './FutureMark';
 
 /** Shown once the animal has had one. */
 export function TreatmentCard({
@@ -34,11 +33,7 @@ export function TreatmentCard({
           <LinkRow icon="pencil-outline" onPress={() => onOpen(id)}>
             <AppText variant="strong">{product}</AppText>
             <AppText variant="small">{[format.day(date), note].filter(Boolean).join(' · ')}</AppText>
-            {date > today && (
-              <AppText variant="label" color={palette.error}>
-                {t.history.futureDate}
-              </AppText>
-            )}
+            <FutureMark date={date} />
           </LinkRow>
         )}
       />
