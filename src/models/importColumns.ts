@@ -20,7 +20,7 @@ export const IMPORT_KINDS = ['animals', 'fiber'] as const;
 export type ImportKind = (typeof IMPORT_KINDS)[number];
 
 /** The export's own, by which its rows are known again. */
-const EXPORT_COLUMNS = ['demo', 'as_exported'] as const;
+export const EXPORT_COLUMNS = ['last_changed', 'demo', 'as_exported'] as const;
 
 /** The columns that each kind of import reads. */
 export const COLUMNS_OF = {
@@ -42,7 +42,6 @@ export const COLUMNS_OF = {
     'currency',
     'ancestor_only',
     'notes',
-    'last_changed',
     ...EXPORT_COLUMNS,
   ],
   fiber: [
@@ -61,7 +60,7 @@ export type Column = (typeof COLUMNS_OF)[ImportKind][number];
 
 /** Those that a breeder's own file can hold. */
 export function ownColumnsOf(kind: ImportKind): Column[] {
-  const exported: readonly Column[] = ['last_changed', ...EXPORT_COLUMNS];
+  const exported: readonly Column[] = EXPORT_COLUMNS;
   return COLUMNS_OF[kind].filter((column) => !exported.includes(column));
 }
 

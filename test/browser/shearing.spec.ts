@@ -48,7 +48,9 @@ test('50 fleeces in pounds, a restart and the lab’s results give one record ea
   await app.tap('Show 52');
   const coarsest = indexes.sort((a, b) => micronOf(b) - micronOf(a));
   for (const [place, index] of coarsest.slice(0, 6).entries()) {
-    await expect(app.rows().nth(place)).toContainText(new RegExp(`A-${index}ActiveSuri · ${micronOf(index)}`));
+    await expect(app.rows().nth(place)).toContainText(
+      new RegExp(`A-${index}ActiveSuri · ${micronOf(index)}`),
+    );
   }
 
   const { records } = await readBackup(await app.backUp());

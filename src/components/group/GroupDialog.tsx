@@ -20,6 +20,7 @@ import { AppText } from '../ui/AppText';
 import { Button, TextButton } from '../ui/Button';
 import { Dialog } from '../ui/Dialog';
 import { Notice } from '../ui/Notice';
+import { Working } from '../ui/Working';
 
 function ProductField({ form }: { form: GroupForm }): ReactElement {
   return (
@@ -104,6 +105,7 @@ export function GroupDialog({ onClose, onSaved, onUndone, ...target }: Props): R
       onDismiss={form.hasUnsavedChanges ? () => setLeaving(true) : onClose}
       footer={
         <>
+          {form.isBusy && !isOne && <Working label={t.csv.step.saving} />}
           {error && <Notice tone="error" text={error} />}
           {count < animals.length && <TextButton icon="alert" label={leftOut} onPress={lookUp} />}
         </>

@@ -1,5 +1,11 @@
 import { sortByNumber } from '@/models/groups';
-import { COLUMNS_OF, ownColumnsOf, type Column, type ImportKind } from '@/models/importColumns';
+import {
+  COLUMNS_OF,
+  EXPORT_COLUMNS,
+  ownColumnsOf,
+  type Column,
+  type ImportKind,
+} from '@/models/importColumns';
 import { wordKey } from '@/models/text';
 
 import type { Header } from './header';
@@ -67,18 +73,21 @@ export function assignColumns(
   const assignment: Assignment = { header, intoNotes: [], ignored: [] };
   headings.forEach((heading, position) => {
     const text = samples[position];
-    const use = text
-      ? questions.ask({
-          id: `column ${position}`,
-          memoryKey: known.headings[position] ? `${kind} column ${wordKey(heading)}` : undefined,
-          kind: 'column',
-          heading,
-          text,
-          rows: 0,
-          choices: [LEAVE_OUT, ...uses.filter((column) => !isTaken(column, position))],
-          assumed: assumed.get(position),
-        })
-      : assumed.get(position);
+    // The export's own bookkeeping is not hers to reassign.
+    const isBookkeeping = EXPORT_COLUMNS.some((column) => known.positions[column] === position);
+    const use =
+      text && !isBookkeeping
+        ? questions.ask({
+            id: `column ${position}`,
+            memoryKey: known.headings[position] ? `${kind} column ${wordKey(heading)}` : undefined,
+            kind: 'column',
+            heading,
+            text,
+            rows: 0,
+            choices: [LEAVE_OUT, ...uses.filter((column) => !isTaken(column, position))],
+            assumed: assumed.get(position),
+          })
+        : assumed.get(position);
     const isAsHeaded = known.positions[use as Column] === position;
     if (!use || use === LEAVE_OUT) return void (text && assignment.ignored.push(heading));
     if (use === 'notes' && !isAsHeaded) return void assignment.intoNotes.push(position);
