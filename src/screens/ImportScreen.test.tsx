@@ -1,6 +1,7 @@
 // Here, so that Jest transforms the library before the clock of a test runs.
 import { filesIn, storedRecords } from '@test/folderDevice';
 import { importCsv, menu, phone, sees, start, tap, waitFor } from '@test/phone/drive';
+
 import { currentDay } from '@/models/dates';
 
 import 'hucre';

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+
 import { AppText } from '@/components/ui/AppText';
 import { useLocale } from '@/hooks/useLocale';
 import { currentDay } from '@/models/dates';

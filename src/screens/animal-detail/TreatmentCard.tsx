@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import { LinkRow } from '@/components/ui/LinkRow';
@@ -8,6 +9,7 @@ import { useLocale } from '@/hooks/useLocale';
 import { useRecords } from '@/hooks/useRecords';
 import { currentDay } from '@/models/dates';
 import { datedNewestFirst } from '@/selectors/history';
+
 import { FutureMark } from './FutureMark';
 
 /** Shown once the animal has had one. */
