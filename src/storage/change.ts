@@ -43,6 +43,7 @@ export function mergeChanges(first: Change, second: Change): Change {
   return {
     ...first,
     ...second,
+    status: { ...first.status, ...second.status },
     ...(recordOf(inBoth, (name) => mergeEdits(first[name], second[name])) as Change),
   };
 }

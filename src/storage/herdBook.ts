@@ -8,7 +8,7 @@ import type { ByAnimal, CalendarDay, HistoryName, RecordCounts, Records } from '
 import { done, isDone, type ActionContext, type BookAction, type Done } from './actions/action';
 import { writeSafetyCopy } from './backup/safetyCopy';
 import { readBookState, stateAfter, withDamaged, type BookState } from './bookState';
-import { statusAfter, writeRecords, type Change } from './change';
+import { mergeChanges, statusAfter, writeRecords, type Change } from './change';
 import type { Device } from './device';
 import { writeBookStatus } from './format/bookStatus';
 import { readRows } from './format/rows';
@@ -192,8 +192,7 @@ export class HerdBook {
     const { repository, device } = this;
     const context = this.context();
     const change = {
-      ...asked,
-      ...(await forgetDeleted(context, asked)),
+      ...mergeChanges(asked, await forgetDeleted(context, asked)),
       countsAs: await countOf(context, asked),
     };
     try {

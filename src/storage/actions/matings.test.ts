@@ -247,7 +247,7 @@ describe('a cria’s sire', () => {
     expect(plan.rows).toMatchObject([
       { animal: { sireId: null }, problems: [{ issue: { code: 'sireUndecided' } }] },
     ]);
-    await importText(book, criaFile(day(342)), { [plan.questions[0].id]: 'B' });
+    await importText(book, criaFile(day(342)), { 'sire of c': 'B' });
     expect(sireOf('C')).toBe('B');
   });
 

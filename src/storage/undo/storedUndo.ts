@@ -2,7 +2,7 @@
 import { GONE, type Failure } from '@/models/failure';
 import type { GroupChange } from '@/models/types';
 import type { ActionContext, BookAction, Done } from '@/storage/actions/action';
-import type { Change } from '@/storage/change';
+import { mergeChanges, type Change } from '@/storage/change';
 import type { BookStatus } from '@/storage/format/bookStatus';
 import { COLLECTION_NAMES, ownerOf } from '@/storage/format/collections';
 
@@ -55,9 +55,9 @@ export function withStoredUndo<Outcome extends Done>(
     const earlier = context.status.undo?.id === id ? await context.readStoredUndo() : undefined;
     const stored = {
       storedUndo: earlier ? joined(earlier, undo) : undo,
-      status: { ...outcome.change?.status, undo: { id, madeAt: context.now, group } },
+      status: { undo: { id, madeAt: context.now, group } },
     };
-    return { ...outcome, change: { ...outcome.change, ...stored } };
+    return { ...outcome, change: mergeChanges(outcome.change ?? {}, stored) };
   };
 }
 
