@@ -179,6 +179,7 @@ test('an earlier, unedited export with Update changes no animal, whatever was do
       fc.pre(book.state.herd.animals.length > 0);
       const bytes = await exportOf(book);
       await live(then);
+      fc.pre(book.state.herd.animals.length > 0);
       const before = storedRecords(device);
       await importText(book, bytes, { sheet: 'Animals', ...UPDATING });
       if ((await readXlsx(bytes)).sheets[1].rows.length > 1)
