@@ -347,3 +347,14 @@ test('a tag that is edited in the export is asked about, and can retag its anima
   await importText(book, bytes, { ...UPDATING, 'same a-7': 'same' });
   expect(book.state.herd.get('A')).toMatchObject({ earTag: 'A-7', formerTags: 'A' });
 });
+
+test('a deleted animal’s fleece does not go to the one that now wears its tag', async () => {
+  const book = await newFarm();
+  await book.run(saveFiberRecord(aFiberRecord('f', 'D')));
+  const bytes = await exportOf(book);
+  await book.run(deleteAnimal('D'));
+  await add(book, 'other', { earTag: 'D' });
+  expect((await planOf(book, bytes, { sheet: 'Fiber' })).rows).toMatchObject([
+    { outcome: 'unticked', hold: 'deleted' },
+  ]);
+});

@@ -1,6 +1,12 @@
 import { readDays } from '@/documents/import/cells/dateColumn';
 import { readMeasures } from '@/documents/import/cells/measureColumn';
-import { addError, hasError, type ImportRow, type Reading } from '@/documents/import/importRow';
+import {
+  addError,
+  hasError,
+  type ImportContext,
+  type ImportRow,
+  type Reading,
+} from '@/documents/import/importRow';
 import { skipShiftedRows } from '@/documents/import/rowShapes';
 import { FIBER_MEASURES, type FiberMeasure } from '@/models/enums';
 import { addTo } from '@/models/groups';
@@ -48,6 +54,14 @@ function withoutOldFigures(
     before[measure] !== null &&
     exported.values[2 + FIBER_MEASURES.indexOf(measure)] === String(given[measure]);
   return { ...given, ...recordOf(FIBER_MEASURES, (measure) => (isOld(measure) ? null : given[measure])) };
+}
+
+/** The exported fleece itself, or its animal, whose tag another now wears. */
+function wasDeleted({ exported, stored }: ImportRow, { deleted }: ImportContext): boolean {
+  if (!exported) return false;
+  const isOtherAnimal =
+    exported.animalId !== stored!.id && (stored!.isDemo || deleted.includes(shortId(exported.animalId)));
+  return isOtherAnimal || deleted.includes(exported.values[0]);
 }
 
 /** Reports what makes the row no record at all. */
@@ -120,7 +134,7 @@ export async function planFiber(reading: Reading): Promise<void> {
     const itself = exportedId && records.find(({ id }) => shortId(id) === exportedId);
     if (itself && shearDate !== exportedDate && shearDate !== itself.shearDate)
       return addError(reading, index, 'shear_date', { code: 'dateInHerd', date: itself.shearDate });
-    if (exportedId && !itself && context.deleted.includes(exportedId)) row.hold = 'deleted';
+    if (!itself && !read.isDemo && wasDeleted(row, context)) row.hold = 'deleted';
 
     const sameDay = itself || recordOfShearing(records, shearDate);
     const near = sameDay || read.isDemo ? undefined : nearestOfSeason(inHerd, shearDate);
