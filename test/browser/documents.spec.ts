@@ -16,7 +16,7 @@ test('a Spanish sheet saved by Excel on Windows imports by the breeder’s choic
   await expect(page.getByTestId('import-row').first()).toContainText(
     /P-2 – Ñusta.*Apr 3, 2021.*1,200.50 · Sire: P-1 – Cóndor/,
   );
-  await app.tap('Import valid rows');
+  await app.importRows(1);
   await expect(app.text('2 added, 0 skipped')).toBeVisible();
 });
 
@@ -36,7 +36,7 @@ test('the preview scrolls through 5,000 rows, and can show the problems alone', 
   await app.chip('Problems only').click();
   await scrollUntil((row) => expect(row).toBeGreaterThan(300));
   expect(await shownRows.count()).toBeLessThan(100);
-  await app.tap('Import valid rows');
+  await app.importRows(1);
   await expect(app.text('4999 added, 1 skipped')).toBeInViewport();
 });
 
