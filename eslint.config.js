@@ -93,5 +93,11 @@ module.exports = defineConfig([
     files: PLAIN_NODE.map((layer) => `src/${layer}/**`),
     rules: { 'no-restricted-imports': ['error', { patterns: [NO_REACT] }] },
   },
+  // Neither tsc nor a test reads these, so a missing import would show only when one is run.
+  {
+    files: ['bench/**/*.ts', 'scripts/**/*.ts'],
+    languageOptions: { globals: { Buffer: 'readonly' } },
+    rules: { 'no-undef': 'error' },
+  },
   { files: ['*.config.js'], languageOptions: { globals: { __dirname: 'readonly' } } },
 ]);
