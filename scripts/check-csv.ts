@@ -9,6 +9,8 @@ import { readImportFile } from '@/documents/import/readFile';
 import { describeProblem, totalsOf } from '@/documents/import/report';
 import { MAX_FILE_BYTES, TOO_LARGE, type Encoding } from '@/documents/table/readSheets';
 import { createLocale } from '@/i18n/locale';
+import { solveHerd } from '@/models/breedingValues/solution';
+import { TRAITS } from '@/models/breedingValues/traits';
 import { categoryOn } from '@/models/category';
 import { currentDay } from '@/models/dates';
 import { FIBER_MEASURES } from '@/models/enums';
@@ -16,6 +18,7 @@ import type { Failure } from '@/models/failure';
 import { tagsIn } from '@/models/formerTags';
 import type { Refusal } from '@/models/importIssues';
 import { recordOf } from '@/models/recordOf';
+import { finish } from '@/models/steps';
 import { compareText } from '@/models/text';
 import { reproStateOf } from '@/selectors/damHistories';
 import { importRows, planWith } from '@/storage/actions/import';
@@ -66,6 +69,7 @@ async function listAnimals(book: HerdBook, plan: ImportPlan): Promise<object[]> 
   const ids = animals.map((animal) => animal.id);
   const [inbreeding, inbreedingAll] = [herd.pedigree.sixGenerations(ids), herd.pedigree.allGenerations(ids)];
   const fiber = histories.fiberRecords.byAnimal;
+  const solution = finish(solveHerd(herd, fiber, today));
   const breeding = { herd, matings: histories.matings.byAnimal, today };
   return animals.map((animal, index) => {
     const { reproStatus, bredDate } = reproStateOf(animal, breeding);
@@ -81,6 +85,7 @@ async function listAnimals(book: HerdBook, plan: ImportPlan): Promise<object[]> 
       damTag: herd.get(damId)?.earTag ?? null,
       inbreeding: inbreeding[index],
       inbreedingAll: inbreedingAll[index],
+      breedingValue: recordOf(TRAITS, (trait) => solution[trait].values[solution.positions.get(id)!]),
       fiber: [...(fiber.get(id) ?? [])]
         .sort((a, b) => compareText(a.shearDate, b.shearDate))
         .map((record) => ({

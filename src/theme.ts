@@ -66,6 +66,7 @@ export const size = {
   treeFork: 16,
   tapShield: 64,
   menu: 280,
+  plot: 340,
   halfButton: 108,
   halfField: 152,
   notes: 96,

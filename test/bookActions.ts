@@ -73,6 +73,7 @@ export const aFiberRecord = (id, animalId, fields = {}) => ({
   sdMicron: null,
   comfortFactorPct: null,
   stapleLengthMm: null,
+  isDemo: false,
   ...fields,
 });
 

@@ -1,12 +1,14 @@
 import { animalSheet } from '@/documents/sheet/animalSheet';
+import type { PassedOn } from '@/models/breedingValues/passedOn';
 import type { Animal } from '@/models/types';
 import { printPage, sharePdf } from '@/platform/print';
-import { offspringFiber } from '@/selectors/history';
+import { workOutPassedOn } from '@/selectors/breedingValues';
 import { readFor, type ActionContext } from '@/storage/actions/action';
 import { readHistory } from '@/storage/actions/readHistory';
 
 import { useBook } from './useBook';
 import { useLocale } from './useLocale';
+import { readFiberBook } from './usePassedOn';
 import { useSharing } from './useSharing';
 import { finishInSlices } from './useSteps';
 import { useToast } from './useToast';
@@ -17,23 +19,15 @@ export function useAnimalSheet(animal: Animal): { isBusy: boolean; exportPdf(): 
   const toast = useToast();
   const { isBusy, share } = useSharing();
 
-  async function makeSheet(context: ActionContext) {
+  async function makeSheet(context: ActionContext, passedOn: PassedOn | undefined) {
     const { herd, settings, today } = context;
     const conditionEntries = await readFor(context, 'conditionEntries', animal.id);
     const fiberRecords = await readFor(context, 'fiberRecords', animal.id);
     const history = await readHistory(context, animal);
-    const born = herd.offspringOf(animal.id);
-    const offspring = offspringFiber(
-      born,
-      await context.read(
-        'fiberRecords',
-        born.map(({ id }) => id),
-      ),
-    );
     const sheet = animalSheet({
       animal,
       history,
-      offspring,
+      passedOn,
       herd,
       conditionEntries,
       fiberRecords,
@@ -47,7 +41,10 @@ export function useAnimalSheet(animal: Animal): { isBusy: boolean; exportPdf(): 
   const sendWith = (send: typeof sharePdf) => () =>
     share(async () => {
       await finishInSlices(book.state.herd.pedigree.prepare([animal.id]));
-      const outcome = await book.preview(makeSheet);
+      // Another animal's damaged records must not cost her this one's sheet.
+      const fleeces = await readFiberBook(book);
+      const passedOn = 'cause' in fleeces ? undefined : await finishInSlices(workOutPassedOn(fleeces));
+      const outcome = await book.preview((context) => makeSheet(context, passedOn));
       return outcome.kind === 'made' ? send(outcome.sheet) : toast(locale.failure(outcome, 'read'));
     });
   return { isBusy, exportPdf: sendWith(sharePdf), print: sendWith(printPage) };

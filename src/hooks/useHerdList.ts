@@ -3,25 +3,23 @@ import { useCallback, useMemo, useState } from 'react';
 import { isOnFarm } from '@/models/animalRules';
 import type { Failure } from '@/models/failure';
 import { isMember, type HerdEntry } from '@/models/herd';
+import type { Shortlist } from '@/models/shortlists';
 import type { Animal } from '@/models/types';
 import {
   activeFilters,
   filterHerd,
-  needsFiber,
   NO_FILTERS,
   openingFilters,
-  sortHerd,
   type Filters,
-  type Sort,
+  type ListFacts,
 } from '@/selectors/filters';
 import { search } from '@/selectors/search';
+import { SORT_OF_SHORTLIST, sortHerd, type Sort } from '@/selectors/sorts';
 import type { Arrival } from '@/storage/session';
 
 import { useBookState, useHerd } from './useBook';
-import { useCurrentMatings } from './useBreedingBook';
-import { useAllRecords } from './useRecords';
+import { useListFacts } from './useListFacts';
 import { useSession } from './useSession';
-import { useToday } from './useToday';
 
 export interface HerdList {
   shown: readonly HerdEntry[];
@@ -44,18 +42,30 @@ export interface HerdList {
   setSort(sort: Sort): void;
   /** The records that the order or a filter needs are being read, or can't be. */
   reading: 'loading' | Failure | null;
+  facts: ListFacts | undefined;
   damagedRecords: number;
   hasDamagedSettings: boolean;
   /** What replaced the whole book, until the herd changes again. */
   arrival: Arrival | null;
 }
 
-export function useHerdList(): HerdList {
+/** The report opens the list on a shortlist, or on the animals behind a number. */
+export interface ListScope {
+  shortlist?: Shortlist;
+  animalIds?: readonly string[];
+}
+
+const sortOf = (shortlist?: Shortlist | null) => (shortlist ? SORT_OF_SHORTLIST[shortlist] : undefined);
+
+export function useHerdList({ shortlist, animalIds }: ListScope = {}): HerdList {
   const herd = useHerd();
   const { phase } = useSession();
   const [herdAtStart] = useState(herd);
   const [query, setQuery] = useState('');
-  const opening = useMemo(() => openingFilters(herd), [herd]);
+  const opening = useMemo(
+    () => ({ ...(animalIds ? NO_FILTERS : openingFilters(herd)), shortlist: shortlist ?? null }),
+    [herd, animalIds, shortlist],
+  );
   const [chosen, setChosen] = useState(opening);
   const [isLifted, setLifted] = useState(false);
   const isSearching = query.trim() !== '';
@@ -64,37 +74,35 @@ export function useHerdList(): HerdList {
   const isOfAncestors = filters.status === 'ancestorOnly';
   // Only a search or their own filter finds the ancestors that are known on paper, unless they are all that the book holds.
   const showsAncestors = isSearching || isOfAncestors || herd.members.length === 0;
-  const [sort, setSort] = useState<Sort>('tag');
-  const fiber = useAllRecords('fiberRecords', needsFiber(sort));
-  const needsMatings = filters.reproStatus !== null;
-  const matings = useCurrentMatings(needsMatings);
-  const today = useToday();
-  const filtered = useMemo(() => {
-    if (needsMatings && !matings.records) return [];
-    const book = { herd, matings: matings.records ?? new Map(), today };
-    return sortHerd(
-      filterHerd(showsAncestors ? herd.entries : herd.members, filters, book),
-      sort,
-      fiber.records,
-      today,
-    );
-  }, [herd, showsAncestors, filters, sort, fiber.records, needsMatings, matings.records, today]);
-  const unread = [needsFiber(sort) && fiber, needsMatings && matings].find(
-    (needed) => needed && !needed.records,
+  const [sort, setSort] = useState(sortOf(shortlist) ?? 'tag');
+  const { facts, reading } = useListFacts(filters, sort);
+
+  const scoped = useMemo(() => {
+    const ids = animalIds && new Set(animalIds);
+    return ids && herd.entries.filter(({ animal }) => ids.has(animal.id));
+  }, [herd, animalIds]);
+  const entries = scoped ?? (showsAncestors ? herd.entries : herd.members);
+  const filtered = useMemo(
+    () => (facts ? sortHerd(filterHerd(entries, filters, facts), sort, facts) : []),
+    [entries, filters, sort, facts],
   );
   const shown = useMemo(() => search(filtered, query), [filtered, query]);
 
   const outside = useMemo(() => {
-    if (!isSearching || filtered.length === herd.entries.length) return [];
+    if (!isSearching || filtered.length === entries.length) return [];
     const inside = new Set(filtered);
-    return herd.entries.filter((entry) => !inside.has(entry));
-  }, [herd, filtered, isSearching]);
+    return entries.filter((entry) => !inside.has(entry));
+  }, [entries, filtered, isSearching]);
   const hidden = useMemo(() => search(outside, query).length, [outside, query]);
 
-  const setFilters = useCallback((next: Filters) => {
-    setLifted(false);
-    setChosen(next);
-  }, []);
+  const setFilters = useCallback(
+    (next: Filters) => {
+      setLifted(false);
+      setChosen(next);
+      if (next.shortlist !== chosen.shortlist) setSort((before) => sortOf(next.shortlist) ?? before);
+    },
+    [chosen.shortlist],
+  );
 
   function clearFilters(): void {
     setQuery('');
@@ -121,7 +129,8 @@ export function useHerdList(): HerdList {
       showsAncestors && !isOfAncestors && herd.members.length < herd.entries.length
         ? shown.filter(isMember).length
         : shown.length,
-    total: isOfAncestors ? herd.entries.length - herd.members.length : herd.members.length,
+    total:
+      scoped?.length ?? (isOfAncestors ? herd.entries.length - herd.members.length : herd.members.length),
     isEmpty: herd.animals.length === 0,
     query,
     setQuery,
@@ -129,11 +138,12 @@ export function useHerdList(): HerdList {
     setFilters,
     isNarrowed: activeFilters(filters).some((key) => filters[key] !== opening[key]),
     clearFilters,
-    hidden: unread ? 0 : hidden,
+    hidden: reading ? 0 : hidden,
     showHidden: () => setLifted(true),
     sort,
     setSort,
-    reading: unread ? (unread.failure ?? 'loading') : null,
+    reading,
+    facts,
     damagedRecords: useBookState((state) => state.damaged.length),
     hasDamagedSettings: useBookState((state) => state.settingsEntry === 'damaged'),
     arrival: phase.kind === 'open' && herd === herdAtStart ? phase.arrival : null,

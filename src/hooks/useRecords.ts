@@ -15,10 +15,16 @@ export interface Loadable<Value> {
 
 const NONE: readonly never[] = [];
 
-function useLoading(isNeeded: boolean, load: () => Promise<Done | Failure>): Failure | null {
+function useLoading(
+  isNeeded: boolean,
+  load: (isWanted: () => boolean) => Promise<Done | Failure>,
+): Failure | null {
   const [failure, setFailure] = useState<Failure | null>(null);
   useEffect(() => {
-    if (isNeeded) void load().then((outcome) => setFailure(outcome.kind === 'failed' ? outcome : null));
+    let isWanted = isNeeded;
+    if (isNeeded)
+      void load(() => isWanted).then((outcome) => setFailure(outcome.kind === 'failed' ? outcome : null));
+    return () => void (isWanted = false);
   }, [isNeeded, load]);
   return isNeeded ? failure : null;
 }
@@ -70,6 +76,6 @@ export function useAllRecords<Name extends HistoryName>(
     const { byAnimal, isWhole }: Cached<Records[Name]> = histories[name];
     return isNeeded && isWhole ? byAnimal : undefined;
   });
-  const load = useCallback(() => book.loadAll(name), [book, name]);
+  const load = useCallback((isWanted: () => boolean) => book.loadAll(name, isWanted), [book, name]);
   return { records, failure: useLoading(isNeeded && records === undefined, load) };
 }

@@ -64,6 +64,20 @@ export function useSteps<Result>(
 }
 
 /** The same for work that a tap starts. */
-export async function finishInSlices(steps: Steps<void>): Promise<void> {
-  while (advance(steps, SLICE_MS).fraction < 1) await new Promise((resolve) => setTimeout(resolve));
+export async function finishInSlices<Result>(steps: Steps<Result>): Promise<Result> {
+  for (;;) {
+    const { result, fraction } = advance(steps, SLICE_MS);
+    if (fraction === 1) return result as Result;
+    await new Promise((resolve) => setTimeout(resolve));
+  }
+}
+
+function* nothing(): Steps<boolean> {
+  yield 0;
+  return true;
+}
+
+/** True once the screen and its own records are showing, for reading that must not hold them up. */
+export function useIsDrawn(isWanted = true): boolean {
+  return useSteps(isWanted ? nothing : null).result ?? false;
 }

@@ -2,7 +2,6 @@ import { PARENT_ROLES, type ParentRole } from '@/models/enums';
 import type { Completeness } from '@/models/pedigree/completeness';
 
 import type { Messages } from './en';
-import type { Locale } from './locale';
 
 /** Says how much of the pedigree stands behind a coefficient, so that 0.00% is not read as "unrelated". */
 export function describeCompleteness(
@@ -30,12 +29,4 @@ export function describeAncestor(
   t: Messages,
 ): string {
   return isRepeated ? `${t.field[role]} · ${t.pedigree.repeated}` : t.field[role];
-}
-
-export function describeOffspring(
-  { count, measured, meanMicron }: Record<'count' | 'measured' | 'meanMicron', number>,
-  { t, format }: Locale,
-): string {
-  const fiber = measured > 0 ? ` ${t.detail.offspringMicron(format.fixed(meanMicron, 1), measured)}` : '';
-  return `${t.detail.offspringCount(count)}.${fiber}`;
 }

@@ -1,15 +1,13 @@
-import { subMonths } from 'date-fns/subMonths';
-
 import { likelyDayOf } from './birthDates';
-import { dayOf, dayOfMoment, isMonthsBefore, noonOf } from './dates';
+import { dayOfMoment, isMonthsBefore, monthsBefore } from './dates';
 import { CATEGORIES, type Category, type Sex } from './enums';
 import { suitsSex } from './sexRules';
 import type { Animal, CalendarDay } from './types';
 
 export const TUI_FROM_MONTHS = 8;
 /** Until then no choice can make an animal grown. */
-const CHOICE_FROM_MONTHS = 12;
-const ADULT_FROM_MONTHS = 24;
+export const CHOICE_FROM_MONTHS = 12;
+export const ADULT_FROM_MONTHS = 24;
 
 /** What a category depends on, besides the choice. `createdAt` is empty until the animal is saved. */
 export type Growth = Pick<Animal, 'sex' | 'birthDate' | 'status' | 'leftDate' | 'createdAt'>;
@@ -29,9 +27,7 @@ function bornBy(
   if (birthDate !== null) return likelyDayOf(birthDate, day);
   if (!isYoung(chosen)) return null;
   const registered = dayOfMoment(createdAt) ?? day;
-  return dayOf(
-    subMonths(noonOf(registered < day ? registered : day), chosen === 'Tui' ? TUI_FROM_MONTHS : 0),
-  );
+  return monthsBefore(registered < day ? registered : day, chosen === 'Tui' ? TUI_FROM_MONTHS : 0);
 }
 
 function grown(chosen: Category | null, animal: Growth, today: CalendarDay): Category {

@@ -76,3 +76,12 @@ export function daysBetween(earlier: CalendarDay, later: CalendarDay): number {
 export function daysAfter(day: CalendarDay, days: number): CalendarDay {
   return dayAt(dayNumber(day) + days);
 }
+
+export function monthsBefore(day: CalendarDay, months: number): CalendarDay {
+  return dayOf(addMonths(noonOf(day), -months));
+}
+
+/** For a plot, where a year stands at its middle: the first of October 2024 is about 2024.25. */
+export function yearAndFraction(day: CalendarDay): number {
+  return parseInt(day, 10) + daysBetween(`${day.slice(0, 4)}-07-02`, day) / 368;
+}

@@ -8,7 +8,12 @@ const CLASSES = [
   ['Semigruesa', 31.5],
 ] as const;
 
+const COARSEST = 'Gruesa';
+
+/** Finest first. */
+export const FINENESS_CLASSES: readonly string[] = [...CLASSES.map(([name]) => name), COARSEST];
+
 /** The trade uses the Spanish names in any language. */
 export function finenessOf(micron: number): string {
-  return CLASSES.find(([, highest]) => micron <= highest)?.[0] ?? 'Gruesa';
+  return CLASSES.find(([, highest]) => micron <= highest)?.[0] ?? COARSEST;
 }

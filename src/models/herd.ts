@@ -58,6 +58,7 @@ export class Herd {
   private byTag?: Map<string, Animal>;
   private byFormerTag?: Map<string, Animal[]>;
   private flockNames?: readonly string[];
+  private withoutDemo?: Herd;
   private byParent?: Map<string, Animal[]>;
 
   private constructor(
@@ -91,6 +92,13 @@ export class Herd {
 
   get hasDemo(): boolean {
     return this.animals.some((animal) => animal.isDemo);
+  }
+
+  /** Demo animals never mix with real ones in a figure: they count only while the breeder has none of her own. */
+  get counted(): Herd {
+    const isOwn = ({ animal }: HerdEntry) => !animal.isDemo;
+    return (this.withoutDemo ??=
+      this.hasDemo && this.members.some(isOwn) ? new Herd(this.entries.filter(isOwn)) : this);
   }
 
   get(id: string | null): Animal | undefined {

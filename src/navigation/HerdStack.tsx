@@ -17,6 +17,7 @@ import { MatingFormScreen } from '@/screens/MatingFormScreen';
 import { MatingResultScreen } from '@/screens/MatingResultScreen';
 import { NewPlanScreen } from '@/screens/NewPlanScreen';
 import { PedigreeScreen } from '@/screens/PedigreeScreen';
+import { ReportScreen } from '@/screens/ReportScreen';
 import { SavedPlanScreen } from '@/screens/SavedPlanScreen';
 import { SettingsScreen } from '@/screens/SettingsScreen';
 import { ShearingScreen } from '@/screens/ShearingScreen';
@@ -48,6 +49,7 @@ export function HerdStack(): ReactElement {
         <Stack.Screen name="NewPlan" component={NewPlanScreen} />
         <Stack.Screen name="SavedPlan" component={SavedPlanScreen} />
         <Stack.Screen name="Shearing" component={ShearingScreen} />
+        <Stack.Screen name="Report" component={ReportScreen} />
         <Stack.Screen name="Import" component={ImportScreen} />
         <Stack.Screen name="Backup" component={BackupScreen} />
         <Stack.Screen name="Settings" component={SettingsScreen} />

@@ -1,6 +1,9 @@
-/** Each screen's parameters. This file imports nothing, so screens can use it without an import circle. */
+import type { Shortlist } from '@/models/shortlists';
+
+/** Each screen's parameters. This file imports no screen, so screens can use it without an import circle. */
 export type Routes = {
-  HerdList: undefined;
+  /** With parameters, a second list over the report. */
+  HerdList: { title?: string; shortlist?: Shortlist; animalIds?: readonly string[] } | undefined;
   AnimalForm: { animalId?: string };
   CriaForm: { damId: string };
   AnimalDetail: { animalId: string };
@@ -16,6 +19,7 @@ export type Routes = {
   NewPlan: { damIds: string[] } | undefined;
   SavedPlan: undefined;
   Shearing: { flock: string | null } | undefined;
+  Report: undefined;
   Import: undefined;
   Backup: undefined;
   Settings: undefined;

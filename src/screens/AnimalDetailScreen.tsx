@@ -58,7 +58,7 @@ export function AnimalDetailScreen({ navigation, route }: ScreenProps<'AnimalDet
         )}
         {animal.sex === 'M' && !animal.isAncestorOnly && <SireCard sire={animal} />}
         <FiberCard
-          animalId={animalId}
+          animal={animal}
           onOpen={(recordId) => navigation.navigate('FiberForm', { animalId, recordId })}
         />
         <ConditionCard

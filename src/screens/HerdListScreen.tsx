@@ -23,13 +23,18 @@ import { HerdNotices } from './herd-list/HerdNotices';
 import { HerdRow } from './herd-list/HerdRow';
 import { ListControls } from './herd-list/ListControls';
 import { SelectionBar } from './herd-list/SelectionBar';
+import { useRowNotes } from './herd-list/useRowNotes';
 import { useSelectionExit } from './herd-list/useSelectionExit';
 import { WorkLine } from './herd-list/WorkLine';
 import type { ScreenProps } from './screenProps';
 
-export function HerdListScreen({ navigation }: ScreenProps<'HerdList'>): ReactElement {
+export function HerdListScreen({
+  navigation,
+  route: { params: scope },
+}: ScreenProps<'HerdList'>): ReactElement {
   const { t } = useLocale();
-  const list = useHerdList();
+  const list = useHerdList(scope);
+  const noteOf = useRowNotes(list);
   const selection = useSelection();
   const exit = useSelectionExit(selection);
   const [isFiltering, setFiltering] = useState(false);
@@ -49,7 +54,7 @@ export function HerdListScreen({ navigation }: ScreenProps<'HerdList'>): ReactEl
   const open = useCallback(
     (animalId: string) => {
       Keyboard.dismiss();
-      navigation.navigate('AnimalDetail', { animalId });
+      navigation.push('AnimalDetail', { animalId });
     },
     [navigation],
   );
@@ -99,12 +104,13 @@ export function HerdListScreen({ navigation }: ScreenProps<'HerdList'>): ReactEl
         footer: <SelectionBar selection={selection} shown={shown} />,
       }
     : {
-        title: t.list.title,
+        title: scope?.title ?? t.list.title,
+        onBack: scope && navigation.goBack,
         subtitle: count,
         headerRight: (
           <>
             <TextButton label={t.group.select} onPress={() => tick([], true)} />
-            {menu}
+            {scope ? <View style={styles.edge} /> : menu}
           </>
         ),
       };
@@ -120,6 +126,7 @@ export function HerdListScreen({ navigation }: ScreenProps<'HerdList'>): ReactEl
         renderItem={({ item: { animal } }) => (
           <HerdRow
             animal={animal}
+            note={noteOf(animal)}
             showsFormerTags={isSearching && animal.formerTags !== null}
             isTicked={animal.isAncestorOnly ? undefined : ticked?.has(animal.id)}
             onPress={ticked ? (ticked.has(animal.id) ? untick : tickOne) : open}
@@ -128,9 +135,13 @@ export function HerdListScreen({ navigation }: ScreenProps<'HerdList'>): ReactEl
         )}
         ListHeaderComponent={
           <View style={styles.header}>
-            <HerdNotices list={list} />
-            {isAtRest && <BackupReminder />}
-            <WorkLine flock={list.filters.flock} isShown={isAtRest} />
+            {!scope && (
+              <>
+                <HerdNotices list={list} />
+                {isAtRest && <BackupReminder />}
+                <WorkLine flock={list.filters.flock} isShown={isAtRest} />
+              </>
+            )}
             {isReviewing ? <ListHeading text={t.group.onlyTicked} /> : <ListControls list={list} />}
           </View>
         }
@@ -145,7 +156,7 @@ export function HerdListScreen({ navigation }: ScreenProps<'HerdList'>): ReactEl
           )
         }
       />
-      {!ticked && <Fab icon="plus" label={t.list.addAnimal} onPress={add} />}
+      {!ticked && !scope && <Fab icon="plus" label={t.list.addAnimal} onPress={add} />}
       {isFiltering && <FilterPage list={list} onClose={() => setFiltering(false)} />}
       {exit.question}
     </Page>
@@ -153,5 +164,6 @@ export function HerdListScreen({ navigation }: ScreenProps<'HerdList'>): ReactEl
 }
 
 const styles = StyleSheet.create({
+  edge: { width: space.sm },
   header: { gap: space.xs },
 });

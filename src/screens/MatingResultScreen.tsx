@@ -19,6 +19,7 @@ import { unfitnessOf } from '@/models/fitness';
 import { matingRisk } from '@/models/pedigree/risk';
 import { pairingOf } from '@/selectors/pairing';
 
+import { ExpectedCria } from './mating-check/ExpectedCria';
 import { PairWarnings } from './mating-check/PairWarnings';
 import type { ScreenProps } from './screenProps';
 
@@ -61,6 +62,7 @@ export function MatingResultScreen({ navigation, route }: ScreenProps<'MatingRes
         <PairWarnings dam={dam} sire={sire} />
         <DamNotice dam={dam} />
         <InbreedingCard title={t.breeding.offspringInbreeding} figures={figures} />
+        <ExpectedCria dam={dam} sire={sire} />
         <Card title={t.detail.parents}>
           {PARENT_ROLES.map((role) => (
             <AnimalLink key={role} caption={t.field[role]} animal={pairing[role]} onOpen={open} />

@@ -8,11 +8,15 @@ import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { PageScrollView } from '@/components/ui/Page';
+import { useSettings } from '@/hooks/useBook';
 import { useBreedingBook, type PlannedBook } from '@/hooks/useBreedingBook';
 import { useLocale } from '@/hooks/useLocale';
 import { useNewPlan } from '@/hooks/useMatingPlan';
+import { usePassedOn } from '@/hooks/usePassedOn';
 import { usePlanChoices } from '@/hooks/usePlanChoices';
+import { describeFigure } from '@/i18n/passedOnNotes';
 import { isTooLarge, MAX_PAIRS, MAX_SIRES } from '@/models/breeding/matingPlan';
+import { cropOfLimits } from '@/models/breedingValues/expectedCrop';
 
 import { PlanNotes } from './mating-plan/PlanNotes';
 import { PlanPage } from './mating-plan/PlanPage';
@@ -27,7 +31,10 @@ function InsteadOfLeaving({ onBack }: { onBack(): void }): null {
 }
 
 function Planner({ book, damIds }: { book: PlannedBook; damIds?: readonly string[] }): ReactElement {
-  const { t, issue } = useLocale();
+  const locale = useLocale();
+  const { t, issue } = locale;
+  const { fleeceUnit } = useSettings();
+  const { records: passedOn } = usePassedOn();
   const setup = usePlanChoices(book, damIds);
   const planner = useNewPlan(book);
   const { request, plan } = planner;
@@ -37,8 +44,15 @@ function Planner({ book, damIds }: { book: PlannedBook; damIds?: readonly string
     const problem = isTooLarge({ dams, sires })
       ? t.plan.tooLarge(MAX_SIRES, MAX_PAIRS)
       : hasBadLimit && issue({ code: 'badLimit' });
+    const expected = passedOn && !problem && cropOfLimits(setup.groups, sires, passedOn).figure;
     const footer = (
       <>
+        {expected && (
+          <AppText
+            variant="label"
+            aria-live="polite"
+          >{`${t.passedOn.withLimits}: ${describeFigure(expected, fleeceUnit, locale)}`}</AppText>
+        )}
         {problem && <Notice tone="error" text={problem} />}
         <Button
           variant="primary"
@@ -50,7 +64,7 @@ function Planner({ book, damIds }: { book: PlannedBook; damIds?: readonly string
     );
     return (
       <PlanPage edits={planner} footer={footer}>
-        <PlanSetupForm setup={setup} book={book} />
+        <PlanSetupForm setup={setup} book={book} passedOn={passedOn} />
       </PlanPage>
     );
   }

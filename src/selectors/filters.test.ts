@@ -8,9 +8,9 @@ import { groupBy } from '@/models/groups';
 import { Herd } from '@/models/herd';
 import { fromKg, toKg } from '@/models/units';
 
-import { filterHerd, NO_FILTERS, sortHerd } from './filters';
-import { offspringFiber } from './history';
+import { filterHerd, NO_FILTERS } from './filters';
 import { matchTag } from './search';
+import { sortHerd } from './sorts';
 
 const herd = Herd.of([
   anAnimal('A', { birthDate: '2020', category: 'Cria', fiberColor: 'White' }),
@@ -37,7 +37,7 @@ test.each([
   ['finest', 'ADBC'],
   ['coarsest', 'DABC'],
 ])('%s first, with the unknown last', (sort, expected) => {
-  expect(tagsOf(sortHerd(herd.entries, sort, fiber, TODAY))).toBe(expected);
+  expect(tagsOf(sortHerd(herd.entries, sort, { fiber, today: TODAY }))).toBe(expected);
 });
 
 test('the category filter follows the age, and filters combine', () => {
@@ -55,10 +55,6 @@ test('the category filter follows the age, and filters combine', () => {
     filtered({ reproStatus: 'Open' }),
     filtered({ reproStatus: 'Bred' }),
   ]).toEqual(['AD', 'CD', 'A']);
-});
-
-test('offspring are judged by their first record, and only the measured count', () => {
-  expect(offspringFiber(herd.animals, fiber)).toEqual({ count: 4, measured: 2, meanMicron: 27 });
 });
 
 test('a whole tag wins at the shearing, and a doubtful one gives all that it could be', () => {

@@ -1,13 +1,13 @@
 import { isOnFarm } from '@/models/animalRules';
-import { likelyDayOf } from '@/models/birthDates';
+import type { PassedOn } from '@/models/breedingValues/passedOn';
 import { categoryOn } from '@/models/category';
 import type { Breed, Category, ReproStatus, Sex, Status } from '@/models/enums';
-import { sortByNumber } from '@/models/groups';
 import { Herd, type HerdEntry } from '@/models/herd';
-import type { Animal, ByAnimal, CalendarDay, FiberRecord } from '@/models/types';
+import type { ReviewReason, Shortlist } from '@/models/shortlists';
+import { hasLeftUndated, isBornWithNoDam } from '@/models/stay';
+import type { Animal, ByAnimal, FiberRecord } from '@/models/types';
 
 import { reproStateOf, type BreedingBook } from './damHistories';
-import { latestMicron } from './history';
 
 export interface Filters {
   sex: Sex | null;
@@ -17,6 +17,7 @@ export interface Filters {
   reproStatus: ReproStatus | null;
   fiberColor: string | null;
   flock: string | null;
+  shortlist: Shortlist | null;
 }
 
 export const NO_FILTERS: Filters = {
@@ -27,6 +28,7 @@ export const NO_FILTERS: Filters = {
   reproStatus: null,
   fiberColor: null,
   flock: null,
+  shortlist: null,
 };
 
 const ONLY_ACTIVE: Filters = { ...NO_FILTERS, status: 'Active' };
@@ -40,47 +42,41 @@ export function activeFilters(filters: Filters): (keyof Filters)[] {
   return (Object.keys(filters) as (keyof Filters)[]).filter((key) => filters[key] !== null);
 }
 
-function valueOf(animal: Animal, key: keyof Filters, book: BreedingBook): string | null {
-  if (key === 'reproStatus') return reproStateOf(animal, book).reproStatus;
-  return key === 'category' ? categoryOn(animal, book.today) : animal[key];
+/** What the filters and the order may need besides the herd. */
+export interface ListFacts extends BreedingBook {
+  fiber?: ByAnimal<FiberRecord>;
+  passedOn?: PassedOn;
+  toReview?: ReadonlyMap<string, readonly ReviewReason[]>;
 }
 
-/** Only the reproductive status needs the book's matings. */
+const IS_ON_SHORTLIST: Record<Shortlist, (animal: Animal, facts: ListFacts) => boolean> = {
+  bestSires: (animal, { today }) => ['Herdsire', 'Adult Male'].includes(categoryOn(animal, today)),
+  youngStock: (animal, { today }) => categoryOn(animal, today) === 'Tui',
+  damsToReview: ({ id }, { toReview }) => toReview?.has(id) === true,
+  noCria: ({ id }, { toReview }) => toReview?.get(id)?.includes('noCria') === true,
+  leftUndated: hasLeftUndated,
+  noDam: isBornWithNoDam,
+};
+
+function matches(animal: Animal, key: keyof Filters, filters: Filters, facts: ListFacts): boolean {
+  if (key === 'shortlist')
+    return (
+      IS_ON_SHORTLIST[filters.shortlist!](animal, facts) && facts.herd.counted.get(animal.id) !== undefined
+    );
+  if (key === 'reproStatus') return reproStateOf(animal, facts).reproStatus === filters.reproStatus;
+  if (key === 'category') return categoryOn(animal, facts.today) === filters.category;
+  return key === 'status' && filters.status === 'ancestorOnly'
+    ? animal.isAncestorOnly
+    : animal[key] === filters[key];
+}
+
 export function filterHerd(
   entries: readonly HerdEntry[],
   filters: Filters,
-  book: BreedingBook,
+  facts: ListFacts,
 ): readonly HerdEntry[] {
   return activeFilters(filters).reduce(
-    (left, key) =>
-      left.filter(({ animal }) =>
-        key === 'status' && filters.status === 'ancestorOnly'
-          ? animal.isAncestorOnly
-          : valueOf(animal, key, book) === filters[key],
-      ),
+    (left, key) => left.filter(({ animal }) => matches(animal, key, filters, facts)),
     entries,
   );
-}
-
-export const SORTS = ['tag', 'youngest', 'oldest', 'finest', 'coarsest'] as const;
-export type Sort = (typeof SORTS)[number];
-
-export function needsFiber(sort: Sort): boolean {
-  return sort === 'finest' || sort === 'coarsest';
-}
-
-/** Equals keep their tag order, and those with nothing to sort by come last. */
-export function sortHerd(
-  entries: readonly HerdEntry[],
-  sort: Sort,
-  fiber: ByAnimal<FiberRecord> | undefined,
-  today: CalendarDay,
-): readonly HerdEntry[] {
-  if (sort === 'tag') return entries;
-  const keyOf = needsFiber(sort)
-    ? ({ id }: Animal) => latestMicron(fiber?.get(id) ?? [], today)
-    : ({ birthDate }: Animal) =>
-        birthDate ? Number(likelyDayOf(birthDate, today).replaceAll('-', '')) : null;
-  const sign = sort === 'youngest' || sort === 'coarsest' ? -1 : 1;
-  return sortByNumber(entries, ({ animal }) => sign * (keyOf(animal) || sign * Infinity));
 }

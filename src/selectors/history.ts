@@ -1,5 +1,4 @@
-import { compareText } from '@/models/text';
-import type { Animal, ByAnimal, CalendarDay, FiberRecord } from '@/models/types';
+import type { CalendarDay, FiberRecord } from '@/models/types';
 
 /**
  * Of two records from one day, the one saved later comes first. Those dated after today come last: a wrong
@@ -35,21 +34,4 @@ export function latestMicron(records: readonly FiberRecord[], today: CalendarDay
     if (!latest || record.shearDate >= latest.shearDate) latest = record;
   }
   return latest?.micron ?? null;
-}
-
-export interface OffspringFiber {
-  count: number;
-  /** How many have a micron in their first fiber record. */
-  measured: number;
-  meanMicron: number;
-}
-
-/** First shearings, because fiber coarsens with age. */
-export function offspringFiber(offspring: readonly Animal[], records: ByAnimal<FiberRecord>): OffspringFiber {
-  const microns = offspring.flatMap(({ id }) => {
-    const [first] = [...(records.get(id) ?? [])].sort((a, b) => compareText(a.shearDate, b.shearDate));
-    return first?.micron ?? [];
-  });
-  const meanMicron = microns.reduce((sum, micron) => sum + micron, 0) / (microns.length || 1);
-  return { count: offspring.length, measured: microns.length, meanMicron };
 }

@@ -13,23 +13,28 @@ import { enumeratePaths } from '@test/pathEnumeration';
 import { actAtRandom, anyRolls } from '@test/randomActions';
 
 import { currentDay } from '@/models/dates';
+import { Herd } from '@/models/herd';
 
+import { createDemoHerd } from './actions/demoHerd';
 import { flawsOf } from './backup/flaws';
 import { HISTORY_NAMES, linksOf } from './format/collections';
 
 const IS_LONG_RUN = import.meta.env.MODE === 'long';
 const KILLS = IS_LONG_RUN ? 200 : 26;
 const ACTIONS = IS_LONG_RUN ? 10_000 : 1000;
+/** It depends on the season. */
+const DEMO_FLEECES = createDemoHerd({ herd: Herd.empty, today: currentDay(), now: '', createId: String })
+  .fiberRecords.save.length;
 
 /** Animals, condition entries, fiber records, farm name, animals sold and treatments before each of the killed process's actions. */
 const STATES = [
   '0 0 0 null 0 0',
   '1 1 0 null 0 0',
   '1001 1 0 null 0 0',
-  '1026 40 50 null 0 0',
+  `1026 40 ${DEMO_FLEECES} null 0 0`,
   '1001 1 0 null 0 0',
   '1001 1 0 Fundo 0 0',
-  '1026 40 50 null 0 0',
+  `1026 40 ${DEMO_FLEECES} null 0 0`,
   '1001 1 0 Fundo 0 0',
   '2001 1 0 Fundo 0 0',
   '1001 1 0 Fundo 0 0',

@@ -3,24 +3,22 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { currentDay } from '@/models/dates';
 import { failureOf, type Failure } from '@/models/failure';
-import type { ByAnimal, CalendarDay, HistoryName, RecordCounts, Records } from '@/models/types';
+import type { CalendarDay, HistoryName, RecordCounts } from '@/models/types';
 
 import { done, isDone, type ActionContext, type BookAction, type Done } from './actions/action';
 import { writeSafetyCopy } from './backup/safetyCopy';
-import { readBookState, stateAfter, withDamaged, type BookState } from './bookState';
+import { readBookState, stateAfter, type BookState } from './bookState';
 import { mergeChanges, statusAfter, writeRecords, type Change } from './change';
 import type { Device } from './device';
 import { writeBookStatus } from './format/bookStatus';
 import { readRows } from './format/rows';
 import { readUndoRow } from './format/undoRow';
-import { afterReading, NOTHING_CACHED, type Cached } from './historyCache';
+import { RecordReader } from './recordReader';
 import { countRecords, type Repository } from './repository';
 import { settingsEntry, type SettingsEntry } from './settingsEntry';
 import { mirrorSettings } from './settingsMirror';
 import { countOf } from './undo/inverse';
 import { forgetDeleted, hasUndoExpired, WITHOUT_STORED_UNDO } from './undo/storedUndo';
-
-const LAST_DAY = '9999-12-31';
 
 /** The open herd book: its records in memory, and the one queue through which storage is reached. */
 export class HerdBook {
@@ -29,6 +27,7 @@ export class HerdBook {
     HistoryName,
     { animalIds: Set<string>; loading: Promise<Done | Failure> }
   >();
+  private readonly reader: RecordReader;
   private isStopped = false;
 
   private constructor(
@@ -36,7 +35,9 @@ export class HerdBook {
     private readonly settingsEntry: SettingsEntry,
     private readonly device: Device,
     readonly store: StoreApi<BookState>,
-  ) {}
+  ) {
+    this.reader = new RecordReader(repository, store);
+  }
 
   static async open(repository: Repository, device: Device): Promise<HerdBook> {
     const entry = settingsEntry(device.keyValues);
@@ -81,10 +82,9 @@ export class HerdBook {
     let batch = this.wanted.get(name);
     if (!batch) {
       const animalIds = new Set<string>();
-      const loading = this.enqueue(async () => {
+      const loading = this.reading(() => {
         this.wanted.delete(name);
-        await this.read(name, [...animalIds]);
-        return done();
+        return this.reader.read(name, [...animalIds]);
       });
       this.wanted.set(name, (batch = { animalIds, loading }));
     }
@@ -92,30 +92,21 @@ export class HerdBook {
     return batch.loading;
   }
 
-  loadAll(name: HistoryName): Promise<Done | Failure> {
-    return this.enqueue(() => this.read(name).then(() => done()));
+  /** A page at a time, so that a save never waits for the rest. It pauses once nobody wants it. */
+  async loadAll(name: HistoryName, isWanted = () => true): Promise<Done | Failure> {
+    while (isWanted() && !this.state.histories[name].isWhole) {
+      const outcome = await this.reading(() => this.reader.readPage(name));
+      if (outcome.kind === 'failed') return outcome;
+    }
+    return done();
   }
 
   loadMatingsSince(since: CalendarDay): Promise<Done | Failure> {
-    return this.enqueue(async () => {
-      const lists = await Promise.all(
-        ['date', 'notedDate'].map((field) => this.repository.matings.listBetween(field, since, LAST_DAY)),
-      );
-      const { records, damaged } = readRows('matings', [
-        ...new Map(lists.flat().map((row) => [row.id, row])).values(),
-      ]);
-      const recentMatings = { ...afterReading('matings', NOTHING_CACHED.matings, records), since };
-      this.store.setState((state) => ({ recentMatings, damaged: withDamaged(state.damaged, damaged) }));
-      return done();
-    });
+    return this.reading(() => this.reader.readMatingsSince(since));
   }
 
   loadShearings(first: CalendarDay, last: CalendarDay): Promise<Done | Failure> {
-    return this.enqueue(async () => {
-      const rows = await this.repository.fiberRecords.listBetween('shearDate', first, last);
-      this.store.setState({ shearings: { first, last, records: readRows('fiberRecords', rows).records } });
-      return done();
-    });
+    return this.reading(() => this.reader.readShearings(first, last));
   }
 
   countRecords(): Promise<{ kind: 'counted'; counts: RecordCounts } | Failure> {
@@ -138,6 +129,10 @@ export class HerdBook {
       this.refuseIfStopped();
       return work();
     }).catch(failureOf);
+  }
+
+  private reading(read: () => Promise<unknown>): Promise<Done | Failure> {
+    return this.enqueue(() => read().then(() => done()));
   }
 
   private refuseIfStopped(): void {
@@ -167,24 +162,8 @@ export class HerdBook {
         name === 'animals'
           ? ids.flatMap((id) => this.state.herd.get(id) ?? [])
           : readRows(name, await this.repository[name].get(ids)).records,
-      read: (name, animalIds) => this.read(name, animalIds),
+      read: (name, animalIds) => this.reader.read(name, animalIds),
     };
-  }
-
-  private async read<Name extends HistoryName>(
-    name: Name,
-    animalIds?: readonly string[],
-  ): Promise<ByAnimal<Records[Name]>> {
-    const before: Cached<Records[Name]> = this.state.histories[name];
-    const unread = animalIds?.filter((id) => !before.byAnimal.has(id));
-    if (before.isWhole || unread?.length === 0) return before.byAnimal;
-    const { records, damaged } = readRows(name, await this.repository[name].list(unread));
-    const cached = afterReading(name, before, records, unread);
-    this.store.setState((state) => ({
-      histories: { ...state.histories, [name]: cached },
-      damaged: withDamaged(state.damaged, damaged),
-    }));
-    return cached.byAnimal;
   }
 
   /** Writes in one transaction, and only then shows the change. */
@@ -203,6 +182,7 @@ export class HerdBook {
         await writeRecords(repository, change);
         await writeBookStatus(repository, status);
       });
+      this.reader.forgetPagesBefore(change);
       this.store.setState(next);
       await mirrorSettings(this.store, this.settingsEntry, repository);
     } finally {

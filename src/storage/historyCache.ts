@@ -29,12 +29,12 @@ export function cachedRecords<Item>(
   return byAnimal.get(animalId) ?? (isWhole ? NONE : undefined);
 }
 
-function groupByAnimal<Item extends object>(
+export function groupByAnimal<Item extends object>(
   name: HistoryName,
   records: readonly Item[],
+  groups = new Map<string, Item[]>(),
 ): Map<string, Item[]> {
   const links = linksOf(name);
-  const groups = new Map<string, Item[]>();
   for (const record of records) {
     for (let i = 0; i < links.length; i++) {
       const animalId = linkedId(record, links[i][0]);
@@ -44,21 +44,20 @@ function groupByAnimal<Item extends object>(
   return groups;
 }
 
-/** With the records that were read for these animals or, without any ids, for all. */
+/** With the records that were read for these animals. */
 export function afterReading<Item extends object>(
   name: HistoryName,
   cached: Cached<Item>,
   records: readonly Item[],
-  animalIds?: readonly string[],
+  animalIds: readonly string[],
 ): Cached<Item> {
   const groups = groupByAnimal(name, records);
-  if (!animalIds) return { byAnimal: groups, isWhole: true };
   const byAnimal = new Map(cached.byAnimal);
   for (const id of animalIds) byAnimal.set(id, groups.get(id) ?? NONE);
   return { byAnimal, isWhole: false };
 }
 
-/** One pass over what is cached, however many records change. A list that no edit touches stays the same object. */
+/** At most one pass over what is cached, however many records change. A list that no edit touches stays the same object. */
 export function afterEdits<Item extends { id: string }>(
   name: HistoryName,
   cached: Cached<Item>,
@@ -71,9 +70,12 @@ export function afterEdits<Item extends { id: string }>(
   const byAnimal = new Map(cached.byAnimal);
   if (cached.isWhole)
     saved.forEach((records, animalId) => byAnimal.has(animalId) || byAnimal.set(animalId, records));
-  cached.byAnimal.forEach((records, animalId) => {
+  // A record keeps its owner, so saving a fleece need not look through ten years of others.
+  const mayBeAnywhere = remove.length > 0 || linksOf(name).length > 1;
+  (mayBeAnywhere ? cached.byAnimal : saved).forEach((_, animalId) => {
+    const records = cached.byAnimal.get(animalId);
     const own = saved.get(animalId);
-    if (!own && !records.some(isEdited)) return;
+    if (!records || (!own && !records.some(isEdited))) return;
     const byId = new Map(records.map((record) => [record.id, isEdited(record) ? undefined : record]));
     for (const record of own ?? NONE) byId.set(record.id, record);
     byAnimal.set(

@@ -20,6 +20,7 @@ export function createMemoryRepository(): Repository {
           ? rows().filter((row) => fields.some((field) => wanted.has(link(row, field))))
           : rows();
       },
+      listAfter: async (place, count) => ({ rows: rows().slice(place, place + count), place: place + count }),
       listBetween: async (field, first, last) =>
         rows().filter((row) => (link(row, field) ?? '') >= first && link(row, field)! <= last),
       listOwnerless: async () => rows().filter((row) => link(row, fields[0]) === null),

@@ -10,6 +10,8 @@ export const TABLE_NAMES: readonly TableName[] = [...COLLECTION_NAMES, 'bookStat
 export interface Table {
   /** Every row, or those that name one of these animals, in the order first saved. */
   list(animalIds?: readonly string[]): Promise<Row[]>;
+  /** The next rows in the order first saved, with the place to go on from. Begin at 0. */
+  listAfter(place: number, count: number): Promise<{ rows: Row[]; place: number }>;
   /** The rows with a day in that field from the first to the last, in the order first saved. */
   listBetween(field: string, first: CalendarDay, last: CalendarDay): Promise<Row[]>;
   /** The rows that name no owner, which only damage causes. */

@@ -25,14 +25,16 @@ function createTable(db: SqlDatabase, name: TableName): Table {
 
   // The rows come back as one JSON value, in a fraction of the time of a call for each. The plus keeps SQLite from
   // scanning the whole table just to save a sort.
-  async function selectWhere(condition: string, values: string[]): Promise<Row[]> {
-    const [{ packed }] = await db.getAllAsync<{ packed: string }>(
-      `SELECT json_group_array(json_object('id', CAST(id AS TEXT), 'json', CAST(json AS TEXT))) AS packed
-       FROM (SELECT id, json FROM ${table} WHERE ${condition} ORDER BY +rowid)`,
+  async function select(clauses: string, values: string[]): Promise<{ rows: Row[]; place: number }> {
+    const [{ packed, place }] = await db.getAllAsync<{ packed: string; place: number }>(
+      `SELECT json_group_array(json_object('id', CAST(id AS TEXT), 'json', CAST(json AS TEXT))) AS packed,
+        max(place) AS place FROM (SELECT rowid AS place, id, json FROM ${table} ${clauses})`,
       values,
     );
-    return JSON.parse(packed);
+    return { rows: JSON.parse(packed), place };
   }
+  const selectWhere = async (condition: string, values: string[]) =>
+    (await select(`WHERE ${condition} ORDER BY +rowid`, values)).rows;
 
   // A list crosses to SQLite as one JSON value: a call for each row would dominate an import.
   async function runOnEach(sql: string, items: readonly unknown[]): Promise<void> {
@@ -46,6 +48,7 @@ function createTable(db: SqlDatabase, name: TableName): Table {
       animalIds
         ? selectWhere(namesAnimal, Array(links.length).fill(JSON.stringify(animalIds)))
         : db.getAllAsync<Row>(`SELECT id, json FROM ${table} ORDER BY rowid`, []),
+    listAfter: (place, count) => select(`WHERE rowid > ${place} ORDER BY rowid LIMIT ${count}`, []),
     listBetween: (field, first, last) => selectWhere(`${linkSql(field)} BETWEEN ? AND ?`, [first, last]),
     listOwnerless: () => selectWhere(`${links[0]} IS NULL`, []),
     async listValues(field) {

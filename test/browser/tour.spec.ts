@@ -156,6 +156,21 @@ for (const [tag, width, textScale] of [
       await see('group-undo', t.undo.removes);
       await app.tapInDialog(t.action.cancel);
 
+      await app.menu(t.report.title);
+      await see('report', t.report.count);
+      await app.tapRow(t.category.Herdsire);
+      await scrollTo(app.text(t.report.byCategory));
+      await see('report-categories', t.report.byCategory);
+      await scrollTo(app.text(t.report.rates));
+      await see('report-rates', t.report.rate.conceptions);
+      await scrollTo(app.text(t.report.trends));
+      await see('report-plots', t.report.trend.inherited.key);
+      writeFileSync(`${folder}/report.pdf`, (await app.printed(t.detail.exportPdf)).pdf);
+      await app.tapRow(t.report.shortlist.damsToReview);
+      await see('report-dams', new RegExp(t.report.reason.noCria));
+      await app.tap(t.action.back);
+      await app.tap(t.action.back);
+
       await app.menu(t.shearing.title);
       await app.field(t.field.earTag).fill('demo-1');
       await see('shearing', t.shearing.fleeces(0));

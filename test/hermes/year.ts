@@ -4,21 +4,24 @@ import { clock } from './globals';
 
 import { readImportFile } from '@/documents/import/readFile';
 import { errorListFile } from '@/documents/import/writeFiles';
+import { reportPage } from '@/documents/report/reportPage';
 import { animalSheet } from '@/documents/sheet/animalSheet';
 import { penList } from '@/documents/sheet/penList';
 import { createLocale } from '@/i18n/locale';
 import { blankAnimal } from '@/models/animalRules';
 import { makePlan } from '@/models/breeding/matingPlan';
 import { finish } from '@/models/steps';
+import { workOutPassedOn } from '@/selectors/breedingValues';
 import { breedingWork } from '@/selectors/breedingWork';
 import { historyOf } from '@/selectors/damHistories';
-import { sortHerd, SORTS } from '@/selectors/filters';
-import { offspringFiber } from '@/selectors/history';
+import { damsToReview } from '@/selectors/damsToReview';
 import { parentCandidates } from '@/selectors/parentCandidates';
 import { fitToBreed, planCandidates, startingChoices } from '@/selectors/planChoices';
+import { herdReport } from '@/selectors/report/herdReport';
 import { matchTag, search } from '@/selectors/search';
 import { shearingDay } from '@/selectors/shearing';
 import { rankSires } from '@/selectors/sireRanking';
+import { sortHerd, SORTS } from '@/selectors/sorts';
 import { timelineOfDam } from '@/selectors/timeline';
 import { saveAnimal } from '@/storage/actions/animals';
 import { makeBackup } from '@/storage/actions/backup';
@@ -108,7 +111,8 @@ async function lookThrough(book) {
   const fiber = histories.fiberRecords.byAnimal;
   const today = clock.day;
   say('found', [tagsOf(search(herd.entries, 'chaska')), matchTag(herd.members, 'killa').animal.earTag]);
-  for (const sort of SORTS) say(sort, tagsOf(sortHerd(herd.members, sort, fiber, today)));
+  const passedOn = finish(workOutPassedOn({ herd, fiber, today }));
+  for (const sort of SORTS) say(sort, tagsOf(sortHerd(herd.members, sort, { fiber, passedOn, today })));
   const breeding = { herd, matings: histories.matings.byAnimal, today };
   say('work', breedingWork(breeding));
   say('history', timelineOfDam(historyOf(herd.withTag('Ñ-1'), breeding)));
@@ -121,14 +125,29 @@ async function lookThrough(book) {
     history: historyOf(animal, breeding),
     fiberRecords: fiber.get(animal.id),
   };
-  const offspring = offspringFiber(herd.offspringOf(animal.id), fiber);
-  say('sheet', animalSheet({ animal, herd, offspring, settings, today, locale, ...records }));
+  say('sheet', animalSheet({ animal, herd, passedOn, settings, today, locale, ...records }));
+}
+
+async function report(book) {
+  for (const name of HISTORY_NAMES) await book.loadAll(name);
+  const { herd, settings, histories } = book.state;
+  const today = clock.day;
+  const whole = { herd, today, fiber: histories.fiberRecords.byAnimal, matings: histories.matings.byAnimal };
+  const passedOn = finish(workOutPassedOn(whole));
+  const period = '2026';
+  say('passed on', herd.animals.map(passedOn.of));
+  say('to review', [...damsToReview(whole, passedOn)]);
+  say(
+    'report',
+    reportPage(finish(herdReport(whole, period, 'lb')), { herd, period }, { settings, locale, today }),
+  );
 }
 
 async function year() {
   const book = await openBook();
   const encode = (text) => new TextEncoder().encode(text);
   await must(book.run(loadDemo));
+  await report(book);
   say('errors', errorListFile(await importInto(book, encode(SHEET), { keepParents: 'yes' }), locale));
   await breed(book);
   await importInto(book, encode('Arete,Fecha,Peso vellón (lb),MDF\nÑ-1,15-nov-27,5.5,21.4'));

@@ -22,6 +22,8 @@ interface Props {
   isTicked?: boolean;
   /** Follows the breed and the age. */
   details?: string;
+  /** A line of its own. */
+  note?: string;
   /** Shown in place of the status. */
   marks?: ReactNode;
 }
@@ -32,6 +34,7 @@ export const AnimalRow = memo(function AnimalRow({
   onLongPress,
   isTicked,
   details,
+  note,
   marks,
 }: Props): ReactElement {
   const age = useLocale().ageOf(animal, currentDay());
@@ -51,6 +54,7 @@ export const AnimalRow = memo(function AnimalRow({
           {marks ? null : <AnimalStatusBadge animal={animal} />}
         </WrapRow>
         <AppText variant="small">{[animal.breed, age, details].filter(Boolean).join(' · ')}</AppText>
+        {note ? <AppText variant="label">{note}</AppText> : null}
         {marks && <WrapRow>{marks}</WrapRow>}
       </View>
       {isTicked !== undefined && (

@@ -1,8 +1,5 @@
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '@/components/ui/AppText';
-import { IconButton } from '@/components/ui/Button';
 import { Chip, ChipRow } from '@/components/ui/Chip';
 import { Dialog } from '@/components/ui/Dialog';
 import { useLocale } from '@/hooks/useLocale';
@@ -14,6 +11,7 @@ import { CheckboxField } from './CheckboxField';
 import { DateField } from './DateField';
 import { Field, type FieldProps } from './Field';
 import { PickerBox } from './PickerBox';
+import { YearStepper } from './YearStepper';
 
 interface Props extends FieldProps {
   value: BirthDate | null;
@@ -41,15 +39,7 @@ function MonthField({ value, onChange, ...field }: Props): ReactElement {
       />
       {year !== null && (
         <Dialog title={t.form.chooseMonth} onDismiss={() => setYear(null)}>
-          <View style={styles.year}>
-            <IconButton icon="chevron-left" label={t.form.year.earlier} onPress={() => setYear(year - 1)} />
-            <AppText variant="heading">{year}</AppText>
-            <IconButton
-              icon="chevron-right"
-              label={t.form.year.later}
-              onPress={() => setYear(Math.min(year + 1, parseInt(currentDay(), 10)))}
-            />
-          </View>
+          <YearStepper year={year} last={parseInt(currentDay(), 10)} onChange={setYear} />
           <ChipRow role="radiogroup" aria-label={t.form.chooseMonth}>
             {MONTHS.filter((month) => `${year}-${month}` <= currentDay()).map((month) => (
               <Chip
@@ -90,7 +80,3 @@ export function DayOrMonthField({ value, onChange, ...field }: Props): ReactElem
     <DateField {...field} beside={beside} value={day} onChange={changeDay} />
   );
 }
-
-const styles = StyleSheet.create({
-  year: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
-});

@@ -35,9 +35,14 @@ export function Button({ label, onPress, variant = 'secondary', icon, disabled }
   );
 }
 
-export function IconButton({ label, icon, onPress }: ButtonProps & { icon: IconName }): ReactElement {
+export function IconButton({
+  label,
+  icon,
+  onPress,
+  disabled,
+}: ButtonProps & { icon: IconName }): ReactElement {
   return (
-    <Tappable aria-label={label} onPress={onPress} style={styles.iconButton}>
+    <Tappable aria-label={label} onPress={onPress} disabled={disabled} style={styles.iconButton}>
       <Icon name={icon} />
     </Tappable>
   );

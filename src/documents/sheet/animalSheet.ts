@@ -2,10 +2,12 @@ import { animalFacts, factsIn, type FactName } from '@/i18n/animalFacts';
 import { measureLabel } from '@/i18n/labels';
 import type { Locale } from '@/i18n/locale';
 import { describeAwaited, describeDue } from '@/i18n/matingNotes';
-import { describeAncestor, describeCompleteness, describeOffspring } from '@/i18n/pedigreeNotes';
+import { describeAgainstHerd, describeEvidence } from '@/i18n/passedOnNotes';
+import { describeAncestor, describeCompleteness } from '@/i18n/pedigreeNotes';
 import { endsReproduction, stateOfMale } from '@/models/animalRules';
 import type { DamHistory } from '@/models/breeding/damHistory';
 import { isLongOverdue } from '@/models/breeding/workPlaces';
+import type { PassedOn } from '@/models/breedingValues/passedOn';
 import { dayNumber } from '@/models/dates';
 import { animalLabel } from '@/models/earTag';
 import { FIBER_MEASURES } from '@/models/enums';
@@ -17,7 +19,7 @@ import { recordOf } from '@/models/recordOf';
 import type { Animal, CalendarDay, ConditionEntry, FiberRecord, Preferences } from '@/models/types';
 import { shownMeasure } from '@/models/units';
 import { ancestorTree, type TreeNode } from '@/selectors/ancestorTree';
-import { datedNewestFirst, fiberNewestFirst, type OffspringFiber } from '@/selectors/history';
+import { datedNewestFirst, fiberNewestFirst } from '@/selectors/history';
 
 import { markup, type Html } from './html';
 import { printedPage } from './printedPage';
@@ -32,7 +34,7 @@ export interface SheetSource {
   fiberRecords: readonly FiberRecord[];
   /** Undefined for a male. */
   history: DamHistory | undefined;
-  offspring: OffspringFiber;
+  passedOn: PassedOn | undefined;
   settings: Preferences;
   today: CalendarDay;
   locale: Locale;
@@ -137,11 +139,19 @@ function inbreeding({ animal, herd, locale: { t, format } }: SheetSource): Html 
   </section>`;
 }
 
-function offspringSection({ offspring, locale }: SheetSource): Html | false {
-  return (
-    offspring.count > 0 &&
-    markup`<section class="whole"><h2>${locale.t.detail.offspring}</h2><p>${describeOffspring(offspring, locale)}</p></section>`
-  );
+function passesOn({ animal, herd, passedOn, settings, locale }: SheetSource): Html | false {
+  const { t } = locale;
+  const figure = passedOn?.of(animal);
+  const born = herd.offspringOf(animal.id).length;
+  const offspring = born > 0 && markup`<p>${t.detail.offspringCount(born)}.</p>`;
+  if (!figure)
+    return offspring && markup`<section class="whole"><h2>${t.detail.offspring}</h2>${offspring}</section>`;
+  return markup`<section class="whole">
+<h2>${t.passedOn.title}</h2>
+<p><b>${describeAgainstHerd(figure, settings.fleeceUnit, locale)}.</b></p>
+<p class="note">${describeEvidence(passedOn!.evidenceOf(animal), t)}. ${t.passedOn.onlyHere}</p>
+${offspring}
+</section>`;
 }
 
 function fiber({ fiberRecords, today, settings: { fleeceUnit }, locale: { t, format } }: SheetSource): Html {
@@ -174,7 +184,7 @@ export function animalSheet(source: SheetSource): { name: string; html: string }
     title: locale.t.sheet.title,
     subject: animalLabel(animal),
     fileName: animal.earTag,
-    body: markup`<h1>${animalLabel(animal)}</h1>${[facts(source), pregnancy(source), pedigree(source), inbreeding(source), offspringSection(source), fiber(source)]}`,
+    body: markup`<h1>${animalLabel(animal)}</h1>${[facts(source), pregnancy(source), pedigree(source), inbreeding(source), passesOn(source), fiber(source)]}`,
   });
   return { name: `${animal.earTag}.pdf`, html };
 }

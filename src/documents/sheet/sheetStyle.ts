@@ -59,6 +59,15 @@ td { padding: 0; font-size: 13px; }
 .data th:first-child, .data td:first-child { padding-left: 0; text-align: left; white-space: nowrap; }
 .data tr { break-inside: avoid; }
 .key { margin-top: 4px; }
+.count th, .count td { padding: 4px; }
+.count tbody tr:last-child td, .count td:last-child, .lines .main td:not(.note) { font-weight: 600; }
+.lines td { padding-top: 3px; padding-bottom: 3px; }
+.lines .note { width: 50%; font-size: 11px; text-align: left; }
+.data.lines td:first-child { white-space: normal; }
+.data.lines .part td:first-child { padding-left: 16px; }
+.plots { display: flex; }
+.plots > div { width: 50%; padding-right: 24px; }
+.plots svg { display: block; width: 260px; height: 160px; margin: 4px 0; }
   .pen { break-inside: avoid; }
   .pen th, .pen td { text-align: left; }
   .pen tbody td { height: 30px; border-bottom: ${LINE}; }

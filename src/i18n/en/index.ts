@@ -8,7 +8,9 @@ import { group } from './group';
 import { detail, form, history, list, sheet } from './herd';
 import { issues } from './issues';
 import { mating, plan } from './mating';
+import { passedOn } from './passedOn';
 import { pedigree } from './pedigree';
+import { report } from './report';
 import { demo, settings } from './settings';
 import { shearing } from './shearing';
 import { terms } from './terms';
@@ -24,6 +26,8 @@ export const english = {
   mating,
   plan,
   shearing,
+  report,
+  passedOn,
   group,
   undo,
   list,

@@ -105,6 +105,7 @@ export const terms = {
     salePrice: 'Sale price',
     saleCurrency: 'Currency of sale',
     cause: 'Cause',
+    shortlist: 'Whom to keep',
     product: 'Product',
     note: 'Note',
     isAncestorOnly: 'Ancestor only',

@@ -94,6 +94,7 @@ export const terms: typeof english = {
     salePrice: 'Precio de venta',
     saleCurrency: 'Moneda de venta',
     cause: 'Causa',
+    shortlist: 'Con cuáles quedarse',
     product: 'Producto',
     note: 'Nota',
     isAncestorOnly: 'Solo ancestro',

@@ -71,6 +71,12 @@ export function withDescendants(lineage: Lineage, founders: readonly number[]): 
 
 export type Linked = Pick<Animal, 'id' | 'sireId' | 'damId'>;
 
+/** Numbered with parents first. `animals` starts with number 1. */
+export interface OrderedLineage<Item> extends Pick<Lineage, 'sires' | 'dams'> {
+  animals: Item[];
+  inbreeding: Float64Array;
+}
+
 export interface NumberedLineage extends Lineage {
   numbers: ReadonlyMap<string | null, number>;
 }

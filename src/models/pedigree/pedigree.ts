@@ -4,7 +4,15 @@ import { asPart, type Steps } from '@/models/steps';
 import { Coefficients } from './coefficients';
 import { createColumnMethod } from './columnMethod';
 import type { Completeness } from './completeness';
-import { lineageOf, UNKNOWN, withDescendants, type Linked, type NumberedLineage } from './lineage';
+import {
+  everyAnimal,
+  lineageOf,
+  UNKNOWN,
+  withDescendants,
+  type Linked,
+  type NumberedLineage,
+  type OrderedLineage,
+} from './lineage';
 import { createPathMethod, type PathMethod } from './pathMethod';
 import { inbreedingAt, type Figures, type Inbreeding } from './risk';
 
@@ -43,6 +51,37 @@ export class Pedigree {
     yield 0;
     yield* asPart(this.byPaths.settle(animals), 0, 0.2);
     yield* asPart(this.byColumns.settle(animals), 0.2, 0.8);
+  }
+
+  /** All the animals in an order with parents first, with their links and each parent's figure over all generations. */
+  *parentsFirst<Item extends Linked>(all: readonly Item[]): Steps<OrderedLineage<Item>> {
+    yield 0;
+    const { size, sires, dams, ancestry } = this.lineage;
+    const byNumber = Array<Item>(size);
+    for (let i = 0; i < all.length; i++) byNumber[this.numberOf(all[i].id)] = all[i];
+    const order = ancestry(everyAnimal(this.lineage));
+    const isParent = new Uint8Array(size);
+    for (let animal = 1; animal < size; animal++) isParent[sires[animal]] = isParent[dams[animal]] = 1;
+    const parents = everyAnimal(this.lineage).filter((animal) => isParent[animal]);
+    yield 0;
+    yield* this.byColumns.settle(parents);
+    const figures = this.byColumns.of(parents);
+
+    const positions = new Int32Array(size);
+    const ordered: OrderedLineage<Item> = {
+      animals: [],
+      sires: new Int32Array(size),
+      dams: new Int32Array(size),
+      inbreeding: new Float64Array(size),
+    };
+    for (let i = 0; i < order.length; i++) {
+      const animal = order[i];
+      const position = (positions[animal] = ordered.animals.push(byNumber[animal]));
+      ordered.sires[position] = positions[sires[animal]];
+      ordered.dams[position] = positions[dams[animal]];
+    }
+    parents.forEach((parent, index) => (ordered.inbreeding[positions[parent]] = figures[index]));
+    return ordered;
   }
 
   /** The figures of an offspring of these parents, which need those of only the dam's ancestors. */

@@ -7,8 +7,6 @@ import { Button } from '@/components/ui/Button';
 import { Card, Fact } from '@/components/ui/Card';
 import type { AnimalDetail } from '@/hooks/useAnimalDetail';
 import { useLocale } from '@/hooks/useLocale';
-import { useOffspringFiber } from '@/hooks/useOffspringFiber';
-import { describeOffspring } from '@/i18n/pedigreeNotes';
 import { PARENT_ROLES } from '@/models/enums';
 
 /** A herdsire can have hundreds, so the rest open in a list of their own. */
@@ -21,9 +19,7 @@ export function FamilyCards({
   detail: AnimalDetail;
   onOpen(animalId: string): void;
 }): ReactElement {
-  const locale = useLocale();
-  const { t } = locale;
-  const fiber = useOffspringFiber(offspring);
+  const { t } = useLocale();
   const [showsAll, setShowsAll] = useState(false);
   return (
     <>
@@ -37,7 +33,9 @@ export function FamilyCards({
         )}
       </Card>
       <Card title={t.detail.offspring}>
-        <AppText>{offspring.length === 0 ? t.detail.noOffspring : describeOffspring(fiber, locale)}</AppText>
+        <AppText>
+          {offspring.length === 0 ? t.detail.noOffspring : t.detail.offspringCount(offspring.length)}
+        </AppText>
         {offspring.slice(0, OFFSPRING_ON_CARD).map(({ animal }) => (
           <AnimalLink key={animal.id} animal={animal} onOpen={onOpen} />
         ))}

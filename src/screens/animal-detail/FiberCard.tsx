@@ -6,16 +6,17 @@ import { Card } from '@/components/ui/Card';
 import { Notice } from '@/components/ui/Notice';
 import { ShortList } from '@/components/ui/ShortList';
 import { Tappable } from '@/components/ui/Tappable';
+import { YearPlot } from '@/components/ui/YearPlot';
 import { useFleeceWeight } from '@/hooks/useFleeceWeight';
 import { useLocale } from '@/hooks/useLocale';
 import { useRecords } from '@/hooks/useRecords';
-import { currentDay } from '@/models/dates';
+import { currentDay, yearAndFraction } from '@/models/dates';
 import { finenessOf } from '@/models/fineness';
-import type { FiberRecord } from '@/models/types';
+import type { Animal, FiberRecord } from '@/models/types';
 import { fiberNewestFirst } from '@/selectors/history';
 import { palette, radius, size, space } from '@/theme';
 
-import { MicronPlot } from './MicronPlot';
+import { PassedOnLine } from './PassedOnLine';
 
 const PLOTTED = { from: 3, upTo: 20 };
 const LESSER_MEASURES = ['sdMicron', 'comfortFactorPct', 'stapleLengthMm'] as const;
@@ -48,30 +49,32 @@ function FiberRow({ record, onPress }: { record: FiberRecord; onPress(): void })
 }
 
 interface Props {
-  animalId: string;
+  animal: Animal;
   onOpen(recordId: string): void;
 }
 
-export function FiberCard({ animalId, onOpen }: Props): ReactElement {
+export function FiberCard({ animal, onOpen }: Props): ReactElement {
   const locale = useLocale();
   const { t } = locale;
   const today = currentDay();
-  const { records, failure } = useRecords('fiberRecords', animalId);
+  const { records, failure } = useRecords('fiberRecords', animal.id);
   const sorted = fiberNewestFirst(records ?? [], today);
   const measured = sorted
     .filter(({ micron, shearDate }) => micron !== null && shearDate <= today)
     .slice(0, PLOTTED.upTo)
+    .map(({ shearDate, micron }) => ({ year: yearAndFraction(shearDate), micron: micron! }))
     .reverse();
   return (
     <Card title={t.history.fiber}>
       {failure && <Notice tone="error" text={locale.failure(failure, 'read')} />}
+      <PassedOnLine animal={animal} />
       {records?.length === 0 && <AppText>{t.history.noFiber}</AppText>}
       <ShortList
         items={sorted}
         atFirst={3}
         renderItem={(record) => <FiberRow record={record} onPress={() => onOpen(record.id)} />}
       />
-      {measured.length >= PLOTTED.from && <MicronPlot records={measured} />}
+      {measured.length >= PLOTTED.from && <YearPlot title={t.history.micronTrend} points={measured} />}
     </Card>
   );
 }

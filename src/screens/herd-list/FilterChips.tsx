@@ -11,6 +11,8 @@ import { filterChoices, type FilterChoices } from './filterChoices';
 
 const ALWAYS_OFFERED: readonly (keyof Filters)[] = ['sex', 'breed', 'status'];
 
+const ifAny = <Name,>(name: Name | null): Name[] => (name === null ? [] : [name]);
+
 interface Props {
   filters: Filters;
   onChange(filters: Filters): void;
@@ -18,8 +20,8 @@ interface Props {
 
 /** The filters in force come first and wrap, so that each is in view. The others slide sideways after them. */
 export const FilterChips = memo(function FilterChips({ filters, onChange }: Props): ReactElement {
-  const [colors, flocks] = [filters.fiberColor, filters.flock].map((name) => (name === null ? [] : [name]));
-  const all = filterChoices(useLocale(), colors, flocks);
+  const { fiberColor, flock, shortlist } = filters;
+  const all = filterChoices(useLocale(), ifAny(fiberColor), ifAny(flock), ifAny(shortlist));
   const chips = (groups: readonly FilterChoices[], isSelected: boolean) =>
     groups.flatMap(({ key, choices }) =>
       choices
@@ -47,8 +49,8 @@ export const FilterChips = memo(function FilterChips({ filters, onChange }: Prop
         style={styles.rest}
         contentContainerStyle={styles.row}
       >
-        {filters.flock === null && (
-          <FlockChip flock={null} onChange={(flock) => onChange({ ...filters, flock })} />
+        {flock === null && (
+          <FlockChip flock={null} onChange={(chosen) => onChange({ ...filters, flock: chosen })} />
         )}
         {chips(
           all.filter(({ key }) => ALWAYS_OFFERED.includes(key)),

@@ -7,7 +7,8 @@ import { PageScrollView } from '@/components/ui/Page';
 import { useHerd } from '@/hooks/useBook';
 import type { HerdList } from '@/hooks/useHerdList';
 import { useLocale } from '@/hooks/useLocale';
-import { SORTS } from '@/selectors/filters';
+import { DECIDING_LISTS } from '@/models/shortlists';
+import { SORTS } from '@/selectors/sorts';
 
 import { filterChoices } from './filterChoices';
 
@@ -34,7 +35,12 @@ export function FilterPage({ list, onClose }: { list: HerdList; onClose(): void 
           value={list.sort}
           onChange={list.setSort}
         />
-        {filterChoices(locale, colors, [...new Set([...herd.flocks, filters.flock ?? []].flat())]).map(
+        {filterChoices(
+          locale,
+          colors,
+          [...new Set([...herd.flocks, filters.flock ?? []].flat())],
+          [...DECIDING_LISTS, 'noCria'],
+        ).map(
           ({ key, choices }) =>
             choices.length > 0 && (
               <ChoiceField

@@ -6,7 +6,7 @@ import { Menu } from '@/components/ui/Menu';
 import { useLocale } from '@/hooks/useLocale';
 import { useStoredUndo } from '@/hooks/useStoredUndo';
 
-type MenuScreen = 'Breeding' | 'Shearing' | 'Import' | 'Backup' | 'Settings';
+type MenuScreen = 'Breeding' | 'Shearing' | 'Report' | 'Import' | 'Backup' | 'Settings';
 
 export function HerdMenu({ onOpen }: { onOpen(screen: MenuScreen): void }): ReactElement {
   const { t } = useLocale();
@@ -19,6 +19,7 @@ export function HerdMenu({ onOpen }: { onOpen(screen: MenuScreen): void }): Reac
         items={[
           { icon: 'gender-male-female', label: t.mating.listTitle, onPress: () => onOpen('Breeding') },
           { icon: 'content-cut', label: t.shearing.title, onPress: () => onOpen('Shearing') },
+          { icon: 'chart-line', label: t.report.title, onPress: () => onOpen('Report') },
           { icon: 'file-import-outline', label: t.csv.title, onPress: () => onOpen('Import') },
           { icon: 'content-save-outline', label: t.backup.title, onPress: () => onOpen('Backup') },
           { icon: 'cog-outline', label: t.settings.title, onPress: () => onOpen('Settings') },

@@ -6,6 +6,7 @@ import { TextButton } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import type { HerdList } from '@/hooks/useHerdList';
 import { useLocale } from '@/hooks/useLocale';
+import { MIN_TESTED } from '@/models/breedingValues/passedOn';
 import { space } from '@/theme';
 
 import { FilterChips } from './FilterChips';
@@ -13,7 +14,8 @@ import { FilterChips } from './FilterChips';
 /** The filters, and what they and the order do to the rows below. */
 export function ListControls({ list }: { list: HerdList }): ReactElement {
   const { t, failure } = useLocale();
-  const { filters, sort, reading, hidden } = list;
+  const { filters, sort, reading, hidden, facts } = list;
+  const isMixed = facts && (facts.passedOn ?? filters.shortlist) && facts.herd.counted !== facts.herd;
   // With no rows left, the empty list has that button itself.
   const canClear = list.isNarrowed && list.shown.length > 0;
   const order = reading === 'loading' ? t.list.sorting : sort !== 'tag' && t.list.sort[sort];
@@ -28,6 +30,10 @@ export function ListControls({ list }: { list: HerdList }): ReactElement {
           canClear && <TextButton label={t.list.clearFilters} onPress={list.clearFilters} />
         )}
       </View>
+      {facts?.passedOn?.hasFigures === false && (
+        <AppText variant="small">{t.passedOn.needs(MIN_TESTED)}</AppText>
+      )}
+      {isMixed && <AppText variant="small">{t.plan.withoutDemo}</AppText>}
       {reading && reading !== 'loading' && <Notice tone="error" text={failure(reading, 'read')} />}
     </View>
   );

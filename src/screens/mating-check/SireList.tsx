@@ -8,6 +8,7 @@ import { ListHeading } from '@/components/ui/ListHeading';
 import { PageScrollView } from '@/components/ui/Page';
 import { Working } from '@/components/ui/Working';
 import { useLocale } from '@/hooks/useLocale';
+import { usePassedOn } from '@/hooks/usePassedOn';
 import { useSireRanking } from '@/hooks/useSireRanking';
 import { animalLabel } from '@/models/earTag';
 import type { Animal } from '@/models/types';
@@ -27,6 +28,7 @@ interface Props {
 export function SireList({ dam, among, onChoose }: Props): ReactElement {
   const { t } = useLocale();
   const ranked = useSireRanking(dam);
+  const { records: passedOn } = usePassedOn();
   if (!ranked)
     return (
       <PageScrollView>
@@ -52,7 +54,7 @@ export function SireList({ dam, among, onChoose }: Props): ReactElement {
               isWarning={sire.group === 'tooClose' || sire.group === 'unfit'}
             />
           )}
-          <SireRow sire={sire} onPress={() => onChoose(sire)} />
+          <SireRow sire={sire} passedOn={passedOn} onPress={() => onChoose(sire)} />
         </>
       )}
     />

@@ -3,20 +3,23 @@ import type { ReactElement } from 'react';
 import { AnimalRow } from '@/components/animal/AnimalRow';
 import { PairMarks } from '@/components/animal/PairMarks';
 import { Badge } from '@/components/ui/Badge';
+import { useFigureWords } from '@/hooks/useFigureWords';
 import { useLatestMicron } from '@/hooks/useLatestMicron';
 import { useLocale } from '@/hooks/useLocale';
 import { unfitnessLabel } from '@/i18n/labels';
+import type { PassedOn } from '@/models/breedingValues/passedOn';
 import { isHerdsire } from '@/models/fitness';
 import type { RankedSire } from '@/selectors/sireRanking';
 
-export function SireRow({
-  sire,
-  onPress,
-}: {
+interface Props {
   sire: RankedSire;
+  passedOn: PassedOn | undefined;
   onPress(sireId: string): void;
-}): ReactElement {
+}
+
+export function SireRow({ sire, passedOn, onPress }: Props): ReactElement {
   const { t, format, color } = useLocale();
+  const describe = useFigureWords(passedOn);
   const { animal, inbreeding } = sire;
   const micron = useLatestMicron(animal.id);
 
@@ -33,6 +36,7 @@ export function SireRow({
       animal={animal}
       onPress={onPress}
       details={details.filter(Boolean).join(' · ')}
+      note={describe(animal)}
       marks={marks}
     />
   );

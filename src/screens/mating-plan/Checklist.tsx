@@ -16,11 +16,13 @@ interface Props {
   entries: readonly HerdEntry[];
   chosen: readonly Animal[];
   book: BreedingBook;
+  /** What an animal passes on. */
+  describe(animal: Animal): string | undefined;
   onTick(animalIds: readonly string[], isTicked: boolean): void;
   onClose(): void;
 }
 
-export function Checklist({ title, entries, chosen, book, onTick, onClose }: Props): ReactElement {
+export function Checklist({ title, entries, chosen, book, describe, onTick, onClose }: Props): ReactElement {
   const locale = useLocale();
   const { t, color } = locale;
   const ticked = new Set(chosen);
@@ -53,7 +55,9 @@ export function Checklist({ title, entries, chosen, book, onTick, onClose }: Pro
         renderEntry={({ animal }) => (
           <CheckboxField
             label={animalLabel(animal)}
-            hint={[animal.breed, color(animal.fiberColor), standingOf(animal)].filter(Boolean).join(' · ')}
+            hint={[animal.breed, color(animal.fiberColor), standingOf(animal), describe(animal)]
+              .filter(Boolean)
+              .join(' · ')}
             value={ticked.has(animal)}
             onChange={(isTicked) => onTick([animal.id], isTicked)}
           />

@@ -21,6 +21,7 @@ import { historyOf, type BreedingBook } from '@/selectors/damHistories';
 import { fitToBreed } from '@/selectors/planChoices';
 import { palette, space } from '@/theme';
 
+import { PlanCrop } from './PlanCrop';
 import { planLines, type PlanLine } from './planLines';
 
 interface Props {
@@ -113,6 +114,7 @@ export function PlanResult({
       {pairs.length > 0 && byChance !== undefined && (
         <Fact label={t.plan.byChance} value={format.percent(byChance)} />
       )}
+      <PlanCrop pairs={pairs} />
       <AppText variant="small">
         {[t.plan.meanHint(byChance !== undefined), t.plan.tapHint, unproven > 0 && t.plan.unproven(unproven)]
           .filter(Boolean)

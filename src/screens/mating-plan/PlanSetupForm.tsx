@@ -8,8 +8,10 @@ import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { PageScrollView } from '@/components/ui/Page';
 import { ShortList } from '@/components/ui/ShortList';
+import { useFigureWords } from '@/hooks/useFigureWords';
 import { useLocale } from '@/hooks/useLocale';
 import type { PlanSetup } from '@/hooks/usePlanChoices';
+import type { PassedOn } from '@/models/breedingValues/passedOn';
 import { animalLabel } from '@/models/earTag';
 import { BREEDS, type ParentRole } from '@/models/enums';
 import type { BreedingBook } from '@/selectors/damHistories';
@@ -17,10 +19,17 @@ import type { BreedingBook } from '@/selectors/damHistories';
 import { Checklist } from './Checklist';
 import { PlanNotes } from './PlanNotes';
 
-export function PlanSetupForm({ setup, book }: { setup: PlanSetup; book: BreedingBook }): ReactElement {
+interface Props {
+  setup: PlanSetup;
+  book: BreedingBook;
+  passedOn: PassedOn | undefined;
+}
+
+export function PlanSetupForm({ setup, book, passedOn }: Props): ReactElement {
   const { t, color } = useLocale();
   const { choices, chosenDams, chosenSires, narrow } = setup;
   const [choosing, setChoosing] = useState<ParentRole | null>(null);
+  const describe = useFigureWords(passedOn);
   const close = () => setChoosing(null);
 
   return (
@@ -81,6 +90,7 @@ export function PlanSetupForm({ setup, book }: { setup: PlanSetup; book: Breedin
               label={t.plan.limitOf(
                 `${animalLabel(animal)} (${[animal.breed, color(animal.fiberColor)].filter(Boolean).join(', ')})`,
               )}
+              hint={describe(animal)}
               keyboard="digits"
               value={choices.limits.get(id) ?? String(limit)}
               issue={Number.isNaN(limit) ? { code: 'badLimit' } : undefined}
@@ -95,6 +105,7 @@ export function PlanSetupForm({ setup, book }: { setup: PlanSetup; book: Breedin
           entries={setup.dams}
           chosen={chosenDams}
           book={book}
+          describe={describe}
           onTick={setup.tick}
           onClose={close}
         />
@@ -105,6 +116,7 @@ export function PlanSetupForm({ setup, book }: { setup: PlanSetup; book: Breedin
           entries={setup.males}
           chosen={setup.tickedMales}
           book={book}
+          describe={describe}
           onTick={setup.tick}
           onClose={close}
         />

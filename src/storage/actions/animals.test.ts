@@ -9,7 +9,7 @@ import { categoryOn } from '@/models/category';
 import { currentDay } from '@/models/dates';
 import { unfitnessOf } from '@/models/fitness';
 import { finish } from '@/models/steps';
-import { datedNewestFirst, offspringFiber } from '@/selectors/history';
+import { datedNewestFirst } from '@/selectors/history';
 import { rankSires } from '@/selectors/sireRanking';
 
 import { done } from './action';
@@ -46,7 +46,6 @@ describe('category', () => {
     expect(
       animalSheet({
         openMatings: [],
-        offspring: offspringFiber([], new Map()),
         ...source,
         animal: herd.get('M'),
       }).html,

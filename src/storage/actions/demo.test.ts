@@ -4,9 +4,14 @@ import { add, answering, backUp, edit } from '@test/bookActions';
 import { folderDevice, launch, storedRecords } from '@test/folderDevice';
 import { expectSoundHerd } from '@test/herdChecks';
 
+import { makePlan } from '@/models/breeding/matingPlan';
 import { currentDay } from '@/models/dates';
 import { hasIssues } from '@/models/issues';
 import { checkConditionEntry, checkFiberRecord } from '@/models/recordRules';
+import { finish } from '@/models/steps';
+import { fitToBreed, planCandidates, startingChoices } from '@/selectors/planChoices';
+import { yearsOf } from '@/selectors/report/count';
+import { herdReport } from '@/selectors/report/herdReport';
 
 import { readRows } from '../format/rows';
 import { HerdBook } from '../herdBook';
@@ -39,6 +44,37 @@ test.each(['2027-01-01', '2027-03-31', '2027-04-01', '2028-02-29', '2030-12-31']
         [],
       );
     }
+  },
+);
+
+test.each(['2027-01-01', '2027-02-20', '2027-03-31', '2027-04-02', '2027-12-31'])(
+  'on %s it has figures, a report with a clip, and a plan that places every dam',
+  async (today) => {
+    vi.setSystemTime(new Date(`${today}T12:00`));
+    const book = await HerdBook.open(createMemoryRepository(), folderDevice());
+    await book.run(loadDemo);
+    await Promise.all(['fiberRecords', 'matings'].map((name) => book.loadAll(name)));
+    const { herd, histories } = book.state;
+    const whole = {
+      herd,
+      today,
+      fiber: histories.fiberRecords.byAnimal,
+      matings: histories.matings.byAnimal,
+    };
+    const { count, clip, inherited } = finish(herdReport(whole, String(yearsOf(herd, today).opening), 'kg'));
+    expect([count.total.born.length, count.total.closing.length, count.leftUndated.length]).toEqual([
+      3, 21, 0,
+    ]);
+    expect(clip.animals.length).toBeGreaterThan(15);
+    expect(inherited.at(-1).micron).toBeLessThan(inherited[0].micron);
+
+    const { chosenDams: dams, chosenSires: sires } = planCandidates(
+      fitToBreed(herd, today),
+      startingChoices(herd),
+      whole,
+    );
+    const { pairs, unplaced } = finish(makePlan(herd.pedigree, { dams, sires, fixed: new Map() }));
+    expect([pairs.length > 6, unplaced]).toEqual([true, []]);
   },
 );
 

@@ -18,14 +18,15 @@ export function rowOf(record: { id: string }): Row {
   return { id: record.id, json: JSON.stringify(record) };
 }
 
+/** `unnamed` is how many numbers earlier pages may have given to rows with no id. */
 export function readRows<Name extends CollectionName>(
   collection: Name,
   rows: readonly Row[],
+  unnamed = 0,
 ): { records: Records[Name][]; damaged: DamagedRow[] } {
   const { schema } = COLLECTIONS[collection];
   const records: Records[Name][] = [];
   const damaged: DamagedRow[] = [];
-  let unnamed = 0;
   for (const { id, json } of rows) {
     const record = conform(schema, parseJson(json));
     if (record?.id === id) records.push(record);

@@ -1,0 +1,41 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useLocale } from '@/hooks/useLocale';
+
+import { AppText } from '../ui/AppText';
+import { IconButton } from '../ui/Button';
+
+interface Props {
+  year: number;
+  first?: number;
+  last: number;
+  onChange(year: number): void;
+}
+
+export function YearStepper({ year, first = 0, last, onChange }: Props): ReactElement {
+  const { earlier, later } = useLocale().t.form.year;
+  return (
+    <View style={styles.row}>
+      <IconButton
+        icon="chevron-left"
+        label={earlier}
+        disabled={year <= first}
+        onPress={() => onChange(year - 1)}
+      />
+      <AppText variant="heading" aria-live="polite">
+        {year}
+      </AppText>
+      <IconButton
+        icon="chevron-right"
+        label={later}
+        disabled={year >= last}
+        onPress={() => onChange(year + 1)}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
+});
