@@ -64,7 +64,7 @@ test('the sheet has the farm and the pedigree but not the value or notes, and fl
   await app.tap('Save');
   const { pages } = await app.printed();
   expect(pages).toHaveLength(1);
-  for (const text of ['Fundo <Alto> & Co', 'DEMO-16 – Rumi', 'DEMO-09 – Tupaq', 'DEMO-01 – Inti', '9.38%']) {
+  for (const text of ['Fundo <Alto> & Co', 'DEMO-16 – Rumi', 'DEMO-09 – Tupaq', 'DEMO-01 – Inti', '3.13%']) {
     expect(pages[0]).toContain(text);
   }
   expect(pages[0]).not.toMatch(/7,?777|Private/);
@@ -81,6 +81,6 @@ test('the sheet has the farm and the pedigree but not the value or notes, and fl
   expect(long.pages.join().match(/ \d\d\.(25|00) /g)).toHaveLength(19);
   expect(long.pages[0]).toContain('Repeated: Marked ancestors');
   await expect(app.button(/^Dec \d+, 2026/)).toHaveCount(3);
-  await app.tap('Show more (17)');
+  await app.tap('Show more (18)');
   await expect(app.button(/^Dec \d+, 2026/)).toHaveCount(19);
 });

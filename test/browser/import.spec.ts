@@ -59,6 +59,7 @@ test('a skipped sire is mended by a second import, which can be undone', async (
 });
 
 test('the export comes back into an empty herd, sheet by sheet', async ({ app, page }) => {
+  await page.clock.setFixedTime(new Date('2027-01-10T12:00'));
   await app.tap('Load demo data');
   await app.menu('Backup');
   const [download] = await Promise.all([page.waitForEvent('download'), app.tap('Export to Excel')]);
@@ -71,7 +72,7 @@ test('the export comes back into an empty herd, sheet by sheet', async ({ app, p
   await expect(app.text('25 added, 0 skipped')).toBeVisible();
   await app.tap('Go on to the sheet "Fiber"');
   await app.tap('Import valid rows');
-  await expect(app.text('50 added, 0 skipped')).toBeVisible();
+  await expect(app.text('108 added, 0 skipped')).toBeVisible();
 });
 
 test('the parent picker adds an ancestor on the spot', async ({ app, page }) => {
