@@ -9,7 +9,7 @@ import type { CalendarDay } from '@/models/types';
 import { sharePdf } from '@/platform/print';
 import type { FiberBook } from '@/selectors/breedingValues';
 import { clipOf } from '@/selectors/report/clip';
-import { countHerd, yearsOf } from '@/selectors/report/count';
+import { countHerd, openingYear } from '@/selectors/report/count';
 import { herdReport, type HerdReport } from '@/selectors/report/herdReport';
 import { conceptionsIn } from '@/selectors/report/rates';
 import { firstFleeceTrend, inheritedTrend } from '@/selectors/report/trends';
@@ -28,7 +28,6 @@ import { useToday } from './useToday';
 /** Each part is undefined until it has been worked out. */
 export interface ShownReport extends Partial<HerdReport> {
   today: CalendarDay;
-  years: { first: number; last: number };
   period: Period;
   setPeriod(period: Period): void;
   failure: Failure | null;
@@ -61,8 +60,7 @@ export function useHerdReport(): ShownReport {
   const toast = useToast();
   const { isBusy, share } = useSharing();
   const isInView = useIsInView(true);
-  const years = useMemo(() => yearsOf(herd, today), [herd, today]);
-  const [period, setPeriod] = useState<Period>(String(years.opening));
+  const [period, setPeriod] = useState(() => openingYear(herd, today));
   const { records: matings, failure } = useAllRecords('matings', useIsDrawn(isInView));
   const breeding = useMemo(() => matings && { herd, matings, today }, [herd, matings, today]);
   const fleeces = useFiberBook();
@@ -83,7 +81,6 @@ export function useHerdReport(): ShownReport {
   );
   return {
     today,
-    years: { first: years.first, last: parseInt(today, 10) },
     period,
     setPeriod,
     count: usePart(isInView ? herd : undefined, period, counting, { isUrgent: true }),

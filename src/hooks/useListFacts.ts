@@ -1,8 +1,8 @@
-import { useMemo } from 'react';
+import { useMemo, useState } from 'react';
 
 import type { Failure } from '@/models/failure';
 import type { ByAnimal, Mating } from '@/models/types';
-import { damsToReview, reviewedMatingsSince } from '@/selectors/damsToReview';
+import { coarsestDams, damsToReview, reviewedMatingsSince } from '@/selectors/damsToReview';
 import type { Filters, ListFacts } from '@/selectors/filters';
 import { neededToSort, type Sort } from '@/selectors/sorts';
 
@@ -27,7 +27,7 @@ export function useListFacts({ reproStatus, shortlist }: Filters, sort: Sort): R
   const needsReview = shortlist === 'damsToReview' || shortlist === 'noCria';
   const needsMatings = needsReview || reproStatus !== null;
   const needsFiber = neededToSort(sort) === 'fiber';
-  const needsFigures = neededToSort(sort) === 'passedOn' || shortlist === 'damsToReview';
+  const needsFigures = (neededToSort(sort) !== undefined && !needsFiber) || shortlist === 'damsToReview';
 
   const fiber = useAllRecords('fiberRecords', needsFiber);
   const matings = useMatingsSince(reviewedMatingsSince(today), needsMatings);
@@ -35,6 +35,10 @@ export function useListFacts({ reproStatus, shortlist }: Filters, sort: Sort): R
   // The rows stay where they are while a sale shifts the herd's mean.
   const lastFigures = useLastKnown(figures.records);
   const passedOn = needsFigures ? lastFigures : undefined;
+  // Culling the coarsest tenth must not bring up the next.
+  const [coarse, setCoarse] = useState<{ solution: unknown; ids: ReadonlySet<string> }>();
+  if (shortlist === 'damsToReview' && passedOn && passedOn.solution !== coarse?.solution)
+    setCoarse({ solution: passedOn.solution, ids: coarsestDams(herd, passedOn, today) });
   // Select all must not catch a list that is still to grow.
   const isReady = Boolean((!needsMatings || matings.records) && (shortlist !== 'damsToReview' || passedOn));
 
@@ -45,9 +49,9 @@ export function useListFacts({ reproStatus, shortlist }: Filters, sort: Sort): R
       ...book,
       fiber: fiber.records,
       passedOn,
-      toReview: needsReview ? damsToReview(book, passedOn) : undefined,
+      toReview: needsReview ? damsToReview(book, coarse?.ids) : undefined,
     };
-  }, [isReady, herd, matings.records, today, fiber.records, passedOn, needsReview]);
+  }, [isReady, herd, matings.records, today, fiber.records, passedOn, needsReview, coarse]);
   const unread = [needsFiber && fiber, needsMatings && matings, needsFigures && figures].find(
     (needed) => needed && !needed.records,
   );

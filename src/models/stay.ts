@@ -1,15 +1,22 @@
-import { likelyDayOf } from './birthDates';
+import { isExactBirth, likelyDayOf } from './birthDates';
 import { categoryOn, CHOICE_FROM_MONTHS } from './category';
-import { isMonthsBefore } from './dates';
+import { dayOfMoment, isMonthsBefore } from './dates';
 import type { Category } from './enums';
-import type { Animal, CalendarDay } from './types';
+import type { Animal, BirthDate, CalendarDay } from './types';
+
+/** A rough birth was by the day that it was registered. Were it held back only by today, it would move from month to month. */
+function birthDayOf(birth: BirthDate, createdAt: string, today: CalendarDay): CalendarDay {
+  const likely = likelyDayOf(birth, today);
+  const registered = isExactBirth(birth) ? null : dayOfMoment(createdAt);
+  return registered && registered >= birth && registered < likely ? registered : likely;
+}
 
 /** The day on which it joined the herd, which is never after it left. Null if it has always been there. */
 export function entryDayOf(
-  { arrivalDate, birthDate, leftDate }: Animal,
+  { arrivalDate, birthDate, leftDate, createdAt }: Animal,
   today: CalendarDay,
 ): CalendarDay | null {
-  const day = arrivalDate ?? (birthDate && likelyDayOf(birthDate, today));
+  const day = arrivalDate ?? (birthDate && birthDayOf(birthDate, createdAt, today));
   return day && leftDate && leftDate < day ? leftDate : day;
 }
 

@@ -151,7 +151,9 @@ export function HerdListScreen({
               {list.hidden > 0 && (
                 <Button variant="primary" label={t.list.hidden(list.hidden)} onPress={list.showHidden} />
               )}
-              <Button label={t.list.clearFilters} onPress={list.clearFilters} />
+              {(list.isNarrowed || isSearching) && (
+                <Button label={t.list.clearFilters} onPress={list.clearFilters} />
+              )}
             </EmptyState>
           )
         }

@@ -12,7 +12,7 @@ import { Herd } from '@/models/herd';
 import { finish } from '@/models/steps';
 
 import { knownPassedOn, workOutPassedOn } from './breedingValues';
-import { damsToReview } from './damsToReview';
+import { coarsestDams, damsToReview } from './damsToReview';
 
 /** Unrelated dams with one test each: F0 has 20 µm, and each next one has 0.2 more. */
 function bookOf(tested, others = [], step = 0.2) {
@@ -47,6 +47,12 @@ test('under 20 tested animals none has a figure, and demo animals do not make up
   expect(figuresOf(book).hasFigures).toBe(true);
   const mixed = edited(book, 'F3', { isDemo: true });
   expect([figuresOf(mixed).hasFigures, figuresOf(mixed).of(book.herd.get('F0'))]).toEqual([false, null]);
+});
+
+test('the only animal of its breed has no figure, and the trait that lacks tests is named', () => {
+  const book = edited(bookOf(21), 'F0', { breed: 'Suri' });
+  expect(figuresOf(book).of(book.herd.get('F0'))).toBeNull();
+  expect(figuresOf(book).lacking).toEqual(['fleeceWeightKg']);
 });
 
 test('a sale shifts the mean without solving again, and a new parent does not keep the old figures', () => {
@@ -95,13 +101,13 @@ test('a crop is the mean of its pairs’ sums, and follows the sires’ limits',
 });
 
 describe('dams to review', () => {
-  test('the coarsest tenth are named, and none where all are equal', () => {
-    const named = (book) => [...damsToReview(book, figuresOf(book))];
+  test('the coarsest tenth are named, and none where all show as equal', () => {
+    const named = (book) => [...damsToReview(book, coarsestDams(book.herd, figuresOf(book), TODAY))];
     expect(named(bookOf(29))).toEqual([
       ['F27', ['coarse']],
       ['F28', ['coarse']],
     ]);
-    expect(named(bookOf(29, [], 0))).toEqual([]);
+    for (const step of [0, 0.01]) expect(named(bookOf(29, [], step))).toEqual([]);
   });
 
   const births = [
@@ -112,7 +118,8 @@ describe('dams to review', () => {
   const mated = (date, result, resultDate) => [aMating('m', 'D', null, { date, result, resultDate })];
   test.each([
     ['an adult of three years', {}, births, [], ['noCria']],
-    ['one with no dates', { birthDate: null }, births, [], ['noCria']],
+    ['one with no dates', { birthDate: null }, births, [], undefined],
+    ['the same with an old cria', { birthDate: null }, [...births, ...cria('2022')], [], ['noCria']],
     ['one who was a tui then', { birthDate: '2021-06-16' }, births, [], undefined],
     ['one bought since', { arrivalDate: '2023-06-16' }, births, [], undefined],
     ['a book with one season of births', {}, births.slice(0, 2), [], undefined],
@@ -125,6 +132,6 @@ describe('dams to review', () => {
   ])('%s', (_, fields, others, matings, reasons) => {
     const herd = Herd.of([anAnimal('D', { birthDate: '2021-06-15', ...fields }), ...others]);
     const book = { herd, matings: new Map([['D', matings]]), today: TODAY };
-    expect(damsToReview(book, undefined).get('D')).toEqual(reasons);
+    expect(damsToReview(book).get('D')).toEqual(reasons);
   });
 });

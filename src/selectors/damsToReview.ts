@@ -4,6 +4,7 @@ import type { PassedOn } from '@/models/breedingValues/passedOn';
 import { categoryOn, isYoung } from '@/models/category';
 import { dayNumber, daysAfter, monthsBefore } from '@/models/dates';
 import { groupBy, sortByNumber } from '@/models/groups';
+import type { Herd } from '@/models/herd';
 import { OLD_DAM_YEARS, type ReviewReason } from '@/models/shortlists';
 import { categoryThen, entryDayOf } from '@/models/stay';
 import type { Animal, CalendarDay } from '@/models/types';
@@ -12,6 +13,7 @@ import { femalesOnFarm, historyOf, type BreedingBook } from './damHistories';
 
 /** The solver can't tell closer figures apart. */
 const SAME_MICRON = 0.001;
+const SHOWS_AS_COARSER = 0.05;
 
 const yearsAgo = (today: CalendarDay, years: number) => monthsBefore(today, 12 * years);
 
@@ -34,9 +36,12 @@ function lackOfCrias(book: BreedingBook): (dam: Animal) => boolean {
   const mayBeRecent = (cria: Animal) =>
     cria.birthDate ? latestDayOf(cria.birthDate) > twoAgo : isYoung(categoryOn(cria, today));
   return (dam) => {
-    if ((entryDayOf(dam, today) ?? '') > threeAgo || isYoung(categoryThen(dam, threeAgo, today)))
-      return false;
-    if (herd.offspringOf(dam.id).some(mayBeRecent)) return false;
+    const offspring = herd.offspringOf(dam.id);
+    // With no date of her own, only her record or an earlier cria shows that she was here.
+    const signs = [dam.createdAt, ...offspring.map(({ birthDate }) => birthDate && latestDayOf(birthDate))];
+    const entered = entryDayOf(dam, today);
+    const wasHere = (entered ? [entered] : signs).some((day) => day && day <= threeAgo);
+    if (!wasHere || isYoung(categoryThen(dam, threeAgo, today)) || offspring.some(mayBeRecent)) return false;
     const { reproStatus, matings } = historyOf(dam, book);
     return (
       reproStatus !== 'Pregnant' &&
@@ -45,35 +50,35 @@ function lackOfCrias(book: BreedingBook): (dam: Animal) => boolean {
   };
 }
 
-/** Equal figures are all in or all out, so that none is named by chance. */
-function coarsestTenth(dams: readonly Animal[], passedOn: PassedOn): Animal[] {
-  const micronOf = (dam: Animal) => passedOn.inTrait(dam, 'micron');
-  const known = dams.filter((dam) => micronOf(dam) !== null);
-  return [...groupBy(known, ({ breed }) => breed).values()].flatMap((own) => {
-    const sorted = sortByNumber(own, (dam) => -micronOf(dam)!);
-    const cut = micronOf(sorted[Math.floor(own.length / 10)])!;
-    return sorted.filter((dam) => micronOf(dam)! > cut + SAME_MICRON);
-  });
-}
-
-/** The adult females on the farm that have a reason, by id. Without the figures, none is named as coarse. */
-export function damsToReview(
-  book: BreedingBook,
-  passedOn: PassedOn | undefined,
-): Map<string, ReviewReason[]> {
-  const { today } = book;
-  const dams = femalesOnFarm(book.herd.counted)
+function adultFemales(herd: Herd, today: CalendarDay): Animal[] {
+  return femalesOnFarm(herd.counted)
     .map(({ animal }) => animal)
     .filter((female) => !isYoung(categoryOn(female, today)));
+}
+
+/** The ids of each breed's coarsest tenth. Equal figures are all in or all out, so that none is named by chance. */
+export function coarsestDams(herd: Herd, passedOn: PassedOn, today: CalendarDay): Set<string> {
+  const micronOf = (dam: Animal) => passedOn.inTrait(dam, 'micron');
+  const known = adultFemales(herd, today).filter((dam) => micronOf(dam) !== null);
+  const coarse = [...groupBy(known, ({ breed }) => breed).values()].flatMap((own) => {
+    const sorted = sortByNumber(own, (dam) => -micronOf(dam)!);
+    const cut = Math.max(SHOWS_AS_COARSER, micronOf(sorted[Math.floor(own.length / 10)])! + SAME_MICRON);
+    return sorted.filter((dam) => micronOf(dam)! > cut);
+  });
+  return new Set(coarse.map(({ id }) => id));
+}
+
+/** The adult females on the farm that have a reason, by id. */
+export function damsToReview(book: BreedingBook, coarse?: ReadonlySet<string>): Map<string, ReviewReason[]> {
+  const { herd, today } = book;
   const lacksCrias = lackOfCrias(book);
   const oldIfBornBy = yearsAgo(today, OLD_DAM_YEARS);
-  const coarse = new Set(passedOn && coarsestTenth(dams, passedOn));
   const reasons = new Map<string, ReviewReason[]>();
-  for (const dam of dams) {
+  for (const dam of adultFemales(herd, today)) {
     const own: ReviewReason[] = [];
     if (lacksCrias(dam)) own.push('noCria');
     if (dam.birthDate && likelyDayOf(dam.birthDate, today) < oldIfBornBy) own.push('old');
-    if (coarse.has(dam)) own.push('coarse');
+    if (coarse?.has(dam.id)) own.push('coarse');
     if (own.length > 0) reasons.set(dam.id, own);
   }
   return reasons;

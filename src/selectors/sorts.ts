@@ -11,24 +11,32 @@ import { latestMicron } from './history';
 
 type SortKey = (animal: Animal, facts: ListFacts) => number | null;
 
+interface Order {
+  keyOf: SortKey;
+  sign: number;
+  /** Every fleece, or what each animal passes on in a trait. */
+  needs?: 'fiber' | Trait;
+}
+
 const birth: SortKey = ({ birthDate }, { today }) =>
   birthDate ? dayNumber(likelyDayOf(birthDate, today)) : null;
 const micron: SortKey = ({ id }, { fiber, today }) => latestMicron(fiber?.get(id) ?? [], today);
-const passing =
-  (trait: Trait): SortKey =>
-  (animal, { passedOn }) =>
-    passedOn?.inTrait(animal, trait) ?? null;
+const byFigure = (trait: Trait, sign: number): Order => ({
+  keyOf: (animal, { passedOn }) => passedOn?.inTrait(animal, trait) ?? null,
+  sign,
+  needs: trait,
+});
 
 const ORDERS = {
   tag: null,
-  youngest: { keyOf: birth, sign: -1, needs: null },
-  oldest: { keyOf: birth, sign: 1, needs: null },
+  youngest: { keyOf: birth, sign: -1 },
+  oldest: { keyOf: birth, sign: 1 },
   finest: { keyOf: micron, sign: 1, needs: 'fiber' },
   coarsest: { keyOf: micron, sign: -1, needs: 'fiber' },
-  finestCrias: { keyOf: passing('micron'), sign: 1, needs: 'passedOn' },
-  coarsestCrias: { keyOf: passing('micron'), sign: -1, needs: 'passedOn' },
-  heaviestCrias: { keyOf: passing('fleeceWeightKg'), sign: -1, needs: 'passedOn' },
-} as const;
+  finestCrias: byFigure('micron', 1),
+  coarsestCrias: byFigure('micron', -1),
+  heaviestCrias: byFigure('fleeceWeightKg', -1),
+} satisfies Record<string, Order | null>;
 
 export type Sort = keyof typeof ORDERS;
 export const SORTS = Object.keys(ORDERS) as Sort[];
@@ -40,8 +48,9 @@ export const SORT_OF_SHORTLIST: Partial<Record<Shortlist, Sort>> = {
   damsToReview: 'coarsestCrias',
 };
 
-export function neededToSort(sort: Sort): 'fiber' | 'passedOn' | null {
-  return ORDERS[sort]?.needs ?? null;
+export function neededToSort(sort: Sort): Order['needs'] {
+  const order: Order | null = ORDERS[sort];
+  return order?.needs;
 }
 
 /** Equals keep their tag order, and those with nothing to sort by come last. */

@@ -27,7 +27,7 @@ async function whatShows(app, page) {
   await app.open('DEMO-22');
   await expect(app.text('3.13%')).toBeVisible();
   await expect(app.text('Latest')).toBeVisible();
-  await expect(app.text(/^From \d tests? of its own/)).toBeVisible();
+  await expect(app.text('Demo animals are left out.')).toBeVisible();
   const animal = await page.locator('body').innerText();
   await app.home();
   await app.menu('Settings');

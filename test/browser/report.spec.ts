@@ -31,6 +31,8 @@ test('the count leads to its animals and to what is missing, and follows each me
   await app.tap('Edit');
   await app.field('Date left').fill('2026-03-31');
   await app.tap('Save');
+  await expect(app.text(/^Date left/)).toBeVisible();
+  await expect(app.button('Save')).toBeHidden();
   await app.tap('Back');
   await expect(app.rows()).toHaveCount(0);
   await app.tap('Back');
@@ -73,10 +75,10 @@ test('a sire’s figure is the same everywhere, follows a corrected test, and mo
   await app.menu('Breeding');
   await app.tap('Mating plan');
   await app.tap('New plan');
-  await app.tap('Show more (2)');
+  await app.tap(/^Show more/);
   const estimate = app.text(/^Estimate: Crias/);
   const before = await estimate.textContent();
-  await app.field(new RegExp(`^Most dams for ${tag}`)).fill('0');
+  for (const other of await app.field(new RegExp(`^Most dams for (?!${tag})`)).all()) await other.fill('0');
   await expect(estimate).not.toHaveText(before);
   await app.tap('Make plan');
   await expect(app.text('Expected crias')).toBeVisible();

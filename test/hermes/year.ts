@@ -14,7 +14,7 @@ import { finish } from '@/models/steps';
 import { workOutPassedOn } from '@/selectors/breedingValues';
 import { breedingWork } from '@/selectors/breedingWork';
 import { historyOf } from '@/selectors/damHistories';
-import { damsToReview } from '@/selectors/damsToReview';
+import { coarsestDams, damsToReview } from '@/selectors/damsToReview';
 import { parentCandidates } from '@/selectors/parentCandidates';
 import { fitToBreed, planCandidates, startingChoices } from '@/selectors/planChoices';
 import { herdReport } from '@/selectors/report/herdReport';
@@ -136,7 +136,7 @@ async function report(book) {
   const passedOn = finish(workOutPassedOn(whole));
   const period = '2026';
   say('passed on', herd.animals.map(passedOn.of));
-  say('to review', [...damsToReview(whole, passedOn)]);
+  say('to review', [...damsToReview(whole, coarsestDams(herd, passedOn, today))]);
   say(
     'report',
     reportPage(finish(herdReport(whole, period, 'lb')), { herd, period }, { settings, locale, today }),

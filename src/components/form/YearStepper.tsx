@@ -6,21 +6,22 @@ import { useLocale } from '@/hooks/useLocale';
 import { AppText } from '../ui/AppText';
 import { IconButton } from '../ui/Button';
 
+const FIRST_YEAR = 1901;
+
 interface Props {
   year: number;
-  first?: number;
   last: number;
   onChange(year: number): void;
 }
 
-export function YearStepper({ year, first = 0, last, onChange }: Props): ReactElement {
+export function YearStepper({ year, last, onChange }: Props): ReactElement {
   const { earlier, later } = useLocale().t.form.year;
   return (
     <View style={styles.row}>
       <IconButton
         icon="chevron-left"
         label={earlier}
-        disabled={year <= first}
+        disabled={year <= FIRST_YEAR}
         onPress={() => onChange(year - 1)}
       />
       <AppText variant="heading" aria-live="polite">

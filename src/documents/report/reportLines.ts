@@ -16,8 +16,8 @@ export interface ReportLine {
   note?: string;
   /** Those behind the number. */
   animals: readonly Animal[];
-  /** A part of the line above. */
-  isPart?: boolean;
+  /** The label of the line above that it is a part of. */
+  partOf?: string;
 }
 
 export function rowLabel(row: CountRow, { report, category }: Messages): string {
@@ -40,26 +40,29 @@ export function rateLines(
   function lineOf(
     name: keyof typeof report.rate,
     { animals, of }: Rate,
-    remark?: string | false,
+    pending?: string | false,
   ): ReportLine[] {
-    if (of + animals.length === 0) return [];
-    const percent = of > 0 && `${Math.round((100 * animals.length) / of)}%`;
-    const note = [percent, report.base[name], remark].filter(Boolean).join(' · ');
+    if (of === 0) return [];
+    // While some are still to check, a percentage would count them as failed.
+    const percent = !pending && `${Math.round((100 * animals.length) / of)}%`;
+    const note = [percent, report.base[name], pending].filter(Boolean).join(' · ');
     return [{ label: report.rate[name], value: list.count(animals.length, of), note, animals }];
   }
   const causes = rates.causes.map(([cause, animals]) => ({
     label: cause === null ? report.noCause : locale.cause(cause),
     value: String(animals.length),
     animals,
-    isPart: true,
+    partOf: report.rate.criaDeaths,
   }));
-  const unpriced = rates.soldWithNoPrice > 0 && report.withNoPrice(rates.soldWithNoPrice);
-  const sales = rates.sales.map(({ currency, amount, animals }, index) => ({
+  const sales = rates.sales.map(({ currency, amount, animals }) => ({
     label: report.sales,
     value: locale.format.money(amount, currency),
-    note: [records.animals(animals.length), index === 0 && unpriced].filter(Boolean).join(' · '),
+    note: records.animals(animals.length),
     animals,
   }));
+  const { soldWithNoPrice: animals } = rates;
+  const unpriced =
+    animals.length > 0 ? { label: report.withNoPrice, value: String(animals.length), animals } : [];
   return [
     conceptions
       ? lineOf('conceptions', conceptions, conceptions.pending > 0 && report.pending(conceptions.pending))
@@ -70,6 +73,7 @@ export function rateLines(
     lineOf('deaths', rates.deaths),
     lineOf('offtake', rates.offtake),
     sales,
+    unpriced,
   ].flat();
 }
 
@@ -78,19 +82,22 @@ export function clipLines(
   unit: FleeceUnit,
   { t, format, color: colorName }: Locale,
 ): ReportLine[] {
-  const lineOf = (label: string, { animals, weight }: Lot, isPart = false): ReportLine => ({
+  const lineOf = (label: string, { animals, weight }: Lot, partOf?: string): ReportLine => ({
     label,
     value: `${format.fixed(weight, 2)}\u00a0${unit}`,
     note: t.shearing.fleeces(animals.length),
     animals,
-    isPart,
+    partOf,
   });
   if (clip.animals.length === 0) return [];
   return [
     lineOf(t.report.total, clip),
-    ...clip.colors.flatMap((lot) => [
-      lineOf(colorName(lot.color) || t.report.noColor, lot),
-      ...lot.classes.map((part) => lineOf(part.fineness ?? t.report.untested, part, true)),
-    ]),
+    ...clip.colors.flatMap((lot) => {
+      const color = colorName(lot.color) || t.report.noColor;
+      return [
+        lineOf(color, lot),
+        ...lot.classes.map((part) => lineOf(part.fineness ?? t.report.untested, part, color)),
+      ];
+    }),
   ];
 }

@@ -1,5 +1,6 @@
 import type { Messages } from '@/i18n/en';
 import type { Locale } from '@/i18n/locale';
+import { groupBy } from '@/models/groups';
 import type { Herd } from '@/models/herd';
 import type { Period } from '@/models/period';
 import {
@@ -34,11 +35,13 @@ function countTable({ rows, total }: HerdCount, t: Messages): Html {
 }
 
 function linesTable(lines: readonly ReportLine[]): Html {
-  const rows = lines.map(
-    ({ label, value, note = '', isPart }) =>
-      markup`<tr class="${isPart ? 'part' : 'main'}"><td>${label}</td><td class="note">${note}</td><td>${value}</td></tr>`,
+  const rowOf = ({ label, value, note = '', partOf }: ReportLine) =>
+    markup`<tr class="${partOf ? 'part' : 'main'}"><td>${label}</td><td class="note">${note}</td><td>${value}</td></tr>`;
+  // A line stays on one page with its parts.
+  const blocks = [...groupBy(lines, ({ label, partOf }) => partOf ?? label).values()].map(
+    (block) => markup`<tbody class="whole">${block.map(rowOf)}</tbody>`,
   );
-  return markup`<table class="data lines"><tbody>${rows}</tbody></table>`;
+  return markup`<table class="data lines">${blocks}</table>`;
 }
 
 function plot(name: keyof Messages['report']['trend'], points: Trend, locale: Locale): Html {
@@ -62,6 +65,7 @@ export function reportPage(
   const remarks = [
     count.leftUndated.length > 0 && report.leftUndated(count.leftUndated.length),
     count.bornWithNoDam.length > 0 && report.bornWithNoDam(count.bornWithNoDam.length),
+    count.bornInNoMonth > 0 && report.bornInNoMonth(count.bornInNoMonth),
     herd.counted !== herd && t.plan.withoutDemo,
   ].filter(Boolean);
   const rates = rateLines(count, conceptions, today, locale);

@@ -24,7 +24,11 @@ export const passedOn = {
   parent: { sire: 'its sire', dam: 'its dam' },
   onlyHere: 'It compares animals within this herd only.',
   noFigure: 'No figure yet for what it passes on',
-  needs: (count: number) => `Record the fiber of ${count} animals to see what each passes on.`,
+  needs: {
+    micron: (count: number) => `Record the micron of ${count} animals to see which give finer crias.`,
+    fleeceWeightKg: (count: number) =>
+      `Weigh the fleeces of ${count} animals to see which give heavier ones.`,
+  },
   expectedCria: 'Expected cria',
   expectedCrop: 'Expected crias',
   withLimits: 'Estimate',

@@ -24,6 +24,7 @@ export const report = {
   fromTo: (from: number, to: number) => `from ${from} to ${to}`,
   leftUndated: (count: number) => `Not counted, for lack of the date that they left: ${count}.`,
   bornWithNoDam: (count: number) => `Counted as born here, with no dam: ${count}.`,
+  bornInNoMonth: (count: number) => `Counted here, though only their year of birth is known: ${count}.`,
   mend: { leftUndated: 'Add each date', noDam: 'Add each dam or arrival date' },
   rates: 'Rates',
   rate: {
@@ -44,7 +45,7 @@ export const report = {
   noMatings: 'Record matings to see how many take.',
   noCause: 'No cause recorded',
   sales: 'Sales',
-  withNoPrice: (count: number) => `${count} more with no price`,
+  withNoPrice: 'Sold with no price',
   clip: 'The clip',
   noClip: 'Weigh the fleeces under Shearing to see the clip.',
   noColor: 'No color recorded',

@@ -25,7 +25,10 @@ export const passedOn: Messages['passedOn'] = {
   parent: { sire: 'su padre', dam: 'su madre' },
   onlyHere: 'Solo compara animales de este rebaño.',
   noFigure: 'Aún no se sabe qué transmite',
-  needs: (count) => `Anote la fibra de ${count} animales para saber qué transmite cada uno.`,
+  needs: {
+    micron: (count) => `Anote la finura de ${count} animales para saber cuáles dan crías más finas.`,
+    fleeceWeightKg: (count) => `Pese el vellón de ${count} animales para saber cuáles dan más fibra.`,
+  },
   expectedCria: 'Cría esperada',
   expectedCrop: 'Crías esperadas',
   withLimits: 'Estimado',

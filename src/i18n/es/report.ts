@@ -31,6 +31,7 @@ export const report: Messages['report'] = {
   fromTo: (from, to) => `de ${from} a ${to}`,
   leftUndated: (count) => `No se cuentan, por no tener fecha de salida: ${count}.`,
   bornWithNoDam: (count) => `Se cuentan como nacidos aquí, sin madre: ${count}.`,
+  bornInNoMonth: (count) => `Se cuentan aquí, aunque solo se sabe su año de nacimiento: ${count}.`,
   mend: { leftUndated: 'Anotar sus fechas', noDam: 'Anotar su madre o su llegada' },
   rates: 'Índices',
   rate: {
@@ -51,7 +52,7 @@ export const report: Messages['report'] = {
   noMatings: 'Anote los empadres para ver cuántas preñan.',
   noCause: 'Sin causa anotada',
   sales: 'Ventas',
-  withNoPrice: (count) => `${count} más sin precio`,
+  withNoPrice: 'Vendidos sin precio',
   clip: 'Fibra esquilada',
   noClip: 'Pese los vellones en Esquila para ver cuánta fibra sacó.',
   noColor: 'Sin color anotado',

@@ -23,7 +23,10 @@ export interface Evidence {
 
 /** What each animal passes on: half its breeding value, measured from the mean of its breed on the farm. */
 export interface PassedOn {
-  /** Whether enough animals are tested for any figure. */
+  /** The same for as long as only sales and the like shift the figures. */
+  solution: Solution;
+  /** Those in which too few animals are tested for any figure. */
+  lacking: Trait[];
   hasFigures: boolean;
   /** Whether the animal is among those that the figures cover. */
   covers(animal: Animal): boolean;
@@ -62,11 +65,15 @@ export function* passedOnIn(herd: Herd, solution: Solution): Steps<PassedOn> {
   function inTrait(animal: Animal, trait: Trait): number | null {
     const value = valueOf(animal, trait);
     const { sum, count } = totals[trait][animal.breed];
-    return value === null || count === 0 ? null : (value - sum / count) / 2;
+    // The only one of its breed would be compared with itself.
+    return value === null || count < 2 ? null : (value - sum / count) / 2;
   }
 
+  const lacking = TRAITS.filter((trait) => solution[trait].testedAnimals < MIN_TESTED);
   return {
-    hasFigures: TRAITS.some((trait) => solution[trait].testedAnimals >= MIN_TESTED),
+    solution,
+    lacking,
+    hasFigures: lacking.length < TRAITS.length,
     covers: ({ id }) => positions.has(id),
     inTrait,
     of: (animal) => figureFrom((trait) => inTrait(animal, trait)),

@@ -20,7 +20,7 @@ export function PassedOnLine({ animal }: { animal: Animal }): ReactElement | nul
   if (!passedOn.covers(animal)) return <AppText variant="small">{t.plan.withoutDemo}</AppText>;
   return (
     <AppText variant="small">
-      {passedOn.hasFigures ? `${t.passedOn.noFigure}.` : t.passedOn.needs(MIN_TESTED)}
+      {passedOn.hasFigures ? `${t.passedOn.noFigure}.` : t.passedOn.needs.micron(MIN_TESTED)}
     </AppText>
   );
 }

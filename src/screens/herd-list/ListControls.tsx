@@ -7,6 +7,7 @@ import { Notice } from '@/components/ui/Notice';
 import type { HerdList } from '@/hooks/useHerdList';
 import { useLocale } from '@/hooks/useLocale';
 import { MIN_TESTED } from '@/models/breedingValues/passedOn';
+import { neededToSort } from '@/selectors/sorts';
 import { space } from '@/theme';
 
 import { FilterChips } from './FilterChips';
@@ -18,7 +19,9 @@ export function ListControls({ list }: { list: HerdList }): ReactElement {
   const isMixed = facts && (facts.passedOn ?? filters.shortlist) && facts.herd.counted !== facts.herd;
   // With no rows left, the empty list has that button itself.
   const canClear = list.isNarrowed && list.shown.length > 0;
-  const order = reading === 'loading' ? t.list.sorting : sort !== 'tag' && t.list.sort[sort];
+  const lacking = facts?.passedOn?.lacking.find((trait) => trait === neededToSort(sort));
+  const sorted = lacking ? t.passedOn.needs[lacking](MIN_TESTED) : sort !== 'tag' && t.list.sort[sort];
+  const order = reading === 'loading' ? t.list.sorting : sorted;
   return (
     <View>
       <FilterChips filters={filters} onChange={list.setFilters} />
@@ -30,9 +33,6 @@ export function ListControls({ list }: { list: HerdList }): ReactElement {
           canClear && <TextButton label={t.list.clearFilters} onPress={list.clearFilters} />
         )}
       </View>
-      {facts?.passedOn?.hasFigures === false && (
-        <AppText variant="small">{t.passedOn.needs(MIN_TESTED)}</AppText>
-      )}
       {isMixed && <AppText variant="small">{t.plan.withoutDemo}</AppText>}
       {reading && reading !== 'loading' && <Notice tone="error" text={failure(reading, 'read')} />}
     </View>

@@ -36,12 +36,12 @@ function linesOf(
   movements: Movements,
   shown: readonly Movement[],
   t: Messages,
-  isPart = false,
+  partOf?: string,
 ): ReportLine[] {
   return shown.map((movement) => {
     const animals = movements[movement];
     const sign = animals.length > 0 ? MOVEMENT_SIGNS[movement] : '';
-    return { label: t.report.movement[movement], value: `${sign}${animals.length}`, animals, isPart };
+    return { label: t.report.movement[movement], value: `${sign}${animals.length}`, animals, partOf };
   });
 }
 
@@ -74,12 +74,7 @@ export function CountCards({ count, onOpen, onMend }: Props): ReactElement {
           icon={opened === row ? 'chevron-up' : 'chevron-down'}
           onPress={() => setOpened(opened === row ? null : row)}
         />
-        {opened === row && (
-          <NumberRows
-            lines={linesOf(own, shown, t, true)}
-            onOpen={(line, animals) => onOpen(`${label} · ${line}`, animals)}
-          />
-        )}
+        {opened === row && <NumberRows lines={linesOf(own, shown, t, label)} onOpen={onOpen} />}
       </View>
     );
   }
@@ -91,6 +86,9 @@ export function CountCards({ count, onOpen, onMend }: Props): ReactElement {
           <AppText>{report.noAnimals}</AppText>
         ) : (
           <NumberRows lines={linesOf(total, OF_TOTAL, t)} onOpen={onOpen} />
+        )}
+        {count.bornInNoMonth > 0 && (
+          <AppText variant="small">{report.bornInNoMonth(count.bornInNoMonth)}</AppText>
         )}
         {mend('leftUndated', report.leftUndated(leftUndated.length), leftUndated)}
         {mend('noDam', report.bornWithNoDam(bornWithNoDam.length), bornWithNoDam)}

@@ -18,7 +18,7 @@ export function NumberRow({
   label,
   value,
   note,
-  isPart,
+  partOf,
   icon = 'chevron-right',
   onPress,
 }: Props): ReactElement {
@@ -36,7 +36,7 @@ export function NumberRow({
       <View style={styles.icon}>{onPress && <Icon name={icon} color={palette.action} />}</View>
     </>
   );
-  const style = [styles.row, isPart && styles.part];
+  const style = [styles.row, partOf !== undefined && styles.part];
   return onPress ? (
     <Tappable testID="number-row" onPress={onPress} style={style}>
       {content}
@@ -63,7 +63,11 @@ export function NumberRows({
         <NumberRow
           key={index}
           {...line}
-          onPress={animals.length > 0 ? () => onOpen(line.label, animals) : undefined}
+          onPress={
+            animals.length > 0
+              ? () => onOpen([line.partOf, line.label].filter(Boolean).join(' · '), animals)
+              : undefined
+          }
         />
       ))}
     </View>

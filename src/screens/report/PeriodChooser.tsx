@@ -11,7 +11,7 @@ import { monthsOf, type Period } from '@/models/period';
 import { space } from '@/theme';
 
 export function PeriodChooser({
-  report: { period, setPeriod, years, today },
+  report: { period, setPeriod, today },
 }: {
   report: ShownReport;
 }): ReactElement {
@@ -32,7 +32,7 @@ export function PeriodChooser({
 
   return (
     <View style={styles.row}>
-      <YearStepper year={Number(year)} {...years} onChange={changeYear} />
+      <YearStepper year={Number(year)} last={parseInt(today, 10)} onChange={changeYear} />
       <Chip role="button" icon="menu-down" label={nameOf(period)} onPress={() => setChoosing(true)} />
       {isChoosing && (
         <Dialog title={year} onDismiss={() => setChoosing(false)}>

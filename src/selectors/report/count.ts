@@ -1,6 +1,7 @@
+import { hasMonth } from '@/models/birthDates';
 import { daysAfter } from '@/models/dates';
 import type { Category } from '@/models/enums';
-import type { Herd } from '@/models/herd';
+import type { Herd, HerdEntry } from '@/models/herd';
 import { daysOfPeriod, monthsOf, type Period } from '@/models/period';
 import { recordOf } from '@/models/recordOf';
 import { categoryThen, entryDayOf, hasLeftUndated, isBornWithNoDam } from '@/models/stay';
@@ -44,6 +45,8 @@ export interface HerdCount {
   /** Of the whole book. They are in no count. */
   leftUndated: Animal[];
   bornWithNoDam: Animal[];
+  /** In a month: how many of its births are known only by their year. */
+  bornInNoMonth: number;
 }
 
 const noMovements = (): Movements => recordOf(MOVEMENTS, () => []);
@@ -87,26 +90,28 @@ export function* countHerd(herd: Herd, period: Period, today: CalendarDay): Step
     for (const day of monthEnds) if (entered <= day && !(hasLeft && leftDate! <= day)) atMonthEnds++;
   });
   const meanMonthEnd = Math.round(atMonthEnds / (monthEnds.length || 1));
-  return { rows, total, meanMonthEnd, leftUndated, bornWithNoDam: total.born.filter(isBornWithNoDam) };
+  const bornInNoMonth = hasMonth(period)
+    ? total.born.filter(({ birthDate }) => !hasMonth(birthDate)).length
+    : 0;
+  return {
+    rows,
+    total,
+    meanMonthEnd,
+    leftUndated,
+    bornWithNoDam: total.born.filter(isBornWithNoDam),
+    bornInNoMonth,
+  };
 }
 
 export const isEmpty = (movements: Movements): boolean =>
   MOVEMENTS.every((movement) => movements[movement].length === 0);
 
-/** The years in which animals came or went, up to this one, and the one to open on. */
-export function yearsOf(herd: Herd, today: CalendarDay): { first: number; opening: number } {
-  const thisYear = parseInt(today, 10);
-  let first: string = today;
-  let latest = '';
-  for (const { animal } of herd.counted.members) {
-    const earliest = animal.arrivalDate ?? animal.birthDate ?? animal.leftDate;
-    const newest = animal.leftDate ?? earliest;
-    if (earliest && earliest < first) first = earliest;
-    if (newest && newest > latest && newest <= today) latest = newest;
-  }
-  // In January there is nothing to say of the new year yet.
-  return {
-    first: parseInt(first, 10),
-    opening: parseInt(latest, 10) === thisYear - 1 ? thisYear - 1 : thisYear,
-  };
+/** This year or, in its first months and until an animal has come or gone, the last. */
+export function openingYear(herd: Herd, today: CalendarDay): Period {
+  const year = today.slice(0, 4);
+  const hasMoved = ({ animal: { birthDate, arrivalDate, leftDate } }: HerdEntry) =>
+    [birthDate, arrivalDate, leftDate].some((day) => day?.startsWith(year) && day <= today);
+  const { members } = herd.counted;
+  const isEarly = today < `${year}-04` && members.length > 0 && !members.some(hasMoved);
+  return isEarly ? String(Number(year) - 1) : year;
 }

@@ -27,7 +27,7 @@ export interface Rates {
   /** Of the crias' deaths, the commonest first. */
   causes: [cause: string | null, animals: Animal[]][];
   sales: { currency: Currency; animals: Animal[]; amount: number }[];
-  soldWithNoPrice: number;
+  soldWithNoPrice: Animal[];
 }
 
 export function ratesOf({ rows, total, meanMonthEnd }: HerdCount, today: CalendarDay): Rates {
@@ -53,7 +53,7 @@ export function ratesOf({ rows, total, meanMonthEnd }: HerdCount, today: Calenda
         2,
       ),
     })),
-    soldWithNoPrice: total.Sold.filter(({ salePrice }) => salePrice === null).length,
+    soldWithNoPrice: total.Sold.filter(({ salePrice }) => salePrice === null),
   };
 }
 

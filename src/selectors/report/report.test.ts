@@ -13,7 +13,7 @@ import { Herd } from '@/models/herd';
 import { DEFAULT_SETTINGS } from '@/models/settings';
 import { finish } from '@/models/steps';
 
-import { COUNT_ROWS, countHerd, yearsOf } from './count';
+import { COUNT_ROWS, countHerd, openingYear } from './count';
 import { herdReport } from './herdReport';
 
 const day = fc
@@ -184,8 +184,16 @@ test('the PDF keeps typed text as text, and says whom it leaves out', () => {
   expect(html).not.toMatch(/NaN|undefined/);
 });
 
-test('it opens on last year only until an animal comes or goes in this one', () => {
-  expect(['2026-01-09', '2026-01-10', '2028-01-01'].map((today) => yearsOf(herd, today).opening)).toEqual([
-    2025, 2026, 2028,
-  ]);
+test('it opens on last year only in the first months, and until an animal comes or goes', () => {
+  const days = ['2026-01-09', '2026-01-10', '2027-03-31', '2027-04-01'];
+  expect(days.map((today) => openingYear(herd, today))).toEqual(['2025', '2026', '2026', '2027']);
+});
+
+test('a cria of this year with no month stays in the month that it was registered', () => {
+  const crias = Herd.of([anAnimal('C', { birthDate: '2026', createdAt: '2026-02-20T17:00:00.000Z' })]);
+  for (const today of ['2026-02-20', '2026-03-20', '2026-08-20'])
+    expect(finish(countHerd(crias, '2026-02', today))).toMatchObject({
+      total: { born: [{}] },
+      bornInNoMonth: 1,
+    });
 });

@@ -10,7 +10,7 @@ import { hasIssues } from '@/models/issues';
 import { checkConditionEntry, checkFiberRecord } from '@/models/recordRules';
 import { finish } from '@/models/steps';
 import { fitToBreed, planCandidates, startingChoices } from '@/selectors/planChoices';
-import { yearsOf } from '@/selectors/report/count';
+import { openingYear } from '@/selectors/report/count';
 import { herdReport } from '@/selectors/report/herdReport';
 
 import { readRows } from '../format/rows';
@@ -61,7 +61,7 @@ test.each(['2027-01-01', '2027-02-20', '2027-03-31', '2027-04-02', '2027-12-31']
       fiber: histories.fiberRecords.byAnimal,
       matings: histories.matings.byAnimal,
     };
-    const { count, clip, inherited } = finish(herdReport(whole, String(yearsOf(herd, today).opening), 'kg'));
+    const { count, clip, inherited } = finish(herdReport(whole, openingYear(herd, today), 'kg'));
     expect([count.total.born.length, count.total.closing.length, count.leftUndated.length]).toEqual([
       3, 21, 0,
     ]);
