@@ -33,6 +33,8 @@ test('prints the animals, their coefficients and the problems', () => {
 test('refuses 50,000 rows and 100 MB within a small heap', () => {
   writeFileSync(file, csvOf('A', 50_000));
   expect(checkCsv().refusal).toContain('5,000 rows');
-  truncateSync(file, 100e6);
+  truncateSync(file, 11e6);
   expect(checkCsv().refusal).toContain('10 MB');
+  truncateSync(file, 100e6);
+  expect(checkCsv().refusal).toContain('60 MB');
 });

@@ -9,6 +9,7 @@ import { categoryOn } from '@/models/category';
 import { groupBy } from '@/models/groups';
 import { Herd } from '@/models/herd';
 import { NO_COMMITMENTS } from '@/models/herdRules';
+import { NONSTOP } from '@/models/pace';
 import { DEFAULT_SETTINGS } from '@/models/settings';
 import { reproStateOf } from '@/selectors/damHistories';
 
@@ -22,6 +23,7 @@ export function importContext({ herd = Herd.empty, fiber = [], matings = [], ...
     preferences: { ...DEFAULT_SETTINGS, ...preferences },
     today: TODAY,
     deleted: [],
+    pace: NONSTOP,
     readCommitments: async () => () => NO_COMMITMENTS,
     readFiber: async () => groupBy(fiber, (record) => record.animalId),
     readMatings: async () => groupBy(matings, (mating) => mating.damId),

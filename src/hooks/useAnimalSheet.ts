@@ -1,5 +1,6 @@
 import { animalSheet } from '@/documents/sheet/animalSheet';
 import type { PassedOn } from '@/models/breedingValues/passedOn';
+import { finishAt, inSlices } from '@/models/pace';
 import type { Animal } from '@/models/types';
 import { printPage, sharePdf } from '@/platform/print';
 import { workOutPassedOn } from '@/selectors/breedingValues';
@@ -10,7 +11,6 @@ import { useBook } from './useBook';
 import { useLocale } from './useLocale';
 import { readFiberBook } from './usePassedOn';
 import { useSharing } from './useSharing';
-import { finishInSlices } from './useSteps';
 import { useToast } from './useToast';
 
 export function useAnimalSheet(animal: Animal): { isBusy: boolean; exportPdf(): void; print(): void } {
@@ -40,10 +40,10 @@ export function useAnimalSheet(animal: Animal): { isBusy: boolean; exportPdf(): 
 
   const sendWith = (send: typeof sharePdf) => () =>
     share(async () => {
-      await finishInSlices(book.state.herd.pedigree.prepare([animal.id]));
+      await finishAt(inSlices(), book.state.herd.pedigree.prepare([animal.id]));
       // Another animal's damaged records must not cost her this one's sheet.
       const fleeces = await readFiberBook(book);
-      const passedOn = 'cause' in fleeces ? undefined : await finishInSlices(workOutPassedOn(fleeces));
+      const passedOn = 'cause' in fleeces ? undefined : await finishAt(inSlices(), workOutPassedOn(fleeces));
       const outcome = await book.preview((context) => makeSheet(context, passedOn));
       return outcome.kind === 'made' ? send(outcome.sheet) : toast(locale.failure(outcome, 'read'));
     });

@@ -9,6 +9,7 @@ import type { Failure } from '@/models/failure';
 import type { GroupOrder, OrderField, OrderIssues } from '@/models/group/order';
 import type { Screening } from '@/models/group/suitability';
 import { parseDecimal } from '@/models/numbers';
+import { finishAt, inSlices } from '@/models/pace';
 import { lineOrNull, tidy } from '@/models/text';
 import type { Animal, CalendarDay } from '@/models/types';
 import type { Invalid } from '@/storage/actions/action';
@@ -18,7 +19,6 @@ import { nextPaint } from './nextPaint';
 import { useBook } from './useBook';
 import { useDraft, type Form } from './useDraft';
 import { useLocale } from './useLocale';
-import { finishInSlices } from './useSteps';
 import { useUndoOffer } from './useUndoOffer';
 
 export interface GroupTarget {
@@ -111,7 +111,7 @@ export function useGroupForm(
   const screen = useEffectEvent(async () => {
     if (key === '') return undefined;
     if (action === 'mate')
-      await finishInSlices(book.state.herd.pedigree.prepare(order.sireIds.filter((id) => id !== null)));
+      await finishAt(inSlices(), book.state.herd.pedigree.prepare(order.sireIds.filter((id) => id !== null)));
     return book.preview(screenGroup(ids, order));
   });
   useEffect(() => {

@@ -3,6 +3,7 @@ import { useCallback, useMemo, useState } from 'react';
 import { reportPage } from '@/documents/report/reportPage';
 import type { Failure } from '@/models/failure';
 import type { Herd } from '@/models/herd';
+import { finishAt, inSlices } from '@/models/pace';
 import type { Period } from '@/models/period';
 import type { Steps } from '@/models/steps';
 import type { CalendarDay } from '@/models/types';
@@ -21,7 +22,7 @@ import { useLocale } from './useLocale';
 import { readFiberBook, useFiberBook } from './usePassedOn';
 import { useAllRecords } from './useRecords';
 import { useSharing } from './useSharing';
-import { finishInSlices, useIsDrawn, useSteps } from './useSteps';
+import { useIsDrawn, useSteps } from './useSteps';
 import { useToast } from './useToast';
 import { useToday } from './useToday';
 
@@ -70,7 +71,7 @@ export function useHerdReport(): ShownReport {
     const whole = read.kind === 'failed' ? read : await readFiberBook(book);
     if ('cause' in whole) return toast(locale.failure(whole, 'read'));
     const all = { ...whole, matings: book.state.histories.matings.byAnimal };
-    const report = await finishInSlices(herdReport(all, period, fleeceUnit));
+    const report = await finishAt(inSlices(), herdReport(all, period, fleeceUnit));
     await sharePdf(reportPage(report, { herd: all.herd, period }, { settings, locale, today }));
   }
 

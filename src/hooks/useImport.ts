@@ -4,16 +4,18 @@ import { offeredAgain } from '@/documents/import/lastAnswers';
 import type { ImportPlan } from '@/documents/import/plan';
 import { SHEET, type Answers, type Question } from '@/documents/import/questions';
 import { readImportFile } from '@/documents/import/readFile';
-import { MAX_FILE_BYTES, TOO_LARGE, type Encoding } from '@/documents/table/readSheets';
+import { TOO_LARGE, type Encoding } from '@/documents/table/readSheets';
 import type { Sheet } from '@/documents/table/sheet';
-import { failureOf } from '@/models/failure';
+import { messageOf, type Message } from '@/i18n/messageOf';
+import { MAX_BOOK_BYTES } from '@/models/bookLimits';
+import { failureOf, type Failure } from '@/models/failure';
+import { partOf, type Pace } from '@/models/pace';
 import { pickFile } from '@/platform/filePicker';
 import { importRows, planWith } from '@/storage/actions/import';
 
-import { nextPaint } from './nextPaint';
 import { useBook, useBookState } from './useBook';
 import { useLocale } from './useLocale';
-import { useTask } from './useTask';
+import { useLongTask, type Running } from './useLongTask';
 
 type PickedFile = { name: string; bytes: Uint8Array };
 
@@ -24,7 +26,8 @@ export interface Import {
   stage: ImportStage;
   /** The step in progress. */
   step: 'reading' | 'checking' | 'saving' | null;
-  message: { text: string; isError: boolean } | null;
+  running: Running | null;
+  message: Message | null;
   /** A sheet of this file has changed the book. */
   isUndoable: boolean;
   /** Of this file, those that have not been imported. */
@@ -43,7 +46,7 @@ export function useImport(): Import {
   const book = useBook();
   const locale = useLocale();
   const { t } = locale;
-  const { isBusy, run } = useTask();
+  const { isBusy, running, run } = useLongTask();
   const [stage, setStage] = useState<ImportStage>({ kind: 'start' });
   const [step, setStep] = useState<Import['step']>(null);
   const [message, setMessage] = useState<Import['message']>(null);
@@ -53,74 +56,92 @@ export function useImport(): Import {
   const remembered = useBookState((state) => state.status.importAnswers);
   const [importId, setImportId] = useState('');
 
-  function refuse(text: string, isError = true): void {
+  function refuse(text: string, tone: Message['tone'] = 'error'): void {
     setStage({ kind: 'start' });
-    setMessage({ text, isError });
+    setMessage({ text, tone });
   }
 
-  async function begin(next: Import['step']): Promise<void> {
+  /** What she cancels leaves the screen as it was. */
+  function fail(failure: Failure): void {
+    if (failure.cause !== 'cancelled') setStage({ kind: 'start' });
+    setMessage(messageOf(failure, 'read', locale));
+  }
+
+  function begin(next: Import['step']): void {
     setStep(next);
     setMessage(null);
     setUndecoded(null);
-    if (next !== 'reading') await nextPaint();
   }
 
-  async function preview(sheets: readonly Sheet[], answers: Answers, fileName: string): Promise<void> {
-    const outcome = await book.preview(planWith(sheets, answers));
-    if (outcome.kind === 'failed') refuse(locale.failure(outcome, 'read'));
+  async function preview(
+    sheets: readonly Sheet[],
+    answers: Answers,
+    fileName: string,
+    pace: Pace,
+  ): Promise<void> {
+    const outcome = await book.preview(planWith(sheets, answers), pace);
+    if (outcome.kind === 'failed') fail(outcome);
     else setStage({ kind: 'preview', plan: outcome.plan, fileName });
   }
 
-  async function read(file: PickedFile, encoding: Encoding): Promise<void> {
-    await begin('checking');
+  async function read(file: PickedFile, encoding: Encoding, pace: Pace): Promise<void> {
+    begin('checking');
+    setStage({ kind: 'start' });
     setImportId(book.createId());
     setSheetsDone([]);
-    const sheets = await readImportFile(file.bytes, encoding, book.state.settings.currency);
-    if (!('code' in sheets)) return preview(sheets, {}, file.name);
+    const sheets = await readImportFile(
+      file.bytes,
+      encoding,
+      book.state.settings.currency,
+      partOf(pace, 0, 0.2),
+    );
+    if (!('code' in sheets)) return preview(sheets, {}, file.name, partOf(pace, 0.2, 1));
     if (sheets.code !== 'notUtf8') return refuse(locale.refusal(sheets));
-    refuse(t.csv.likelyWindows, false);
+    refuse(t.csv.likelyWindows, 'muted');
     setUndecoded(file);
   }
 
-  async function pick(): Promise<void> {
-    await begin('reading');
-    const picked = await pickFile(MAX_FILE_BYTES);
-    if (picked.kind === 'picked') return read(picked, 'utf-8');
-    if (picked.kind === 'cancelled') return setMessage({ text: t.csv.noFile, isError: false });
+  async function pick(pace: Pace): Promise<void> {
+    begin('reading');
+    const picked = await pickFile(MAX_BOOK_BYTES);
+    if (picked.kind === 'picked') return read(picked, 'utf-8', pace);
+    if (picked.kind === 'cancelled') return setMessage({ text: t.csv.noFile, tone: 'muted' });
     refuse(picked.kind === 'tooLarge' ? locale.refusal(TOO_LARGE) : t.csv.unreadable);
   }
 
-  async function answer(answers: Answers): Promise<void> {
+  async function answer(answers: Answers, pace: Pace): Promise<void> {
     if (stage.kind === 'start') return;
-    await begin('checking');
+    begin('checking');
     // Answers about one sheet say nothing about another.
     await preview(
       stage.plan.sheets,
       { ...(!(SHEET in answers) && stage.plan.answers), ...answers },
       stage.fileName,
+      pace,
     );
   }
 
-  async function commit(): Promise<void> {
+  async function commit(pace: Pace): Promise<void> {
     if (stage.kind !== 'preview') return;
-    await begin('saving');
-    const result = await book.run(importRows(stage.plan, importId));
-    if (result.kind === 'failed') return setMessage({ text: locale.failure(result), isError: true });
+    begin('saving');
+    const result = await book.run(importRows(stage.plan, importId), pace);
+    if (result.kind === 'failed') return setMessage(messageOf(result, 'save', locale));
     setStage({ ...stage, kind: 'summary', plan: result.plan });
     setSheetsDone([...sheetsDone, sheet?.answer]);
   }
 
-  const start = (work: () => Promise<void>) =>
-    void run(work).catch((error) => refuse(locale.failure(failureOf(error), 'read')));
+  const start = (work: (pace: Pace) => Promise<void>) =>
+    void run(work).catch((error) => fail(failureOf(error)));
   return {
     stage,
     step: isBusy ? step : null,
+    running,
     message,
     isUndoable: useBookState((state) => state.status.undo?.id) === importId,
     sheetsLeft: sheet?.choices.filter((name) => !sheetsDone.includes(name)) ?? [],
     pick: () => start(pick),
-    readAsWindows: undecoded ? () => start(() => read(undecoded, 'windows-1252')) : undefined,
-    answer: (answers) => start(() => answer(answers)),
+    readAsWindows: undecoded ? () => start((pace) => read(undecoded, 'windows-1252', pace)) : undefined,
+    answer: (answers) => start((pace) => answer(answers, pace)),
     lastAnswers: useMemo(
       () => offeredAgain(stage.kind === 'preview' ? stage.plan.questions : [], remembered),
       [stage, remembered],

@@ -1,18 +1,19 @@
 import { useState } from 'react';
 
-import { MAX_BACKUP_BYTES, MAX_BACKUP_MEGABYTES } from '@/documents/backup/backupFile';
+import { messageOf, type Message } from '@/i18n/messageOf';
 import type { BackupRefusal } from '@/models/backupRefusal';
+import { MAX_BOOK_BYTES, MAX_BOOK_MEGABYTES } from '@/models/bookLimits';
 import { failureOf, type Failure } from '@/models/failure';
+import { partOf, type Pace } from '@/models/pace';
 import type { Lacking, RecordCounts } from '@/models/types';
 import { pickFile } from '@/platform/filePicker';
 import { prepareRestore, prepareUndoRestore, type Replacement } from '@/storage/actions/restore';
 import { countsOf, type Backup } from '@/storage/backup/backup';
 import { readBackup } from '@/storage/backup/readBackup';
 
-import { nextPaint } from './nextPaint';
 import { useLocale } from './useLocale';
+import { useLongTask, type Running } from './useLongTask';
 import { useSession } from './useSession';
-import { useTask } from './useTask';
 
 const SPREADSHEET_NAME = /\.(csv|tsv|xlsx?|ods)$/i;
 
@@ -33,8 +34,8 @@ export interface RestorePreview extends BookSummary {
 }
 
 export interface Restore {
-  isBusy: boolean;
-  message: { text: string; isError: boolean } | null;
+  running: Running | null;
+  message: Message | null;
   preview: RestorePreview | null;
   start(): void;
   confirm(): void;
@@ -60,47 +61,49 @@ export function useRestore(source: RestoreSource): Restore {
   const book = phase.kind === 'open' ? phase.book : undefined;
   const locale = useLocale();
   const { t } = locale;
-  const { isBusy, run } = useTask();
+  const { running, run } = useLongTask();
   const [replacement, setReplacement] = useState<Replacement | null>(null);
   const [message, setMessage] = useState<Restore['message']>(null);
-  const complain = (text: string) => setMessage({ text, isError: true });
-  const refuse = (refusal: BackupRefusal) => complain(t.backup.refusal[refusal](MAX_BACKUP_MEGABYTES));
+  const complain = (text: string) => setMessage({ text, tone: 'error' });
+  const fail = (failure: Failure) => setMessage(messageOf(failure, 'restore', locale));
+  const refuse = (refusal: BackupRefusal) => complain(t.backup.refusal[refusal](MAX_BOOK_MEGABYTES));
 
   const offer = (outcome: Replacement | Failure) =>
-    outcome.kind === 'failed' ? complain(locale.failure(outcome, 'restore')) : setReplacement(outcome);
+    outcome.kind === 'failed' ? fail(outcome) : setReplacement(outcome);
 
-  async function start(): Promise<void> {
+  async function start(pace: Pace): Promise<void> {
     setMessage(null);
-    if (source === 'file') return pick();
-    await nextPaint();
-    offer(await book!.preview(prepareUndoRestore));
+    if (source === 'file') return pick(pace);
+    offer(await book!.preview(prepareUndoRestore, pace));
   }
 
-  async function pick(): Promise<void> {
-    const picked = await pickFile(MAX_BACKUP_BYTES);
-    if (picked.kind === 'cancelled') return setMessage({ text: t.csv.noFile, isError: false });
+  async function pick(pace: Pace): Promise<void> {
+    const picked = await pickFile(MAX_BOOK_BYTES);
+    if (picked.kind === 'cancelled') return setMessage({ text: t.csv.noFile, tone: 'muted' });
     if (picked.kind !== 'picked')
       return picked.kind === 'tooLarge' ? refuse('tooLarge') : complain(t.csv.unreadable);
-    await nextPaint();
-    const read = await readBackup(picked.bytes);
+    const read = await readBackup(picked.bytes, partOf(pace, 0, 0.4));
     if (typeof read !== 'string')
-      return offer(book ? await book.preview(prepareRestore(read)) : { kind: 'prepared', backup: read });
+      return offer(
+        book
+          ? await book.preview(prepareRestore(read), partOf(pace, 0.4, 1))
+          : { kind: 'prepared', backup: read },
+      );
     refuse(read === 'foreign' && SPREADSHEET_NAME.test(picked.name) ? 'spreadsheet' : read);
   }
 
-  async function confirm(): Promise<void> {
-    await nextPaint();
-    const outcome = await restore(replacement!);
+  async function confirm(pace: Pace): Promise<void> {
+    const outcome = await restore(replacement!, pace);
     setReplacement(null);
-    if (outcome.kind === 'failed') complain(locale.failure(outcome, 'restore'));
+    if (outcome.kind === 'failed') fail(outcome);
   }
 
   return {
-    isBusy,
+    running,
     message,
     preview: replacement && previewOf(replacement, book?.state.status.unsaved.lastAt ?? null),
-    start: () => void run(start).catch((error) => complain(locale.failure(failureOf(error), 'restore'))),
+    start: () => void run(start).catch((error) => fail(failureOf(error))),
     confirm: () => void run(confirm),
-    cancel: () => !isBusy && setReplacement(null),
+    cancel: running?.cancel ?? (() => setReplacement(null)),
   };
 }

@@ -20,6 +20,6 @@ export function useSession(): SessionControl {
     phase: useStore(session.store),
     retry: () => void session.start(),
     deleteAll: () => void session.deleteAll(),
-    restore: (replacement) => session.restore(replacement),
+    restore: (replacement, pace) => session.restore(replacement, pace),
   };
 }

@@ -1,16 +1,15 @@
 import { useEffect, useMemo, useState } from 'react';
 
+import { SLICE_MS } from '@/models/pace';
 import type { Steps } from '@/models/steps';
 
 import { nextPaint } from './nextPaint';
 import { useBook } from './useBook';
 
-/** Short enough for a tap or a scroll to feel unhindered. */
-const SLICE_MS = 20;
 /** For work that is the point of its screen: what ends within this shows with the screen, and never as pending. */
 const URGENT_MS = 60;
 
-export interface Progress<Result> {
+export interface Advance<Result> {
   /** Undefined until the work has ended. */
   result: Result | undefined;
   fraction: number;
@@ -18,7 +17,7 @@ export interface Progress<Result> {
 
 const NOT_BEGUN = { result: undefined, fraction: 0 };
 
-function advance<Result>(steps: Steps<Result>, milliseconds: number): Progress<Result> {
+function advance<Result>(steps: Steps<Result>, milliseconds: number): Advance<Result> {
   const end = performance.now() + milliseconds;
   for (;;) {
     const step = steps.next();
@@ -33,13 +32,13 @@ function advance<Result>(steps: Steps<Result>, milliseconds: number): Progress<R
 export function useSteps<Result>(
   work: (() => Steps<Result>) | null,
   { isUrgent = false } = {},
-): Progress<Result> {
+): Advance<Result> {
   const book = useBook();
   const begun = useMemo(() => {
     const steps = work?.();
     return steps && { steps, first: isUrgent ? advance(steps, URGENT_MS) : NOT_BEGUN };
   }, [work, isUrgent]);
-  const [latest, setLatest] = useState<{ begun: unknown; progress: Progress<Result> }>();
+  const [latest, setLatest] = useState<{ begun: unknown; progress: Advance<Result> }>();
 
   useEffect(() => {
     if (!begun || begun.first.result !== undefined) return;
@@ -61,15 +60,6 @@ export function useSteps<Result>(
     return () => void (isWanted = false);
   }, [book, begun]);
   return latest && latest.begun === begun ? latest.progress : (begun?.first ?? NOT_BEGUN);
-}
-
-/** The same for work that a tap starts. */
-export async function finishInSlices<Result>(steps: Steps<Result>): Promise<Result> {
-  for (;;) {
-    const { result, fraction } = advance(steps, SLICE_MS);
-    if (fraction === 1) return result as Result;
-    await new Promise((resolve) => setTimeout(resolve));
-  }
 }
 
 function* nothing(): Steps<boolean> {

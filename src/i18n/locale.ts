@@ -67,6 +67,8 @@ export function createLocale(phoneTag: string, { regionCode, decimalSeparator }:
     issue: (issue) => word(issues, issue),
     refusal: (refusal) => word(t.csvIssues.refusal, refusal),
     failure: ({ cause, detail }, attempt = 'save') =>
-      `${t.errors.attempt[attempt]} ${t.errors.cause[cause](detail)}`,
+      cause === 'cancelled'
+        ? t.errors.cancelled
+        : `${t.errors.attempt[attempt]} ${t.errors.cause[cause](detail)}`,
   };
 }

@@ -1,2 +1,3 @@
 /** Why a file is not restored. */
-export type BackupRefusal = 'cut' | 'altered' | 'foreign' | 'spreadsheet' | 'newer' | 'tooLarge' | 'unsound';
+export type BackupRefusal =
+  'cut' | 'altered' | 'foreign' | 'spreadsheet' | 'newer' | 'tooLarge' | 'tooManyRecords' | 'unsound';

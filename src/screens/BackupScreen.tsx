@@ -10,7 +10,7 @@ import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Notice } from '@/components/ui/Notice';
 import { Page, PageScrollView } from '@/components/ui/Page';
-import { Working } from '@/components/ui/Working';
+import { Progress } from '@/components/ui/Progress';
 import { useBackupStatus } from '@/hooks/useBackupStatus';
 import { useExcelExport } from '@/hooks/useExcelExport';
 import { useLocale } from '@/hooks/useLocale';
@@ -65,9 +65,9 @@ export function BackupScreen({ navigation }: ScreenProps<'Backup'>): ReactElemen
             icon="table-arrow-right"
             label={t.workbook.export}
             onPress={excel.exportExcel}
-            disabled={excel.isBusy}
+            disabled={excel.running !== null}
           />
-          {excel.isBusy && <Working label={t.workbook.making} />}
+          {excel.running && <Progress label={t.workbook.making} running={excel.running} />}
         </Card>
       </PageScrollView>
     </Page>

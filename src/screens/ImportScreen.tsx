@@ -5,7 +5,8 @@ import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { Page, PageScrollView } from '@/components/ui/Page';
-import { Working } from '@/components/ui/Working';
+import { Progress } from '@/components/ui/Progress';
+import { ShortList } from '@/components/ui/ShortList';
 import { isWritten } from '@/documents/import/planRecords';
 import { isOpen, SHEET } from '@/documents/import/questions';
 import { useImport } from '@/hooks/useImport';
@@ -20,15 +21,26 @@ import type { ScreenProps } from './screenProps';
 
 export function ImportScreen({ navigation }: ScreenProps<'Import'>): ReactElement {
   const { t } = useLocale();
-  const { stage, step, message, isUndoable, sheetsLeft, pick, readAsWindows, answer, lastAnswers, commit } =
-    useImport();
+  const {
+    stage,
+    step,
+    running,
+    message,
+    isUndoable,
+    sheetsLeft,
+    pick,
+    readAsWindows,
+    answer,
+    lastAnswers,
+    commit,
+  } = useImport();
   const [isAsking, setAsking] = useState(false);
   const { downloadTemplate, downloadErrors } = useImportDownloads();
   const isBusy = step !== null;
   const status = (
     <>
-      {message && <Notice scrollsIntoView tone={message.isError ? 'error' : 'muted'} text={message.text} />}
-      {step && <Working label={t.csv.step[step]} />}
+      {message && <Notice scrollsIntoView {...message} />}
+      {step && running && <Progress label={t.csv.step[step]} running={running} />}
     </>
   );
   const pickButton = (
@@ -92,9 +104,15 @@ export function ImportScreen({ navigation }: ScreenProps<'Import'>): ReactElemen
       >
         {/* Done is not in the footer, where a second tap on Import would hit it and hide the summary. */}
         {!isPreview && <Button variant="primary" label={t.action.done} onPress={navigation.goBack} />}
-        {(isPreview ? [] : sheetsLeft).map((name) => (
-          <Button key={name} label={t.csv.nextSheet(name)} onPress={() => answer({ [SHEET]: name })} />
-        ))}
+        {!isPreview && (
+          <ShortList
+            atFirst={2}
+            items={sheetsLeft.map((id) => ({ id }))}
+            renderItem={({ id }) => (
+              <Button label={t.csv.nextSheet(id)} onPress={() => answer({ [SHEET]: id })} disabled={isBusy} />
+            )}
+          />
+        )}
         {!isPreview && isUndoable && <UndoImportButton onUndone={navigation.popToTop} />}
         {pickButton}
       </PlanList>

@@ -78,13 +78,13 @@ export function stateAfter(state: BookState, change: Change, status: BookStatus)
   if (change.replacesAll) {
     const emptied = {
       ...state,
-      ...change.replacesAll,
+      damaged: change.replacesAll.damaged,
       herd: Herd.empty,
       histories: NOTHING_CACHED,
       recentMatings: null,
       shearings: null,
     };
-    return stateAfter(emptied, { ...change, replacesAll: undefined }, status);
+    return stateAfter(emptied, { animals: change.animals, settings: change.settings }, status);
   }
   const recent = state.recentMatings;
   const isRemoved = ({ collection, id }: DamagedRow) => change[collection]?.remove?.includes(id);

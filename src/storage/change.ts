@@ -1,9 +1,12 @@
+import { inParts } from '@/models/groups';
 import { Herd } from '@/models/herd';
+import { NONSTOP } from '@/models/pace';
 import { recordOf } from '@/models/recordOf';
 import type { CollectionName, Records, Settings } from '@/models/types';
 
+import type { Backup } from './backup/backup';
 import type { BookStatus, SafetyCopy } from './format/bookStatus';
-import { COLLECTION_NAMES } from './format/collections';
+import { COLLECTION_NAMES, type AnyRecord } from './format/collections';
 import { rowOf, type DamagedRow } from './format/rows';
 import { writeUndoRow } from './format/undoRow';
 import type { Tables } from './repository';
@@ -22,9 +25,13 @@ export type Change = { [Name in CollectionName]?: Edits<Records[Name]> } & {
   /** What it adds to the changes that no backup holds. Unless given, one for each of her own animals that it touches. */
   countsAs?: number;
   /** A safety copy is made, every stored record goes, and these damaged rows are stored along with the saved ones. */
-  replacesAll?: { damaged: readonly DamagedRow[] };
-  /** Null drops the one that is stored. */
-  storedUndo?: Undo | null;
+  replacesAll?: {
+    damaged: readonly DamagedRow[];
+    /** The book as it was read under that status, which spares reading it again for the copy. */
+    present?: { book: Backup; status: BookStatus };
+  };
+  /** Null drops the one that is stored. A part after the first is stored beside the earlier ones. */
+  storedUndo?: { undo: Undo; part: number } | null;
 };
 
 function mergeEdits(
@@ -48,16 +55,27 @@ export function mergeChanges(first: Change, second: Change): Change {
   };
 }
 
-export async function writeRecords(tables: Tables, change: Change): Promise<void> {
+const ROWS_PER_WRITE = 1000;
+
+export async function writeRecords(tables: Tables, change: Change, pace = NONSTOP): Promise<void> {
+  const total = COLLECTION_NAMES.reduce((sum, name) => sum + (change[name]?.save?.length ?? 0), 0);
+  let written = 0;
   for (const name of COLLECTION_NAMES) {
     if (change.replacesAll) {
+      await pace();
       await tables[name].clear();
       await tables[name].save(change.replacesAll.damaged.filter(({ collection }) => collection === name));
     }
     await tables[name].remove(change[name]?.remove ?? []);
-    await tables[name].save(change[name]?.save?.map(rowOf) ?? []);
+    for (const part of inParts<AnyRecord>(change[name]?.save ?? [], ROWS_PER_WRITE)) {
+      await pace(written / total);
+      await tables[name].save(part.map(rowOf));
+      written += part.length;
+    }
   }
+  await pace(1);
   if (change.storedUndo !== undefined) await writeUndoRow(tables, change.storedUndo);
+  await pace();
 }
 
 export function herdAfter(herd: Herd, { animals: { save = [], remove = [] } = {} }: Change): Herd {

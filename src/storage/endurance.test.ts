@@ -14,6 +14,7 @@ import { actAtRandom, anyRolls } from '@test/randomActions';
 
 import { currentDay } from '@/models/dates';
 import { Herd } from '@/models/herd';
+import { finish } from '@/models/steps';
 
 import { createDemoHerd } from './actions/demoHerd';
 import { flawsOf } from './backup/flaws';
@@ -99,7 +100,7 @@ test(`${ACTIONS} random actions keep the herd sound and its coefficients fresh`,
     expectSoundHerd(stored.animals, currentDay());
     const records = [...stored.conditionEntries, ...stored.fiberRecords];
     expect(records.filter((record) => !herd.get(record.animalId))).toEqual([]);
-    expect(flawsOf(stored)).toEqual([]);
+    expect(finish(flawsOf(stored))).toEqual([]);
     expect(
       stored.matings.filter(
         ({ damId, sireId }) => herd.get(damId).sex !== 'F' || herd.get(sireId)?.sex === 'F',

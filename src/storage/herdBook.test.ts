@@ -143,7 +143,7 @@ describe('reading records', () => {
     await add(book, 'A', {}, 4);
     await loadAll();
     expect(await recordsFor(book, 'conditionEntries', 'A')).toMatchObject([{ score: 4 }]);
-    expect(getAll).toHaveBeenCalledTimes(HISTORY_NAMES.length);
+    expect(getAll.mock.calls.filter(([sql]) => sql.includes('json'))).toHaveLength(HISTORY_NAMES.length);
     for (const [sql, values] of getAll.mock.calls) {
       const steps = device.sql.raw.prepare(`EXPLAIN QUERY PLAN ${sql}`).all(values);
       expect(steps.filter(({ detail }) => /^SCAN (?!json_each|\(subquery)/.test(detail))).toEqual([]);

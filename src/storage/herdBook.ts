@@ -1,18 +1,18 @@
 import pLimit from 'p-limit';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import { currentDay } from '@/models/dates';
 import { failureOf, type Failure } from '@/models/failure';
+import { NONSTOP, partOf, type Pace } from '@/models/pace';
 import type { CalendarDay, HistoryName, RecordCounts } from '@/models/types';
 
+import { actionContext } from './actionContext';
 import { done, isDone, type ActionContext, type BookAction, type Done } from './actions/action';
 import { writeSafetyCopy } from './backup/safetyCopy';
+import { BookLimit } from './bookLimit';
 import { readBookState, stateAfter, type BookState } from './bookState';
 import { mergeChanges, statusAfter, writeRecords, type Change } from './change';
 import type { Device } from './device';
 import { writeBookStatus } from './format/bookStatus';
-import { readRows } from './format/rows';
-import { readUndoRow } from './format/undoRow';
 import { RecordReader } from './recordReader';
 import { countRecords, type Repository } from './repository';
 import { settingsEntry, type SettingsEntry } from './settingsEntry';
@@ -28,6 +28,7 @@ export class HerdBook {
     { animalIds: Set<string>; loading: Promise<Done | Failure> }
   >();
   private readonly reader: RecordReader;
+  private readonly limit: BookLimit;
   private isStopped = false;
 
   private constructor(
@@ -36,6 +37,7 @@ export class HerdBook {
     private readonly device: Device,
     readonly store: StoreApi<BookState>,
   ) {
+    this.limit = new BookLimit(repository);
     this.reader = new RecordReader(repository, store);
   }
 
@@ -63,18 +65,24 @@ export class HerdBook {
     return this.device.createId();
   }
 
-  /** Runs an action after those before it, and commits its change. If it fails, nothing has changed. */
-  run<Outcome extends { kind: string }>(action: BookAction<Outcome>): Promise<Outcome | Failure> {
+  /** Runs an action after those before it, and commits its change. If it fails or is cancelled, nothing has changed. */
+  run<Outcome extends { kind: string }>(
+    action: BookAction<Outcome>,
+    pace = NONSTOP,
+  ): Promise<Outcome | Failure> {
     return this.enqueue(async () => {
-      const outcome = await action(this.context());
-      if (isDone(outcome) && outcome.change) await this.commit(outcome.change);
+      const outcome = await action(this.context(partOf(pace, 0, 0.2)));
+      if (isDone(outcome) && outcome.change) await this.commit(outcome.change, partOf(pace, 0.2, 1));
       return outcome;
     });
   }
 
   /** What an action would come to, without writing its change. Nothing comes out of a book that has been stopped. */
-  preview<Outcome extends { kind: string }>(action: BookAction<Outcome>): Promise<Outcome | Failure> {
-    return this.enqueue(() => action(this.context()).finally(() => this.refuseIfStopped()));
+  preview<Outcome extends { kind: string }>(
+    action: BookAction<Outcome>,
+    pace = NONSTOP,
+  ): Promise<Outcome | Failure> {
+    return this.enqueue(() => action(this.context(pace)).finally(() => this.refuseIfStopped()));
   }
 
   /** Brings these animals' records into the state. The rows of a list ask together, and share one query. */
@@ -139,47 +147,29 @@ export class HerdBook {
     if (this.isStopped) throw new Error('The herd book is closed');
   }
 
-  private context(): ActionContext {
-    const { store } = this;
-    return {
-      herd: this.state.herd,
-      settings: this.state.settings,
-      status: this.state.status,
-      // Reading can find more of them.
-      get damaged() {
-        return store.getState().damaged;
-      },
-      today: currentDay(),
-      now: new Date().toISOString(),
-      answers: {},
-      createId: this.device.createId,
-      readSafetyCopy: this.device.safetyCopies.read,
-      readStoredUndo: () => readUndoRow(this.repository),
-      readProducts: () => this.repository.treatments.listValues('product'),
-      readTreatmentsOn: async (day) =>
-        readRows('treatments', await this.repository.treatments.listBetween('date', day, day)).records,
-      find: async (name, ids) =>
-        name === 'animals'
-          ? ids.flatMap((id) => this.state.herd.get(id) ?? [])
-          : readRows(name, await this.repository[name].get(ids)).records,
-      read: (name, animalIds) => this.reader.read(name, animalIds),
-    };
+  private context(pace: Pace): ActionContext {
+    const { store, repository: tables, reader, device } = this;
+    return actionContext({ store, tables, reader, device }, pace);
   }
 
   /** Writes in one transaction, and only then shows the change. */
-  private async commit(asked: Change): Promise<void> {
+  private async commit(asked: Change, pace: Pace): Promise<void> {
     const { repository, device } = this;
-    const context = this.context();
+    const context = this.context(partOf(pace, 0, 0.3));
+    await this.limit.check(context, asked);
     const change = {
       ...mergeChanges(asked, await forgetDeleted(context, asked)),
       countsAs: await countOf(context, asked),
     };
     try {
-      const copy = change.replacesAll && (await writeSafetyCopy(context, device.safetyCopies));
+      const { present } = change.replacesAll ?? {};
+      const gathered = present?.status === context.status ? present.book : undefined;
+      const copy = change.replacesAll && (await writeSafetyCopy(context, device.safetyCopies, gathered));
       const status = statusAfter(context.status, change, context.now, copy);
+      await pace();
       const next = stateAfter(this.state, change, status);
       await repository.transaction(async () => {
-        await writeRecords(repository, change);
+        await writeRecords(repository, change, partOf(pace, 0.3, 1));
         await writeBookStatus(repository, status);
       });
       this.reader.forgetPagesBefore(change);

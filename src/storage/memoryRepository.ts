@@ -33,6 +33,7 @@ export function createMemoryRepository(): Repository {
       ],
       get: async (ids) => ids.flatMap((id) => tables[name].get(id) ?? []),
       count: async () => tables[name].size,
+      countAtMost: async () => tables[name].size,
       save: async (saved) => saved.forEach((row) => tables[name].set(row.id, row)),
       remove: async (ids) => ids.forEach((id) => tables[name].delete(id)),
       clear: async () => tables[name].clear(),

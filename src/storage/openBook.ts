@@ -7,7 +7,7 @@ import { formatOf, migrate } from './prepareDatabase';
 import { settingsEntry } from './settingsEntry';
 import { createSqliteRepository } from './sqliteRepository';
 
-export type BlockReason = OpenRefusal | 'newer' | Exclude<FailureCause, 'gone'>;
+export type BlockReason = OpenRefusal | 'newer' | Exclude<FailureCause, 'gone' | 'bookFull' | 'cancelled'>;
 
 export interface Blocked {
   kind: 'blocked';

@@ -1,5 +1,7 @@
 import type { StoreApi } from 'zustand/vanilla';
 
+import { inParts } from '@/models/groups';
+import { NONSTOP, type Pace } from '@/models/pace';
 import type { ByAnimal, CalendarDay, HistoryName, Records } from '@/models/types';
 
 import { withDamaged, type BookState } from './bookState';
@@ -11,6 +13,13 @@ import type { Tables } from './repository';
 const LAST_DAY = '9999-12-31';
 /** Few enough to read between two frames of a scroll, or before a save that is waiting. */
 const ROWS_PER_PAGE = 1000;
+
+const ANIMALS_PER_QUERY = 1000;
+
+interface Page<Name extends HistoryName> {
+  records: Records[Name][];
+  next: number | null;
+}
 
 interface PartlyRead {
   place: number;
@@ -31,15 +40,34 @@ export class RecordReader {
   async read<Name extends HistoryName>(
     name: Name,
     animalIds?: readonly string[],
+    pace = NONSTOP,
   ): Promise<ByAnimal<Records[Name]>> {
     const cached = (): Cached<Records[Name]> => this.store.getState().histories[name];
-    while (!animalIds && !cached().isWhole) await this.readPage(name);
-    const unread = cached().isWhole ? [] : animalIds!.filter((id) => !cached().byAnimal.has(id));
-    if (unread.length > 0) {
-      const { records, damaged } = readRows(name, await this.tables[name].list(unread));
-      this.publish(name, afterReading(name, cached(), records, unread), damaged);
+    while (!animalIds && !cached().isWhole) await pace().then(() => this.readPage(name));
+    const unread = cached().isWhole ? [] : [...new Set(animalIds)].filter((id) => !cached().byAnimal.has(id));
+    for (const ids of inParts(unread, ANIMALS_PER_QUERY)) {
+      await pace();
+      const { records, damaged } = readRows(name, await this.tables[name].list(ids));
+      this.publish(name, afterReading(name, cached(), records, ids), damaged);
     }
     return cached().byAnimal;
+  }
+
+  /** A whole collection in the order first saved, which is not kept. */
+  async readAll<Name extends HistoryName>(name: Name, pace: Pace): Promise<Records[Name][]> {
+    const count = await this.tables[name].count();
+    const all: Records[Name][] = [];
+    const allDamaged: DamagedRow[] = [];
+    for (let place: number | null = 0; place !== null;) {
+      await pace(all.length / (count || 1));
+      const page: Page<Name> = await this.pageAfter(name, place, allDamaged);
+      all.push(...page.records);
+      place = page.next;
+    }
+    // A zeroed sector can send the search for a page's start astray, and a backup must not lack those rows unsaid.
+    if (all.length + allDamaged.length !== count) throw new Error(`The table of ${name} is malformed`);
+    this.store.setState((state) => ({ damaged: withDamaged(state.damaged, allDamaged) }));
+    return all;
   }
 
   /** One step towards the whole collection, which shows once its last page is read. */
@@ -47,11 +75,9 @@ export class RecordReader {
     if (this.store.getState().histories[name].isWhole) return;
     const part: PartlyRead = this.partlyRead.get(name) ?? { place: 0, byAnimal: new Map(), damaged: [] };
     this.partlyRead.delete(name);
-    const { rows, place } = await this.tables[name].listAfter(part.place, ROWS_PER_PAGE);
-    const { records, damaged } = readRows(name, rows, part.damaged.length);
+    const { records, next } = await this.pageAfter(name, part.place, part.damaged);
     groupByAnimal(name, records, part.byAnimal);
-    part.damaged.push(...damaged);
-    if (rows.length === ROWS_PER_PAGE) this.partlyRead.set(name, { ...part, place });
+    if (next !== null) this.partlyRead.set(name, { ...part, place: next });
     else this.publish(name, { byAnimal: part.byAnimal, isWhole: true }, part.damaged);
   }
 
@@ -74,6 +100,18 @@ export class RecordReader {
   async readShearings(first: CalendarDay, last: CalendarDay): Promise<void> {
     const rows = await this.tables.fiberRecords.listBetween('shearDate', first, last);
     this.store.setState({ shearings: { first, last, records: readRows('fiberRecords', rows).records } });
+  }
+
+  /** Adds the page's damaged rows to those found so far. */
+  private async pageAfter<Name extends HistoryName>(
+    name: Name,
+    place: number,
+    found: DamagedRow[],
+  ): Promise<Page<Name>> {
+    const { rows, place: last } = await this.tables[name].listAfter(place, ROWS_PER_PAGE);
+    const { records, damaged } = readRows(name, rows, found.length);
+    found.push(...damaged);
+    return { records, next: rows.length === ROWS_PER_PAGE && last > place ? last : null };
   }
 
   private publish(name: HistoryName, cached: Cached<object>, damaged: readonly DamagedRow[]): void {

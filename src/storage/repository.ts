@@ -21,6 +21,8 @@ export interface Table {
   /** Those of these rows that exist. */
   get(ids: readonly string[]): Promise<Row[]>;
   count(): Promise<number>;
+  /** No fewer than it has, without going through them. */
+  countAtMost(): Promise<number>;
   save(rows: readonly Row[]): Promise<void>;
   remove(ids: readonly string[]): Promise<void>;
   clear(): Promise<void>;
@@ -39,7 +41,10 @@ export function linkFieldsOf(name: TableName): string[] {
   return name in HISTORIES ? linksOf(name as HistoryName).map(([field]) => field) : [];
 }
 
-export async function countRecords(tables: Tables): Promise<RecordCounts> {
-  const counts = await Promise.all(COLLECTION_NAMES.map((name) => tables[name].count()));
+export async function countRecords(
+  tables: Tables,
+  how: 'count' | 'countAtMost' = 'count',
+): Promise<RecordCounts> {
+  const counts = await Promise.all(COLLECTION_NAMES.map((name) => tables[name][how]()));
   return recordOf(COLLECTION_NAMES, (name) => counts[COLLECTION_NAMES.indexOf(name)]);
 }

@@ -2,6 +2,7 @@ import { createStore } from 'zustand/vanilla';
 
 import type { DataPlace } from '@/models/enums';
 import { failureOf, GONE, type Failure } from '@/models/failure';
+import { NONSTOP, type Pace } from '@/models/pace';
 
 import { done, type Done } from './actions/action';
 import { replacingChange, type Replacement } from './actions/restore';
@@ -64,26 +65,31 @@ export class Session {
   }
 
   /** Replaces everything, whole or not at all. Also serves where the database is damaged or missing. */
-  async restore(replacement: Replacement): Promise<Done | Failure> {
+  async restore(replacement: Replacement, pace = NONSTOP): Promise<Done | Failure> {
     const { phase } = this;
     const change = replacingChange(replacement);
     const arrival = replacement.copy ? 'undone' : 'restored';
     if (this.isReplacing || !canBeReplaced(phase)) return GONE;
     this.isReplacing = true;
     try {
-      if (phase.kind !== 'open') return await this.rebuild(change, arrival);
-      const outcome = await phase.book.run(async () => done(change));
+      if (phase.kind !== 'open') return await this.rebuild(change, arrival, pace);
+      const outcome = await phase.book.run(async () => done(change), pace);
       if (outcome.kind === 'done') this.enterOpen(phase.book, arrival);
       // A damaged page can't even be emptied.
-      else if (outcome.cause === 'damaged') return await this.rebuild(change, arrival, phase.book);
+      else if (outcome.cause === 'damaged') return await this.rebuild(change, arrival, pace, phase.book);
       return outcome;
     } finally {
       this.isReplacing = false;
     }
   }
 
-  private async rebuild(change: Change, arrival: Arrival, book?: HerdBook): Promise<Done | Failure> {
-    const outcome = await rebuildDatabase(this.device, change, book).then(() => done(), failureOf);
+  private async rebuild(
+    change: Change,
+    arrival: Arrival,
+    pace: Pace,
+    book?: HerdBook,
+  ): Promise<Done | Failure> {
+    const outcome = await rebuildDatabase(this.device, change, pace, book).then(() => done(), failureOf);
     await this.open(outcome.kind === 'done' ? arrival : null);
     return outcome;
   }

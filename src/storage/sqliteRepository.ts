@@ -59,6 +59,7 @@ function createTable(db: SqlDatabase, name: TableName): Table {
     get: async (ids) =>
       ids.length > 0 ? selectWhere('id IN (SELECT value FROM json_each(?))', [JSON.stringify(ids)]) : [],
     count: () => selectNumber(db, `SELECT count(*) FROM ${table}`),
+    countAtMost: () => selectNumber(db, `SELECT coalesce(max(rowid), 0) FROM ${table}`),
     save: (rows) =>
       runOnEach(
         `INSERT INTO ${table} SELECT json_extract(value, '$.id'), json_extract(value, '$.json') FROM json_each(?)

@@ -4,19 +4,20 @@ import { StyleSheet, View } from 'react-native';
 import { Button, ButtonRow } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { useRevealed } from '@/components/ui/reveal';
-import { Working } from '@/components/ui/Working';
 import { useLocale } from '@/hooks/useLocale';
 import type { SaveBackup } from '@/hooks/useSaveBackup';
 import { space } from '@/theme';
 
+import { Progress } from '../ui/Progress';
+
 export function BackupProgress({
-  saving: { isBusy, report, shared },
+  saving: { isBusy, running, report, shared },
 }: {
   saving: SaveBackup;
 }): ReactElement | null {
   const { t } = useLocale();
   const question = useRevealed(!isBusy && shared);
-  if (isBusy) return <Working label={t.backup.making} />;
+  if (running) return <Progress label={t.backup.making} running={running} />;
   if (!shared) return report && <Notice scrollsIntoView {...report} />;
   return (
     <View ref={question} collapsable={false} style={styles.question}>

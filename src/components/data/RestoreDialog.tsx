@@ -5,12 +5,13 @@ import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Dialog } from '@/components/ui/Dialog';
 import { Notice } from '@/components/ui/Notice';
-import { Working } from '@/components/ui/Working';
 import { useLocale } from '@/hooks/useLocale';
 import type { BookSummary, Restore, RestorePreview, RestoreSource } from '@/hooks/useRestore';
 import { describeDamage, describeLacking, nameLacking } from '@/i18n/backupNotes';
 import { describeCounts } from '@/i18n/recordCounts';
 import { palette, radius, size, space } from '@/theme';
+
+import { Progress } from '../ui/Progress';
 
 function Summary({ title, when, farmName, counts }: BookSummary & { title: string }): ReactElement {
   const { t, format } = useLocale();
@@ -50,13 +51,15 @@ export function RestoreDialog({ source, preview, restore }: Props): ReactElement
     <Dialog
       title={words.title}
       onDismiss={restore.cancel}
-      footer={restore.isBusy && <Working label={backup.restoring} />}
+      footer={
+        restore.running && <Progress label={backup.restoring} running={restore.running} hasCancel={false} />
+      }
       actions={
         <Button
           variant={warning ? 'destructive' : 'primary'}
           label={words.confirm}
           onPress={restore.confirm}
-          disabled={restore.isBusy}
+          disabled={restore.running !== null}
         />
       }
     >

@@ -11,13 +11,14 @@ import { useSafetyCopyRemoval } from '@/hooks/useSafetyCopyRemoval';
 import { describeLacking, nameLacking } from '@/i18n/backupNotes';
 
 import { RestoreButton } from './RestoreButton';
+import { Progress } from '../ui/Progress';
 
 /** Shown while the phone keeps the book from before a restore. */
 export function SafetyCopyCard(): ReactElement | null {
   const { t, format } = useLocale();
   const { backup } = t;
   const copy = useBookState((state) => state.status.safetyCopy);
-  const { asking, isBusy, error, open, confirm, cancel } = useSafetyCopyRemoval();
+  const { asking, comparing, isBusy, error, open, confirm, cancel } = useSafetyCopyRemoval();
   if (!copy) return null;
   const loss = describeLacking(asking?.onlyInCopy, 'onlyInCopy', t);
   return (
@@ -31,6 +32,7 @@ export function SafetyCopyCard(): ReactElement | null {
         onPress={open}
         disabled={isBusy}
       />
+      {comparing && <Progress label={backup.checking} running={comparing} />}
       {asking && (
         <Dialog
           title={backup.deleteCopy}

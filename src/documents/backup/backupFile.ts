@@ -1,73 +1,116 @@
-// A backup's bytes: a zip with the book as JSON, and that JSON's checksum.
-import { crc32 } from '@exodus/bytes/crc.js';
-import { utf8fromString, utf8toString } from '@exodus/bytes/utf8.js';
-import { unzipSync, zipSync, type Unzipped } from 'fflate';
+// A backup's bytes: a zip with a head in JSON, that head's checksum, and the records in pages.
+import { utf8toString } from '@exodus/bytes/utf8.js';
 
 import type { BackupRefusal } from '@/models/backupRefusal';
+import { MAX_BOOK_BYTES } from '@/models/bookLimits';
+import type { Steps } from '@/models/steps';
 
-export const MAX_BACKUP_MEGABYTES = 40;
-export const MAX_BACKUP_BYTES = MAX_BACKUP_MEGABYTES * 2 ** 20;
+import { idsAsBytes, idsFromBytes, type Columns } from './columns';
+import { isTooRepetitive, unpack, zipEntries, type ZipEntry } from '../zip/readZip';
+import { ZipWriter } from '../zip/writeZip';
+
+/** A backup of format 2 has all its records in the head. */
 const MAX_UNPACKED_BYTES = 200 * 2 ** 20;
+const MAX_PACKING = 500;
 
-const MAX_UNCOMPRESSED_BYTES = 10 * 2 ** 20;
-/** Higher levels take longer and gain next to nothing on ids. */
-export const COMPRESSION_LEVEL = 2;
-
-const BOOK = 'alpaca-herd-backup.json';
-/** The zip has a checksum too, but fflate does not verify it, and a zip tool renews it after an edit. */
+const HEAD = 'alpaca-herd-backup.json';
+/** The zip has checksums too, but a zip tool renews them after an edit. */
 const CHECKSUM = 'crc32.txt';
+const PAGE_LIST = 'pages.json';
 /** Where a zip holds the name of its first entry. */
 const FIRST_NAME_AT = 30;
 
+export interface BackupPage {
+  collection: string;
+  ids: readonly string[];
+  columns: Columns;
+}
+
+/** What the list at the end says of a page. */
+export interface PageListing {
+  collection: string;
+  count: number;
+  /** Of its columns and, if they stand apart, of its ids. */
+  checksums: number[];
+}
+
+const entriesOf = (page: number) => [`${page}.json`, `${page}.ids`];
+
 /** Also true of a backup that was cut short. */
 export function startsAsBackup(bytes: Uint8Array): boolean {
-  return String.fromCharCode(...bytes.subarray(FIRST_NAME_AT, FIRST_NAME_AT + BOOK.length)) === BOOK;
+  return String.fromCharCode(...bytes.subarray(FIRST_NAME_AT, FIRST_NAME_AT + HEAD.length)) === HEAD;
 }
 
-/** Compressing takes most of the time, so a file that stays on the phone goes without, unless it is large. */
-export function packBackup(contents: object, { staysOnPhone = false } = {}): Uint8Array {
-  const book = utf8fromString(JSON.stringify(contents));
-  const checksum = utf8fromString(String(crc32(book)));
-  const level = staysOnPhone && book.length <= MAX_UNCOMPRESSED_BYTES ? 0 : COMPRESSION_LEVEL;
-  // A zip can't hold a date before 1980, which a phone's clock can show.
-  const bytes = zipSync({ [BOOK]: book, [CHECKSUM]: checksum }, { level, mtime: '2000-06-15' });
-  if (book.length > MAX_UNPACKED_BYTES || bytes.length > MAX_BACKUP_BYTES) {
-    throw new Error('The herd book is too large for a backup');
+/** Each page is made only when its turn comes. */
+export function* packBackup(
+  head: object,
+  pages: readonly (() => BackupPage)[],
+  { isPacked = true } = {},
+): Steps<Uint8Array> {
+  const zip = new ZipWriter();
+  const checksum = zip.add(HEAD).end(JSON.stringify({ ...head, pageCount: pages.length }));
+  zip.add(CHECKSUM, { isPacked: false }).end(String(checksum));
+  const listings: PageListing[] = [];
+  for (const [index, makePage] of pages.entries()) {
+    yield index / pages.length;
+    const { collection, ids, columns } = makePage();
+    const [columnsName, idsName] = entriesOf(index);
+    const idBytes = idsAsBytes(ids);
+    const checksums = [
+      zip.add(columnsName, { isPacked }).end(JSON.stringify(idBytes ? columns : { id: ids, ...columns })),
+    ];
+    if (idBytes) checksums.push(zip.add(idsName, { isPacked: false }).end(idBytes));
+    listings.push({ collection, count: ids.length, checksums });
   }
-  return bytes;
+  zip.add(PAGE_LIST).end(JSON.stringify(listings));
+  return zip.end();
 }
 
-function unzip(bytes: Uint8Array): Unzipped | BackupRefusal {
-  let refusal: BackupRefusal | undefined;
-  let isListed = false;
+export interface OpenBackup {
+  head: unknown;
+  pageList: unknown;
+  readPage(index: number, listing: PageListing): Steps<Columns | 'altered'>;
+}
+
+/** The bytes that were written, or undefined. */
+function* unaltered(entry: ZipEntry | undefined, checksum = entry?.crc): Steps<Uint8Array | undefined> {
   try {
-    const entries = unzipSync(bytes, {
-      filter({ name, originalSize }) {
-        isListed = true;
-        if (name !== BOOK && name !== CHECKSUM) return false;
-        if (originalSize > MAX_UNPACKED_BYTES) refusal = 'tooLarge';
-        return !refusal;
-      },
-    });
-    return refusal ?? entries;
+    return entry && entry.crc === checksum ? yield* unpack(entry) : undefined;
   } catch {
-    if (!startsAsBackup(bytes)) return 'foreign';
-    // The list of entries stands at a zip's end.
-    return isListed ? 'altered' : 'cut';
+    return undefined;
   }
 }
 
-export function unpackBackup(bytes: Uint8Array): { contents: unknown } | BackupRefusal {
-  if (bytes.length > MAX_BACKUP_BYTES) return 'tooLarge';
-  const entries = bytes.length === 0 ? 'cut' : unzip(bytes);
-  if (typeof entries === 'string') return entries;
-  const { [BOOK]: book, [CHECKSUM]: checksum } = entries;
-  if (!book) return startsAsBackup(bytes) ? 'altered' : 'foreign';
+function parsed(bytes: Uint8Array | undefined): unknown {
   try {
-    return utf8toString(checksum) === String(crc32(book))
-      ? { contents: JSON.parse(utf8toString(book)) }
-      : 'altered';
+    return bytes && JSON.parse(utf8toString(bytes));
   } catch {
-    return 'altered';
+    return undefined;
   }
+}
+
+export function* openBackup(bytes: Uint8Array): Steps<OpenBackup | BackupRefusal> {
+  if (bytes.length > MAX_BOOK_BYTES) return 'tooLarge';
+  const entries = zipEntries(bytes);
+  if (!entries?.has(HEAD)) {
+    if (bytes.length > 0 && !startsAsBackup(bytes)) return 'foreign';
+    return entries ? 'altered' : 'cut';
+  }
+  const total = [...entries.values()].reduce((sum, { size }) => sum + size, 0);
+  if (total > MAX_UNPACKED_BYTES || isTooRepetitive(entries.get(HEAD)!, MAX_PACKING)) return 'tooManyRecords';
+
+  const checksum = Number(parsed(yield* unaltered(entries.get(CHECKSUM))));
+  const head = parsed(yield* unaltered(entries.get(HEAD), checksum));
+  if (head === undefined) return 'altered';
+  return {
+    head,
+    pageList: parsed(yield* unaltered(entries.get(PAGE_LIST))) ?? [],
+    *readPage(index, { checksums }) {
+      const [columnsEntry, idsEntry] = entriesOf(index).map((name) => entries.get(name));
+      const columns = parsed(yield* unaltered(columnsEntry, checksums[0])) as Columns | undefined;
+      if (checksums.length === 1) return columns ?? 'altered';
+      const ids = yield* unaltered(idsEntry, checksums[1]);
+      return columns && ids ? { id: idsFromBytes(ids), ...columns } : 'altered';
+    },
+  };
 }

@@ -1,13 +1,22 @@
 import { MAX_ROWS } from '@/documents/table/sheet';
-import { outSheet, textColumn, writeWorkbook, type OutColumn } from '@/documents/table/writeWorkbook';
+import {
+  outSheet,
+  textColumn,
+  wordColumn,
+  writeWorkbook,
+  type OutColumn,
+  type OutSheet,
+} from '@/documents/table/writeWorkbook';
 import { measureLabel } from '@/i18n/labels';
 import type { Locale } from '@/i18n/locale';
 import { fatesOf, type FatedMating } from '@/models/breeding/fates';
 import { FIBER_MEASURES, type FleeceUnit } from '@/models/enums';
-import { groupBy } from '@/models/groups';
+import { addTo, groupBy } from '@/models/groups';
 import type { Herd } from '@/models/herd';
+import { asPart, forEachInSteps, type Steps } from '@/models/steps';
 import { compareText } from '@/models/text';
 import type {
+  Animal,
   CalendarDay,
   ConditionEntry,
   FiberRecord,
@@ -18,7 +27,7 @@ import type {
 import { exactlyFromKg } from '@/models/units';
 import { historyOf } from '@/selectors/damHistories';
 
-import { animalsSheet, demoColumn } from './animalsSheet';
+import { animalColumns, demoColumn } from './animalColumns';
 import { asExported, shortId } from '../import/exportedCells';
 
 export interface ExportSource {
@@ -29,103 +38,120 @@ export interface ExportSource {
   locale: Locale;
 }
 
-/** An animal's records stay together, since a later sheet would complete a fleece of the same season. */
-function inSheets(records: readonly FiberRecord[]): FiberRecord[][] {
-  const sheets: FiberRecord[][] = [[]];
-  for (const own of groupBy(records, ({ animalId }) => animalId).values()) {
-    if (sheets[sheets.length - 1].length + own.length > MAX_ROWS) sheets.push([]);
+/** Excel's own limit is a little higher. */
+const MOST_ROWS = 1_000_000;
+
+/** Each animal's together: by tag, then oldest first. */
+function* byAnimal<Item>(
+  herd: Herd,
+  items: readonly Item[],
+  ownerOf: (item: Item) => string,
+  dayOf: (item: Item) => string,
+): Steps<Item[][]> {
+  const groups = new Map(herd.animals.map(({ id }): [string, Item[]] => [id, []]));
+  yield* asPart(
+    forEachInSteps(items, (item) => addTo(groups, ownerOf(item), item)),
+    0,
+    0,
+  );
+  const ordered = [...groups.values()];
+  yield* asPart(
+    forEachInSteps(ordered, (own) => own.sort((a, b) => compareText(dayOf(a), dayOf(b)))),
+    0,
+    0,
+  );
+  return ordered;
+}
+
+/** An animal's records stay on one sheet, since a later one would complete a fleece of the same season. */
+function inSheets<Item>(groups: readonly Item[][], mostRows: number): Item[][] {
+  const sheets: Item[][] = [[]];
+  for (const own of groups) {
+    if (sheets[sheets.length - 1].length + own.length > mostRows) sheets.push([]);
     sheets[sheets.length - 1].push(...own);
   }
   return sheets;
 }
 
-/** One workbook with the animals and their records, in the phone's language. */
-export function herdWorkbook(source: ExportSource): Promise<Uint8Array> {
-  const { herd, records, fleeceUnit, locale } = source;
+const sheetsOf = <Item>(name: string, parts: readonly Item[][], columns: OutColumn<Item>[]): OutSheet[] =>
+  parts.map((part, index) => outSheet(index === 0 ? name : `${name} ${index + 1}`, part, columns));
+
+/** In tag order on each sheet, and no animal on an earlier sheet than its parents. */
+function* animalsInSheets(herd: Herd): Steps<Animal[][]> {
+  const { animals } = yield* asPart(herd.pedigree.parentsFirst(herd.animals), 0, 0);
+  const sheetOf = new Map(animals.map((animal, index) => [animal, Math.floor(index / MAX_ROWS)]));
+  const sheets: Animal[][] = [[]];
+  for (const animal of herd.animals) (sheets[sheetOf.get(animal)!] ??= []).push(animal);
+  return sheets;
+}
+
+/** One workbook with the animals and their records, in the phone's language. Those that import again fit an import. */
+export function* herdWorkbook({ herd, records, fleeceUnit, locale, today }: ExportSource): Steps<Uint8Array> {
   const { t } = locale;
   const tagOf = (id: string | null) => herd.get(id)?.earTag;
-
-  /** By tag, then oldest first. */
-  function inOrder<Item>(
-    items: readonly Item[],
-    ownerOf: (item: Item) => string,
-    dayOf: (item: Item) => string | null,
-  ): Item[] {
-    const places = new Map(herd.animals.map(({ id }, index) => [id, index]));
-    return items
-      .map((item) => ({ item, place: places.get(ownerOf(item)) ?? places.size, day: dayOf(item) ?? '' }))
-      .sort((a, b) => a.place - b.place || compareText(a.day, b.day))
-      .map(({ item }) => item);
-  }
-  const fiber = inOrder(
-    records.fiberRecords,
-    (record) => record.animalId,
-    (record) => record.shearDate,
+  const ownerOf = ({ animalId }: { animalId: string }) => animalId;
+  const fiber = yield* byAnimal(herd, records.fiberRecords, ownerOf, ({ shearDate }) => shearDate);
+  const condition = yield* byAnimal(herd, records.conditionEntries, ownerOf, ({ date }) => date);
+  const treatments = yield* byAnimal(herd, records.treatments, ownerOf, ({ date }) => date);
+  const book = { herd, matings: groupBy(records.matings, ({ damId }) => damId), today };
+  const fated: FatedMating[] = [];
+  const findFates = forEachInSteps(
+    herd.animals,
+    (dam) => book.matings.has(dam.id) && fated.push(...fatesOf(historyOf(dam, book))),
   );
-  const byAnimalAndDay = <Item extends { animalId: string; date: string }>(items: readonly Item[]) =>
-    inOrder(
-      items,
-      (item) => item.animalId,
-      (item) => item.date,
-    );
-  const [condition, treatments] = [
-    byAnimalAndDay(records.conditionEntries),
-    byAnimalAndDay(records.treatments),
-  ];
-  const book = { herd, matings: groupBy(records.matings, ({ damId }) => damId), today: source.today };
-  const matings = inOrder(
-    herd.animals.flatMap((dam) => (book.matings.has(dam.id) ? fatesOf(historyOf(dam, book)) : [])),
+  yield* asPart(findFates, 0.03, 0.07);
+  const matings = yield* byAnimal(
+    herd,
+    fated,
     ({ mating }) => mating.damId,
-    ({ mating }) => mating.date ?? mating.notedDate,
+    ({ mating }) => mating.date ?? mating.notedDate!,
   );
+  const columns = yield* asPart(animalColumns(book, locale), 0.1, 0.05);
 
-  // A herd that can be imported again gets its fiber records in sheets that can be too.
-  const fiberParts = herd.animals.length <= MAX_ROWS ? inSheets(fiber) : [fiber];
-  return writeWorkbook([
-    animalsSheet(book, locale),
-    ...fiberParts.map((part, index) =>
-      outSheet<FiberRecord>(index === 0 ? t.workbook.fiber : `${t.workbook.fiber} ${index + 1}`, part, [
-        textColumn(t.field.earTag, (record) => tagOf(record.animalId)),
-        { heading: t.field.shearDate, type: 'day', valueOf: (record) => record.shearDate },
-        ...FIBER_MEASURES.map((measure): OutColumn<FiberRecord> => ({
-          heading: measureLabel(measure, fleeceUnit, t),
-          type: 'number',
-          valueOf: ({ [measure]: value }) =>
-            value !== null && measure === 'fleeceWeightKg' ? exactlyFromKg(value, fleeceUnit) : value,
-        })),
-        ...demoColumn(part, t),
-        {
-          heading: t.workbook.asExported,
-          type: 'hidden',
-          valueOf: (record) =>
-            asExported(herd.get(record.animalId), [
-              shortId(record.id),
-              record.shearDate,
-              ...FIBER_MEASURES.map((measure) => record[measure]),
-            ]),
-        },
-      ]),
-    ),
-    outSheet<ConditionEntry>(t.workbook.condition, condition, [
-      textColumn(t.field.earTag, (entry) => tagOf(entry.animalId)),
+  const sheets = [
+    sheetsOf(t.workbook.animals, yield* animalsInSheets(herd), columns),
+    sheetsOf<FiberRecord>(t.workbook.fiber, inSheets(fiber, MAX_ROWS), [
+      textColumn(t.field.earTag, (record) => tagOf(record.animalId)),
+      { heading: t.field.shearDate, type: 'day', valueOf: (record) => record.shearDate },
+      ...FIBER_MEASURES.map((measure): OutColumn<FiberRecord> => ({
+        heading: measureLabel(measure, fleeceUnit, t),
+        type: 'number',
+        valueOf: ({ [measure]: value }) =>
+          value !== null && measure === 'fleeceWeightKg' ? exactlyFromKg(value, fleeceUnit) : value,
+      })),
+      ...demoColumn(records.fiberRecords, t),
+      {
+        heading: t.workbook.asExported,
+        type: 'hidden',
+        valueOf: (record) =>
+          asExported(herd.get(record.animalId), [
+            shortId(record.id),
+            record.shearDate,
+            ...FIBER_MEASURES.map((measure) => record[measure]),
+          ]),
+      },
+    ]),
+    sheetsOf<ConditionEntry>(t.workbook.condition, inSheets(condition, MOST_ROWS), [
+      wordColumn(t.field.earTag, (entry) => tagOf(entry.animalId)),
       { heading: t.field.date, type: 'day', valueOf: (entry) => entry.date },
       { heading: t.field.score, type: 'number', valueOf: (entry) => entry.score },
     ]),
-    outSheet<FatedMating>(t.workbook.matings, matings, [
-      textColumn(t.field.dam, ({ mating }) => tagOf(mating.damId)),
-      textColumn(t.field.sire, ({ mating }) => tagOf(mating.sireId)),
+    sheetsOf<FatedMating>(t.workbook.matings, inSheets(matings, MOST_ROWS), [
+      wordColumn(t.field.dam, ({ mating }) => tagOf(mating.damId)),
+      wordColumn(t.field.sire, ({ mating }) => tagOf(mating.sireId)),
       { heading: t.field.bredDate, type: 'day', valueOf: ({ mating }) => mating.date },
       { heading: t.field.lastDate, type: 'day', valueOf: ({ mating }) => mating.lastDate },
-      textColumn(t.field.result, ({ mating }) => t.matingFate[mating.result]),
+      wordColumn(t.field.result, ({ mating }) => t.matingFate[mating.result]),
       { heading: t.field.resultDate, type: 'day', valueOf: ({ mating }) => mating.resultDate },
-      textColumn(t.workbook.fate, ({ fate }) => t.matingFate[fate]),
-      textColumn(t.category.Cria, ({ cria }) => cria?.earTag),
+      wordColumn(t.workbook.fate, ({ fate }) => t.matingFate[fate]),
+      wordColumn(t.category.Cria, ({ cria }) => cria?.earTag),
     ]),
-    outSheet<Treatment>(t.workbook.treatments, treatments, [
-      textColumn(t.field.earTag, (treatment) => tagOf(treatment.animalId)),
+    sheetsOf<Treatment>(t.workbook.treatments, inSheets(treatments, MOST_ROWS), [
+      wordColumn(t.field.earTag, (treatment) => tagOf(treatment.animalId)),
       { heading: t.field.date, type: 'day', valueOf: (treatment) => treatment.date },
-      textColumn(t.field.product, (treatment) => treatment.product),
+      wordColumn(t.field.product, (treatment) => treatment.product),
       { heading: t.field.note, type: 'prose', valueOf: (treatment) => treatment.note },
     ]),
-  ]);
+  ];
+  return yield* asPart(writeWorkbook(sheets.flat()), 0.15, 0.85);
 }

@@ -6,9 +6,11 @@ import { spanish } from '@/i18n/es';
 import type { Currency } from '@/models/enums';
 import type { Herd } from '@/models/herd';
 import { COLUMN_OF_MEASURE, IMPORT_KINDS, type Column, type ImportKind } from '@/models/importColumns';
+import { partOf } from '@/models/pace';
 
 import { withGroupedHeadings, type HeadedSheet } from './groupedHeadings';
 import { readHeader, type Header } from './header';
+import type { ImportContext } from './importRow';
 import { SHEET, type Questions } from './questions';
 
 const NEVER_FROM_A_LAB: readonly Column[] = ['sire_tag', 'dam_tag', 'status', 'repro_status', 'value'];
@@ -20,18 +22,17 @@ const isOnlyExported = ({ headings }: Header) =>
       headings[2] === field.score || headings[2] === field.product || headings.includes(workbook.fate),
   );
 
+function headed(written: Sheet, currency: Currency): { sheet: HeadedSheet; header: Header } {
+  const sheet = withGroupedHeadings(written, currency);
+  return { sheet, header: readHeader(sheet.headings, currency) };
+}
+
 /**
  * Among those with an ear tag column or two other known ones or, if there are none, all. The first list of animals is
  * assumed, since later ones often name its animals as parents, or else the one with the most known columns.
  */
-export function chooseSheet(
-  sheets: readonly Sheet[],
-  currency: Currency,
-  questions: Questions,
-): { sheet: HeadedSheet; header: Header } {
-  const all = sheets
-    .map((sheet) => withGroupedHeadings(sheet, currency))
-    .map((sheet) => ({ sheet, header: readHeader(sheet.headings, currency) }));
+function chooseSheet(sheets: readonly Sheet[], currency: Currency, questions: Questions): Sheet {
+  const all = sheets.map((sheet) => ({ sheet, header: headed(sheet, currency).header }));
   const known = ({ header: { positions } }: (typeof all)[number]) =>
     Object.keys(positions).length + (positions.ear_tag === undefined ? 0 : MAX_COLUMNS);
   const likely = all.filter((each) => known(each) >= 2 && !isOnlyExported(each.header));
@@ -40,10 +41,26 @@ export function chooseSheet(
     candidates.find(
       ({ header: { positions } }) => positions.ear_tag !== undefined && positions.sex !== undefined,
     ) ?? candidates.reduce((sofar, next) => (known(next) > known(sofar) ? next : sofar));
-  if (candidates.length === 1) return best;
+  if (candidates.length === 1) return best.sheet;
   const choices = candidates.map(({ sheet }) => sheet.name);
   const name = questions.ask({ id: SHEET, kind: 'sheet', rows: 0, choices, assumed: best.sheet.name });
-  return candidates[choices.indexOf(name!)];
+  return candidates[choices.indexOf(name!)].sheet;
+}
+
+/** The one sheet of each file that was last read whole. Keeping them all would fill the memory. */
+const lastRead = new WeakMap<readonly Sheet[], { top: Sheet; whole: Sheet }>();
+
+export async function readChosenSheet(
+  sheets: readonly Sheet[],
+  { preferences: { currency }, pace }: ImportContext,
+  questions: Questions,
+): Promise<{ sheet: HeadedSheet; header: Header }> {
+  const top = sheets.length === 1 ? sheets[0] : chooseSheet(sheets, currency, questions);
+  if (lastRead.get(sheets)?.top !== top) {
+    const read = (await top.readWhole?.(partOf(pace, 0, 0.7))) ?? top;
+    lastRead.set(sheets, { top, whole: 'code' in read ? { ...top, refusal: read } : read });
+  }
+  return headed(lastRead.get(sheets)!.whole, currency);
 }
 
 export function chooseKind(

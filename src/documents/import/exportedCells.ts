@@ -1,8 +1,7 @@
 // A hidden cell of an exported row says whose it is and what its derived cells held. An import can then tell an edit
 // from a cell that is only old, and finds the animal whatever tag it wears by then.
 
-import { crc32 } from '@exodus/bytes/crc.js';
-import { utf8fromString } from '@exodus/bytes/utf8.js';
+import CRC32 from 'crc-32';
 
 import type { Animal } from '@/models/types';
 
@@ -19,7 +18,7 @@ export interface Exported {
 }
 
 /** A checksum, which is enough to know a record again and holds nothing of it. */
-export const shortId = (id: string): string => crc32(utf8fromString(id)).toString(36);
+export const shortId = (id: string): string => (CRC32.str(id) >>> 0).toString(36);
 
 export function asExported(
   animal: Animal | undefined,

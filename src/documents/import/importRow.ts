@@ -5,6 +5,7 @@ import type { Herd } from '@/models/herd';
 import type { Commitments } from '@/models/herdRules';
 import { COLUMN_OF_FIELD, type Column } from '@/models/importColumns';
 import type { Hold, ImportIssue } from '@/models/importIssues';
+import type { Pace } from '@/models/pace';
 import type {
   Animal,
   ByAnimal,
@@ -26,6 +27,7 @@ export interface ImportContext {
   today: CalendarDay;
   /** The short ids of the animals and fleeces that the breeder has deleted. */
   deleted: readonly string[];
+  pace: Pace;
   readCommitments(animalIds: readonly string[]): Promise<(animalId: string) => Commitments>;
   readFiber(animalIds: readonly string[]): Promise<ByAnimal<FiberRecord>>;
   readMatings(animalIds: readonly string[]): Promise<ByAnimal<Mating>>;

@@ -2,11 +2,12 @@ import { cellsAt, shownAt, type Sheet } from '@/documents/table/sheet';
 import type { Herd } from '@/models/herd';
 import type { Column, ImportKind } from '@/models/importColumns';
 import type { Refusal } from '@/models/importIssues';
+import { partOf } from '@/models/pace';
 import type { Animal } from '@/models/types';
 
 import { planAnimals } from './animals/planAnimals';
 import { assignColumns } from './assignColumns';
-import { chooseKind, chooseSheet } from './chooseSheet';
+import { chooseKind, readChosenSheet } from './chooseSheet';
 import { readExportedCell } from './exportedCells';
 import { planFiber } from './fiber/planFiber';
 import type { Header } from './header';
@@ -90,7 +91,7 @@ export async function planImport(
   const { herd } = context;
   const questions = new Questions(answers);
   const offers = { updates: 0, restoredLinks: 0, missingParents: 0, nearFleeces: 0 };
-  const chosen = chooseSheet(sheets, context.preferences.currency, questions);
+  const chosen = await readChosenSheet(sheets, context, questions);
   const { sheet, passedOver: passedOverRows } = withoutOtherRows(chosen.sheet, chosen.header, context);
   const empty = {
     sheets,
@@ -129,7 +130,15 @@ export async function planImport(
       animal: null,
     };
   });
-  const reading: Reading = { sheet, header, rows, questions, offers, context };
+  const reading: Reading = {
+    sheet,
+    header,
+    rows,
+    questions,
+    offers,
+    context: { ...context, pace: partOf(context.pace, 0.7, 1) },
+  };
+  await context.pace();
   readExported(reading);
   warnOfFormulas(reading);
   if (kind === 'fiber') return planFiber(reading).then(() => ({ ...plan, rows }));

@@ -63,7 +63,9 @@ test('the limits hold, and a cut workbook is named', async () => {
   const small = await workbookOf({ A: [HEAD, ['A', 'Suri', 'H']] });
   expect(await refusalOf(small.subarray(0, -40))).toBe('damagedWorkbook');
   expect(
-    await refusalOf(zipSync({ ...unzipSync(small), big: new Uint8Array(51 * 2 ** 20) }, { level: 1 })),
+    await refusalOf(
+      zipSync({ ...unzipSync(small), 'xl/styles.xml': new Uint8Array(51 * 2 ** 20) }, { level: 1 }),
+    ),
   ).toBe('tooLargeUnpacked');
   expect(await refusalOf(await workbookOf({ A: [HEAD, ...Array(5001).fill(['A'])] }))).toBe('tooManyRows');
   expect(await refusalOf(await workbookOf({ A: [[...HEAD, ...Array(16_000).fill('x')], ['A']] }))).toBe(
@@ -162,4 +164,37 @@ test.each(['0.0\\%', '0.0"%"'])('98.5 shown with the literal sign of %s is 98.5'
   expect((await importFile(bytes, { herd: Herd.of([female('A')]) })).fiberRecords).toMatchObject([
     { comfortFactorPct: 98.5 },
   ]);
+});
+
+test('a long sheet is read in pieces as a whole: shared texts, rows with no number, and a merge across pieces', async () => {
+  const rows = Array.from({ length: 2500 }, (_, i) => [
+    `A-${i}`,
+    i ? null : 'Suri',
+    i % 2 ? 'H' : 'M',
+    day('2020-03-01'),
+  ]);
+  const parts = unzipSync(
+    await workbookOf(
+      { A: [HEAD, ...rows] },
+      { merges: [{ startRow: 1, endRow: 2500, startCol: 1, endCol: 1 }] },
+    ),
+  );
+  const sheet = 'xl/worksheets/sheet1.xml';
+  parts[sheet] = Buffer.from(
+    Buffer.from(parts[sheet])
+      .toString()
+      .replace(/<row r="\d+"/g, '<row'),
+  );
+  const { records, problems } = await importFile(zipSync(parts));
+  expect(problems).toEqual([]);
+  expect(records.map(({ earTag, breed, sex, birthDate }) => [earTag, breed, sex, birthDate].join())).toEqual(
+    rows.map((_, i) => `A-${i},Suri,${i % 2 ? 'F' : 'M'},2020-03-01`),
+  );
+});
+
+test('a sheet of too many rows is refused, and does not stop the others', async () => {
+  const long = [HEAD, ...Array.from({ length: 6000 }, (_, i) => [`A-${i}`, 'Suri', 'H'])];
+  const bytes = await workbookOf({ A: long, B: ONE.A });
+  expect((await importFile(bytes)).refusal.code).toBe('tooManyRows');
+  expect((await importFile(bytes, { answers: { sheet: 'B' } })).outcomes).toEqual(['added']);
 });

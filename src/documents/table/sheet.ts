@@ -1,4 +1,5 @@
 import type { Refusal } from '@/models/importIssues';
+import type { Pace } from '@/models/pace';
 
 export const MAX_ROWS = 5000;
 export const MAX_COLUMNS = 256;
@@ -36,6 +37,8 @@ export interface Sheet {
   typedCell?(row: SheetRow, position: number): TypedCell | undefined;
   /** Its days are numbered from 1904 and not from 1900. */
   is1904?: boolean;
+  /** Present if these are only its first rows. */
+  readWhole?(pace: Pace): Promise<Sheet | Refusal>;
   /** Why its rows can't be used. */
   refusal?: Refusal;
 }

@@ -1,6 +1,8 @@
 import { counted, listed } from '@/i18n/phrases';
 import type { BackupRefusal } from '@/models/backupRefusal';
 
+import { errors } from './errors';
+
 const changes = counted('change', 'changes');
 const UNCHANGED = 'Nothing was changed.';
 
@@ -13,6 +15,7 @@ const refusal: Record<BackupRefusal, (megabytes: number) => string> = {
   newer: () => `This backup was made by a newer version of the app. Update the app first. ${UNCHANGED}`,
   tooLarge: (megabytes) =>
     `This file is too large for a backup, which is at most ${megabytes} MB. ${UNCHANGED}`,
+  tooManyRecords: () => `This backup is too large. ${errors.cause.bookFull()} ${UNCHANGED}`,
   unsound: () => `The records in this backup do not fit together. Use another copy. ${UNCHANGED}`,
 };
 

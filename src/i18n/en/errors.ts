@@ -1,3 +1,5 @@
+import { MAX_ANIMALS, MAX_OTHER_RECORDS } from '@/models/bookLimits';
+
 import { counted } from '../phrases';
 
 export const errors = {
@@ -21,12 +23,15 @@ export const errors = {
     read: "Can't read these records.",
     share: "Can't make or share the file.",
   },
+  cancelled: 'Cancelled. Nothing was changed.',
   cause: {
     full: () => "The phone's storage is full: free some space and try again.",
     storage: () => "The phone's storage did not respond, and may be full. Free some space and try again.",
     damaged: () => 'Part of the database is damaged. Save a backup and restore it to start a sound one.',
     gone: () => 'The animal or the record no longer exists.',
     unexpected: (detail: string) => `The app met an error (${detail}).`,
+    bookFull: () =>
+      `A book holds up to ${MAX_ANIMALS.toLocaleString('en')} animals and ${MAX_OTHER_RECORDS.toLocaleString('en')} other records.`,
   },
   /** The system's own words, which are English. */
   technical: (detail: string) => detail,

@@ -1,5 +1,6 @@
 import { counted, listed } from '@/i18n/phrases';
 
+import { errors } from './errors';
 import type { Messages } from '../en';
 
 const changes = counted('cambio', 'cambios');
@@ -83,6 +84,7 @@ export const backup: Messages['backup'] = {
     newer: () => `Esta copia es de una versión más nueva de la aplicación. Actualícela primero. ${UNCHANGED}`,
     tooLarge: (megabytes) =>
       `El archivo es muy grande para ser una copia, que pesa hasta ${megabytes} MB. ${UNCHANGED}`,
+    tooManyRecords: () => `Esta copia es demasiado grande. ${errors.cause.bookFull()} ${UNCHANGED}`,
     unsound: () => `Los registros de esta copia no concuerdan entre sí. Use otra. ${UNCHANGED}`,
   },
 };

@@ -1,3 +1,5 @@
+import { MAX_ANIMALS, MAX_OTHER_RECORDS } from '@/models/bookLimits';
+
 import type * as english from '../en/errors';
 import { counted } from '../phrases';
 
@@ -24,6 +26,7 @@ export const errors: typeof english.errors = {
     read: 'No se pueden leer estos registros.',
     share: 'No se pudo crear o compartir el archivo.',
   },
+  cancelled: 'Se canceló. No se cambió nada.',
   cause: {
     full: () => 'La memoria del teléfono está llena: libere espacio e intente otra vez.',
     storage: () =>
@@ -32,6 +35,7 @@ export const errors: typeof english.errors = {
       'Una parte de la base de datos está dañada. Guarde una copia y restáurela para tener una sana.',
     gone: () => 'El animal o el registro ya no existe.',
     unexpected: () => 'La aplicación tuvo un error. Intente otra vez.',
+    bookFull: () => `Caben hasta ${MAX_ANIMALS} animales y ${MAX_OTHER_RECORDS} registros más.`,
   },
   technical: () => '',
   damagedRecords: (count) =>

@@ -17,11 +17,11 @@ export const BackupReminder = memo(function BackupReminder(): ReactElement | nul
   const saving = useSaveBackup(({ text }) => toast(text));
   const { isBusy, share } = saving;
   if (!isDue) return null;
-  if (saving.shared) return <BackupProgress saving={saving} />;
+  if (saving.shared ?? isBusy) return <BackupProgress saving={saving} />;
   return (
     <View style={styles.reminder}>
       <AppText variant="small" color={palette.text} style={styles.text}>
-        {isBusy ? backup.making : backup.reminder(changes)}
+        {backup.reminder(changes)}
       </AppText>
       <TextButton label={backup.save} onPress={share} />
       <IconButton icon="close" label={backup.later} onPress={putOff} />

@@ -2,6 +2,7 @@ import type { DoubtAnswers, Doubtful } from '@/models/doubts';
 import type { Failure } from '@/models/failure';
 import type { Herd } from '@/models/herd';
 import { memoize } from '@/models/memoize';
+import type { Pace } from '@/models/pace';
 import type {
   ByAnimal,
   CalendarDay,
@@ -30,14 +31,18 @@ export interface ActionContext {
   /** What the breeder has said to the doubts of this save. */
   answers: DoubtAnswers;
   createId(): string;
+  /** For an action that can take long. */
+  pace: Pace;
+  readAll<Name extends HistoryName>(name: Name, pace: Pace): Promise<Records[Name][]>;
   readSafetyCopy(name: string): Promise<Uint8Array>;
-  readStoredUndo(): Promise<Undo | undefined>;
+  /** Its parts, in the order made. */
+  readStoredUndo(): Promise<Undo[] | undefined>;
   /** Those of the stored treatments, the latest first. */
   readProducts(): Promise<string[]>;
   readTreatmentsOn(day: CalendarDay): Promise<Treatment[]>;
   /** By their own ids, and as they are stored: within a sequence, without its earlier changes. */
   find(name: CollectionName, ids: readonly string[]): Promise<AnyRecord[]>;
-  /** Holds at least the records of these animals or, without any ids, of all. One query at most. */
+  /** Holds at least the records of these animals or, without any ids, of all. */
   read<Name extends HistoryName>(name: Name, animalIds?: readonly string[]): Promise<ByAnimal<Records[Name]>>;
 }
 

@@ -1,4 +1,4 @@
-import type { Backup } from '@/storage/backup/backup';
+import { finishAt, partOf } from '@/models/pace';
 import { gatherBook } from '@/storage/backup/gather';
 import { writeBackup } from '@/storage/backup/writeBackup';
 
@@ -7,14 +7,14 @@ import { done, type BookAction } from './action';
 export interface MadeBackup {
   kind: 'made';
   bytes: Uint8Array;
-  backup: Backup;
+  damaged: number;
+  unreadable: number;
   /** Notes that the file is safe somewhere else. */
   markSaved: BookAction;
 }
 
 export const makeBackup: BookAction<MadeBackup> = async (context) => {
-  const book = await gatherBook(context);
-  const backup = { ...book, settings: { ...book.settings, lastBackupAt: book.madeAt } };
+  const book = await gatherBook(context, partOf(context.pace, 0, 0.5));
   const covered = context.status.unsaved;
 
   const markSaved: BookAction = async ({ settings, status, now }) => {
@@ -24,9 +24,13 @@ export const makeBackup: BookAction<MadeBackup> = async (context) => {
     const hasChanged = status.unsaved.lastAt !== covered.lastAt;
     const changes = Math.max(Number(hasChanged), Math.abs(status.unsaved.changes - covered.changes));
     const unsaved = { ...status.unsaved, changes, remindFrom: changes > 0 ? { at: now, changes: 0 } : null };
-    return done({ settings: { ...settings, lastBackupAt: backup.madeAt }, status: { unsaved }, countsAs: 0 });
+    return done({ settings: { ...settings, lastBackupAt: context.now }, status: { unsaved }, countsAs: 0 });
   };
-  return { kind: 'made', bytes: writeBackup(backup), backup, markSaved };
+  const bytes = await finishAt(
+    partOf(context.pace, 0.5, 1),
+    writeBackup({ ...book, settings: { ...book.settings, lastBackupAt: book.madeAt } }),
+  );
+  return { kind: 'made', bytes, damaged: book.damaged.length, unreadable: book.unreadable, markSaved };
 };
 
 export const putOffReminder: BookAction = async ({ status: { unsaved }, now }) =>

@@ -18,6 +18,7 @@ export function planWith(
       herd: context.herd,
       preferences: context.settings,
       today: context.today,
+      pace: context.pace,
       deleted: context.status.deleted,
       readCommitments: (animalIds) => readCommitments(context, animalIds),
       readFiber: (animalIds) => context.read('fiberRecords', animalIds),
@@ -33,7 +34,9 @@ function writeRows(previewed: ImportPlan): BookAction<Done & { plan: ImportPlan 
     const { plan } = isCurrent
       ? { plan: previewed }
       : await planWith(previewed.sheets, previewed.answers)(context);
+    await context.pace();
     const { animals, fiberRecords, matings } = recordsOf(plan, context.createId, context.now);
+    await context.pace();
     const status = { importAnswers: withAnswersOf(plan.questions, context.status.importAnswers) };
     return {
       ...done({ animals: { save: animals }, fiberRecords: { save: fiberRecords }, matings, status }),

@@ -1,4 +1,5 @@
 import { GONE, type Failure } from '@/models/failure';
+import { finishAt, partOf, type Pace } from '@/models/pace';
 import { recordOf } from '@/models/recordOf';
 import type { Lacking } from '@/models/types';
 import type { Backup } from '@/storage/backup/backup';
@@ -7,7 +8,7 @@ import { gatherBook } from '@/storage/backup/gather';
 import { readBackup } from '@/storage/backup/readBackup';
 import { isWorthACopy } from '@/storage/backup/safetyCopy';
 import type { Change } from '@/storage/change';
-import type { SafetyCopy } from '@/storage/format/bookStatus';
+import type { BookStatus, SafetyCopy } from '@/storage/format/bookStatus';
 import { COLLECTION_NAMES } from '@/storage/format/collections';
 
 import { done, type ActionContext, type BookAction } from './action';
@@ -20,6 +21,7 @@ export interface Replacement {
   /** Absent where the phone's book can't be opened. */
   phone?: {
     book: Backup;
+    status: BookStatus;
     lacking: Lacking;
     /** It becomes the safety copy. */
     isKept: boolean;
@@ -28,41 +30,47 @@ export interface Replacement {
   };
 }
 
-async function readCopy({
-  status: { safetyCopy },
-  readSafetyCopy,
-}: ActionContext): Promise<Backup | undefined> {
-  const read = safetyCopy && (await readSafetyCopy(safetyCopy.name).then(readBackup, () => null));
+async function readCopy(
+  { status: { safetyCopy }, readSafetyCopy }: ActionContext,
+  pace: Pace,
+): Promise<Backup | undefined> {
+  const bytes = safetyCopy && (await readSafetyCopy(safetyCopy.name).catch(() => null));
+  const read = bytes && (await readBackup(bytes, pace));
   return read && typeof read === 'object' ? read : undefined;
 }
 
 async function replacementBy(
   context: ActionContext,
+  pace: Pace,
   backup: Backup,
   copy?: SafetyCopy,
 ): Promise<Replacement> {
-  const book = await gatherBook(context);
+  const book = await gatherBook(context, partOf(pace, 0, 0.4));
+  const lacking = await finishAt(partOf(pace, 0.4, 0.6), lackedBy([backup.records], book.records));
   const isKept = isWorthACopy(context);
-  const going = isKept && !copy ? await readCopy(context) : undefined;
-  const onlyInCopy = going && lackedBy([book.records, backup.records], going.records);
+  const going = isKept && !copy ? await readCopy(context, partOf(pace, 0.6, 0.85)) : undefined;
+  const onlyInCopy =
+    going && (await finishAt(partOf(pace, 0.85, 1), lackedBy([book.records, backup.records], going.records)));
   return {
     kind: 'prepared',
     backup,
     copy,
-    phone: { book, lacking: lackedBy([backup.records], book.records), isKept, onlyInCopy },
+    phone: { book, status: context.status, lacking, isKept, onlyInCopy },
   };
 }
 
 export function prepareRestore(backup: Backup): BookAction<Replacement> {
-  return (context) => replacementBy(context, backup);
+  return (context) => replacementBy(context, context.pace, backup);
 }
 
 export const prepareUndoRestore: BookAction<Replacement | Failure> = async (context) => {
-  const backup = await readCopy(context);
-  return backup ? replacementBy(context, backup, context.status.safetyCopy!) : GONE;
+  const backup = await readCopy(context, partOf(context.pace, 0, 0.3));
+  return backup
+    ? replacementBy(context, partOf(context.pace, 0.3, 1), backup, context.status.safetyCopy!)
+    : GONE;
 };
 
-export function replacingChange({ backup, copy }: Pick<Replacement, 'backup' | 'copy'>): Change {
+export function replacingChange({ backup, copy, phone }: Replacement): Change {
   const { records, damaged, settings, madeAt } = backup;
   const edits = recordOf(COLLECTION_NAMES, (name) => ({ save: records[name] })) as Change;
   const status = copy
@@ -73,7 +81,7 @@ export function replacingChange({ backup, copy }: Pick<Replacement, 'backup' | '
     settings,
     status: { ...status, undo: null, deleted: [] },
     storedUndo: null,
-    replacesAll: { damaged },
+    replacesAll: { damaged, present: phone },
     countsAs: 0,
   };
 }
@@ -82,11 +90,11 @@ export function replacingChange({ backup, copy }: Pick<Replacement, 'backup' | '
 export const findOnlyInCopy: BookAction<{ kind: 'compared'; onlyInCopy: Lacking | undefined }> = async (
   context,
 ) => {
-  const copy = await readCopy(context);
-  return {
-    kind: 'compared',
-    onlyInCopy: copy && lackedBy([(await gatherBook(context)).records], copy.records),
-  };
+  const { pace } = context;
+  const copy = await readCopy(context, partOf(pace, 0, 0.4));
+  const book = copy && (await gatherBook(context, partOf(pace, 0.4, 0.8)));
+  const onlyInCopy = book && (await finishAt(partOf(pace, 0.8, 1), lackedBy([book.records], copy.records)));
+  return { kind: 'compared', onlyInCopy };
 };
 
 export const deleteSafetyCopy: BookAction = async () => done({ status: { safetyCopy: null } });

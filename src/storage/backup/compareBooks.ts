@@ -1,34 +1,45 @@
+import { asPart, forEachInSteps, type Steps } from '@/models/steps';
 import type { Lacking } from '@/models/types';
-import { HISTORY_NAMES, ownerOf, type AnyRecord } from '@/storage/format/collections';
-import { isSameRecord } from '@/storage/undo/steps';
+import { COLLECTION_NAMES, HISTORY_NAMES, ownerOf, type AnyRecord } from '@/storage/format/collections';
 
 import type { AllRecords } from './backup';
+import { isSameRecord } from '../undo/steps';
 
 /** Gives each record's counterparts in the other books. */
-function counterparts<Item extends AnyRecord>(lists: readonly (readonly Item[])[]): (record: Item) => Item[] {
-  const indexes = lists.map((records) => new Map(records.map((record) => [record.id, record])));
-  return ({ id }) => indexes.flatMap((index) => index.get(id) ?? []);
+function* counterparts<Item extends AnyRecord>(
+  lists: readonly (readonly Item[])[],
+): Steps<(record: Item) => (Item | undefined)[]> {
+  const indexes = lists.map(() => new Map<string, Item>());
+  for (const [at, records] of lists.entries())
+    yield* asPart(
+      forEachInSteps(records, (record) => indexes[at].set(record.id, record)),
+      0,
+      0,
+    );
+  return ({ id }) => indexes.map((index) => index.get(id));
 }
 
 /** What the breeder has in one book that none of the others holds. It goes by the records, since a clock can be wrong. */
-export function lackedBy(others: readonly AllRecords[], book: AllRecords): Lacking {
-  const versionsOf = counterparts(others.map(({ animals }) => animals));
-  const own = book.animals.filter(({ isDemo }) => !isDemo);
-  const animals = own.filter((animal) => versionsOf(animal).length === 0);
-  const absent = new Set(animals.map(({ id }) => id));
-  const edited = own.filter(
-    (animal) =>
-      !absent.has(animal.id) &&
-      !versionsOf(animal).some((other) => isSameRecord(animal, { ...other, updatedAt: animal.updatedAt })),
-  );
-
-  let records = 0;
-  for (const name of HISTORY_NAMES) {
-    const othersOf = counterparts<AnyRecord>(others.map((other) => other[name]));
-    for (const record of book[name]) {
+export function* lackedBy(others: readonly AllRecords[], book: AllRecords): Steps<Lacking> {
+  const lacking: Lacking = { animals: [], edited: [], records: 0 };
+  const versionsOf = yield* counterparts(others.map(({ animals }) => animals));
+  const compareAnimals = forEachInSteps(book.animals, (animal) => {
+    if (animal.isDemo) return;
+    const versions = versionsOf(animal).filter((other) => other !== undefined);
+    if (versions.length === 0) lacking.animals.push(animal);
+    else if (!versions.some((other) => isSameRecord(animal, { ...other, updatedAt: animal.updatedAt })))
+      lacking.edited.push(animal);
+  });
+  const share = 1 / COLLECTION_NAMES.length;
+  yield* asPart(compareAnimals, 0, share);
+  const absent = new Set(lacking.animals.map(({ id }) => id));
+  for (const [index, name] of HISTORY_NAMES.entries()) {
+    const othersOf = yield* counterparts<AnyRecord>(others.map((other) => other[name]));
+    const compareRecords = forEachInSteps<AnyRecord>(book[name], (record) => {
       const isCounted = record.isDemo || absent.has(ownerOf(name, record));
-      if (!isCounted && !othersOf(record).some((other) => isSameRecord(record, other))) records++;
-    }
+      if (!isCounted && !othersOf(record).some((other) => isSameRecord(record, other))) lacking.records++;
+    });
+    yield* asPart(compareRecords, (index + 1) * share, share);
   }
-  return { animals, edited, records };
+  return lacking;
 }

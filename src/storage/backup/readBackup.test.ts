@@ -1,4 +1,4 @@
-import { randomBytes } from 'node:crypto';
+import { randomBytes, randomUUID } from 'node:crypto';
 import { readFileSync } from 'node:fs';
 
 import fc from 'fast-check';
@@ -8,13 +8,20 @@ import { expect, test } from 'vitest';
 import { anAnimal, female, male } from '@test/animals';
 import { aMating } from '@test/bookActions';
 
-import { MAX_BACKUP_BYTES, packBackup } from '@/documents/backup/backupFile';
-import { toColumns } from '@/documents/backup/columns';
+import { packBackup } from '@/documents/backup/backupFile';
 import { datedFileName } from '@/documents/fileName';
+import { MAX_ANIMALS, MAX_BOOK_BYTES } from '@/models/bookLimits';
 import { DEFAULT_SETTINGS } from '@/models/settings';
+import { finish } from '@/models/steps';
 import { FORMAT_VERSION } from '@/storage/format/migrations';
 
 import { readBackup } from './readBackup';
+import { writeBackup } from './writeBackup';
+
+const toColumns = (records) =>
+  Object.fromEntries(
+    Object.keys(records[0] ?? {}).map((field) => [field, records.map((record) => record[field])]),
+  );
 
 const contentsOf = (animals, fields = {}) => ({
   format: FORMAT_VERSION,
@@ -26,8 +33,24 @@ const contentsOf = (animals, fields = {}) => ({
   knownFlaws: [],
   ...fields,
 });
-const read = (animals, fields) => readBackup(packBackup(contentsOf(animals, fields)));
-const good = packBackup(contentsOf([male('S'), female('A', 'S')]));
+const read = (animals, fields) => readBackup(finish(packBackup(contentsOf(animals, fields), [])));
+const backupOf = (records) => ({
+  ...contentsOf([]),
+  records: {
+    conditionEntries: [],
+    fiberRecords: [],
+    matings: [],
+    plannedSires: [],
+    treatments: [],
+    ...records,
+  },
+});
+const SIRE_ID = randomUUID();
+const good = finish(
+  writeBackup(
+    backupOf({ animals: [male('S', null, null, { id: SIRE_ID })], matings: [aMating('m', SIRE_ID, null)] }),
+  ),
+);
 
 test('a file cut at any length is named as cut', async () => {
   for (let length = 60; length < good.length; length++)
@@ -47,10 +70,16 @@ test('a changed byte is refused, or lies outside the records', async () => {
 });
 
 test('a file that was unzipped, edited and zipped again is altered', async () => {
-  const entries = unzipSync(good);
-  const [name] = Object.keys(entries);
-  entries[name] = Buffer.from(Buffer.from(entries[name]).toString().replace('Huacaya', 'Suri'));
-  expect(await readBackup(zipSync(entries))).toBe('altered');
+  for (const [name, from, to] of [
+    ['alpaca-herd-backup.json', 'PEN', 'USD'],
+    ['0.json', 'Huacaya', 'Suri'],
+    ['pages.json', /.*/s, ''],
+    ['0.ids', /^./s, ''],
+  ]) {
+    const entries = unzipSync(good);
+    entries[name] = Buffer.from(Buffer.from(entries[name]).toString('latin1').replace(from, to), 'latin1');
+    expect(await readBackup(zipSync(entries))).toBe('altered');
+  }
 });
 
 test('other files are foreign', async () => {
@@ -64,10 +93,37 @@ test('other files are foreign', async () => {
 });
 
 test('a file or its contents over the limit is refused before unpacking', async () => {
-  expect(await readBackup(new Uint8Array(MAX_BACKUP_BYTES + 1))).toBe('tooLarge');
+  expect(await readBackup(new Uint8Array(MAX_BOOK_BYTES + 1))).toBe('tooLarge');
   const claimsMore = Buffer.from(zipSync({ 'alpaca-herd-backup.json': randomBytes(2 ** 20) }));
   claimsMore.writeUInt32LE(2 ** 29, claimsMore.indexOf('PK\x01\x02') + 24);
-  expect(await readBackup(claimsMore)).toBe('tooLarge');
+  expect(await readBackup(claimsMore)).toBe('tooManyRecords');
+});
+
+test('a small file that declares millions of records is refused before any is made', async () => {
+  const page = (collection, length) => () => ({
+    collection,
+    ids: { length, every: () => false },
+    columns: {},
+  });
+  for (const pages of [[page('treatments', 12e6)], [page('animals', MAX_ANIMALS), page('animals', 1)]])
+    expect(await readBackup(finish(packBackup(contentsOf([]), pages)))).toBe('tooManyRecords');
+  for (const length of [1.3e6, 12e6]) {
+    const records = { matings: { id: Array.from({ length }, (_, i) => (length > 2e6 ? 0 : i % 1000)) } };
+    expect(await read([], { format: 2, records })).toBe('tooManyRecords');
+  }
+});
+
+test('many pages come back as they were, with any ids, and with links to records that are damaged', async () => {
+  const animals = Array.from({ length: 1200 }, (_, i) =>
+    anAnimal(`A${i}`, { id: i === 700 ? 'odd' : randomUUID(), notes: i % 3 ? null : `Ñ ${i}` }),
+  );
+  animals[0].damId = animals[1100].id;
+  animals[1].sireId = 'lost';
+  const matings = Array.from({ length: 4100 }, (_, i) =>
+    aMating(randomUUID(), animals[i % 1200].id, i % 2 ? null : 'odd'),
+  );
+  const backup = backupOf({ animals, matings });
+  expect((await readBackup(finish(writeBackup(backup)))).records).toEqual(backup.records);
 });
 
 test.each([

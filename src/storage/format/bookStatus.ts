@@ -31,7 +31,7 @@ export interface BookStatus {
   unsaved: Unsaved;
   safetyCopy: SafetyCopy | null;
   /** Set while an undo is stored. Without a group, it is an import's. */
-  undo: { id: string; madeAt: string; group: GroupChange | null } | null;
+  undo: { id: string; madeAt: string; group: GroupChange | null; parts: number } | null;
   importAnswers: LastAnswers;
   /** The short ids of the last animals and fleeces that she deleted, which an earlier export must not bring back. */
   deleted: readonly string[];
@@ -48,7 +48,15 @@ const SCHEMA: v.GenericSchema<unknown, BookStatus> = v.object({
   pendingSettings: v.nullable(SETTINGS_SCHEMA),
   unsaved: UNSAVED,
   safetyCopy: v.nullable(v.object({ name: v.string(), madeAt: v.string(), unsaved: UNSAVED })),
-  undo: v.nullish(v.object({ id: v.string(), madeAt: v.string(), group: v.nullish(GROUP, null) }), null),
+  undo: v.nullish(
+    v.object({
+      id: v.string(),
+      madeAt: v.string(),
+      group: v.nullish(GROUP, null),
+      parts: v.optional(v.number(), 1),
+    }),
+    null,
+  ),
   importAnswers: v.optional(v.array(v.tuple([v.string(), v.string()])), []),
   deleted: v.optional(v.array(v.string()), []),
 });

@@ -91,10 +91,14 @@ export function ownerOf(name: CollectionName, record: AnyRecord): string {
   return name === 'animals' ? record.id : linkedId(record, HISTORIES[name].owner)!;
 }
 
+/** The fields of a record that hold an animal's id, besides an animal's own. */
+export function animalFieldsOf(name: CollectionName): string[] {
+  return name === 'animals' ? Object.values(PARENT_FIELD) : linksOf(name).map(([field]) => field);
+}
+
 /** The animals that a record can't do without. */
 export function namedIn(name: CollectionName, record: AnyRecord): string[] {
-  const fields = name === 'animals' ? Object.values(PARENT_FIELD) : linksOf(name).map(([field]) => field);
-  return fields.flatMap((field) => linkedId(record, field) ?? []);
+  return animalFieldsOf(name).flatMap((field) => linkedId(record, field) ?? []);
 }
 
 export function linkedId(record: object, field: string): string | null {

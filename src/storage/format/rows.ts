@@ -1,7 +1,8 @@
 import type { CollectionName, Records } from '@/models/types';
 
 import { COLLECTIONS } from './collections';
-import { conform, parseJson } from './schemas';
+import { quickConform } from './quickConform';
+import { parseJson } from './schemas';
 
 /** A record as it is stored. */
 export interface Row {
@@ -24,11 +25,12 @@ export function readRows<Name extends CollectionName>(
   rows: readonly Row[],
   unnamed = 0,
 ): { records: Records[Name][]; damaged: DamagedRow[] } {
-  const { schema } = COLLECTIONS[collection];
+  const conformed = quickConform(COLLECTIONS[collection].schema);
   const records: Records[Name][] = [];
   const damaged: DamagedRow[] = [];
-  for (const { id, json } of rows) {
-    const record = conform(schema, parseJson(json));
+  for (let i = 0; i < rows.length; i++) {
+    const { id, json } = rows[i];
+    const record = conformed(parseJson(json));
     if (record?.id === id) records.push(record);
     // A zeroed sector gives rows of nulls, whatever the table's constraints say.
     else damaged.push({ collection, id: String(id ?? `unnamed-${++unnamed}`), json: String(json) });

@@ -7,6 +7,7 @@ import { expectSoundHerd } from '@test/herdChecks';
 import { actAtRandom, anyRolls } from '@test/randomActions';
 
 import { currentDay } from '@/models/dates';
+import { finish } from '@/models/steps';
 import { loadDemo, removeDemo } from '@/storage/actions/demo';
 import { findDemoLosses } from '@/storage/actions/demoLosses';
 import {
@@ -93,7 +94,7 @@ test('an undo after other work touches none of it, and leaves a sound book', asy
             ),
           ).toEqual([]);
         const stored = storedRecords(device);
-        expect(flawsOf(stored)).toEqual([]);
+        expect(finish(flawsOf(stored))).toEqual([]);
         expectSoundHerd(stored.animals, currentDay());
         const { herd } = book.state;
         expect(
@@ -188,7 +189,7 @@ test('no restore, import, undo or demo step loses a record that its dialog did n
         const name = Object.keys(moves)[roll[0] % 16];
         await (name ? moves[name]() : actAtRandom(book, [...roll].reverse()));
         if (name && lost().length > 0) losing.add(name);
-        expect(flawsOf(storedRecords(device))).toEqual([]);
+        expect(finish(flawsOf(storedRecords(device)))).toEqual([]);
       }
     }),
     RUNS,

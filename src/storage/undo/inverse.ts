@@ -5,11 +5,11 @@ import type { Change } from '@/storage/change';
 import { COLLECTION_NAMES, ownerOf, type AnyRecord } from '@/storage/format/collections';
 
 import { neighborsOf } from './neighbors';
-import { isSameRecord, mapSteps, type Steps } from './steps';
+import { isSameRecord, mapSteps, type UndoSteps } from './steps';
 
 /** All that it takes to take one change back. */
 export interface Undo {
-  steps: Steps;
+  steps: UndoSteps;
   /** The keys of those that it had at the time. */
   neighbors: string[];
   /** What the change added to the count of those since the backup of this time. */
@@ -27,7 +27,7 @@ export async function readById(
   return found;
 }
 
-export async function stepsOf(context: ActionContext, change: Change): Promise<Steps> {
+export async function stepsOf(context: ActionContext, change: Change): Promise<UndoSteps> {
   const afterwards = recordOf(COLLECTION_NAMES, (name) => {
     const { remove = [], save = [] } = change[name] ?? {};
     return new Map<string, AnyRecord | null>([

@@ -12,13 +12,13 @@ import { COLLECTION_NAMES, HISTORY_NAMES, namedIn, ownerOf } from '@/storage/for
 
 import { readById, type Undo } from './inverse';
 import { neighborsOf } from './neighbors';
-import { isSameRecord, recordIn, type Step, type Steps } from './steps';
+import { isSameRecord, recordIn, type Step, type UndoSteps } from './steps';
 
 /** The change's records as they are now. */
 type Stored = Awaited<ReturnType<typeof readById>>;
 
 /** Those with a record that is no longer as the change left it. One that it added and that is gone again is no matter. */
-function changedSince(stored: Stored, steps: Steps): string[] {
+function changedSince(stored: Stored, steps: UndoSteps): string[] {
   return COLLECTION_NAMES.flatMap((name) =>
     (steps[name] as Step[]).flatMap((step) => {
       const now = stored[name].get(recordIn(step).id);
@@ -35,7 +35,7 @@ async function builtOn(context: ActionContext, { steps, neighbors }: Undo): Prom
 }
 
 /** Those whose earlier records name an animal that has been deleted since. */
-function orphaned({ herd }: ActionContext, steps: Steps): string[] {
+function orphaned({ herd }: ActionContext, steps: UndoSteps): string[] {
   const comesBack = new Set(steps.animals.map(({ before }) => before?.id));
   return COLLECTION_NAMES.flatMap((name) =>
     (steps[name] as Step[]).flatMap(({ before, after }) => {
@@ -47,7 +47,7 @@ function orphaned({ herd }: ActionContext, steps: Steps): string[] {
 }
 
 /** The added animals that each animal names in its part of the change. */
-function needsOf(stored: Stored, steps: Steps): Map<string, string[]> {
+function needsOf(stored: Stored, steps: UndoSteps): Map<string, string[]> {
   const added = new Set(steps.animals.flatMap(({ before, after }) => (before ? [] : after!.id)));
   const needs = new Map<string, string[]>();
   for (const name of COLLECTION_NAMES)
@@ -57,7 +57,7 @@ function needsOf(stored: Stored, steps: Steps): Map<string, string[]> {
 }
 
 /** Those whose earlier sex or birth goes against the records that they have now. */
-async function againstRecords(context: ActionContext, steps: Steps): Promise<string[]> {
+async function againstRecords(context: ActionContext, steps: UndoSteps): Promise<string[]> {
   const edits = steps.animals.filter(
     ({ before, after }) => before && after && touchesRecords(after, before, context.today),
   );

@@ -3,7 +3,7 @@ import type { Animal, CollectionName } from '@/models/types';
 import type { ActionContext } from '@/storage/actions/action';
 import { COLLECTION_NAMES, HISTORIES, ownerOf, type AnyRecord } from '@/storage/format/collections';
 
-import { recordIn, type Step, type Steps } from './steps';
+import { recordIn, type Step, type UndoSteps } from './steps';
 
 /** A record outside a change that may rest on it. One that was not there at the time has built on that animal. */
 export interface Neighbor {
@@ -20,7 +20,7 @@ const bringsIn = ({ before, after }: Step<Animal>) =>
  * Anything rests on an animal that was added or brought back. A dam's crias and other matings rest on her mating. And
  * a record that was removed has left room for another of its kind.
  */
-function groundsFor(name: CollectionName, steps: Steps): string[] {
+function groundsFor(name: CollectionName, steps: UndoSteps): string[] {
   const removed = (steps[name] as Step[]).filter(({ after }) => !after);
   return [
     ...steps.animals.filter(bringsIn).map((step) => recordIn(step).id),
@@ -29,7 +29,7 @@ function groundsFor(name: CollectionName, steps: Steps): string[] {
   ];
 }
 
-export async function neighborsOf({ herd, read }: ActionContext, steps: Steps): Promise<Neighbor[]> {
+export async function neighborsOf({ herd, read }: ActionContext, steps: UndoSteps): Promise<Neighbor[]> {
   const neighbors: Neighbor[] = [];
   for (const name of COLLECTION_NAMES) {
     const animalIds = [...new Set(groundsFor(name, steps))].filter((id) => herd.get(id));

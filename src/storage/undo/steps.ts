@@ -8,12 +8,12 @@ export interface Step<Item = AnyRecord> {
   after: Item | null;
 }
 
-export type Steps = { [Name in CollectionName]: Step<Records[Name]>[] };
+export type UndoSteps = { [Name in CollectionName]: Step<Records[Name]>[] };
 
 export const recordIn = <Item>({ before, after }: Step<Item>): Item => (after ?? before)!;
 
-export function mapSteps(stepsOf: (name: CollectionName) => Step[]): Steps {
-  return recordOf(COLLECTION_NAMES, stepsOf) as Steps;
+export function mapSteps(stepsOf: (name: CollectionName) => Step[]): UndoSteps {
+  return recordOf(COLLECTION_NAMES, stepsOf) as UndoSteps;
 }
 
 export function isSameRecord(a: AnyRecord | null | undefined, b: AnyRecord | null | undefined): boolean {

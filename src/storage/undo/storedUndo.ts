@@ -26,10 +26,12 @@ export const hasUndoExpired = (status: BookStatus, now: string): boolean =>
 
 const isEmpty = ({ steps }: Undo) => COLLECTION_NAMES.every((name) => steps[name].length === 0);
 
-function joined(first: Undo, second: Undo): Undo {
+async function readWhole(context: ActionContext): Promise<Undo | undefined> {
+  const parts = await context.readStoredUndo();
+  if (!parts?.length) return undefined;
   const steps = mapSteps((name) => {
-    const byId = new Map((first.steps[name] as Step[]).map((step) => [recordIn(step).id, step]));
-    for (const step of second.steps[name] as Step[]) {
+    const byId = new Map<string, Step>();
+    for (const step of parts.flatMap((part): Step[] => part.steps[name])) {
       const earlier = byId.get(recordIn(step).id);
       byId.set(
         recordIn(step).id,
@@ -38,8 +40,8 @@ function joined(first: Undo, second: Undo): Undo {
     }
     return [...byId.values()].filter(({ before, after }) => before ?? after);
   });
-  const neighbors = first.neighbors.concat(second.neighbors);
-  return { ...first, steps, neighbors, counted: first.counted + second.counted };
+  const neighbors = parts.flatMap((part) => part.neighbors);
+  return { ...parts[0], steps, neighbors, counted: parts.reduce((sum, { counted }) => sum + counted, 0) };
 }
 
 /** Stores the action's undo in place of the last one or, if that has the same id, as part of it. */
@@ -52,17 +54,17 @@ export function withStoredUndo<Outcome extends Done>(
     const outcome = (await undoable(action)(context)) as Outcome & { undo: Undo };
     const { undo } = outcome;
     if (isEmpty(undo)) return outcome;
-    const earlier = context.status.undo?.id === id ? await context.readStoredUndo() : undefined;
+    const part = context.status.undo?.id === id ? context.status.undo.parts : 0;
     const stored = {
-      storedUndo: earlier ? joined(earlier, undo) : undo,
-      status: { undo: { id, madeAt: context.now, group } },
+      storedUndo: { undo, part },
+      status: { undo: { id, madeAt: context.now, group, parts: part + 1 } },
     };
     return { ...outcome, change: mergeChanges(outcome.change ?? {}, stored) };
   };
 }
 
 export const takeBackStored: BookAction<TakenBack | Failure> = async (context) => {
-  const undo = canUndo(context.status, context.now) && (await context.readStoredUndo());
+  const undo = canUndo(context.status, context.now) && (await readWhole(context));
   if (!undo) return GONE;
   const outcome = await takeBack(undo)(context);
   return { ...outcome, change: { ...outcome.change, ...WITHOUT_STORED_UNDO } };
@@ -72,12 +74,13 @@ export const takeBackStored: BookAction<TakenBack | Failure> = async (context) =
 export async function forgetDeleted(context: ActionContext, change: Change): Promise<Change> {
   const deleted = new Set(change.animals?.remove);
   if (deleted.size === 0 || !context.status.undo || change.storedUndo !== undefined) return {};
-  const undo = await context.readStoredUndo();
-  const storedUndo = undo && {
+  const undo = await readWhole(context);
+  const left = undo && {
     ...undo,
     steps: mapSteps((name) =>
       (undo.steps[name] as Step[]).filter((step) => !deleted.has(ownerOf(name, recordIn(step)))),
     ),
   };
-  return storedUndo && !isEmpty(storedUndo) ? { storedUndo } : WITHOUT_STORED_UNDO;
+  if (!left || isEmpty(left)) return WITHOUT_STORED_UNDO;
+  return { storedUndo: { undo: left, part: 0 }, status: { undo: { ...context.status.undo, parts: 1 } } };
 }

@@ -5,12 +5,12 @@ import { COLLECTION_NAMES, ownerOf } from '@/storage/format/collections';
 
 import { countOf, type Undo } from './inverse';
 import { findKeptAnimals } from './keptAnimals';
-import { mapSteps, recordIn, type Step, type Steps } from './steps';
+import { mapSteps, recordIn, type Step, type UndoSteps } from './steps';
 
 export interface TakenBack extends Done {
   /** Changed or built on since, or needed by one that was. */
   kept: Animal[];
-  steps: Steps;
+  steps: UndoSteps;
 }
 
 /** Takes back that change and no other. */

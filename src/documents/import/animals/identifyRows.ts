@@ -4,7 +4,9 @@ import { shownAt } from '@/documents/table/sheet';
 import { animalLabel, checkEarTag, tagKey } from '@/models/earTag';
 import { listedTags } from '@/models/formerTags';
 import { groupBy } from '@/models/groups';
+import type { HerdEntry } from '@/models/herd';
 import { memoize } from '@/models/memoize';
+import { searchKey } from '@/models/text';
 import type { Animal, BirthDate } from '@/models/types';
 import { partsOf } from '@/selectors/search';
 
@@ -67,8 +69,18 @@ export function identifyRows(reading: Reading, fields: FieldValues): void {
   const inFile = new Set(rows.map(({ stored }) => stored));
   const isFree = (animal: Animal | undefined) => animal !== undefined && !inFile.has(animal);
   const taken = new Map(rows.filter((row) => isById(row) || isWorn(row)).map((row) => [row.stored, row]));
-  const bySpelling = memoize<void, Map<string, Animal[]>>(() =>
-    groupBy(herd.animals.filter(isFree), ({ earTag }) => spelling(earTag)),
+  // In two stages, since spelling out every tag of a large herd takes longer than importing a few rows.
+  const byEnding = memoize<void, Map<string, HerdEntry[]>>(() =>
+    groupBy(herd.entries, ({ searchText }) => searchText[searchText.indexOf(' ') - 1]),
+  );
+  const bySpelling = memoize((ending: string) =>
+    groupBy(
+      byEnding()
+        .get(ending)
+        ?.map(({ animal }) => animal)
+        .filter(isFree) ?? [],
+      ({ earTag }) => spelling(earTag),
+    ),
   );
 
   function lookalike({ earTag }: ImportRow, traits: Traits): Animal | undefined {
@@ -76,7 +88,7 @@ export function identifyRows(reading: Reading, fields: FieldValues): void {
     const twins = birth && dam ? herd.offspringOf(dam.id).filter(isFree) : [];
     return (
       twins.find(({ birthDate }) => birthDate && agree(birthDate, birth!)) ??
-      bySpelling()
+      bySpelling(searchKey(earTag).slice(-1))
         .get(spelling(earTag))
         ?.find((animal) => !differs(animal, traits))
     );

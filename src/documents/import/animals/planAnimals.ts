@@ -55,21 +55,27 @@ function putCriasWithDams({ rows, context: { herd, today } }: Reading): void {
 /** Settles what each row does to the herd, and returns the paper ancestors that the rows need. */
 export async function planAnimals(reading: Reading, intoNotes: readonly number[]): Promise<Animal[]> {
   const { rows, questions } = reading;
+  const { pace } = reading.context;
   const fields = readFields(reading, intoNotes);
   skipShiftedRows(reading);
+  await pace(0.3);
   applyRows(reading, fields, askForDefaults(reading));
+  await pace(0.5);
   skipTooYoung(reading, fields);
   await enterStatuses(reading, fields, (row) => row.stored !== undefined);
 
+  await pace(0.6);
   const claims = claimTags(reading);
   const parents = readNamedParents(reading, claims);
   if (!questions.isChosen(UPDATE)) doubtOtherAnimals(claims);
   admitRows(reading, parents);
   await skipAgainstRecords(reading);
 
+  await pace(0.7);
   const ancestors = settleMissingParents(reading, parents, claims);
   do linkParents(reading, parents);
   while (skipAgainstKin(reading));
+  await pace(0.8);
   await nameSiresByMatings(reading, parents);
   if (!fields.flock) putCriasWithDams(reading);
   // Only now do the new dams have their crias, which a status of Lactating may stand for.
@@ -84,6 +90,7 @@ export async function planAnimals(reading: Reading, intoNotes: readonly number[]
         animal.sireId === stored.sireId && animal.damId === stored.damId ? 'unchanged' : 'updated';
   }
 
+  await pace(0.9);
   warnOfKin(reading);
 
   await findDamChanges(reading);

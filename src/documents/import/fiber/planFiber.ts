@@ -12,6 +12,7 @@ import { FIBER_MEASURES, type FiberMeasure } from '@/models/enums';
 import { addTo } from '@/models/groups';
 import { COLUMN_OF_MEASURE } from '@/models/importColumns';
 import { memoize } from '@/models/memoize';
+import { finishAt } from '@/models/pace';
 import { recordOf } from '@/models/recordOf';
 import {
   checkFiberRecord,
@@ -22,6 +23,7 @@ import {
   replacedMeasures,
   warnOfFleece,
 } from '@/models/recordRules';
+import { forEachInSteps } from '@/models/steps';
 import type { Animal, CalendarDay, FiberMeasures, FiberRecord } from '@/models/types';
 
 import { readWords } from '../cells/wordColumn';
@@ -105,7 +107,7 @@ export async function planFiber(reading: Reading): Promise<void> {
   const recordsOf = memoize((animalId: string) => [...(stored.get(animalId) ?? [])]);
   const earlierRows = new Map<string, { rowNumber: number; given: FiberMeasures }[]>();
 
-  rows.forEach((row, index) => {
+  const settleRows = forEachInSteps(rows, (row, index) => {
     const { stored: animal, rowNumber } = row;
     if (!animal)
       return addError(reading, index, 'ear_tag', { code: row.earTag === '' ? 'required' : 'tagUnknown' });
@@ -173,4 +175,5 @@ export async function planFiber(reading: Reading): Promise<void> {
     warnOf(row, before, after);
     records[before ? records.indexOf(before) : records.length] = after;
   });
+  await finishAt(context.pace, settleRows);
 }

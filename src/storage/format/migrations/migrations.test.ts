@@ -14,6 +14,7 @@ import { DEFAULT_SETTINGS } from '@/models/settings';
 import { compareText } from '@/models/text';
 import { reproStateOf } from '@/selectors/damHistories';
 import { makeBackup } from '@/storage/actions/backup';
+import { readBackup } from '@/storage/backup/readBackup';
 import { isBackupOverdue } from '@/storage/backup/reminder';
 
 import { Session } from '../../session';
@@ -78,7 +79,7 @@ test('the samples of format 2, a database and a backup, open whole', async () =>
   await restoreFile(restored.session, readFileSync(`${folder}/backup.zip`));
 
   for (const { book } of [await launch(device.root), restored]) {
-    const { backup } = await book.preview(makeBackup);
+    const backup = await readBackup((await book.preview(makeBackup)).bytes);
     expect(new Set(await asShownOn(book, '2027-01-06'))).toEqual(new Set(records.animals));
     expect(backup.records.matings).toEqual([aMating('m-1', 'Ñ-2', 'S-1', { date: '2026-01-20' })]);
     expect(backup.records.plannedSires[0].plannedDate).toBe(
