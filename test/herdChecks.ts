@@ -2,7 +2,7 @@ import { expect } from 'vitest';
 
 import { checkEarTag } from '@/models/earTag';
 import { Herd } from '@/models/herd';
-import { checkAnimal, NO_COMMITMENTS } from '@/models/herdRules';
+import { checkAnimal, NO_CONSTRAINTS } from '@/models/herdRules';
 
 import { inputOf } from './animals';
 
@@ -25,7 +25,7 @@ export function expectSoundHerd(animals, today) {
       'new',
       { ...inputOf(animal), earTag: 'NEW-0' },
       { herd, today },
-      NO_COMMITMENTS,
+      NO_CONSTRAINTS,
     );
     issues.earTag = checkEarTag(animal.earTag);
     faults.push(...Object.values(issues).filter(Boolean));

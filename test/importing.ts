@@ -8,7 +8,7 @@ import { createLocale } from '@/i18n/locale';
 import { categoryOn } from '@/models/category';
 import { groupBy } from '@/models/groups';
 import { Herd } from '@/models/herd';
-import { NO_COMMITMENTS } from '@/models/herdRules';
+import { NO_CONSTRAINTS } from '@/models/herdRules';
 import { NONSTOP } from '@/models/pace';
 import { DEFAULT_SETTINGS } from '@/models/settings';
 import { reproStateOf } from '@/selectors/damHistories';
@@ -24,7 +24,7 @@ export function importContext({ herd = Herd.empty, fiber = [], matings = [], ...
     today: TODAY,
     deleted: [],
     pace: NONSTOP,
-    readCommitments: async () => () => NO_COMMITMENTS,
+    readConstraints: async () => () => NO_CONSTRAINTS,
     readFiber: async () => groupBy(fiber, (record) => record.animalId),
     readMatings: async () => groupBy(matings, (mating) => mating.damId),
   };

@@ -4,7 +4,7 @@ import type { Locale } from '@/i18n/locale';
 import type { FieldIssues } from '@/models/issues';
 import type { BookAction, Done, Refusal } from '@/storage/actions/action';
 
-import { useDoubts, type Asking } from './useDoubts';
+import { useDoubts, type Asking } from './form/useDoubts';
 import { useLocale } from './useLocale';
 import { useTask } from './useTask';
 

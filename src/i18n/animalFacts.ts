@@ -5,6 +5,7 @@ import { recordOf } from '@/models/recordOf';
 import type { Animal, CalendarDay, ReproState } from '@/models/types';
 
 import type { Messages } from './en';
+import { statusLabel } from './labels';
 import type { Locale } from './locale';
 
 export interface AnimalFact {
@@ -36,7 +37,7 @@ export function animalFacts(
     birthDate: birthDate && format.birth(birthDate),
     birthWeightKg: birthWeightKg === null ? null : `${format.number(birthWeightKg)} kg`,
     age: locale.ageOf(animal, today),
-    status: inHerd(t.status[animal.status]),
+    status: inHerd(statusLabel(animal, t)),
     flock: animal.flock,
     arrivalDate: arrivalDate && format.day(arrivalDate),
     leftDate: leftDate && format.day(leftDate),

@@ -1,4 +1,11 @@
-import { BREEDS, CURRENCIES, type FiberMeasure, type FleeceUnit } from '@/models/enums';
+import {
+  BREEDS,
+  CURRENCIES,
+  type FiberMeasure,
+  type FleeceUnit,
+  type Sex,
+  type Status,
+} from '@/models/enums';
 import type { Unfitness } from '@/models/fitness';
 import type { Column } from '@/models/importColumns';
 import type { WordColumn } from '@/models/importIssues';
@@ -84,4 +91,8 @@ export function wordLabels(t: Messages): Record<WordColumn, Record<string, strin
     ancestor_only: { yes: t.yes, no: t.no },
     demo: { yes: t.yes, no: t.no },
   };
+}
+
+export function statusLabel({ status, sex }: { status: Status; sex: Sex | null }, t: Messages): string {
+  return (sex === 'F' && t.femaleStatus[status]) || t.status[status];
 }

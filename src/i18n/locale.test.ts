@@ -40,7 +40,7 @@ test('an approximate birth shows as entered, with an age from the middle of its 
   expect(['2016', '2016-03'].map(format.birth)).toEqual(['2016', 'Mar 2016']);
   expect(['2016', '2027'].map((birthDate) => ageOf({ birthDate }, '2027-01-06'))).toEqual([
     'about 10 years',
-    'about 0 months',
+    'under 1 month',
   ]);
 });
 
@@ -53,13 +53,13 @@ test('age is in months until two years', () => {
 });
 
 test.each([
-  [3, 0, 0, 'All ancestors are known for 3 generations.'],
+  [3, 0, 0, '3 whole generations are known.'],
   [0, 'self', 'self', 'Both parents are unknown. The true figure may be higher.'],
   [
     1,
     2,
     1,
-    "All ancestors are known for 1 generation. The sire's parents are unknown. One of the dam's parents is unknown. The true figure may be higher.",
+    "Sire and dam are known. The sire's parents are unknown. One of the dam's parents is unknown. The true figure may be higher.",
   ],
 ])('completeness %s, %s, %s', (generations, sire, dam, text) => {
   expect(describeCompleteness({ generations, unknownAbove: { sire, dam } }, createLocale('en').t)).toBe(text);

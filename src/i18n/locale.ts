@@ -59,6 +59,7 @@ export function createLocale(phoneTag: string, { regionCode, decimalSeparator }:
     ageOf({ birthDate, status, isAncestorOnly }, today) {
       if (birthDate === null || status === 'Dead' || isAncestorOnly) return null;
       const months = monthsBetween(likelyDayOf(birthDate, today), today);
+      if (months === 0) return t.underAMonth;
       const age = months < YEARS_FROM_MONTHS ? t.months(months) : t.years(Math.floor(months / 12));
       return isExactBirth(birthDate) ? age : t.about(age);
     },

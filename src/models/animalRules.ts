@@ -125,7 +125,7 @@ export function checkAmount(amount: number | null): Issue | undefined {
   return amount === null || (amount >= 0 && amount <= MAX_AMOUNT) ? undefined : { code: 'badAmount' };
 }
 
-export function checkLeftDate(
+function checkLeftDate(
   { birthDate, arrivalDate }: Pick<AnimalFields, 'birthDate' | 'arrivalDate'>,
   day: CalendarDay | null,
   today: CalendarDay,

@@ -15,8 +15,7 @@ export type Growth = Pick<Animal, 'sex' | 'birthDate' | 'status' | 'leftDate' | 
 const adult = (sex: Sex): Category => (sex === 'M' ? 'Adult Male' : 'Adult Female');
 
 export const isYoung = (category: Category | null): boolean => category === 'Cria' || category === 'Tui';
-export const isRole = (category: Category | null): boolean =>
-  category === 'Herdsire' || category === 'Wether';
+const isRole = (category: Category | null): boolean => category === 'Herdsire' || category === 'Wether';
 
 /** With no date of birth, a young animal was at least the least age of its category when it was registered. */
 function bornBy(

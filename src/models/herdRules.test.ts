@@ -7,7 +7,7 @@ import { categoryOn, offeredCategories } from './category';
 import { dayOf, monthsBetween, noonOf } from './dates';
 import { FIBER_MEASURES } from './enums';
 import { Herd } from './herd';
-import { checkAnimal, NO_COMMITMENTS } from './herdRules';
+import { checkAnimal, NO_CONSTRAINTS } from './herdRules';
 import { parseDecimal } from './numbers';
 import { recordOf } from './recordOf';
 import { checkConditionEntry, checkFiberRecord } from './recordRules';
@@ -25,9 +25,9 @@ const codes = (issues) =>
     Object.entries(issues).flatMap(([field, issue]) => (issue ? [[field, issue.code]] : [])),
   );
 
-function check(id, fields, commitments = NO_COMMITMENTS) {
+function check(id, fields, constraints = NO_CONSTRAINTS) {
   const input = inputOf({ ...(herd.get(id) ?? anAnimal('NEW')), ...fields });
-  return checkAnimal(id, input, { herd, today: TODAY }, commitments);
+  return checkAnimal(id, input, { herd, today: TODAY }, constraints);
 }
 
 describe('an animal', () => {
@@ -90,8 +90,8 @@ describe('an animal', () => {
       offspring: ['C – Inti'],
     });
     expect(check('D', { birthDate: '2021-06-01' }).birthDate.offspring).toEqual(['C – Inti']);
-    const commitments = { ...NO_COMMITMENTS, earliestRecord: '2020-11-01' };
-    expect(check('D', { birthDate: '2020-12-01' }, commitments).birthDate.code).toBe('bornAfterRecords');
+    const constraints = { ...NO_CONSTRAINTS, earliestRecord: '2020-11-01' };
+    expect(check('D', { birthDate: '2020-12-01' }, constraints).birthDate.code).toBe('bornAfterRecords');
   });
 
   test.each([

@@ -8,7 +8,7 @@ import { checkParent, isOldEnoughToMate, isOldEnoughToParent, PARENT_FIELD, PARE
 import type { Animal, AnimalFields, BirthDate, CalendarDay } from './types';
 
 /** What an animal's other records demand of it. */
-export interface Commitments {
+export interface RecordConstraints {
   earliestRecord: CalendarDay | null;
   latestRecord: CalendarDay | null;
   /** Matings, or offspring whose records are damaged. */
@@ -17,7 +17,7 @@ export interface Commitments {
   firstMating: CalendarDay | null;
 }
 
-export const NO_COMMITMENTS: Commitments = {
+export const NO_CONSTRAINTS: RecordConstraints = {
   earliestRecord: null,
   latestRecord: null,
   isSexFixed: false,
@@ -37,7 +37,7 @@ export function touchesRecords(
 export function warnOfLeaving(
   { leftDate }: Animal,
   stored: Animal | undefined,
-  { latestRecord: latest }: Commitments,
+  { latestRecord: latest }: RecordConstraints,
 ): Issue | undefined {
   return leftDate && latest && leftDate < latest && leftDate !== stored?.leftDate
     ? { code: 'leftBeforeRecords', latest }
@@ -61,7 +61,7 @@ export function checkSexChange(
   stored: Animal,
   sex: Sex | null,
   offspring: readonly AnimalFields[],
-  { isSexFixed }: Commitments,
+  { isSexFixed }: RecordConstraints,
 ): Issue | undefined {
   if (sex === stored.sex) return undefined;
   const role = stored.sex === PARENT_SEX.sire ? 'sire' : 'dam';
@@ -74,7 +74,7 @@ export function checkBirthChange(
   stored: Animal,
   birthDate: BirthDate | null,
   offspring: readonly AnimalFields[],
-  { earliestRecord: earliest, firstMating }: Commitments,
+  { earliestRecord: earliest, firstMating }: RecordConstraints,
 ): Issue | undefined {
   if (birthDate === null || birthDate === stored.birthDate) return undefined;
   const against = offspring.filter((child) => !isOldEnoughToParent(birthDate, child.birthDate));
@@ -90,7 +90,7 @@ export function checkAnimal(
   id: string,
   input: AnimalInput,
   { herd, today }: { herd: Herd; today: CalendarDay },
-  commitments: Commitments,
+  constraints: RecordConstraints,
 ): AnimalIssues {
   const stored = herd.get(id);
   const issues = newIssues<AnimalInput, AnimalIssues>(
@@ -106,8 +106,8 @@ export function checkAnimal(
   if (namesake && namesake.id !== id) issues.earTag = { code: 'tagUsed', animal: animalLabel(namesake) };
   if (stored && (input.sex !== stored.sex || input.birthDate !== stored.birthDate)) {
     const offspring = herd.offspringOf(id);
-    issues.sex ??= checkSexChange(stored, input.sex, offspring, commitments);
-    issues.birthDate ??= checkBirthChange(stored, input.birthDate, offspring, commitments);
+    issues.sex ??= checkSexChange(stored, input.sex, offspring, constraints);
+    issues.birthDate ??= checkBirthChange(stored, input.birthDate, offspring, constraints);
   }
   return issues;
 }

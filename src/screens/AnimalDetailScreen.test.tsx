@@ -51,7 +51,7 @@ test('records can be corrected and deleted, and go with their animal', async () 
   await tap(/^Fina/);
   await tap('Delete');
   await tap('Delete');
-  await sees('No fiber records yet.');
+  await sees('None yet');
 
   await tap('Add condition entry');
   await tap('Save');

@@ -4,7 +4,7 @@ import { AnimalGone } from '@/components/animal/AnimalGone';
 import { ActionChooser } from '@/components/group/ActionChooser';
 import { Button, IconButton } from '@/components/ui/Button';
 import { Page, PageScrollView } from '@/components/ui/Page';
-import { useAnimalDetail } from '@/hooks/useAnimalDetail';
+import { useAnimalDetail } from '@/hooks/animal-detail/useAnimalDetail';
 import { useLocale } from '@/hooks/useLocale';
 import { currentDay } from '@/models/dates';
 import { animalLabel, shownTag } from '@/models/earTag';

@@ -81,7 +81,7 @@ test('a failed write shows an error and keeps what was typed', async () => {
   expect(saved()).toEqual([]);
   phone.before = () => {};
   await tap('Save');
-  await sees('No scores yet.');
+  await sees('None yet');
   await restart();
   await sees('1 of 1');
 });

@@ -4,7 +4,7 @@ import { CheckboxField } from '@/components/form/CheckboxField';
 import { ChoiceField } from '@/components/form/ChoiceField';
 import { FormPage } from '@/components/form/FormPage';
 import { TextField } from '@/components/form/TextField';
-import { useAnimalForm } from '@/hooks/useAnimalForm';
+import { useAnimalForm } from '@/hooks/animal-form/useAnimalForm';
 import { useLocale } from '@/hooks/useLocale';
 import { BREEDS, PARENT_ROLES, SEXES } from '@/models/enums';
 import { PARENT_FIELD } from '@/models/parentRules';

@@ -11,10 +11,10 @@ import { Card } from '@/components/ui/Card';
 import { Notice } from '@/components/ui/Notice';
 import { Page, PageScrollView } from '@/components/ui/Page';
 import { Progress } from '@/components/ui/Progress';
-import { useBackupStatus } from '@/hooks/useBackupStatus';
-import { useExcelExport } from '@/hooks/useExcelExport';
+import { useBackupStatus } from '@/hooks/backup/useBackupStatus';
+import { useExcelExport } from '@/hooks/backup/useExcelExport';
+import { useSaveBackup } from '@/hooks/backup/useSaveBackup';
 import { useLocale } from '@/hooks/useLocale';
-import { useSaveBackup } from '@/hooks/useSaveBackup';
 
 import type { ScreenProps } from './screenProps';
 

@@ -5,8 +5,8 @@ import { PendingPage } from '@/components/form/PendingPage';
 import { RecordFormPage } from '@/components/form/RecordFormPage';
 import { ScoreField } from '@/components/form/ScoreField';
 import { Notice } from '@/components/ui/Notice';
-import { useConditionForm } from '@/hooks/useConditionForm';
-import { useEditedRecord } from '@/hooks/useEditedRecord';
+import { useConditionForm } from '@/hooks/animal-detail/useConditionForm';
+import { useEditedRecord } from '@/hooks/animal-detail/useEditedRecord';
 import { useLocale } from '@/hooks/useLocale';
 import type { ConditionEntry } from '@/models/types';
 

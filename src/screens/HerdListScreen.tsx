@@ -8,10 +8,10 @@ import { ListHeading } from '@/components/ui/ListHeading';
 import { Page, PageScrollView } from '@/components/ui/Page';
 import { SearchBar } from '@/components/ui/SearchBar';
 import { VirtualList } from '@/components/ui/VirtualList';
+import { useHerdList } from '@/hooks/herd-list/useHerdList';
+import { useSelection } from '@/hooks/herd-list/useSelection';
 import { useHerd } from '@/hooks/useBook';
-import { useHerdList } from '@/hooks/useHerdList';
 import { useLocale } from '@/hooks/useLocale';
-import { useSelection } from '@/hooks/useSelection';
 import { animalLabel } from '@/models/earTag';
 import { space } from '@/theme';
 

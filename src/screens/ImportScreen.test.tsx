@@ -19,7 +19,7 @@ test('a cancelled, unreadable or oversized file changes nothing and leaves no co
   await sees("Can't read file");
   phone.toPick = Buffer.alloc(11e6);
   await tap('Pick file');
-  await sees(/over 10 MB/);
+  await sees(/over 60 MB/);
   expect(storedRecords(phone).animals).toEqual([]);
   expect(filesIn(`${phone.root}/Caches`)).toEqual([]);
 });
@@ -45,7 +45,7 @@ test('a Spanish phone imports a Windows file, keeps the preview if saving fails,
   phone.language = 'qu-BO';
   phone.toPick = Buffer.from(SHEET, 'latin1');
   await start();
-  await tap('Importar CSV');
+  await tap('Importar Excel o CSV');
   await tap('Descargar plantilla');
   await tap('Elegir archivo');
   await tap('Leer como texto de Excel (Windows)');
@@ -60,7 +60,7 @@ test('a Spanish phone imports a Windows file, keeps the preview if saving fails,
   await tap('Descargar lista de errores');
   expect(storedRecords(phone).animals).toMatchObject([{ earTag: 'Ñ-1' }]);
   expect(phone.shared).toMatchObject([
-    { name: 'plantilla-alpacas.csv', mimeType: 'text/csv', text: expect.stringContaining('ear_tag;name') },
+    { name: 'plantilla-alpacas.csv', mimeType: 'text/csv', text: expect.stringContaining('Arete;Nombre') },
     { name: 'errores-importacion.csv', text: expect.stringContaining('3;"Con error";L-1;Raza;Llama') },
   ]);
 });

@@ -2,15 +2,15 @@ import { useState, type ReactElement } from 'react';
 
 import { UndoImportButton } from '@/components/data/StoredUndo';
 import { AppText } from '@/components/ui/AppText';
-import { Button } from '@/components/ui/Button';
+import { Button, ButtonRow } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { Page, PageScrollView } from '@/components/ui/Page';
 import { Progress } from '@/components/ui/Progress';
 import { ShortList } from '@/components/ui/ShortList';
 import { isWritten } from '@/documents/import/planRecords';
 import { isOpen, SHEET } from '@/documents/import/questions';
-import { useImport } from '@/hooks/useImport';
-import { useImportDownloads } from '@/hooks/useImportDownloads';
+import { useImport } from '@/hooks/import/useImport';
+import { useImportDownloads } from '@/hooks/import/useImportDownloads';
 import { useLocale } from '@/hooks/useLocale';
 import { palette } from '@/theme';
 
@@ -20,7 +20,7 @@ import { PlanList } from './import/PlanList';
 import type { ScreenProps } from './screenProps';
 
 export function ImportScreen({ navigation }: ScreenProps<'Import'>): ReactElement {
-  const { t } = useLocale();
+  const { t, language } = useLocale();
   const {
     stage,
     step,
@@ -61,7 +61,16 @@ export function ImportScreen({ navigation }: ScreenProps<'Import'>): ReactElemen
           {status}
           {readAsWindows && <Button variant="primary" label={t.csv.readAsWindows} onPress={readAsWindows} />}
           {pickButton}
-          <Button icon="download" label={t.csv.downloadTemplate} onPress={downloadTemplate} />
+          <ButtonRow>
+            {([language, language === 'es' ? 'en' : 'es'] as const).map((each) => (
+              <Button
+                key={each}
+                icon="download"
+                label={t.csv.downloadTemplate[each]}
+                onPress={() => downloadTemplate(each)}
+              />
+            ))}
+          </ButtonRow>
           <UndoImportButton onUndone={navigation.popToTop} />
           <ImportHelp />
         </PageScrollView>

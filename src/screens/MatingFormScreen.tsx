@@ -11,10 +11,10 @@ import { PendingPage } from '@/components/form/PendingPage';
 import { PickerBox } from '@/components/form/PickerBox';
 import { RecordFormPage } from '@/components/form/RecordFormPage';
 import { Button } from '@/components/ui/Button';
+import { useMatingForm, useMatingStart, type MatingStart } from '@/hooks/breeding/useMatingForm';
+import { useOffspringFigures } from '@/hooks/mating-check/useOffspringFigures';
 import { useHerd } from '@/hooks/useBook';
 import { useLocale } from '@/hooks/useLocale';
-import { useMatingForm, useMatingStart, type MatingStart } from '@/hooks/useMatingForm';
-import { useOffspringFigures } from '@/hooks/useOffspringFigures';
 import { useToast } from '@/hooks/useToast';
 import { currentDay } from '@/models/dates';
 import { animalLabel } from '@/models/earTag';
@@ -119,7 +119,8 @@ export function MatingFormScreen({ navigation, route }: ScreenProps<'MatingForm'
   const leave = () => {
     if (!matingId) toast(mating.recorded(animalLabel(start.dam)));
     // From a mating check, its list and result have done their job too.
-    navigation.pop(sireId ? 3 : 1);
+    const below = navigation.getState().routes.slice(0, -1).reverse();
+    navigation.pop(1 + (sireId ? below.findIndex(({ name }) => name === 'MatingCheck') + 1 : 0));
   };
   return <MatingFields title={title} start={start} onDone={leave} />;
 }

@@ -7,9 +7,9 @@ import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { ChipRow } from '@/components/ui/Chip';
 import { Dialog } from '@/components/ui/Dialog';
-import { useBreedingBook, type PlannedBook } from '@/hooks/useBreedingBook';
+import { useBreedingBook, type PlannedBook } from '@/hooks/breeding/useBreedingBook';
+import { useSavedPlan } from '@/hooks/mating-plan/useMatingPlan';
 import { useLocale } from '@/hooks/useLocale';
-import { useSavedPlan } from '@/hooks/useMatingPlan';
 import type { Animal } from '@/models/types';
 import { planOfFlock } from '@/selectors/savedPlan';
 

@@ -3,8 +3,8 @@ import type { ReactElement } from 'react';
 import { ChoiceField } from '@/components/form/ChoiceField';
 import { FormPage } from '@/components/form/FormPage';
 import { TextField } from '@/components/form/TextField';
+import { useSettingsForm } from '@/hooks/settings/useSettingsForm';
 import { useLocale } from '@/hooks/useLocale';
-import { useSettingsForm } from '@/hooks/useSettingsForm';
 import { useToast } from '@/hooks/useToast';
 import { CURRENCIES, FLEECE_UNITS } from '@/models/enums';
 

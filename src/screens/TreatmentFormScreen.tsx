@@ -5,10 +5,10 @@ import { NameField } from '@/components/form/NameField';
 import { PendingPage } from '@/components/form/PendingPage';
 import { RecordFormPage } from '@/components/form/RecordFormPage';
 import { TextField } from '@/components/form/TextField';
-import { useEditedRecord } from '@/hooks/useEditedRecord';
+import { useEditedRecord } from '@/hooks/animal-detail/useEditedRecord';
+import { useTreatmentForm } from '@/hooks/animal-detail/useTreatmentForm';
+import { useProducts } from '@/hooks/group/useProducts';
 import { useLocale } from '@/hooks/useLocale';
-import { useProducts } from '@/hooks/useProducts';
-import { useTreatmentForm } from '@/hooks/useTreatmentForm';
 import type { Treatment } from '@/models/types';
 
 import type { RecordFormProps, ScreenProps } from './screenProps';

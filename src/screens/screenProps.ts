@@ -1,6 +1,6 @@
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
-import type { EditedRecord } from '@/hooks/useEditedRecord';
+import type { EditedRecord } from '@/hooks/animal-detail/useEditedRecord';
 import type { Routes } from '@/navigation/routes';
 
 export type ScreenProps<Name extends keyof Routes> = NativeStackScreenProps<Routes, Name>;

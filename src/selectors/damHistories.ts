@@ -1,5 +1,6 @@
-import { isOnFarm, stateOfMale } from '@/models/animalRules';
+import { isOnFarm } from '@/models/animalRules';
 import { damHistory, penSiresOf, type DamHistory } from '@/models/breeding/damHistory';
+import { sireState } from '@/models/breeding/sireState';
 import type { Herd, HerdEntry } from '@/models/herd';
 import type { Animal, ByAnimal, CalendarDay, Mating, ReproState } from '@/models/types';
 
@@ -32,7 +33,9 @@ export function historyOf(dam: Animal, { herd, matings, today }: BreedingBook): 
 }
 
 export function reproStateOf(animal: Animal, book: BreedingBook): ReproState {
-  return animal.sex === 'F' ? historyOf(animal, book) : stateOfMale(animal);
+  return animal.sex === 'F'
+    ? historyOf(animal, book)
+    : sireState(animal, book.matings.get(animal.id) ?? NONE, book.today);
 }
 
 export function femalesOnFarm({ members }: Herd): HerdEntry[] {

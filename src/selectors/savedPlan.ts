@@ -42,7 +42,7 @@ export function* reviewPlan(herd: Herd, dams: readonly PlannedDam[], today: Cale
   for (const [sire, own] of bySire) {
     const figures =
       sire &&
-      herd.pedigree.matings(
+      herd.pedigree.inbreedingWith(
         sire.id,
         own.map(({ dam }) => dam.id),
       );

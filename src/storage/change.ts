@@ -23,7 +23,7 @@ export type Change = { [Name in CollectionName]?: Edits<Records[Name]> } & {
   settings?: Settings;
   status?: Partial<BookStatus>;
   /** What it adds to the changes that no backup holds. Unless given, one for each of her own animals that it touches. */
-  countsAs?: number;
+  addsToUnsaved?: number;
   /** A safety copy is made, every stored record goes, and these damaged rows are stored along with the saved ones. */
   replacesAll?: {
     damaged: readonly DamagedRow[];
@@ -89,15 +89,15 @@ export function statusAfter(
   now: string,
   newCopy?: SafetyCopy,
 ): BookStatus {
-  const { countsAs = 0 } = change;
-  const changes = Math.max(0, before.unsaved.changes + countsAs);
+  const { addsToUnsaved = 0 } = change;
+  const changes = Math.max(0, before.unsaved.changes + addsToUnsaved);
   const from = before.unsaved.remindFrom ?? { at: now, changes: 0 };
   // An undo can take the count below the one at which the reminder was put off.
   const remindFrom = changes > 0 ? { ...from, changes: Math.min(from.changes, changes) } : null;
   return {
     ...before,
     pendingSettings: change.settings ?? before.pendingSettings,
-    unsaved: countsAs === 0 ? before.unsaved : { changes, lastAt: now, remindFrom },
+    unsaved: addsToUnsaved === 0 ? before.unsaved : { changes, lastAt: now, remindFrom },
     ...change.status,
     ...(newCopy && { safetyCopy: newCopy }),
   };

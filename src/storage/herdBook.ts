@@ -159,7 +159,7 @@ export class HerdBook {
     await this.limit.check(context, asked);
     const change = {
       ...mergeChanges(asked, await forgetDeleted(context, asked)),
-      countsAs: await countOf(context, asked),
+      addsToUnsaved: await countOf(context, asked),
     };
     try {
       const { present } = change.replacesAll ?? {};

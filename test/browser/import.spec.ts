@@ -16,7 +16,7 @@ test.describe('in Spanish', () => {
       ['X-1', 'H', 2021, 'Activo', 'S-1', 'D-1'],
     ];
     await app.pick(
-      await app.tap('Importar CSV').then(() => workbookOf({ Hoja1: rows })),
+      await app.tap('Importar Excel o CSV').then(() => workbookOf({ Hoja1: rows })),
       'Elegir archivo',
       'alpacas.xlsx',
     );
@@ -106,7 +106,7 @@ test.describe('in Spanish on a small phone', () => {
       await expect(app.dialog().getByText(question)).toBeInViewport();
       await inDialog('radio', choice).click();
     }
-    await app.tap('Importar CSV');
+    await app.tap('Importar Excel o CSV');
     await app.pick(bytes, 'Elegir archivo', 'alpacas.xlsx');
     await expect(app.text('2 preguntas sin responder')).toBeInViewport();
     await app.tap('Importar filas válidas');

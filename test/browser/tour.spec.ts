@@ -23,8 +23,8 @@ const wordsOf = (messages) =>
         .match(/\p{L}{3,}/gu) ?? []);
 const spanishWords = new Set(wordsOf(createLocale('es').t));
 const englishOnly = new Set(wordsOf(createLocale('en').t).filter((word) => !spanishWords.has(word)));
-// The word that confirms Delete all, Peru's currency, and two short names of Spanish months.
-for (const word of ['delete', 'pen', 'may', 'set']) englishOnly.delete(word);
+// Peru's currency, and two short names of Spanish months.
+for (const word of ['pen', 'may', 'set']) englishOnly.delete(word);
 
 /** A browser has no system text size, so this scales the app's own font rules as a phone would. */
 function enlargeText(scale) {
@@ -55,12 +55,12 @@ function findLayoutFaults() {
 
 for (const [tag, width, textScale] of [
   ['en-US', 412, 1],
-  ['es-PE', 412, 1],
+  ['es-PE', 360, 1],
   ['en-US', 320, 1],
   ['es-BO', 320, 1.5],
 ]) {
   test.describe(`${tag} at ${width} dp with text at ${textScale}`, () => {
-    test.use({ locale: tag, viewport: { width, height: width * 2 } });
+    test.use({ locale: tag, viewport: { width, height: width > 360 ? 824 : 640 } });
 
     test('every screen is accessible, fits, and speaks one language', async ({ app, page }) => {
       const { t, language } = createLocale(tag);
@@ -283,7 +283,7 @@ for (const [tag, width, textScale] of [
       await app.tap(t.action.back);
 
       await app.open(LONG_TAG);
-      await see('detail-long', t.history.noFiber);
+      await see('detail-long', t.noneYet);
       writeFileSync(`${folder}/sheet-long.pdf`, (await app.printed(t.detail.exportPdf)).pdf);
       await app.tap(t.pedigree.title);
       await see('pedigree', t.pedigree.repeatedKey);
@@ -408,7 +408,8 @@ for (const [tag, width, textScale] of [
       await app.tapInDialog(t.action.cancel);
       await app.tap(t.erase.title);
       await see('delete-all', `• ${t.records.animals(27)}`);
-      await app.field(t.erase.typeWord('DELETE')).fill('DELETE');
+      const word = language === 'es' ? 'BORRAR' : 'DELETE';
+      await app.field(t.erase.typeWord(word)).fill(word);
       await app.tap(t.erase.confirm);
       await see('deleted', t.erase.done);
 

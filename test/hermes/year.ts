@@ -4,9 +4,9 @@ import { clock } from './globals';
 
 import { readImportFile } from '@/documents/import/readFile';
 import { errorListFile } from '@/documents/import/writeFiles';
+import { animalPdf } from '@/documents/pdf/animalPdf';
+import { penList } from '@/documents/pdf/penList';
 import { reportPage } from '@/documents/report/reportPage';
-import { animalSheet } from '@/documents/sheet/animalSheet';
-import { penList } from '@/documents/sheet/penList';
 import { createLocale } from '@/i18n/locale';
 import { blankAnimal } from '@/models/animalRules';
 import { makePlan } from '@/models/breeding/matingPlan';
@@ -122,10 +122,11 @@ async function lookThrough(book) {
   const animal = herd.withTag('DEMO-15');
   const records = {
     conditionEntries: [],
+    matings: [],
     history: historyOf(animal, breeding),
     fiberRecords: fiber.get(animal.id),
   };
-  say('sheet', animalSheet({ animal, herd, passedOn, settings, today, locale, ...records }));
+  say('sheet', animalPdf({ animal, herd, passedOn, settings, today, locale, ...records }));
 }
 
 async function report(book) {

@@ -45,7 +45,7 @@ export async function fillAnimal(tag, sex = 'Female') {
 export async function addAnimal(tag, sex) {
   await fillAnimal(tag, sex);
   await tap('Save');
-  await sees('No scores yet.');
+  await sees('None yet');
 }
 
 export async function importCsv(text, { openQuestions = 0 } = {}) {

@@ -90,3 +90,6 @@ beforeEach(async () => {
   phone.reset();
   await AsyncStorage.clear();
 });
+
+// Its hidden marks would keep a test from finding a tag by its text. It has a test of its own.
+jest.mock('@/components/ui/keepWhole', () => ({ keepWhole: (text) => text }));

@@ -6,9 +6,9 @@ import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Dialog } from '@/components/ui/Dialog';
 import { Notice } from '@/components/ui/Notice';
+import { useNewAncestor, type AncestorTarget } from '@/hooks/animal-form/useNewAncestor';
+import type { NewAncestor } from '@/hooks/animal-form/useParentage';
 import { useLocale } from '@/hooks/useLocale';
-import { useNewAncestor, type AncestorTarget } from '@/hooks/useNewAncestor';
-import type { NewAncestor } from '@/hooks/useParentage';
 import { BREEDS } from '@/models/enums';
 
 interface Props extends Omit<AncestorTarget, 'onAdded'> {

@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
 
-import { useDamHistory } from '@/hooks/useDamHistory';
+import { useDamHistory } from '@/hooks/breeding/useDamHistory';
 import { useLocale } from '@/hooks/useLocale';
+import { statusLabel } from '@/i18n/labels';
 import { currentDay } from '@/models/dates';
 import { unfitnessOf } from '@/models/fitness';
 import type { Animal } from '@/models/types';
@@ -17,6 +18,6 @@ export function DamNotice({ dam }: { dam: Animal }): ReactElement | null {
   if (reason === null) return null;
   const hasOwnText = reason === 'tooYoung' || reason === 'pregnant' || reason === 'ancestorOnly';
   return (
-    <Notice tone="caution" text={hasOwnText ? damNotice[reason] : damNotice.left(t.status[dam.status])} />
+    <Notice tone="caution" text={hasOwnText ? damNotice[reason] : damNotice.left(statusLabel(dam, t))} />
   );
 }

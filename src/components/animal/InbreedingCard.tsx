@@ -5,8 +5,8 @@ import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import { Working } from '@/components/ui/Working';
 import { WrapRow } from '@/components/ui/WrapRow';
+import type { OffspringFigures } from '@/hooks/mating-check/useOffspringFigures';
 import { useLocale } from '@/hooks/useLocale';
-import type { OffspringFigures } from '@/hooks/useOffspringFigures';
 import { describeCompleteness } from '@/i18n/pedigreeNotes';
 import { figuresDiffer } from '@/models/pedigree/risk';
 

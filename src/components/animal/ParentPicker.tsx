@@ -1,8 +1,8 @@
 import { useState, type ReactElement } from 'react';
 
+import type { AncestorTarget } from '@/hooks/animal-form/useNewAncestor';
+import type { NewAncestor } from '@/hooks/animal-form/useParentage';
 import { useLocale } from '@/hooks/useLocale';
-import type { AncestorTarget } from '@/hooks/useNewAncestor';
-import type { NewAncestor } from '@/hooks/useParentage';
 import type { HerdEntry } from '@/models/herd';
 
 import { AncestorDialog } from './AncestorDialog';

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 
 import { Button } from '@/components/ui/Button';
+import type { SaveBackup } from '@/hooks/backup/useSaveBackup';
 import { useLocale } from '@/hooks/useLocale';
-import type { SaveBackup } from '@/hooks/useSaveBackup';
 
 import { BackupProgress } from './BackupProgress';
 

@@ -4,8 +4,8 @@ import { StyleSheet, View } from 'react-native';
 import { Button, ButtonRow } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { useRevealed } from '@/components/ui/reveal';
+import type { SaveBackup } from '@/hooks/backup/useSaveBackup';
 import { useLocale } from '@/hooks/useLocale';
-import type { SaveBackup } from '@/hooks/useSaveBackup';
 import { space } from '@/theme';
 
 import { Progress } from '../ui/Progress';

@@ -1,9 +1,9 @@
 import { useState, type ReactElement } from 'react';
 
 import { DialogTextField } from '@/components/form/DialogTextField';
+import { useSaveBackup } from '@/hooks/backup/useSaveBackup';
+import { useRecordCounts } from '@/hooks/settings/useRecordCounts';
 import { useLocale } from '@/hooks/useLocale';
-import { useRecordCounts } from '@/hooks/useRecordCounts';
-import { useSaveBackup } from '@/hooks/useSaveBackup';
 import { useSession } from '@/hooks/useSession';
 import { describeCounts } from '@/i18n/recordCounts';
 import { palette } from '@/theme';
@@ -14,17 +14,19 @@ import { BulletList } from '../ui/BulletList';
 import { Button } from '../ui/Button';
 import { Dialog } from '../ui/Dialog';
 
-const CONFIRMING_WORD = 'DELETE';
+/** Either works in either language. */
+const CONFIRMING_WORDS = { en: 'DELETE', es: 'BORRAR' };
+const confirms = (typed: string) => Object.values(CONFIRMING_WORDS).includes(typed.trim());
 
 function DeleteAllDialog({ onClose }: { onClose(): void }): ReactElement {
-  const { t } = useLocale();
+  const { t, language } = useLocale();
   const { erase } = t;
   const { phase, deleteAll } = useSession();
   const saving = useSaveBackup();
   const counts = useRecordCounts();
   const [typed, setTyped] = useState('');
-  const isConfirmed = typed.trim() === CONFIRMING_WORD;
-  const lacksCapitals = !isConfirmed && typed.trim().toUpperCase() === CONFIRMING_WORD;
+  const isConfirmed = confirms(typed);
+  const lacksCapitals = !isConfirmed && confirms(typed.toUpperCase());
   const records = counts ? describeCounts(counts, t) : [erase.everyRecord];
   return (
     <Dialog
@@ -40,8 +42,8 @@ function DeleteAllDialog({ onClose }: { onClose(): void }): ReactElement {
       }
       footer={
         <DialogTextField
-          label={erase.typeWord(CONFIRMING_WORD)}
-          hint={lacksCapitals ? erase.useCapitals(CONFIRMING_WORD) : undefined}
+          label={erase.typeWord(CONFIRMING_WORDS[language])}
+          hint={lacksCapitals ? erase.useCapitals(typed.trim().toUpperCase()) : undefined}
           keyboard="code"
           value={typed}
           onChange={setTyped}

@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
+import { useRestore, type RestoreSource } from '@/hooks/backup/useRestore';
 import { useLocale } from '@/hooks/useLocale';
-import { useRestore, type RestoreSource } from '@/hooks/useRestore';
 
 import { RestoreDialog } from './RestoreDialog';
 import { Progress } from '../ui/Progress';

@@ -5,9 +5,9 @@ import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Dialog } from '@/components/ui/Dialog';
 import { Notice } from '@/components/ui/Notice';
+import { useSafetyCopyRemoval } from '@/hooks/backup/useSafetyCopyRemoval';
 import { useBookState } from '@/hooks/useBook';
 import { useLocale } from '@/hooks/useLocale';
-import { useSafetyCopyRemoval } from '@/hooks/useSafetyCopyRemoval';
 import { describeLacking, nameLacking } from '@/i18n/backupNotes';
 
 import { RestoreButton } from './RestoreButton';

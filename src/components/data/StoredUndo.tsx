@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
+import { useStoredUndo, type StoredUndo } from '@/hooks/undo/useStoredUndo';
 import { useLocale } from '@/hooks/useLocale';
-import { useStoredUndo, type StoredUndo } from '@/hooks/useStoredUndo';
 import { describeCounts } from '@/i18n/recordCounts';
 import { animalLabel } from '@/models/earTag';
 

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
 import { Keyboard } from 'react-native';
 
-import type { FormControl } from '@/hooks/useDraft';
+import type { FormControl } from '@/hooks/form/useDraft';
 import { useLocale } from '@/hooks/useLocale';
 import { palette } from '@/theme';
 

@@ -1,6 +1,6 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 
-import type { FormControl } from '@/hooks/useDraft';
+import type { FormControl } from '@/hooks/form/useDraft';
 import { useLocale } from '@/hooks/useLocale';
 import { animalLabel } from '@/models/earTag';
 import type { Animal } from '@/models/types';

@@ -1,9 +1,9 @@
 import { Fragment, useReducer, useState, type ReactElement, type ReactNode } from 'react';
 
+import { useGroupForm, type GroupForm, type GroupTarget } from '@/hooks/group/useGroupForm';
+import { useProducts } from '@/hooks/group/useProducts';
 import { useHerd, useSettings } from '@/hooks/useBook';
-import { useGroupForm, type GroupForm, type GroupTarget } from '@/hooks/useGroupForm';
 import { useLocale } from '@/hooks/useLocale';
-import { useProducts } from '@/hooks/useProducts';
 import { animalLabel } from '@/models/earTag';
 import { USUAL_CAUSES } from '@/models/enums';
 import { ASKS_FOR, type OrderField } from '@/models/group/order';

@@ -1,7 +1,7 @@
 import { useMemo, useState, type ReactElement } from 'react';
 
+import type { GroupForm } from '@/hooks/group/useGroupForm';
 import { useHerd } from '@/hooks/useBook';
-import type { GroupForm } from '@/hooks/useGroupForm';
 import { useLocale } from '@/hooks/useLocale';
 import { unfitnessLabel } from '@/i18n/labels';
 import { colorGroupOf } from '@/models/breeding/colorGroups';

@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useLocale } from '@/hooks/useLocale';
 import { faintShadow, palette, radius, space } from '@/theme';
 
 import { AppText } from './AppText';
@@ -11,6 +12,21 @@ export function Card({ title, children }: { title: string; children: ReactNode }
       <AppText variant="title" role="heading" aria-level={2}>
         {title}
       </AppText>
+      {children}
+    </View>
+  );
+}
+
+/** A card with nothing to list, in one line. */
+export function EmptyCard({ title, children }: { title: string; children?: ReactNode }): ReactElement {
+  return (
+    <View style={[styles.card, styles.empty]}>
+      <View style={styles.fact}>
+        <AppText variant="title" role="heading" aria-level={2}>
+          {title}
+        </AppText>
+        <AppText variant="small">{useLocale().t.noneYet}</AppText>
+      </View>
       {children}
     </View>
   );
@@ -36,6 +52,7 @@ const styles = StyleSheet.create({
     backgroundColor: palette.card,
     ...faintShadow,
   },
+  empty: { paddingVertical: space.md },
   label: { flexBasis: '45%', flexGrow: 1 },
   fact: {
     flexDirection: 'row',

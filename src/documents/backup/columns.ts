@@ -1,6 +1,8 @@
 // Records as one list for each field. Packing takes time for every byte, so little is said twice.
 import { fromHex, toHex } from '@exodus/bytes/hex.js';
 
+import { recordOf } from '@/models/recordOf';
+
 /** Every value in turn or, where few differ, those few and which of them each record has. One value needs no picks. */
 export type StoredColumn = unknown[] | { values: unknown[]; picks?: number[] };
 export type Columns = Record<string, StoredColumn>;
@@ -20,7 +22,9 @@ export function toColumn(all: unknown[]): StoredColumn {
 }
 
 export function fromColumns(columns: Columns, count: number): Record<string, unknown>[] {
-  const records = Array.from({ length: count }, (): Record<string, unknown> => ({}));
+  // Copies of one object share its layout, and take less memory than objects that grow field by field.
+  const blank = recordOf(Object.keys(columns), () => null);
+  const records = Array.from({ length: count }, (): Record<string, unknown> => ({ ...blank }));
   for (const [field, column] of Object.entries(columns)) {
     if (Array.isArray(column)) {
       for (let i = 0; i < count; i++) records[i][field] = column[i];

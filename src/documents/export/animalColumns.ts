@@ -1,5 +1,5 @@
 import type { Messages } from '@/i18n/en';
-import { columnLabels } from '@/i18n/labels';
+import { columnLabels, statusLabel } from '@/i18n/labels';
 import type { Locale } from '@/i18n/locale';
 import type { AnimalInput } from '@/models/animalRules';
 import { categoryOn } from '@/models/category';
@@ -34,7 +34,7 @@ export function* animalColumns(book: BreedingBook, { t, color, cause }: Locale):
     sex: ['word', (animal) => t.sex[animal.sex]],
     fiberColor: ['text', (animal) => color(animal.fiberColor)],
     birthDate: ['day', (animal) => animal.birthDate],
-    status: ['word', (animal) => t.status[animal.status]],
+    status: ['word', (animal) => statusLabel(animal, t)],
     category: ['word', (animal) => t.category[categoryOn(animal, today)]],
     sireId: ['text', (animal) => herd.get(animal.sireId)?.earTag],
     damId: ['text', (animal) => herd.get(animal.damId)?.earTag],

@@ -93,11 +93,15 @@ export function* herdWorkbook({ herd, records, fleeceUnit, locale, today }: Expo
   const fiber = yield* byAnimal(herd, records.fiberRecords, ownerOf, ({ shearDate }) => shearDate);
   const condition = yield* byAnimal(herd, records.conditionEntries, ownerOf, ({ date }) => date);
   const treatments = yield* byAnimal(herd, records.treatments, ownerOf, ({ date }) => date);
-  const book = { herd, matings: groupBy(records.matings, ({ damId }) => damId), today };
+  const named = groupBy(records.matings, ({ damId }) => damId);
+  for (const mating of records.matings) if (mating.sireId !== null) addTo(named, mating.sireId, mating);
+  const book = { herd, matings: named, today };
   const fated: FatedMating[] = [];
   const findFates = forEachInSteps(
     herd.animals,
-    (dam) => book.matings.has(dam.id) && fated.push(...fatesOf(historyOf(dam, book))),
+    (dam) =>
+      named.get(dam.id)?.some(({ damId }) => damId === dam.id) &&
+      fated.push(...fatesOf(historyOf(dam, book))),
   );
   yield* asPart(findFates, 0.03, 0.07);
   const matings = yield* byAnimal(

@@ -2,7 +2,7 @@ import type { Sheet } from '@/documents/table/sheet';
 import type { DamHistory, MatingEdits } from '@/models/breeding/damHistory';
 import type { ParentRole, ReproStatus } from '@/models/enums';
 import type { Herd } from '@/models/herd';
-import type { Commitments } from '@/models/herdRules';
+import type { RecordConstraints } from '@/models/herdRules';
 import { COLUMN_OF_FIELD, type Column } from '@/models/importColumns';
 import type { Hold, ImportIssue } from '@/models/importIssues';
 import type { Pace } from '@/models/pace';
@@ -28,7 +28,7 @@ export interface ImportContext {
   /** The short ids of the animals and fleeces that the breeder has deleted. */
   deleted: readonly string[];
   pace: Pace;
-  readCommitments(animalIds: readonly string[]): Promise<(animalId: string) => Commitments>;
+  readConstraints(animalIds: readonly string[]): Promise<(animalId: string) => RecordConstraints>;
   readFiber(animalIds: readonly string[]): Promise<ByAnimal<FiberRecord>>;
   readMatings(animalIds: readonly string[]): Promise<ByAnimal<Mating>>;
 }
@@ -105,7 +105,7 @@ export const SIDE_FIELDS = [
   'salePrice',
   'cause',
 ] as const;
-export const LEAVING_COLUMNS = ['left_date', 'sale_date', 'death_date'] as const;
+const LEAVING_COLUMNS = ['left_date', 'sale_date', 'death_date'] as const;
 const SIDE_COLUMNS: readonly Column[] = [
   ...SIDE_FIELDS.map((field) => COLUMN_OF_FIELD[field]),
   ...LEAVING_COLUMNS,

@@ -11,9 +11,9 @@ const HEADER =
   'ear_tag,name,breed,sex,fiber_color,birth_date,status,category,sire_tag,dam_tag,repro_status,value';
 
 test('the template is marked as UTF-8, uses the region’s separator and imports once filled in', async () => {
-  expect(templateFile(english).text).toBe(`\ufeff${HEADER}\r\n`);
-  expect(templateFile(createLocale('es-PE')).text).toBe(`\ufeff${HEADER}\r\n`);
-  const bolivian = templateFile(createLocale('es-BO')).text;
+  expect(templateFile(english, 'en').text).toBe(`\ufeff${HEADER}\r\n`);
+  expect(templateFile(createLocale('es-PE'), 'en').text).toBe(`\ufeff${HEADER}\r\n`);
+  const bolivian = templateFile(createLocale('es-BO'), 'en').text;
   expect(bolivian).toBe(`\ufeff${HEADER.replaceAll(',', ';')}\r\n`);
   expect((await importFile(`${bolivian}A-1;Killa;Suri;H`)).animals['A-1'].name).toBe('Killa');
 });
@@ -36,4 +36,15 @@ test.each([',', ';', '\t'])('no cell of the error list is a formula when split a
   expect(lines.length).toBeGreaterThan(cells.length);
   for (const cell of lines.flatMap((line) => line.split(delimiter)))
     expect(cell).not.toMatch(/^[\s"]*[=+\-@]/);
+});
+
+test('the Spanish template is understood in every column', async () => {
+  const { text } = templateFile(createLocale('es-PE'), 'es');
+  const { animals, plan } = await importFile(`${text}A-1,Killa,Suri,Hembra,Blanco,2020,Vendida,,,,,300`);
+  expect([text.split(',')[0], plan.ignoredColumns, plan.questions.filter(({ answer }) => !answer)]).toEqual([
+    '\ufeffArete',
+    [],
+    [],
+  ]);
+  expect(animals['A-1']).toMatchObject({ name: 'Killa', sex: 'F', status: 'Sold', valueAmount: 300 });
 });

@@ -1,3 +1,6 @@
+import { english } from '@/i18n/en';
+import { spanish } from '@/i18n/es';
+import { columnLabels } from '@/i18n/labels';
 import type { Locale } from '@/i18n/locale';
 import { TEMPLATE_COLUMNS } from '@/models/importColumns';
 
@@ -26,8 +29,11 @@ function writeCsv(name: string, rows: readonly (readonly string[])[], { format }
   return { name: `${name}.csv`, text: BYTE_ORDER_MARK + lines.join('') };
 }
 
-export function templateFile(locale: Locale): TextFile {
-  return writeCsv(locale.t.csv.templateFile, [TEMPLATE_COLUMNS], locale);
+/** The English headings are the columns' own names, and the Spanish ones those of the screens. */
+export function templateFile(locale: Locale, language: Locale['language']): TextFile {
+  const labels = columnLabels(spanish);
+  const headings = language === 'es' ? TEMPLATE_COLUMNS.map((column) => labels[column]) : TEMPLATE_COLUMNS;
+  return writeCsv({ en: english, es: spanish }[language].csv.templateFile, [headings], locale);
 }
 
 export function errorListFile(plan: ImportPlan, locale: Locale): TextFile {

@@ -15,9 +15,9 @@ import type { HerdReport } from '@/selectors/report/herdReport';
 import type { Trend } from '@/selectors/report/trends';
 
 import { clipLines, periodLabel, rateLines, rowLabel, type ReportLine } from './reportLines';
-import { Html, markup } from '../sheet/html';
-import type { Letterhead } from '../sheet/printedPage';
-import { writeInPage } from '../sheet/writeInTables';
+import { Html, markup } from '../pdf/html';
+import type { Letterhead } from '../pdf/printedPage';
+import { writeInPage } from '../pdf/writeInTables';
 import { describeEnds, yearPlot } from '../yearPlot';
 
 function countTable({ rows, total }: HerdCount, t: Messages): Html {

@@ -41,10 +41,8 @@ export const backup = {
   notSent: 'No backup was counted. Try again when you can send it.',
   savedToFolder: (name: string) =>
     `${name} was saved and read back. Unless that folder is on a card, copy it off this phone too.`,
-  advice:
-    'A backup is one small file with every record. Keep it away from this phone: send it by WhatsApp or Bluetooth, or put it on a memory card. Whoever has the file can read it.',
-  mayBeCleared:
-    'This browser has not agreed to keep your records, and may clear them. Install the app from its menu, and save backups often.',
+  advice: 'Send it off this phone. Whoever has it can read it.',
+  mayBeCleared: 'The browser could erase your records.',
   damaged: (count: number) =>
     `It holds ${counted('damaged record', 'damaged records')(count)}, kept as found.`,
   unreadable: (count: number) =>
@@ -52,7 +50,7 @@ export const backup = {
   reminder: (count: number) => `${changes(count)} ${count === 1 ? 'is' : 'are'} in no backup.`,
   later: 'Later',
   bringBackTitle: 'Bring a copy back',
-  bringBack: 'On a new phone, or to go back to an earlier day. You will see what the file holds first.',
+  bringBack: 'For a new phone, or to go back.',
   from: {
     file: {
       start: 'Restore backup',
@@ -92,7 +90,7 @@ export const backup = {
 
 export const workbook = {
   title: 'Your herd in Excel',
-  about: 'A workbook to read, print or edit and import again. It is not a backup.',
+  about: 'To read or correct. It is no backup.',
   export: 'Export to Excel',
   making: 'Making the workbook…',
   leftOut: 'Damaged records are not in the workbook.',

@@ -1,13 +1,11 @@
-import { counted } from '../phrases';
-
-const generations = counted('generation', 'generations');
-
 export const breeding = {
   inbreeding: 'Inbreeding coefficient',
   workingOut: 'Working out the inbreeding…',
   sixGenerations: 'Counting up to 6 generations',
   allGenerations: (percent: string) => `${percent} over all recorded generations`,
-  complete: (count: number) => `All ancestors are known for ${generations(count)}.`,
+  complete: (count: number) =>
+    ['Sire and dam are known.', 'Parents and grandparents are known.'][count - 1] ??
+    `${count} whole generations are known.`,
   unknownParent: {
     sire: 'The sire is unknown.',
     dam: 'The dam is unknown.',
@@ -21,7 +19,7 @@ export const breeding = {
   },
   mayBeHigher: 'The true figure may be higher.',
   matingCheck: 'Mating check',
-  chooseSire: (dam: string) => `Choose a sire for ${dam}. Each figure is the inbreeding of their offspring.`,
+  chooseSire: (dam: string) => `A sire for ${dam}. The % is their cria's inbreeding.`,
   offspringInbreeding: 'Inbreeding of the offspring',
   group: {
     fit: 'Fit to breed',

@@ -30,10 +30,9 @@ export const csv = {
   templateFile: 'herd-template',
   errorListFile: 'import-errors',
   title: 'Import CSV',
-  intro:
-    'Bring in your animals, or fiber results from a lab, from an Excel workbook or a CSV file. You will see each row before anything is saved.',
+  intro: 'Bring in your animals or a lab’s results. You see each row before it is saved.',
   pickFile: 'Pick file',
-  downloadTemplate: 'Download template',
+  downloadTemplate: { en: 'Download template', es: 'Template in Spanish' },
   help: 'What can the file hold?',
   helpText:
     'One row for each animal or fleece, with these headings in any order. A new animal needs an ear tag and a sex; parents go by their tags. A birth can be just a year. The app asks about whatever else it finds.',

@@ -77,7 +77,6 @@ export const detail = {
   parents: 'Parents',
   offspring: 'Offspring',
   offspringCount: (count: number) => `${count} offspring`,
-  noOffspring: 'No offspring recorded.',
   showAll: (count: number) => `Show all ${count}`,
   reproduction: 'Reproduction',
   facts: 'Details',
@@ -101,7 +100,6 @@ export const history = {
   condition: 'Body condition',
   latest: 'Latest',
   scoreOn: (score: string, day: string) => `${score} of 5, on ${day}`,
-  noCondition: 'No scores yet.',
   addCondition: 'Add condition entry',
   editCondition: 'Edit condition entry',
   scoreHint: '1 is very thin, 3 is ideal, 5 is obese.',
@@ -117,7 +115,6 @@ export const history = {
     stapleLengthMm: (figure: string) => `${figure} mm`,
   },
   micronTrend: 'Micron over the years',
-  noFiber: 'No fiber records yet.',
   addFiber: 'Add fiber record',
   editFiber: 'Edit fiber record',
   deleteTitle: 'Delete this record?',
@@ -128,7 +125,7 @@ export const history = {
   recorded: (figure: string) => `Recorded: ${figure}`,
 };
 
-export const sheet = {
+export const pdf = {
   title: 'Animal sheet',
   issued: (day: string) => `Issued ${day}`,
   source: "From the breeder's own records. Inbreeding by Wright's path method.",

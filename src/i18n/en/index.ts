@@ -5,7 +5,7 @@ import { csvIssues } from './csvIssues';
 import { erase } from './erase';
 import { errors } from './errors';
 import { group } from './group';
-import { detail, form, history, list, sheet } from './herd';
+import { detail, form, history, list, pdf } from './herd';
 import { issues } from './issues';
 import { mating, plan } from './mating';
 import { passedOn } from './passedOn';
@@ -36,7 +36,7 @@ export const english = {
   history,
   breeding,
   pedigree,
-  sheet,
+  pdf,
   settings,
   demo,
   erase,

@@ -71,7 +71,7 @@ export const mating = {
 export const plan = {
   title: 'Mating plan',
   fileName: 'mating-plan',
-  intro: 'Finds a sire of her own breed for each dam, with the lowest inbreeding in all and no close kin.',
+  intro: 'Finds each dam the least related sire.',
   mixColors: 'Mix colors',
   mixColorsHint: 'Otherwise white goes with white, and colored with colored.',
   joined: {
@@ -100,15 +100,11 @@ export const plan = {
   make: 'Make plan',
   working: 'Working out the plan…',
   placed: (placed: number, total: number) => `${placed} of ${dams(total)} placed`,
-  mean: 'Mean inbreeding',
-  byChance: 'By chance',
-  meanHint: (hasChance: boolean): string =>
-    hasChance
-      ? 'Means are over all generations; by chance is with no plan.'
-      : 'The mean is over all generations.',
-  tapHint: 'Tap a dam to fix her sire or to choose another.',
+  mean: 'Mean with the plan',
+  byChance: 'Mean with no plan',
+  tapHint: 'Tap a dam to change her sire.',
   unproven: (count: number) =>
-    `In ${counted('pair', 'pairs')(count)} a parent is unknown, so the true figure may be higher.`,
+    `It may be higher in ${counted('pair', 'pairs')(count)} with a parent unknown.`,
   continued: 'continued',
   notPlaced: 'Not placed',
   sireLoad: (sire: string, count: number, limit?: number) =>

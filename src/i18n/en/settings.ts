@@ -17,8 +17,7 @@ export const settings = {
   removeColor: (color: string) => `Remove ${color}`,
   saved: 'Settings saved.',
   yourData: 'Your data',
-  onlyCopy:
-    'Your herd book is only on this phone. To keep it if the phone is lost, save a backup from the menu.',
+  onlyCopy: 'Your records are only on this phone. Keep a backup.',
 };
 
 export const demo = {

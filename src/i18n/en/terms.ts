@@ -31,6 +31,10 @@ export const terms = {
   } satisfies Record<CollectionName, unknown>,
   sex: { F: 'Female', M: 'Male' } satisfies Record<Sex, string>,
   status: { Active: 'Active', Sold: 'Sold', Dead: 'Dead', Culled: 'Culled' } satisfies Record<Status, string>,
+  /** Where the word differs for a female. */
+  femaleStatus: {} as Partial<Record<Status, string>>,
+  underAMonth: 'under 1 month',
+  noneYet: 'None yet',
   category: {
     Cria: 'Cria',
     Tui: 'Tui',

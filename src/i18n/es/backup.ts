@@ -25,17 +25,15 @@ export const backup: Messages['backup'] = {
   notSent: 'No se contó como copia. Intente otra vez cuando pueda enviarla.',
   savedToFolder: (name) =>
     `Se guardó y comprobó ${name}. Si la carpeta no está en una tarjeta, cópielo también fuera del teléfono.`,
-  advice:
-    'La copia es un archivo pequeño con todos sus registros. Guárdela fuera de este teléfono: envíela por WhatsApp o Bluetooth, o pásela a una tarjeta de memoria. Quien tenga el archivo puede leerlo.',
-  mayBeCleared:
-    'Este navegador no se ha comprometido a conservar sus registros y podría borrarlos. Instale la aplicación desde su menú y guarde copias seguido.',
+  advice: 'Sáquela del teléfono. Quien la tenga puede leerla.',
+  mayBeCleared: 'El navegador podría borrar sus registros.',
   damaged: (count) => `Lleva ${counted('registro dañado', 'registros dañados')(count)}, sin modificar.`,
   unreadable: (count) =>
     `No incluye algunos registros de ${counted('animal', 'animales')(count)}, que no se pudieron leer.`,
   reminder: (count) => `Hay ${changes(count)} sin copia de seguridad.`,
   later: 'Después',
   bringBackTitle: 'Recupere una copia',
-  bringBack: 'En un teléfono nuevo, o para volver a un día anterior. Primero verá qué contiene el archivo.',
+  bringBack: 'Para un teléfono nuevo, o para volver atrás.',
   from: {
     file: {
       start: 'Restaurar copia',
@@ -80,7 +78,8 @@ export const backup: Messages['backup'] = {
     altered: () => `Esta copia se modificó o se dañó después de crearla. Use otra. ${UNCHANGED}`,
     foreign: () =>
       `Este archivo no es una copia de esta aplicación. Elija el archivo .zip que creó Guardar copia. ${UNCHANGED}`,
-    spreadsheet: () => 'Es una hoja de cálculo, no una copia de seguridad. Tráigala con Importar CSV.',
+    spreadsheet: () =>
+      'Es una hoja de cálculo, no una copia de seguridad. Tráigala con Importar Excel o CSV.',
     newer: () => `Esta copia es de una versión más nueva de la aplicación. Actualícela primero. ${UNCHANGED}`,
     tooLarge: (megabytes) =>
       `El archivo es muy grande para ser una copia, que pesa hasta ${megabytes} MB. ${UNCHANGED}`,
@@ -91,7 +90,7 @@ export const backup: Messages['backup'] = {
 
 export const workbook: Messages['workbook'] = {
   title: 'Su rebaño en Excel',
-  about: 'Un libro para leer, imprimir o corregir y volver a importar. No es una copia de seguridad.',
+  about: 'Para leer o corregir. No sirve como copia.',
   export: 'Exportar a Excel',
   making: 'Preparando el libro…',
   leftOut: 'Los registros dañados no están en el libro.',

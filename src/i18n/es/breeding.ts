@@ -1,14 +1,13 @@
 import type * as english from '../en/breeding';
-import { counted } from '../phrases';
-
-const generations = counted('generación', 'generaciones');
 
 export const breeding: typeof english.breeding = {
   inbreeding: 'Consanguinidad',
   workingOut: 'Calculando la consanguinidad…',
-  sixGenerations: 'Contando hasta 6 generaciones',
+  sixGenerations: 'En 6 generaciones',
   allGenerations: (percent) => `${percent} en todas las generaciones registradas`,
-  complete: (count) => `Se conoce a todos los ancestros de ${generations(count)}.`,
+  complete: (count) =>
+    ['Se conocen padre y madre.', 'Se conocen padres y abuelos.'][count - 1] ??
+    `Se conocen ${count} generaciones completas.`,
   unknownParent: {
     sire: 'No se conoce al padre.',
     dam: 'No se conoce a la madre.',
@@ -22,7 +21,7 @@ export const breeding: typeof english.breeding = {
   },
   mayBeHigher: 'La cifra real puede ser mayor.',
   matingCheck: 'Evaluar empadre',
-  chooseSire: (dam) => `Elija un padrillo para ${dam}. Cada cifra es la consanguinidad que tendría la cría.`,
+  chooseSire: (dam) => `Padrillo para ${dam}. El % es la consanguinidad de la cría.`,
   offspringInbreeding: 'Consanguinidad de la cría',
   group: {
     fit: 'Aptos para empadre',

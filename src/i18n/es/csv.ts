@@ -20,11 +20,10 @@ export const csv: Messages['csv'] = {
   errorListHeadings: ['Fila', 'Tipo', 'Arete', 'Columna', 'Dato', 'Mensaje'],
   templateFile: 'plantilla-alpacas',
   errorListFile: 'errores-importacion',
-  title: 'Importar CSV',
-  intro:
-    'Traiga sus animales, o los resultados de fibra del laboratorio, desde un libro de Excel o un archivo CSV. Verá cada fila antes de guardar.',
+  title: 'Importar Excel o CSV',
+  intro: 'Traiga sus animales o los análisis de fibra. Verá cada fila antes de guardar.',
   pickFile: 'Elegir archivo',
-  downloadTemplate: 'Descargar plantilla',
+  downloadTemplate: { en: 'Plantilla en inglés', es: 'Descargar plantilla' },
   help: '¿Qué puede llevar el archivo?',
   helpText:
     'Una fila por animal o vellón, con estos títulos en cualquier orden. Un animal nuevo necesita arete y sexo; en Padre y Madre va el arete. El nacimiento puede ser solo un año. La aplicación le preguntará por lo demás.',

@@ -79,7 +79,6 @@ export const detail: typeof english.detail = {
   parents: 'Padres',
   offspring: 'Crías',
   offspringCount: counted('cría', 'crías'),
-  noOffspring: 'No tiene crías registradas.',
   showAll: (count) => `Ver las ${count}`,
   reproduction: 'Reproducción',
   facts: 'Datos',
@@ -94,7 +93,7 @@ export const detail: typeof english.detail = {
     damagedOffspring: () => 'Tiene una cría cuyo registro está dañado.',
     matings: () => 'Tiene empadres registrados, y esas crías lo necesitarán como padre.',
   },
-  instead: 'Puede cambiar su estado a Muerto o Vendido.',
+  instead: 'Puede anotar su muerte o su venta.',
   markAs: (status) => `Marcar como ${status}`,
 };
 
@@ -102,7 +101,6 @@ export const history: typeof english.history = {
   condition: 'Condición corporal',
   latest: 'Última',
   scoreOn: (score, day) => `${score} de 5, el ${day}`,
-  noCondition: 'Aún no hay puntajes.',
   addCondition: 'Agregar condición',
   editCondition: 'Editar condición',
   scoreHint: '1 es muy flaca, 3 es ideal, 5 es obesa.',
@@ -118,7 +116,6 @@ export const history: typeof english.history = {
     stapleLengthMm: (figure) => `${figure} mm`,
   },
   micronTrend: 'Finura con los años',
-  noFiber: 'Aún no hay registros de fibra.',
   addFiber: 'Agregar registro de fibra',
   editFiber: 'Editar registro de fibra',
   deleteTitle: '¿Eliminar este registro?',
@@ -129,7 +126,7 @@ export const history: typeof english.history = {
   recorded: (figure) => `Registrado: ${figure}`,
 };
 
-export const sheet: typeof english.sheet = {
+export const pdf: typeof english.pdf = {
   title: 'Ficha del animal',
   issued: (day) => `Emitida el ${day}`,
   source: 'Según los registros del criador. Consanguinidad por el método de Wright.',

@@ -71,8 +71,7 @@ export const mating: Messages['mating'] = {
 export const plan: Messages['plan'] = {
   title: 'Plan de empadre',
   fileName: 'plan-de-empadre',
-  intro:
-    'Busca para cada hembra un padrillo de su raza, con la menor consanguinidad en total y sin parientes cercanos.',
+  intro: 'Busca para cada hembra el padrillo menos pariente.',
   mixColors: 'Mezclar colores',
   mixColorsHint: 'Si no, blanco va con blanco y color con color.',
   joined: {
@@ -101,15 +100,10 @@ export const plan: Messages['plan'] = {
   make: 'Hacer el plan',
   working: 'Calculando el plan…',
   placed: (placed, total) => `${placed} de ${dams(total)} con padrillo`,
-  mean: 'Consanguinidad media',
-  byChance: 'Al azar',
-  meanHint: (hasChance) =>
-    hasChance
-      ? 'Las medias abarcan todas las generaciones; al azar es sin plan.'
-      : 'La media abarca todas las generaciones.',
-  tapHint: 'Toque una hembra para fijar su padrillo o elegir otro.',
-  unproven: (count) =>
-    `En ${counted('pareja', 'parejas')(count)} falta un padre o una madre, y la cifra real puede ser mayor.`,
+  mean: 'Promedio con plan',
+  byChance: 'Promedio sin plan',
+  tapHint: 'Toque una hembra para cambiar su padrillo.',
+  unproven: (count) => `Puede ser mayor en ${counted('pareja', 'parejas')(count)} sin padre o madre.`,
   continued: 'continuación',
   notPlaced: 'Sin padrillo',
   sireLoad: (sire, count, limit) =>

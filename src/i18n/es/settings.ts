@@ -18,8 +18,7 @@ export const settings: typeof english.settings = {
   removeColor: (color) => `Quitar ${color}`,
   saved: 'Ajustes guardados.',
   yourData: 'Sus datos',
-  onlyCopy:
-    'Sus registros están solo en este teléfono. Para no perderlos con él, guarde una copia de seguridad desde el menú.',
+  onlyCopy: 'Sus registros solo están aquí. Guarde una copia.',
 };
 
 export const demo: typeof english.demo = {

@@ -20,6 +20,9 @@ export const terms: typeof english = {
   },
   sex: { F: 'Hembra', M: 'Macho' },
   status: { Active: 'Activo', Sold: 'Vendido', Dead: 'Muerto', Culled: 'Saca (descarte)' },
+  femaleStatus: { Active: 'Activa', Sold: 'Vendida', Dead: 'Muerta' },
+  underAMonth: 'menos de 1 mes',
+  noneYet: 'Sin registros',
   category: {
     Cria: 'Cría',
     Tui: 'Tui',

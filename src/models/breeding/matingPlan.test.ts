@@ -65,7 +65,7 @@ test('on herds of both breeds the plan is the best one, within a breed and under
         sires.map(({ animal }) =>
           animal.breed !== dam.breed || six.offspring(animal.id, dam.id) >= 0.06245
             ? Infinity
-            : all.matings(dam.id, [animal.id])[0].allGenerations,
+            : all.inbreedingWith(dam.id, [animal.id])[0].allGenerations,
         ),
       );
       const best = solveWith(

@@ -27,7 +27,7 @@ export interface Birth extends Days {
   isRough?: boolean;
 }
 
-export const isLoss = ({ result }: Mating): boolean =>
+const isLoss = ({ result }: Mating): boolean =>
   result === 'empty' || result === 'aborted' || result === 'stillborn';
 
 export const hasEnded = (mating: Mating): boolean => isLoss(mating) || mating.result === 'born';
@@ -93,7 +93,7 @@ export function afterBirths(spans: Span[], births: readonly Birth[]): Span[] {
   return births.reduce((left, birth) => left.flatMap((span) => afterBirth(span, birth)), spans);
 }
 
-export const hasLapsed = ({ last }: Days, today: number): boolean => today - last >= POSSIBLE_GESTATION.max;
+const hasLapsed = ({ last }: Days, today: number): boolean => today - last >= POSSIBLE_GESTATION.max;
 
 /** The latest comes last. */
 export function openSpans(matings: readonly Mating[], births: readonly Birth[], today: number): Span[] {

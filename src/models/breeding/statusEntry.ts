@@ -9,7 +9,7 @@ import { isStillbirth, matingNear } from './damFacts';
 import { editsOf, historyAfter, unregisteredNursing, type DamHistory, type MatingEdits } from './damHistory';
 import { hasEnded } from './spans';
 
-export const NO_EDITS: MatingEdits = { save: [], remove: [] };
+const NO_EDITS: MatingEdits = { save: [], remove: [] };
 
 /** A mating that is known only by what came of it. */
 export function noteOf(id: string, damId: string, result: MatingResult, day: CalendarDay): Mating {

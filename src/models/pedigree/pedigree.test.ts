@@ -8,7 +8,7 @@ import { enumeratePaths } from '@test/pathEnumeration';
 import { finish } from '@/models/steps';
 
 import { kinshipTable } from './kinshipTable';
-import { createLineage, everyAnimal, lineageOf } from './lineage';
+import { everyAnimal, lineageOf } from './lineage';
 import { findLoops } from './loops';
 import { Pedigree } from './pedigree';
 import { figuresDiffer, matingRisk } from './risk';
@@ -123,7 +123,7 @@ describe('any herd', () => {
         const damId = dams[pick % dams.length].id;
         const sireIds = animals.filter((animal) => animal.sex === 'M').map((animal) => animal.id);
         const literal = enumeratePaths(animals);
-        new Pedigree(animals).matings(damId, sireIds).forEach((mating, index) => {
+        new Pedigree(animals).inbreedingWith(damId, sireIds).forEach((mating, index) => {
           const sireId = sireIds[index];
           const born = meuwissenLuo(numberParents([...animals, female('X', sireId, damId)])).at(-1);
           expect(mating.sixGenerations).toBeCloseTo(literal.offspring(sireId, damId), 12);

@@ -87,11 +87,11 @@ export class Pedigree {
   /** The figures of an offspring of these parents, which need those of only the dam's ancestors. */
   ofPair(sireId: string | null, damId: string | null): Inbreeding {
     const isKnown = this.lineage.numbers.has(sireId) && this.lineage.numbers.has(damId);
-    return isKnown ? this.matings(damId!, [sireId!])[0] : { sixGenerations: 0, allGenerations: 0 };
+    return isKnown ? this.inbreedingWith(damId!, [sireId!])[0] : { sixGenerations: 0, allGenerations: 0 };
   }
 
   /** The inbreeding that the dam's offspring would have with each sire. */
-  matings(damId: string, sireIds: readonly string[]): Inbreeding[] {
+  inbreedingWith(damId: string, sireIds: readonly string[]): Inbreeding[] {
     const figures = this.figuresWith(damId, sireIds);
     return sireIds.map((_, index) => inbreedingAt(figures, index));
   }

@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { AppText } from '@/components/ui/AppText';
-import { Card, Fact } from '@/components/ui/Card';
+import { Card, EmptyCard, Fact } from '@/components/ui/Card';
 import { LinkRow } from '@/components/ui/LinkRow';
 import { Notice } from '@/components/ui/Notice';
 import { ShortList } from '@/components/ui/ShortList';
@@ -24,10 +23,10 @@ export function ConditionCard({ animalId, onOpen }: Props): ReactElement {
   const { records, failure } = useRecords('conditionEntries', animalId);
   const entries = datedNewestFirst(records ?? [], today);
   const [latest] = entries;
+  if (records?.length === 0) return <EmptyCard title={t.history.condition} />;
   return (
     <Card title={t.history.condition}>
       {failure && <Notice tone="error" text={locale.failure(failure, 'read')} />}
-      {records?.length === 0 && <AppText>{t.history.noCondition}</AppText>}
       {latest && (
         <Fact
           label={t.history.latest}

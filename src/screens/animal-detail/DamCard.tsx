@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Card, Fact } from '@/components/ui/Card';
 import { Notice } from '@/components/ui/Notice';
-import { useDamHistory } from '@/hooks/useDamHistory';
+import { useDamHistory } from '@/hooks/breeding/useDamHistory';
 import { useLocale } from '@/hooks/useLocale';
 import type { DamHistory } from '@/models/breeding/damHistory';
 import { isMatedThisSeason, placesOf, type WorkPlace } from '@/models/breeding/workPlaces';

@@ -5,9 +5,10 @@ import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Dialog } from '@/components/ui/Dialog';
 import { Notice } from '@/components/ui/Notice';
-import type { AnimalDetail } from '@/hooks/useAnimalDetail';
-import { useAnimalRemoval } from '@/hooks/useAnimalRemoval';
+import type { AnimalDetail } from '@/hooks/animal-detail/useAnimalDetail';
+import { useAnimalRemoval } from '@/hooks/animal-detail/useAnimalRemoval';
 import { useLocale } from '@/hooks/useLocale';
+import { statusLabel } from '@/i18n/labels';
 import { isOnFarm } from '@/models/animalRules';
 import { animalLabel } from '@/models/earTag';
 import type { GroupAction } from '@/models/enums';
@@ -43,7 +44,7 @@ export function DeleteAnimalDialog({
         {actions.map((action) => (
           <Button
             key={action}
-            label={t.detail.markAs(t.status[LEAVES_AS[action]])}
+            label={t.detail.markAs(statusLabel({ ...animal, status: LEAVES_AS[action] }, t))}
             onPress={() => setInstead(action)}
           />
         ))}

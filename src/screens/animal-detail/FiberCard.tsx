@@ -2,12 +2,12 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
-import { Card } from '@/components/ui/Card';
+import { Card, EmptyCard } from '@/components/ui/Card';
 import { Notice } from '@/components/ui/Notice';
 import { ShortList } from '@/components/ui/ShortList';
 import { Tappable } from '@/components/ui/Tappable';
 import { YearPlot } from '@/components/ui/YearPlot';
-import { useFleeceWeight } from '@/hooks/useFleeceWeight';
+import { useFleeceWeight } from '@/hooks/shearing/useFleeceWeight';
 import { useLocale } from '@/hooks/useLocale';
 import { useRecords } from '@/hooks/useRecords';
 import { currentDay, yearAndFraction } from '@/models/dates';
@@ -64,11 +64,16 @@ export function FiberCard({ animal, onOpen }: Props): ReactElement {
     .slice(0, PLOTTED.upTo)
     .map(({ shearDate, micron }) => ({ year: yearAndFraction(shearDate), micron: micron! }))
     .reverse();
+  if (records?.length === 0)
+    return (
+      <EmptyCard title={t.history.fiber}>
+        <PassedOnLine animal={animal} isOnlyIfKnown />
+      </EmptyCard>
+    );
   return (
     <Card title={t.history.fiber}>
       {failure && <Notice tone="error" text={locale.failure(failure, 'read')} />}
       <PassedOnLine animal={animal} />
-      {records?.length === 0 && <AppText>{t.history.noFiber}</AppText>}
       <ShortList
         items={sorted}
         atFirst={3}

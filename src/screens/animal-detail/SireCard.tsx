@@ -4,9 +4,10 @@ import { View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Card, Fact } from '@/components/ui/Card';
 import { Notice } from '@/components/ui/Notice';
+import { useSireTimeline } from '@/hooks/animal-detail/useSireTimeline';
 import { useLocale } from '@/hooks/useLocale';
-import { useSireTimeline } from '@/hooks/useSireTimeline';
-import { stateOfMale } from '@/models/animalRules';
+import { sireState } from '@/models/breeding/sireState';
+import { currentDay } from '@/models/dates';
 import { MATING_FATES } from '@/models/enums';
 import { groupBy } from '@/models/groups';
 import type { Animal } from '@/models/types';
@@ -25,7 +26,18 @@ export function SireCard({ sire }: { sire: Animal }): ReactElement {
   return (
     <Card title={t.detail.reproduction}>
       {failure && <Notice tone="error" text={locale.failure(failure, 'read')} />}
-      <Fact label={t.field.reproStatus} value={t.reproStatus[stateOfMale(sire).reproStatus]} />
+      <Fact
+        label={t.field.reproStatus}
+        value={
+          t.reproStatus[
+            sireState(
+              sire,
+              matings.map(({ mating }) => mating),
+              currentDay(),
+            ).reproStatus
+          ]
+        }
+      />
       {matings.length > 0 && (
         <View>
           <AppText variant="strong">{t.records.matings(matings.length)}</AppText>

@@ -5,7 +5,7 @@ import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
 import type { MenuItem } from '@/components/ui/Menu';
 import { Tappable } from '@/components/ui/Tappable';
-import { useAnimalSheet } from '@/hooks/useAnimalSheet';
+import { useAnimalPdf } from '@/hooks/animal-detail/useAnimalPdf';
 import { useLocale } from '@/hooks/useLocale';
 import type { Animal } from '@/models/types';
 import { palette, space } from '@/theme';
@@ -31,7 +31,7 @@ export function Toolbar({
   onPedigree(): void;
 }): ReactElement {
   const { t } = useLocale();
-  const { isBusy, exportPdf, print } = useAnimalSheet(animal);
+  const { isBusy, exportPdf, print } = useAnimalPdf(animal);
   return (
     <View style={styles.bar}>
       <Tool icon="pencil-outline" label={t.action.edit} onPress={onEdit} />

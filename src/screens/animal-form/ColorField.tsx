@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import { ChoiceField } from '@/components/form/ChoiceField';
 import { TextField } from '@/components/form/TextField';
-import type { AnimalForm } from '@/hooks/useAnimalForm';
+import type { AnimalForm } from '@/hooks/animal-form/useAnimalForm';
 import { useLocale } from '@/hooks/useLocale';
 
 /** Not a string, so that no color can be mistaken for it. */

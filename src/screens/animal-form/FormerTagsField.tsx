@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import { Field } from '@/components/form/Field';
 import { Chip, ChipRow } from '@/components/ui/Chip';
-import type { AnimalForm } from '@/hooks/useAnimalForm';
+import type { AnimalForm } from '@/hooks/animal-form/useAnimalForm';
 import { useLocale } from '@/hooks/useLocale';
 import { tagsIn, withoutTag } from '@/models/formerTags';
 

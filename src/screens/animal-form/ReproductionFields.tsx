@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { ChoiceField } from '@/components/form/ChoiceField';
 import { DateField } from '@/components/form/DateField';
 import { Notice } from '@/components/ui/Notice';
-import type { AnimalForm } from '@/hooks/useAnimalForm';
+import type { AnimalForm } from '@/hooks/animal-form/useAnimalForm';
 import { useHerd } from '@/hooks/useBook';
 import { useLocale } from '@/hooks/useLocale';
 import { describeEntry } from '@/i18n/matingNotes';
@@ -21,7 +21,7 @@ export function ReproductionFields({
   const locale = useLocale();
   const { t } = locale;
   const herd = useHerd();
-  const { recorded, history, effect } = statusEntry;
+  const { recorded, isDerived, history, effect } = statusEntry;
   const hasEnded = endsReproduction(input.status);
   const shown = hasEnded ? 'NotApplicable' : (input.reproStatus ?? recorded.reproStatus);
   const bredDate = draft.reproStatus || !history ? draft.bredDate : likelyBredDate(history);
@@ -29,7 +29,7 @@ export function ReproductionFields({
     choice === shown ||
     (!hasEnded &&
       suitsSex(choice, input.sex) &&
-      (choice !== 'NotApplicable' || !history || choice === recorded.reproStatus));
+      (choice !== 'NotApplicable' || !isDerived || choice === recorded.reproStatus));
 
   const notes = effect && [
     ...describeEntry(effect.edits, history!, herd, locale),

@@ -4,9 +4,10 @@ import { ChoiceField } from '@/components/form/ChoiceField';
 import { DateField } from '@/components/form/DateField';
 import { NameField } from '@/components/form/NameField';
 import { TextField } from '@/components/form/TextField';
-import type { AnimalForm } from '@/hooks/useAnimalForm';
+import type { AnimalForm } from '@/hooks/animal-form/useAnimalForm';
 import { useHerd } from '@/hooks/useBook';
 import { useLocale } from '@/hooks/useLocale';
+import { statusLabel } from '@/i18n/labels';
 import { LEAVING_FIELDS } from '@/models/animalRules';
 import { STATUSES, USUAL_CAUSES } from '@/models/enums';
 
@@ -41,7 +42,7 @@ export function StandingFields({ form }: { form: AnimalForm }): ReactElement {
       <ChoiceField
         label={t.field.status}
         choices={STATUSES}
-        labelOf={(status) => t.status[status]}
+        labelOf={(choice) => statusLabel({ status: choice, sex: input.sex }, t)}
         {...bind('status')}
       />
       {status !== 'Active' && <DateField label={t.field.leftDate} {...bind('leftDate')} />}

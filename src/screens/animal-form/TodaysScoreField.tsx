@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { ScoreField } from '@/components/form/ScoreField';
-import type { AnimalForm } from '@/hooks/useAnimalForm';
+import type { AnimalForm } from '@/hooks/animal-form/useAnimalForm';
 import { useLocale } from '@/hooks/useLocale';
 import { useRecords } from '@/hooks/useRecords';
 import { currentDay } from '@/models/dates';

@@ -4,9 +4,9 @@ import { StyleSheet, View } from 'react-native';
 import { BackupProgress } from '@/components/data/BackupProgress';
 import { AppText } from '@/components/ui/AppText';
 import { IconButton, TextButton } from '@/components/ui/Button';
-import { useBackupReminder } from '@/hooks/useBackupReminder';
+import { useSaveBackup } from '@/hooks/backup/useSaveBackup';
+import { useBackupReminder } from '@/hooks/herd-list/useBackupReminder';
 import { useLocale } from '@/hooks/useLocale';
-import { useSaveBackup } from '@/hooks/useSaveBackup';
 import { useToast } from '@/hooks/useToast';
 import { palette, radius, size, space } from '@/theme';
 

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { RestoreButton } from '@/components/data/RestoreButton';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { useDemoData } from '@/hooks/useDemoData';
+import { useDemoData } from '@/hooks/settings/useDemoData';
 import { useLocale } from '@/hooks/useLocale';
 
 export function EmptyHerd({ onAdd, onImport }: { onAdd(): void; onImport(): void }): ReactElement {

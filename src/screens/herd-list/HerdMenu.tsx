@@ -3,8 +3,8 @@ import { useState, type ReactElement } from 'react';
 import { DemoDialog } from '@/components/data/DemoDialog';
 import { StoredUndoDialog } from '@/components/data/StoredUndo';
 import { Menu } from '@/components/ui/Menu';
+import { useStoredUndo } from '@/hooks/undo/useStoredUndo';
 import { useLocale } from '@/hooks/useLocale';
-import { useStoredUndo } from '@/hooks/useStoredUndo';
 
 type MenuScreen = 'Breeding' | 'Shearing' | 'Report' | 'Import' | 'Backup' | 'Settings';
 

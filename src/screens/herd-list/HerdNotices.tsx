@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import { ClockNotice } from '@/components/data/ClockNotice';
 import { Notice } from '@/components/ui/Notice';
-import type { HerdList } from '@/hooks/useHerdList';
+import type { HerdList } from '@/hooks/herd-list/useHerdList';
 import { useLocale } from '@/hooks/useLocale';
 
 import { UpdateOffer } from './UpdateOffer';

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { TextButton } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
-import type { HerdList } from '@/hooks/useHerdList';
+import type { HerdList } from '@/hooks/herd-list/useHerdList';
 import { useLocale } from '@/hooks/useLocale';
 import { MIN_TESTED } from '@/models/breedingValues/passedOn';
 import { neededToSort } from '@/selectors/sorts';

@@ -2,9 +2,9 @@ import { useState, type ReactElement } from 'react';
 
 import { ActionChooser } from '@/components/group/ActionChooser';
 import { Button, ButtonRow } from '@/components/ui/Button';
+import { usePrintedList } from '@/hooks/herd-list/usePrintedList';
+import type { Selection } from '@/hooks/herd-list/useSelection';
 import { useLocale } from '@/hooks/useLocale';
-import { usePrintedList } from '@/hooks/usePrintedList';
-import type { Selection } from '@/hooks/useSelection';
 import { currentDay } from '@/models/dates';
 import { animalLabel } from '@/models/earTag';
 import { actionsFor } from '@/models/group/suitability';

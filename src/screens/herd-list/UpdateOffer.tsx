@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 
 import { Button } from '@/components/ui/Button';
+import { useWaitingUpdate } from '@/hooks/herd-list/useWaitingUpdate';
 import { useLocale } from '@/hooks/useLocale';
-import { useWaitingUpdate } from '@/hooks/useWaitingUpdate';
 
 export function UpdateOffer(): ReactElement | null {
   const { t } = useLocale();

@@ -5,8 +5,8 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
 import { Tappable } from '@/components/ui/Tappable';
+import { useWorkCounts } from '@/hooks/herd-list/useWorkCounts';
 import { useLocale } from '@/hooks/useLocale';
-import { useWorkCounts } from '@/hooks/useWorkCounts';
 import { WORK_PARTS } from '@/models/breeding/workPlaces';
 import { palette, radius, space } from '@/theme';
 

@@ -1,5 +1,5 @@
-import { useFigureWords } from '@/hooks/useFigureWords';
-import type { HerdList } from '@/hooks/useHerdList';
+import type { HerdList } from '@/hooks/herd-list/useHerdList';
+import { useFigureWords } from '@/hooks/report/useFigureWords';
 import { useLocale } from '@/hooks/useLocale';
 import { describeEvidence } from '@/i18n/passedOnNotes';
 import { animalLabel } from '@/models/earTag';

@@ -4,8 +4,8 @@ import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Dialog } from '@/components/ui/Dialog';
 import { useAndroidBack } from '@/components/ui/useAndroidBack';
+import type { Selection } from '@/hooks/herd-list/useSelection';
 import { useLocale } from '@/hooks/useLocale';
-import type { Selection } from '@/hooks/useSelection';
 
 /** Back ends the selecting and not the app, and asks first where ticks would be lost. */
 export function useSelectionExit({ ticked, stop }: Selection): { leave(): void; question: ReactNode } {

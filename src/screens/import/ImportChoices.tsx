@@ -7,7 +7,7 @@ import { ShortList } from '@/components/ui/ShortList';
 import type { ImportPlan } from '@/documents/import/plan';
 import type { Question } from '@/documents/import/questions';
 import { excerpt, type ImportTotals } from '@/documents/import/report';
-import type { Import } from '@/hooks/useImport';
+import type { Import } from '@/hooks/import/useImport';
 import { useLocale } from '@/hooks/useLocale';
 import { sortByNumber } from '@/models/groups';
 

@@ -8,7 +8,7 @@ import type { ImportPlan } from '@/documents/import/plan';
 import { isWritten } from '@/documents/import/planRecords';
 import { isOpen, type Question } from '@/documents/import/questions';
 import { totalsOf } from '@/documents/import/report';
-import type { Import } from '@/hooks/useImport';
+import type { Import } from '@/hooks/import/useImport';
 import { useLocale } from '@/hooks/useLocale';
 
 import { ImportOptions } from './ImportOptions';

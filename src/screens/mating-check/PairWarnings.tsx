@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 
 import { Notice } from '@/components/ui/Notice';
+import { useOffspringFigures } from '@/hooks/mating-check/useOffspringFigures';
 import { useLocale } from '@/hooks/useLocale';
-import { useOffspringFigures } from '@/hooks/useOffspringFigures';
 import { unfitnessLabel } from '@/i18n/labels';
 import { colorGroupOf } from '@/models/breeding/colorGroups';
 import { currentDay } from '@/models/dates';

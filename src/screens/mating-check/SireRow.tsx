@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { AnimalRow } from '@/components/animal/AnimalRow';
 import { PairMarks } from '@/components/animal/PairMarks';
 import { Badge } from '@/components/ui/Badge';
-import { useFigureWords } from '@/hooks/useFigureWords';
+import { useFigureWords } from '@/hooks/report/useFigureWords';
 import { useLatestMicron } from '@/hooks/useLatestMicron';
 import { useLocale } from '@/hooks/useLocale';
 import { unfitnessLabel } from '@/i18n/labels';

@@ -1,8 +1,8 @@
 import { useMemo, type ReactElement } from 'react';
 
 import { FigureBox } from '@/components/animal/FigureBox';
+import { usePassedOn } from '@/hooks/report/usePassedOn';
 import { useLocale } from '@/hooks/useLocale';
-import { usePassedOn } from '@/hooks/usePassedOn';
 import type { Pair } from '@/models/breeding/matingPlan';
 import { cropOfPairs } from '@/models/breedingValues/expectedCrop';
 

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 
 import { Notice } from '@/components/ui/Notice';
+import type { PlanSetup } from '@/hooks/mating-plan/usePlanChoices';
 import { useLocale } from '@/hooks/useLocale';
-import type { PlanSetup } from '@/hooks/usePlanChoices';
 import type { BreedingBook } from '@/selectors/damHistories';
 import { plansForDemo } from '@/selectors/planChoices';
 

@@ -4,8 +4,8 @@ import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { DiscardGuard } from '@/components/form/DiscardGuard';
 import { Notice } from '@/components/ui/Notice';
 import { Page } from '@/components/ui/Page';
+import type { PlanEdits } from '@/hooks/mating-plan/usePlanEdits';
 import { useLocale } from '@/hooks/useLocale';
-import type { PlanEdits } from '@/hooks/usePlanEdits';
 import { useToast } from '@/hooks/useToast';
 import type { ScreenProps } from '@/screens/screenProps';
 

@@ -9,9 +9,9 @@ import { Badge } from '@/components/ui/Badge';
 import { Button, ButtonRow, TextButton } from '@/components/ui/Button';
 import { Card, Fact } from '@/components/ui/Card';
 import { ListHeading } from '@/components/ui/ListHeading';
+import { usePenList } from '@/hooks/mating-plan/usePenList';
+import type { PlanEdits } from '@/hooks/mating-plan/usePlanEdits';
 import { useLocale } from '@/hooks/useLocale';
-import { usePenList } from '@/hooks/usePenList';
-import type { PlanEdits } from '@/hooks/usePlanEdits';
 import { describeCarrying } from '@/i18n/matingNotes';
 import { isUnproven, meanInbreeding, type MatingPlan, type PlanRequest } from '@/models/breeding/matingPlan';
 import { animalLabel } from '@/models/earTag';
@@ -110,20 +110,20 @@ export function PlanResult({
   const header = (
     <Card title={t.plan.placed(pairs.length, lines.length)}>
       {notes}
-      {pairs.length > 0 && <Fact label={t.plan.mean} value={format.percent(meanInbreeding(pairs))} />}
-      {pairs.length > 0 && byChance !== undefined && (
-        <Fact label={t.plan.byChance} value={format.percent(byChance)} />
+      {pairs.length > 0 && (
+        <View>
+          <AppText variant="strong">{t.breeding.inbreeding}</AppText>
+          <Fact label={t.plan.mean} value={format.percent(meanInbreeding(pairs))} />
+          {byChance !== undefined && <Fact label={t.plan.byChance} value={format.percent(byChance)} />}
+          {unproven > 0 && <AppText variant="small">{t.plan.unproven(unproven)}</AppText>}
+        </View>
       )}
       <PlanCrop pairs={pairs} />
-      <AppText variant="small">
-        {[t.plan.meanHint(byChance !== undefined), t.plan.tapHint, unproven > 0 && t.plan.unproven(unproven)]
-          .filter(Boolean)
-          .join(' ')}
-      </AppText>
       <ButtonRow>
         <Button label={t.plan.penList} onPress={() => printPenList(plan)} />
         {children}
       </ButtonRow>
+      <AppText variant="small">{t.plan.tapHint}</AppText>
     </Card>
   );
 

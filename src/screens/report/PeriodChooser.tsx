@@ -5,7 +5,7 @@ import { ChoiceField } from '@/components/form/ChoiceField';
 import { YearStepper } from '@/components/form/YearStepper';
 import { Chip } from '@/components/ui/Chip';
 import { Dialog } from '@/components/ui/Dialog';
-import type { ShownReport } from '@/hooks/useHerdReport';
+import type { ShownReport } from '@/hooks/report/useHerdReport';
 import { useLocale } from '@/hooks/useLocale';
 import { monthsOf, type Period } from '@/models/period';
 import { space } from '@/theme';

@@ -4,8 +4,8 @@ import { Field } from '@/components/form/Field';
 import { TextField } from '@/components/form/TextField';
 import { Button } from '@/components/ui/Button';
 import { Chip, ChipRow } from '@/components/ui/Chip';
+import type { SettingsForm } from '@/hooks/settings/useSettingsForm';
 import { useLocale } from '@/hooks/useLocale';
-import type { SettingsForm } from '@/hooks/useSettingsForm';
 
 export function ColorList({ form }: { form: SettingsForm }): ReactElement {
   const { t, color } = useLocale();

@@ -5,7 +5,7 @@ import { DemoDialog } from '@/components/data/DemoDialog';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
-import { useDemoData } from '@/hooks/useDemoData';
+import { useDemoData } from '@/hooks/settings/useDemoData';
 import { useLocale } from '@/hooks/useLocale';
 
 export function DataCard(): ReactElement {

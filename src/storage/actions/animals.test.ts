@@ -4,7 +4,7 @@ import { add, aFiberRecord, aMating, edit, ordering, recordsFor } from '@test/bo
 import { bytesIn, damagePage, launch, storedCounts, storedRecords } from '@test/folderDevice';
 import { english } from '@test/importing';
 
-import { animalSheet } from '@/documents/sheet/animalSheet';
+import { animalPdf } from '@/documents/pdf/animalPdf';
 import { categoryOn } from '@/models/category';
 import { currentDay } from '@/models/dates';
 import { unfitnessOf } from '@/models/fitness';
@@ -44,8 +44,8 @@ describe('category', () => {
       locale: english,
     };
     expect(
-      animalSheet({
-        openMatings: [],
+      animalPdf({
+        matings: [],
         ...source,
         animal: herd.get('M'),
       }).html,

@@ -12,14 +12,14 @@ import { enterStatus } from '@/models/breeding/statusEntry';
 import { firstUnanswered, toConfirm } from '@/models/doubts';
 import { isDemoTag } from '@/models/earTag';
 import { flockAsInUse } from '@/models/flocks';
-import { checkAnimal, NO_COMMITMENTS, touchesRecords, warnOfLeaving } from '@/models/herdRules';
+import { checkAnimal, NO_CONSTRAINTS, touchesRecords, warnOfLeaving } from '@/models/herdRules';
 import { hasIssues } from '@/models/issues';
 import { kinWarner } from '@/models/kinDoubts';
 import { checkPaperName, tagToStore } from '@/models/paperTags';
 
 import { done, inSequence, type ActionContext, type FormAction } from './action';
-import { readCommitments } from './commitments';
 import { readHistory } from './readHistory';
+import { readConstraints } from './recordConstraints';
 
 /** An edit that leaves the parents and the birth alone reads no record, so a damaged page of those can't stop it. */
 async function readDams(context: ActionContext, id: string, input: AnimalInput): Promise<DamHistories> {
@@ -44,8 +44,8 @@ function saveFields(id: string, input: AnimalInput, isSireChosen: boolean): Form
     const filledIn = { ...input, earTag: tagToStore(id, input, herd), sireId, flock };
 
     const needsRecords = stored && touchesRecords(stored, input, today);
-    const commitments = needsRecords ? (await readCommitments(context, [id]))(id) : NO_COMMITMENTS;
-    const issues = { ...checkAnimal(id, filledIn, context, commitments), ...checkPaperName(id, input, herd) };
+    const constraints = needsRecords ? (await readConstraints(context, [id]))(id) : NO_CONSTRAINTS;
+    const issues = { ...checkAnimal(id, filledIn, context, constraints), ...checkPaperName(id, input, herd) };
     if (hasIssues(issues)) return { kind: 'invalid', issues };
 
     // A demo animal given a tag of the breeder's own is theirs, and must outlive the demo data.
@@ -58,7 +58,7 @@ function saveFields(id: string, input: AnimalInput, isSireChosen: boolean): Form
       ...(ofDam ? birthDoubts(ofDam, animal.birthDate) : []),
       sireDoubt(animal, evidence),
       ...kinWarner(herd, (other) => (other === id ? animal : herd.get(other)))(animal).map(toConfirm),
-      toConfirm(warnOfLeaving(animal, stored, commitments)),
+      toConfirm(warnOfLeaving(animal, stored, constraints)),
       ...parentDoubts(animal, histories[0], context),
     ];
     const outdated = ofDam && outdatedPregnancy(ofDam, animal.birthDate, answers);

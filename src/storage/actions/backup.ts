@@ -24,7 +24,11 @@ export const makeBackup: BookAction<MadeBackup> = async (context) => {
     const hasChanged = status.unsaved.lastAt !== covered.lastAt;
     const changes = Math.max(Number(hasChanged), Math.abs(status.unsaved.changes - covered.changes));
     const unsaved = { ...status.unsaved, changes, remindFrom: changes > 0 ? { at: now, changes: 0 } : null };
-    return done({ settings: { ...settings, lastBackupAt: context.now }, status: { unsaved }, countsAs: 0 });
+    return done({
+      settings: { ...settings, lastBackupAt: context.now },
+      status: { unsaved },
+      addsToUnsaved: 0,
+    });
   };
   const bytes = await finishAt(
     partOf(context.pace, 0.5, 1),

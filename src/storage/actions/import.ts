@@ -6,7 +6,7 @@ import type { Sheet } from '@/documents/table/sheet';
 import { withStoredUndo } from '@/storage/undo/storedUndo';
 
 import { done, type BookAction, type Done } from './action';
-import { readCommitments } from './commitments';
+import { readConstraints } from './recordConstraints';
 
 export function planWith(
   sheets: readonly Sheet[],
@@ -20,7 +20,7 @@ export function planWith(
       today: context.today,
       pace: context.pace,
       deleted: context.status.deleted,
-      readCommitments: (animalIds) => readCommitments(context, animalIds),
+      readConstraints: (animalIds) => readConstraints(context, animalIds),
       readFiber: (animalIds) => context.read('fiberRecords', animalIds),
       readMatings: (animalIds) => context.read('matings', animalIds),
     }),

@@ -6,7 +6,7 @@ import { english } from '@test/importing';
 
 import { rowDescriber } from '@/documents/import/describeRow';
 import { isOpen } from '@/documents/import/questions';
-import { animalSheet } from '@/documents/sheet/animalSheet';
+import { animalPdf } from '@/documents/pdf/animalPdf';
 import { likelyBredDate } from '@/models/breeding/statusEntry';
 import { NO, YES } from '@/models/doubts';
 import { breedingWork } from '@/selectors/breedingWork';
@@ -62,7 +62,7 @@ describe('a status set by hand', () => {
       today: day(100),
       locale: english,
     };
-    const { html } = animalSheet({
+    const { html } = animalPdf({
       animal: herd.get('D'),
       history: await history(),
       herd,

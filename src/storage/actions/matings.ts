@@ -6,7 +6,7 @@ import { checkMating, type MatingInput, type MatingIssues } from '@/models/breed
 import { firstUnanswered, type Doubt } from '@/models/doubts';
 import type { MatingResult } from '@/models/enums';
 import { GONE, type Failure } from '@/models/failure';
-import { checkAnimal, NO_COMMITMENTS } from '@/models/herdRules';
+import { checkAnimal, NO_CONSTRAINTS } from '@/models/herdRules';
 import { hasIssues, newIssues, type Issue } from '@/models/issues';
 import type { Animal, Mating } from '@/models/types';
 
@@ -37,7 +37,7 @@ export function enterMatings(
     return sireId === undefined || sireId === cria.sireId ? [] : { ...cria, sireId, updatedAt: context.now };
   });
   const [sireIssue] = animals.flatMap(
-    (cria) => checkAnimal(cria.id, unchangedInput(cria), context, NO_COMMITMENTS).sireId ?? [],
+    (cria) => checkAnimal(cria.id, unchangedInput(cria), context, NO_CONSTRAINTS).sireId ?? [],
   );
   return { matings, animals, questions, sireIssue };
 }

@@ -4,7 +4,7 @@ import { add, edit, ordering } from '@test/bookActions';
 import { breedingBook, day, found, mating, newFarm, on } from '@test/breedingYear';
 import { english } from '@test/importing';
 
-import { penList } from '@/documents/sheet/penList';
+import { penList } from '@/documents/pdf/penList';
 import { makePlan } from '@/models/breeding/matingPlan';
 import { finish } from '@/models/steps';
 import { fitToBreed, planCandidates, startingChoices } from '@/selectors/planChoices';

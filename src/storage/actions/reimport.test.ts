@@ -23,7 +23,7 @@ import { actAtRandom, anyRolls } from '@test/randomActions';
 import { rowDescriber } from '@/documents/import/describeRow';
 import { isWritten } from '@/documents/import/planRecords';
 import { isOpen } from '@/documents/import/questions';
-import { draftOf, inputOfDraft } from '@/hooks/animalDraft';
+import { draftOf, inputOfDraft } from '@/hooks/animal-form/animalDraft';
 import { createLocale } from '@/i18n/locale';
 import { categoryOn } from '@/models/category';
 import { currentDay } from '@/models/dates';

@@ -11,7 +11,7 @@ import {
   type Done,
   type Invalid,
 } from './action';
-import { isNamedByDamaged } from './commitments';
+import { isNamedByDamaged } from './recordConstraints';
 import type { Change } from '../change';
 import { HISTORIES, HISTORY_NAMES, linkedId, linksOf } from '../format/collections';
 import type { DamagedRow } from '../format/rows';

@@ -2,8 +2,7 @@ import { GONE, type Failure } from '@/models/failure';
 import { finishAt, partOf, type Pace } from '@/models/pace';
 import { recordOf } from '@/models/recordOf';
 import type { Lacking } from '@/models/types';
-import type { Backup } from '@/storage/backup/backup';
-import { lackedBy } from '@/storage/backup/compareBooks';
+import type { AllRecords, Backup } from '@/storage/backup/backup';
 import { gatherBook } from '@/storage/backup/gather';
 import { readBackup } from '@/storage/backup/readBackup';
 import { isWorthACopy } from '@/storage/backup/safetyCopy';
@@ -12,6 +11,7 @@ import type { BookStatus, SafetyCopy } from '@/storage/format/bookStatus';
 import { COLLECTION_NAMES } from '@/storage/format/collections';
 
 import { done, type ActionContext, type BookAction } from './action';
+import { differingFrom, lackedBy } from '../backup/compareBooks';
 
 /** Another book that is about to take this one's place: a backup or, for Undo restore, the safety copy. */
 export interface Replacement {
@@ -39,18 +39,29 @@ async function readCopy(
   return read && typeof read === 'object' ? read : undefined;
 }
 
+/** Only what differs from the backup is kept, since three whole books may not fit in memory. */
+async function readCopyBeside(
+  context: ActionContext,
+  pace: Pace,
+  backup: Backup,
+): Promise<AllRecords | undefined> {
+  const copy = await readCopy(context, partOf(pace, 0, 0.7));
+  return copy && finishAt(partOf(pace, 0.7, 1), differingFrom(backup.records, copy.records));
+}
+
 async function replacementBy(
   context: ActionContext,
   pace: Pace,
   backup: Backup,
   copy?: SafetyCopy,
 ): Promise<Replacement> {
-  const book = await gatherBook(context, partOf(pace, 0, 0.4));
-  const lacking = await finishAt(partOf(pace, 0.4, 0.6), lackedBy([backup.records], book.records));
   const isKept = isWorthACopy(context);
-  const going = isKept && !copy ? await readCopy(context, partOf(pace, 0.6, 0.85)) : undefined;
+  const going = isKept && !copy ? await readCopyBeside(context, partOf(pace, 0, 0.4), backup) : undefined;
+  const rest = partOf(pace, going ? 0.4 : 0, 1);
+  const book = await gatherBook(context, partOf(rest, 0, 0.65));
+  const lacking = await finishAt(partOf(rest, 0.65, 1), lackedBy([backup.records], book.records));
   const onlyInCopy =
-    going && (await finishAt(partOf(pace, 0.85, 1), lackedBy([book.records, backup.records], going.records)));
+    going && (await finishAt(partOf(pace, 1, 1), lackedBy([book.records, backup.records], going)));
   return {
     kind: 'prepared',
     backup,
@@ -82,7 +93,7 @@ export function replacingChange({ backup, copy, phone }: Replacement): Change {
     status: { ...status, undo: null, deleted: [] },
     storedUndo: null,
     replacesAll: { damaged, present: phone },
-    countsAs: 0,
+    addsToUnsaved: 0,
   };
 }
 

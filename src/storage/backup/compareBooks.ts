@@ -1,3 +1,4 @@
+import { recordOf } from '@/models/recordOf';
 import { asPart, forEachInSteps, type Steps } from '@/models/steps';
 import type { Lacking } from '@/models/types';
 import { COLLECTION_NAMES, HISTORY_NAMES, ownerOf, type AnyRecord } from '@/storage/format/collections';
@@ -17,6 +18,20 @@ function* counterparts<Item extends AnyRecord>(
       0,
     );
   return ({ id }) => indexes.map((index) => index.get(id));
+}
+
+/** The part of a book that the other does not hold just so. Nothing else of it can be lacking there. */
+export function* differingFrom(other: AllRecords, book: AllRecords): Steps<AllRecords> {
+  const differing = recordOf(COLLECTION_NAMES, (): AnyRecord[] => []);
+  for (const name of COLLECTION_NAMES) {
+    const othersOf = yield* counterparts<AnyRecord>([other[name]]);
+    const sift = forEachInSteps<AnyRecord>(
+      book[name],
+      (record) => isSameRecord(record, othersOf(record)[0]) || differing[name].push(record),
+    );
+    yield* asPart(sift, 0, 0);
+  }
+  return differing as unknown as AllRecords;
 }
 
 /** What the breeder has in one book that none of the others holds. It goes by the records, since a clock can be wrong. */

@@ -45,7 +45,7 @@ export async function stepsOf(context: ActionContext, change: Change): Promise<U
 
 /** How many of the breeder's own animals a change touches. */
 export async function countOf(context: ActionContext, change: Change): Promise<number> {
-  if (change.countsAs !== undefined) return change.countsAs;
+  if (change.addsToUnsaved !== undefined) return change.addsToUnsaved;
   const removed = await readById(context, (name) => [...(change[name]?.remove ?? [])]);
   const touched = new Map<string, AnyRecord | undefined>(
     change.animals?.save?.map((animal) => [animal.id, animal]),
@@ -71,7 +71,7 @@ export function undoable<Outcome extends { kind: string }>(
     const outcome = await action(context);
     if (!isDone(outcome)) return outcome as WithUndo<Outcome>;
     const counted = await countOf(context, outcome.change ?? {});
-    const change = { ...outcome.change, countsAs: counted };
+    const change = { ...outcome.change, addsToUnsaved: counted };
     const steps = await stepsOf(context, change);
     const neighbors = (await neighborsOf(context, steps)).map(({ key }) => key);
     const undo = { steps, neighbors, counted, lastBackupAt: context.settings.lastBackupAt };

@@ -7,12 +7,12 @@ import { lineageOf } from '@/models/pedigree/lineage';
 import { findLoops } from '@/models/pedigree/loops';
 import type { Animal } from '@/models/types';
 import type { ActionContext } from '@/storage/actions/action';
-import { readCommitments } from '@/storage/actions/commitments';
 import { COLLECTION_NAMES, HISTORY_NAMES, namedIn, ownerOf } from '@/storage/format/collections';
 
 import { readById, type Undo } from './inverse';
 import { neighborsOf } from './neighbors';
 import { isSameRecord, recordIn, type Step, type UndoSteps } from './steps';
+import { readConstraints } from '../actions/recordConstraints';
 
 /** The change's records as they are now. */
 type Stored = Awaited<ReturnType<typeof readById>>;
@@ -65,16 +65,16 @@ async function againstRecords(context: ActionContext, steps: UndoSteps): Promise
   const leaving = new Set(
     HISTORY_NAMES.flatMap((name) => (steps[name] as Step[]).map(({ before, after }) => !before && after!.id)),
   );
-  const commitmentsOf = await readCommitments(
+  const constraintsOf = await readConstraints(
     context,
     edits.map((step) => recordIn(step).id),
     ({ id }) => !leaving.has(id),
   );
   return edits.flatMap(({ before, after }) => {
-    const commitments = commitmentsOf(after!.id);
+    const constraints = constraintsOf(after!.id);
     const issue =
-      checkSexChange(after!, before!.sex, [], commitments) ??
-      checkBirthChange(after!, before!.birthDate, [], commitments);
+      checkSexChange(after!, before!.sex, [], constraints) ??
+      checkBirthChange(after!, before!.birthDate, [], constraints);
     return issue ? after!.id : [];
   });
 }

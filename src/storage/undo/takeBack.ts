@@ -32,7 +32,7 @@ export function takeBack(undo: Undo): BookAction<TakenBack> {
 
     // It leads back towards the last backup, unless that one holds the change.
     if (undo.lastBackupAt === context.settings.lastBackupAt)
-      change.countsAs =
+      change.addsToUnsaved =
         keptIds.size === 0 ? -undo.counted : -Math.sign(undo.counted) * (await countOf(context, change));
     return { ...done(change), kept: context.herd.animals.filter(({ id }) => keptIds.has(id)), steps };
   };

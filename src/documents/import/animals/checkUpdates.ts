@@ -4,10 +4,10 @@ import { addTo } from '@/models/groups';
 import {
   checkBirthChange,
   checkSexChange,
-  NO_COMMITMENTS,
+  NO_CONSTRAINTS,
   touchesRecords,
   warnOfLeaving,
-  type Commitments,
+  type RecordConstraints,
 } from '@/models/herdRules';
 import { checkParent, PARENT_FIELD } from '@/models/parentRules';
 import type { Animal } from '@/models/types';
@@ -22,12 +22,12 @@ export async function skipAgainstRecords(reading: Reading): Promise<void> {
     Boolean(animal && stored && touchesRecords(stored, animal, context.today));
   const ids = rows.filter(needsRecords).map((row) => row.stored!.id);
   if (ids.length === 0) return;
-  const commitmentsOf = await context.readCommitments(ids);
+  const constraintsOf = await context.readConstraints(ids);
   rows.forEach((row, index) => {
     if (!needsRecords(row)) return;
-    const commitments = commitmentsOf(row.stored!.id);
-    const doubt = warnOfLeaving(row.animal!, row.stored, commitments);
-    if (!skipIfAgainst(reading, index, [], commitments) && doubt)
+    const constraints = constraintsOf(row.stored!.id);
+    const doubt = warnOfLeaving(row.animal!, row.stored, constraints);
+    if (!skipIfAgainst(reading, index, [], constraints) && doubt)
       addWarning(reading, index, 'left_date', doubt);
   });
 }
@@ -36,11 +36,11 @@ function skipIfAgainst(
   reading: Reading,
   index: number,
   offspring: readonly Animal[],
-  commitments: Commitments,
+  constraints: RecordConstraints,
 ): boolean {
   const { animal, stored } = reading.rows[index];
-  const sex = checkSexChange(stored!, animal!.sex, offspring, commitments);
-  const birth = checkBirthChange(stored!, animal!.birthDate, offspring, commitments);
+  const sex = checkSexChange(stored!, animal!.sex, offspring, constraints);
+  const birth = checkBirthChange(stored!, animal!.birthDate, offspring, constraints);
   if (sex) addError(reading, index, 'sex', sex);
   if (birth) addError(reading, index, 'birth_date', birth);
   return Boolean(sex ?? birth);
@@ -86,7 +86,7 @@ export function skipAgainstKin(reading: Reading): boolean {
   const skipped = rows.filter(
     (row, index) =>
       changesWhatOthersRelyOn(row) &&
-      (skipIfAgainst(reading, index, keptOffspring.get(row.stored!.id) ?? [], NO_COMMITMENTS) ||
+      (skipIfAgainst(reading, index, keptOffspring.get(row.stored!.id) ?? [], NO_CONSTRAINTS) ||
         skipIfAgainstParents(index)),
   );
   return skipped.length > 0;

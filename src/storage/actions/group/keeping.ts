@@ -3,14 +3,14 @@
 import { completeAnimal, unchangedInput, type AnimalInput } from '@/models/animalRules';
 import { flockAsInUse } from '@/models/flocks';
 import { LEAVES_AS } from '@/models/group/order';
-import { NO_COMMITMENTS, warnOfLeaving } from '@/models/herdRules';
+import { NO_CONSTRAINTS, warnOfLeaving } from '@/models/herdRules';
 import { warnOfDeadParent } from '@/models/kinDoubts';
 import { nameSpeller } from '@/models/text';
 import type { Animal } from '@/models/types';
 
 import { idsOf, type Judge } from './verdict';
 import type { ActionContext } from '../action';
-import { readCommitments } from '../commitments';
+import { readConstraints } from '../recordConstraints';
 
 function edited(animal: Animal, fields: Partial<AnimalInput>, { now, today }: ActionContext): Animal {
   const { id, isDemo, createdAt } = animal;
@@ -22,11 +22,11 @@ export const judgeLeaving: Judge = async ({ action, date, buyer, salePrice, caus
   const { herd, settings, today } = context;
   const status = LEAVES_AS[action as keyof typeof LEAVES_AS];
   const fields = { status, leftDate: date, buyer, salePrice, saleCurrency: settings.currency, cause };
-  const commitmentsOf = date < today ? await readCommitments(context, idsOf(animals)) : () => NO_COMMITMENTS;
+  const constraintsOf = date < today ? await readConstraints(context, idsOf(animals)) : () => NO_CONSTRAINTS;
   return (animal) => {
     const gone = edited(animal, fields, context);
     const hasLaterCria = herd.offspringOf(animal.id).some((cria) => warnOfDeadParent(cria, gone));
-    const laterRecords = hasLaterCria || Boolean(warnOfLeaving(gone, animal, commitmentsOf(animal.id)));
+    const laterRecords = hasLaterCria || Boolean(warnOfLeaving(gone, animal, constraintsOf(animal.id)));
     return { doubts: { laterRecords }, effect: () => ({ animals: [gone] }) };
   };
 };

@@ -1,6 +1,6 @@
 import { cpSync, readFileSync } from 'node:fs';
 
-import { expect, test } from 'vitest';
+import { expect, test, vi } from 'vitest';
 
 import { anAnimal } from '@test/animals';
 import { aMating, recordsFor, restoreFile } from '@test/bookActions';
@@ -16,6 +16,7 @@ import { reproStateOf } from '@/selectors/damHistories';
 import { makeBackup } from '@/storage/actions/backup';
 import { readBackup } from '@/storage/backup/readBackup';
 import { isBackupOverdue } from '@/storage/backup/reminder';
+import { takeBackStored } from '@/storage/undo/storedUndo';
 
 import { Session } from '../../session';
 import { readRows, rowOf } from '../rows';
@@ -80,7 +81,14 @@ test('the samples of format 2, a database and a backup, open whole', async () =>
 
   for (const { book } of [await launch(device.root), restored]) {
     const backup = await readBackup((await book.preview(makeBackup)).bytes);
-    expect(new Set(await asShownOn(book, '2027-01-06'))).toEqual(new Set(records.animals));
+    // His mating now shows the sire as active.
+    expect(new Set(await asShownOn(book, '2027-01-06'))).toEqual(
+      new Set(
+        records.animals.map((animal) =>
+          animal.id === 'S-1' ? { ...animal, reproStatus: 'ActiveSire' } : animal,
+        ),
+      ),
+    );
     expect(backup.records.matings).toEqual([aMating('m-1', 'Ñ-2', 'S-1', { date: '2026-01-20' })]);
     expect(backup.records.plannedSires[0].plannedDate).toBe(
       book === restored.book ? '2027-01-06' : currentDay(),
@@ -90,6 +98,28 @@ test('the samples of format 2, a database and a backup, open whole', async () =>
     }
     expect(book.state).toMatchObject({ settings, damaged: [] });
   }
+});
+
+test('the samples of format 3, a database with an undo and a backup, open whole', async () => {
+  const folder = 'test/fixtures/format-3';
+  const { records, settingsEntry: entry } = JSON.parse(readFileSync(`${folder}/contents.json`, 'utf8'));
+  const { format, ...settings } = entry;
+  vi.setSystemTime(new Date('2027-01-11T12:00'));
+  const device = folderDevice();
+  cpSync(`${folder}/herd.db`, device.databaseFile);
+  await device.keyValues.setItem(SETTINGS_KEY, JSON.stringify(entry));
+  const [opened, restored] = [await launch(device.root), await launch()];
+  await restoreFile(restored.session, readFileSync(`${folder}/backup.zip`));
+
+  for (const { book } of [opened, restored]) {
+    const backup = await readBackup((await book.preview(makeBackup)).bytes);
+    for (const [name, expected] of Object.entries(records))
+      expect([...backup.records[name]].sort((a, b) => compareText(a.id, b.id))).toEqual(expected);
+    expect(book.state).toMatchObject({ settings, damaged: [] });
+  }
+  await opened.book.run(takeBackStored);
+  expect(opened.book.state.herd.animals).toHaveLength(records.animals.length - 1);
+  vi.useRealTimers();
 });
 
 test('a herd from format 1 counts as being in no backup', async () => {
