@@ -53,14 +53,10 @@ test('age is in months until two years', () => {
 });
 
 test.each([
-  [3, 0, 0, '3 whole generations are known.'],
-  [0, 'self', 'self', 'Both parents are unknown. The true figure may be higher.'],
-  [
-    1,
-    2,
-    1,
-    "Sire and dam are known. The sire's parents are unknown. One of the dam's parents is unknown. The true figure may be higher.",
-  ],
-])('completeness %s, %s, %s', (generations, sire, dam, text) => {
-  expect(describeCompleteness({ generations, unknownAbove: { sire, dam } }, createLocale('en').t)).toBe(text);
+  [3, [], '3 whole generations are known.'],
+  [0, ['sire', 'dam'], 'No parents known: it may be higher.'],
+  [0, ['dam'], 'No dam known: it may be higher.'],
+  [1, [], 'Sire and dam are known.\nGrandparents missing: it may be higher.'],
+])('completeness %s, %s', (generations, unknownParents, text) => {
+  expect(describeCompleteness({ generations, unknownParents }, createLocale('en').t)).toBe(text);
 });

@@ -1,27 +1,18 @@
-import { PARENT_ROLES, type ParentRole } from '@/models/enums';
+import type { ParentRole } from '@/models/enums';
 import type { Completeness } from '@/models/pedigree/completeness';
 
 import type { Messages } from './en';
 
 /** Says how much of the pedigree stands behind a coefficient, so that 0.00% is not read as "unrelated". */
 export function describeCompleteness(
-  { generations, unknownAbove }: Completeness,
+  { generations, unknownParents }: Completeness,
   { breeding }: Messages,
 ): string {
-  const unknownParents = PARENT_ROLES.filter((role) => unknownAbove[role] === 'self');
-  const gaps =
-    unknownParents.length === 2
-      ? [breeding.unknownParent.both]
-      : PARENT_ROLES.flatMap((role) => {
-          const unknown = unknownAbove[role];
-          if (unknown === 'self') return breeding.unknownParent[role];
-          return unknown > 0 ? breeding.unknownGrandparents[role](unknown) : [];
-        });
-  return [
-    ...(generations > 0 ? [breeding.complete(generations)] : []),
-    ...gaps,
-    ...(gaps.length > 0 ? [breeding.mayBeHigher] : []),
-  ].join(' ');
+  if (generations === 0)
+    return breeding.unknownParent[unknownParents.length > 1 ? 'both' : unknownParents[0]];
+  return generations === 1
+    ? `${breeding.complete(1)}\n${breeding.unknownGrandparents}`
+    : breeding.complete(generations);
 }
 
 export function describeAncestor(

@@ -114,7 +114,7 @@ test('a parent’s sex cannot change, and relinking updates a descendant’s fig
   await tap('Done');
   await tap(/X/);
   await sees('0.00%');
-  await sees(/The sire's parents are unknown/);
+  await sees(/Grandparents missing/);
   await tap(/^Dam/);
   await tap('Edit');
   await choose('Male');

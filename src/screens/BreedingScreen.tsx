@@ -37,8 +37,6 @@ function PartChips({ list }: { list: BreedingList }): ReactElement {
             onPress={() => list.setPart(part)}
           />
         ))}
-      </ChipRow>
-      <ChipRow>
         <FlockChip flock={list.flock} onChange={list.setFlock} />
       </ChipRow>
       {list.part === 'due' && list.longOverdue > 0 && (

@@ -7,11 +7,15 @@ import { replaceDamagedTables } from './replaceDamagedTables';
 import { TABLE_NAMES, type Repository, type TableName } from './repository';
 import { selectNumber, sqlNameOf } from './sqliteRepository';
 
+/** Up to 48 MB. With the usual 2, a large restore writes each page of its indexes to the disk hundreds of times. */
+const CACHE = 'PRAGMA cache_size = -49152';
+
 /**
  * EXTRA keeps an acknowledged write through a power cut, and on iOS so must fullfsync, since a plain sync
  * there stops at the drive's cache. secure_delete zeroes what is removed.
  */
-const CONNECTION_SETTINGS = 'PRAGMA synchronous = EXTRA; PRAGMA fullfsync = ON; PRAGMA secure_delete = ON';
+const CONNECTION_SETTINGS =
+  'PRAGMA synchronous = EXTRA; PRAGMA fullfsync = ON; PRAGMA secure_delete = ON; ' + CACHE;
 
 export type DatabaseFormat = number | 'newer' | 'damaged';
 

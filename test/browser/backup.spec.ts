@@ -4,6 +4,7 @@ import { createServer } from 'node:http';
 
 import sirv from 'sirv';
 
+import { csvOf } from '../bookActions';
 import { drive, expect, test } from './app';
 import { leaveApp, readPool, writePool } from './pool';
 
@@ -27,7 +28,7 @@ async function whatShows(app, page) {
   await app.open('DEMO-22');
   await expect(app.text('3.13%')).toBeVisible();
   await expect(app.text('Latest')).toBeVisible();
-  await expect(app.text('Demo animals are left out.')).toBeVisible();
+  await expect(app.text('Demo animals get no figure beside your own.')).toBeVisible();
   const animal = await page.locator('body').innerText();
   await app.home();
   await app.menu('Settings');
@@ -146,4 +147,20 @@ test('the reminder comes after a week, can be put off, and goes with a backup', 
   await app.tap('Yes, it was sent');
   await expect(app.text('Backup saved.')).toBeVisible();
   await expect(reminder).toBeHidden();
+});
+
+test('a long export shows a moving bar, is cancelled, and then runs to its end', async ({ app, page }) => {
+  await app.importCsv(csvOf('A', 5000));
+  await app.menu('Backup');
+  const devtools = await page.context().newCDPSession(page);
+  await devtools.send('Emulation.setCPUThrottlingRate', { rate: 8 });
+  await app.tap('Export to Excel');
+  const bar = page.getByRole('progressbar');
+  await expect
+    .poll(async () => Number(await bar.getAttribute('aria-valuenow')), { intervals: [50] })
+    .toBeGreaterThan(0);
+  await app.tap('Cancel');
+  await expect(app.text('Cancelled. Nothing was changed.')).toBeVisible();
+  await devtools.send('Emulation.setCPUThrottlingRate', { rate: 1 });
+  expect((await app.download('Export to Excel')).name).toMatch(/\.xlsx$/);
 });

@@ -79,6 +79,8 @@ test('the sheet has the farm and the pedigree but not the value or notes, and fl
   expect(long.pages).toHaveLength(2);
   expect(long.pages[1]).toMatch(/DEMO-22 – Mayu[^]*Shear date/);
   expect(long.pages.join().match(/ \d\d\.(25|00) /g)).toHaveLength(19);
+  expect(long.pages[0]).toMatch(/^1 \/ 2[^]*Shear date[^]*Dec 28, 2026/);
+  expect(long.pages[1]).toContain('2 / 2');
   expect(long.pages[0]).toContain('Repeated: Marked ancestors');
   await expect(app.button(/^Dec \d+, 2026/)).toHaveCount(3);
   await app.tap('Show more (18)');

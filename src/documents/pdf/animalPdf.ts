@@ -112,11 +112,17 @@ function branch(node: TreeNode, locale: Locale): Html {
   </div>`;
 }
 
+/** How many generations have a known animal. */
+const depthOf = (nodes: readonly TreeNode[]): number =>
+  Math.max(0, ...nodes.map(({ animal, parents }) => (animal ? 1 + depthOf(parents) : 0)));
+
 function pedigree({ animal, herd, locale }: AnimalPdfSource): Html | false {
   const { title, generation, repeated, repeatedKey } = locale.t.pedigree;
   const { parents, hasRepeats } = ancestorTree(herd, animal, GENERATIONS);
-  if (!parents.some((parent) => parent.animal)) return false;
-  const headings = generation.slice(0, GENERATIONS).map((name) => markup`<span>${name}</span>`);
+  if (depthOf(parents) === 0) return false;
+  const headings = generation
+    .slice(0, GENERATIONS)
+    .map((name, index) => markup`<span>${index < depthOf(parents) && name}</span>`);
   return markup`<section class="whole">
     <h2>${title}</h2>
     <div class="generations note">${headings}</div>

@@ -75,7 +75,7 @@ export function reportPage(
     markup`${rates.length > 0 && markup`<section class="whole"><h2>${report.rates}</h2>${linesTable(rates)}</section>`}`,
     markup`<section class="whole"><h2>${report.trends}</h2>
 <div class="plots">${plot('inherited', inherited, locale)}${plot('firstFleeces', firstFleeces, locale)}</div></section>`,
-    markup`<h2>${report.clip}</h2>${fleeces.length > 0 ? linesTable(fleeces) : markup`<p>${report.noClip}</p>`}`,
+    markup`<section class="whole"><h2>${report.clip}</h2>${fleeces.length > 0 ? linesTable(fleeces) : markup`<p>${report.noClip}</p>`}</section>`,
   ];
   return writeInPage(letterhead, `${report.fileName}-${period}`, { title: report.title, subject, tables });
 }

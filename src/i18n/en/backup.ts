@@ -41,7 +41,7 @@ export const backup = {
   notSent: 'No backup was counted. Try again when you can send it.',
   savedToFolder: (name: string) =>
     `${name} was saved and read back. Unless that folder is on a card, copy it off this phone too.`,
-  advice: 'Send it off this phone. Whoever has it can read it.',
+  advice: 'Keep it off this phone.\nWhoever has it can read it.',
   mayBeCleared: 'The browser could erase your records.',
   damaged: (count: number) =>
     `It holds ${counted('damaged record', 'damaged records')(count)}, kept as found.`,

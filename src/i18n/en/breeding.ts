@@ -7,17 +7,11 @@ export const breeding = {
     ['Sire and dam are known.', 'Parents and grandparents are known.'][count - 1] ??
     `${count} whole generations are known.`,
   unknownParent: {
-    sire: 'The sire is unknown.',
-    dam: 'The dam is unknown.',
-    both: 'Both parents are unknown.',
+    sire: 'No sire known: it may be higher.',
+    dam: 'No dam known: it may be higher.',
+    both: 'No parents known: it may be higher.',
   },
-  unknownGrandparents: {
-    sire: (count: number): string =>
-      count === 2 ? "The sire's parents are unknown." : "One of the sire's parents is unknown.",
-    dam: (count: number): string =>
-      count === 2 ? "The dam's parents are unknown." : "One of the dam's parents is unknown.",
-  },
-  mayBeHigher: 'The true figure may be higher.',
+  unknownGrandparents: 'Grandparents missing: it may be higher.',
   matingCheck: 'Mating check',
   chooseSire: (dam: string) => `A sire for ${dam}. The % is their cria's inbreeding.`,
   offspringInbreeding: 'Inbreeding of the offspring',

@@ -73,7 +73,7 @@ export const plan = {
   fileName: 'mating-plan',
   intro: 'Finds each dam the least related sire.',
   mixColors: 'Mix colors',
-  mixColorsHint: 'Otherwise white goes with white, and colored with colored.',
+  mixColorsHint: 'Otherwise white goes only with white.',
   joined: {
     white: (breed: string) => `No white ${breed} sire is chosen, so the white dams go with colored sires.`,
     colored: (breed: string) =>
@@ -103,8 +103,7 @@ export const plan = {
   mean: 'Mean with the plan',
   byChance: 'Mean with no plan',
   tapHint: 'Tap a dam to change her sire.',
-  unproven: (count: number) =>
-    `It may be higher in ${counted('pair', 'pairs')(count)} with a parent unknown.`,
+  unproven: (count: number) => `${counted('pair has', 'pairs have')(count)} a parent unknown.`,
   continued: 'continued',
   notPlaced: 'Not placed',
   sireLoad: (sire: string, count: number, limit?: number) =>

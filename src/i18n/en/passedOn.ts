@@ -23,6 +23,7 @@ export const passedOn = {
   offspring: counted('offspring', 'offspring'),
   parent: { sire: 'its sire', dam: 'its dam' },
   onlyHere: 'It compares animals within this herd only.',
+  notForDemo: 'Demo animals get no figure beside your own.',
   noFigure: 'No figure yet for what it passes on',
   needs: {
     micron: (count: number) => `Record the micron of ${count} animals to see which give finer crias.`,

@@ -36,7 +36,7 @@ export const report = {
   },
   base: {
     births: 'Of the adult females at the start',
-    criaDeaths: 'Under 8 months, of those born',
+    criaDeaths: 'Under 8 months',
     deaths: 'Of the mean herd',
     offtake: 'Of the mean herd',
     conceptions: 'Of the dams mated',

@@ -25,7 +25,7 @@ export const backup: Messages['backup'] = {
   notSent: 'No se contó como copia. Intente otra vez cuando pueda enviarla.',
   savedToFolder: (name) =>
     `Se guardó y comprobó ${name}. Si la carpeta no está en una tarjeta, cópielo también fuera del teléfono.`,
-  advice: 'Sáquela del teléfono. Quien la tenga puede leerla.',
+  advice: 'Guárdela fuera de este teléfono.\nQuien la tenga puede leerla.',
   mayBeCleared: 'El navegador podría borrar sus registros.',
   damaged: (count) => `Lleva ${counted('registro dañado', 'registros dañados')(count)}, sin modificar.`,
   unreadable: (count) =>
@@ -33,7 +33,7 @@ export const backup: Messages['backup'] = {
   reminder: (count) => `Hay ${changes(count)} sin copia de seguridad.`,
   later: 'Después',
   bringBackTitle: 'Recupere una copia',
-  bringBack: 'Para un teléfono nuevo, o para volver atrás.',
+  bringBack: 'Sirve para un teléfono nuevo.',
   from: {
     file: {
       start: 'Restaurar copia',
@@ -90,7 +90,7 @@ export const backup: Messages['backup'] = {
 
 export const workbook: Messages['workbook'] = {
   title: 'Su rebaño en Excel',
-  about: 'Para leer o corregir. No sirve como copia.',
+  about: 'No sirve como copia de seguridad.',
   export: 'Exportar a Excel',
   making: 'Preparando el libro…',
   leftOut: 'Los registros dañados no están en el libro.',

@@ -9,17 +9,11 @@ export const breeding: typeof english.breeding = {
     ['Se conocen padre y madre.', 'Se conocen padres y abuelos.'][count - 1] ??
     `Se conocen ${count} generaciones completas.`,
   unknownParent: {
-    sire: 'No se conoce al padre.',
-    dam: 'No se conoce a la madre.',
-    both: 'No se conoce al padre ni a la madre.',
+    sire: 'Falta el padre: puede ser mayor.',
+    dam: 'Falta la madre: puede ser mayor.',
+    both: 'Faltan los padres: puede ser mayor.',
   },
-  unknownGrandparents: {
-    sire: (count) =>
-      count === 2 ? 'No se conoce a los abuelos paternos.' : 'Falta uno de los abuelos paternos.',
-    dam: (count) =>
-      count === 2 ? 'No se conoce a los abuelos maternos.' : 'Falta uno de los abuelos maternos.',
-  },
-  mayBeHigher: 'La cifra real puede ser mayor.',
+  unknownGrandparents: 'Faltan abuelos: puede ser mayor.',
   matingCheck: 'Evaluar empadre',
   chooseSire: (dam) => `Padrillo para ${dam}. El % es la consanguinidad de la cría.`,
   offspringInbreeding: 'Consanguinidad de la cría',

@@ -30,8 +30,7 @@ export const csv: Messages['csv'] = {
   alsoCalled: (headings) => `O: ${headings}`,
   noFile: 'No se eligió ningún archivo',
   unreadable: 'No se puede leer el archivo',
-  likelyWindows:
-    'Este archivo no es UTF-8, algo común en Excel. Léalo como texto de Excel y revise las eñes y las tildes.',
+  likelyWindows: 'Parece guardado con Excel. Léalo así, y revise las eñes y las tildes.',
   readAsWindows: 'Leer como texto de Excel (Windows)',
   step: { reading: 'Leyendo el archivo…', checking: 'Revisando las filas…', saving: 'Guardando…' },
   kind: { animals: 'Animales', fiber: 'Resultados de fibra' },

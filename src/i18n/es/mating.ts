@@ -73,7 +73,7 @@ export const plan: Messages['plan'] = {
   fileName: 'plan-de-empadre',
   intro: 'Busca para cada hembra el padrillo menos pariente.',
   mixColors: 'Mezclar colores',
-  mixColorsHint: 'Si no, blanco va con blanco y color con color.',
+  mixColorsHint: 'Si no, blanco va solo con blanco.',
   joined: {
     white: (breed) => `No eligió ningún padrillo ${breed} blanco, así que las blancas van con los de color.`,
     colored: (breed) =>
@@ -103,7 +103,7 @@ export const plan: Messages['plan'] = {
   mean: 'Promedio con plan',
   byChance: 'Promedio sin plan',
   tapHint: 'Toque una hembra para cambiar su padrillo.',
-  unproven: (count) => `Puede ser mayor en ${counted('pareja', 'parejas')(count)} sin padre o madre.`,
+  unproven: (count) => `Falta padre o madre en ${counted('pareja', 'parejas')(count)}.`,
   continued: 'continuación',
   notPlaced: 'Sin padrillo',
   sireLoad: (sire, count, limit) =>

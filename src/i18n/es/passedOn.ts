@@ -24,6 +24,7 @@ export const passedOn: Messages['passedOn'] = {
   offspring: counted('cría', 'crías'),
   parent: { sire: 'su padre', dam: 'su madre' },
   onlyHere: 'Solo compara animales de este rebaño.',
+  notForDemo: 'Lo que transmite solo se calcula para sus animales.',
   noFigure: 'Aún no se sabe qué transmite',
   needs: {
     micron: (count) => `Anote la finura de ${count} animales para saber cuáles dan crías más finas.`,

@@ -43,7 +43,7 @@ export const report: Messages['report'] = {
   },
   base: {
     births: 'De las hembras adultas al inicio',
-    criaDeaths: 'Antes de los 8 meses, de las nacidas',
+    criaDeaths: 'Antes de los 8 meses',
     deaths: 'Del rebaño promedio',
     offtake: 'Del rebaño promedio',
     conceptions: 'De las hembras empadradas',

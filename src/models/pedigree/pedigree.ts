@@ -15,6 +15,7 @@ import {
 } from './lineage';
 import { createPathMethod, type PathMethod } from './pathMethod';
 import { inbreedingAt, type Figures, type Inbreeding } from './risk';
+import { PARENT_ROLES } from '../enums';
 
 /** What follows from a herd's parent links. A parent that is not in the herd counts as unknown. */
 export class Pedigree {
@@ -124,11 +125,9 @@ export class Pedigree {
     for (const animal of ancestry([sire, dam])) {
       depth[animal] = 1 + Math.min(depth[sires[animal]], depth[dams[animal]]);
     }
-    const unknownAbove = (parent: number) =>
-      parent === UNKNOWN ? 'self' : [sires[parent], dams[parent]].filter((above) => above === UNKNOWN).length;
     return {
       generations: Math.min(depth[sire], depth[dam]),
-      unknownAbove: { sire: unknownAbove(sire), dam: unknownAbove(dam) },
+      unknownParents: PARENT_ROLES.filter((role) => ({ sire, dam })[role] === UNKNOWN),
     };
   }
 

@@ -24,7 +24,7 @@ export function PassedOnLine({
   if (!passedOn) return <AppText variant="small">{t.passedOn.workingOut}</AppText>;
   const figure = passedOn.of(animal);
   if (figure) return <FigureBox figure={figure} note={describeEvidence(passedOn.evidenceOf(animal), t)} />;
-  if (!passedOn.covers(animal)) return <AppText variant="small">{t.plan.withoutDemo}</AppText>;
+  if (!passedOn.covers(animal)) return <AppText variant="small">{t.passedOn.notForDemo}</AppText>;
   return (
     <AppText variant="small">
       {passedOn.hasFigures ? `${t.passedOn.noFigure}.` : t.passedOn.needs.micron(MIN_TESTED)}
