@@ -26,7 +26,15 @@ export function Progress({ label, running, hasCancel = true }: Props): ReactElem
       <View style={styles.work}>
         <AppText aria-live="polite">{label}</AppText>
         <View>
-          <ProgressBar aria-label={label} progress={fraction} color={palette.action} style={styles.bar} />
+          <ProgressBar
+            aria-label={label}
+            aria-valuemin={0}
+            aria-valuemax={100}
+            aria-valuenow={Math.round(100 * fraction)}
+            progress={fraction}
+            color={palette.action}
+            style={styles.bar}
+          />
         </View>
       </View>
       {hasCancel && <TextButton label={t.action.cancel} onPress={running.cancel} />}

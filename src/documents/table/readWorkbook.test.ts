@@ -115,6 +115,36 @@ test.each([
     { earTag: 'A-3' },
   ],
   [
+    'a reading aid',
+    /sharedStrings/,
+    (xml) => xml.replace('A-3</t>', 'A-3</t><rPh sb="0" eb="1"><t>x</t></rPh>'),
+    { earTag: 'A-3' },
+  ],
+  [
+    'texts with attributes',
+    /sharedStrings/,
+    (xml) => xml.replaceAll('<si>', '<si xml:lang="es">'),
+    { earTag: 'A-3' },
+  ],
+  [
+    'values with attributes',
+    /sheet1.xml$/,
+    (xml) => xml.replaceAll('<v>', '<v xml:space="preserve">'),
+    { earTag: 'A-3' },
+  ],
+  [
+    'a path through the folder above',
+    /workbook.xml.rels$/,
+    (xml) => xml.replaceAll('Target="', 'Target="../xl/'),
+    { earTag: 'A-3' },
+  ],
+  [
+    'a macro module',
+    /workbook.xml$/,
+    (xml) => xml.replace('</sheets>', '<sheet name="M" sheetId="9" state="veryHidden" r:id=""/></sheets>'),
+    { earTag: 'A-3' },
+  ],
+  [
     'a bare day of 1904',
     /workbook.xml$/,
     (xml) => xml.replace(/<workbookPr[^>]*>/, '').replace('<sheets>', '<workbookPr date1904="1"/><sheets>'),

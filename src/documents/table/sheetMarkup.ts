@@ -18,7 +18,9 @@ const ROW_START = /<(?:\w+:)?row(?=[\s/>])/;
 const HOLDS_ANYTHING = /<(?:\w+:)?(?:v|f|is)[\s>]|<(?:\w+:)?f\//;
 const SHOWS_A_VALUE = /<(?:\w+:)?[vt](?: [^>]*[^/>])?>\s*[^<\s]/;
 const SHARED_CELL =
-  /\st=["']s["']([^>/]*>)\s*(?:<(?:\w+:)?f\b[^<]*(?:<\/(?:\w+:)?f>)?)?<(\w+:|)v>\s*(\d+)\s*<\/\2v>/g;
+  /\st\s*=\s*["']s["']([^>/]*>)\s*(?:<(?:\w+:)?f\b[^<]*(?:<\/(?:\w+:)?f>\s*)?)?<(\w+:|)v\b[^>]*>\s*(\d+)\s*<\/\2v>/g;
+/** What follows a shared text itself, from its reading aids on. */
+const AFTER_TEXT = /<(?:\w+:)?(?:rPh|phoneticPr)\b[^]*|<\/(?:\w+:)?(?:si|sst)>[^]*/;
 /** A cell can hold plain text and then runs in another style. The library reads only the runs: "3" of "A-3". */
 const TEXT_BEFORE_RUN = /(<(?:\w+:)?is>\s*)(<(\w+:|)t\b[^>]*>[^<]*<\/\3t>)(?=\s*<\3r>)/g;
 
@@ -31,7 +33,7 @@ export function* sheetMarkup(xml: string, sharedTexts: readonly string[]): Steps
   if (endAt < 0) pieces.pop();
 
   const inline = (_: string, rest: string, own: string, place: string) =>
-    ` t="inlineStr"${rest}<${own}is>${sharedTexts[Number(place)]?.replace(/<\/(\w+:)?(si|sst)>[^]*/, '') ?? ''}</${own}is>`;
+    ` t="inlineStr"${rest}<${own}is>${sharedTexts[Number(place)]?.replace(AFTER_TEXT, '') ?? ''}</${own}is>`;
   const markup: SheetMarkup = {
     start,
     rows: [],

@@ -36,6 +36,14 @@ const tagsIn = (xml: Uint8Array, name: string) =>
 const attributeOf = (tag: string, name: string) =>
   new RegExp(`\\s${name}=(["'])(.*?)\\1`).exec(tag)?.[2] ?? '';
 
+function resolved(target: string, folder: string): string {
+  const names: string[] = [];
+  for (const name of (target.startsWith('/') ? target : folder + target).split('/'))
+    if (name === '..') names.pop();
+    else if (name !== '' && name !== '.') names.push(name);
+  return names.join('/');
+}
+
 export function* unpackText(entry: ZipEntry, wanted = entry.size): Steps<string> {
   checkUnpackedSize(wanted);
   if (wanted >= entry.size && isTooRepetitive(entry, MAX_PACKING))
@@ -53,8 +61,7 @@ export function* workbookParts(bytes: Uint8Array): Steps<WorkbookParts> {
   }
   function* relationsIn(folder: string, file: string): Steps<{ id: string; kind: string; path: string }[]> {
     return tagsIn(yield* intoFrame(`${folder}_rels/${file}.rels`), 'Relationship').map((tag) => {
-      const target = attributeOf(tag, 'Target').replace(/^\.\//, '');
-      const path = target.startsWith('/') ? target.slice(1) : folder + target;
+      const path = resolved(attributeOf(tag, 'Target'), folder);
       return { id: attributeOf(tag, 'Id'), kind: attributeOf(tag, 'Type').split('/').pop()!, path };
     });
   }
@@ -62,18 +69,19 @@ export function* workbookParts(bytes: Uint8Array): Steps<WorkbookParts> {
   yield* intoFrame('[Content_Types].xml');
   const workbook = (yield* relationsIn('', '')).find(({ kind }) => kind === 'officeDocument')!.path;
   const folder = workbook.slice(0, workbook.lastIndexOf('/') + 1);
-  const relations = (yield* relationsIn(folder, workbook.slice(folder.length))).filter(({ path }) =>
-    entries.has(path),
-  );
+  const relations = yield* relationsIn(folder, workbook.slice(folder.length));
   const [styles, shared] = ['styles', 'sharedStrings'].map((wanted) =>
     relations.find(({ kind }) => kind === wanted),
   );
-  if (styles) yield* intoFrame(styles.path);
+  if (styles && entries.has(styles.path)) yield* intoFrame(styles.path);
   const worksheets = tagsIn(yield* intoFrame(workbook), 'sheet').flatMap((tag, index) => {
-    const { kind, path } = relations.find(({ id }) => id === attributeOf(tag, '\\w+:id'))!;
-    return kind === 'worksheet' ? { index, path, entry: entries.get(path)! } : [];
+    const relation = relations.find(({ id }) => id === attributeOf(tag, '\\w+:id'));
+    // A macro module is listed as a sheet, with no part.
+    return relation?.kind === 'worksheet'
+      ? { index, path: relation.path, entry: entries.get(relation.path)! }
+      : [];
   });
-  const sharedXml = shared ? yield* unpackText(entries.get(shared.path)!) : '';
-  const sharedTexts = sharedXml.split(/<(?:\w+:)?si\s*\/?>/).slice(1);
+  const sharedXml = shared && entries.has(shared.path) ? yield* unpackText(entries.get(shared.path)!) : '';
+  const sharedTexts = sharedXml.split(/<(?:\w+:)?si(?:\s[^>]*|\/)?>/).slice(1);
   return { frame, sharedTexts, worksheets };
 }
