@@ -73,5 +73,5 @@ export function categoryToStore(
     earlier && suitsSex(earlier, sex) && (isRole(earlier) || !birthDate || birthDate === stored!.birthDate);
   if (!chosen && holds) return earlier;
   if (isAgeLost) return chosen ?? grown(null, { ...animal, status: 'Active' }, today);
-  return grown(chosen, animal, today) === grown(null, animal, today) ? null : chosen;
+  return chosen && grown(chosen, animal, today) !== grown(null, animal, today) ? chosen : null;
 }

@@ -79,7 +79,12 @@ function youngAncestorWarner(find: FindAnimal): (animal: Animal) => Issue | unde
   };
 }
 
-const DATED_FIELDS = ['birthDate', 'sireId', 'damId', 'status', 'leftDate'] as const;
+const isDatedAlike = (a: Animal, b: Animal) =>
+  a.birthDate === b.birthDate &&
+  a.sireId === b.sireId &&
+  a.damId === b.damId &&
+  a.status === b.status &&
+  a.leftDate === b.leftDate;
 
 function birthWarner(find: FindAnimal): (animal: Animal) => Issue[] {
   const warnOfAncestor = youngAncestorWarner(find);
@@ -99,7 +104,7 @@ export function kinWarner(herd: Herd, find: FindAnimal): (animal: Animal) => Iss
   return (animal) => {
     const stored = herd.get(animal.id);
     if (!stored) return after(animal);
-    if (DATED_FIELDS.every((field) => stored[field] === animal[field])) return [];
+    if (isDatedAlike(stored, animal)) return [];
     const line = [...herd.offspringOf(animal.id)];
     for (const each of line) {
       if (each.birthDate === null && !passed.has(each)) line.push(...herd.offspringOf(each.id));

@@ -1,5 +1,3 @@
-import { utf8fromStringLoose } from '@exodus/bytes/utf8.js';
-import { zipSync } from 'fflate';
 import type { Cell, Sheet as WorkbookSheet } from 'hucre';
 
 import { failureOf } from '@/models/failure';
@@ -25,12 +23,12 @@ import {
 import { sheetMarkup, type SheetMarkup } from './sheetMarkup';
 import { cellReader, type CellReader } from './workbookCells';
 import { RefusedWorkbook, unpackText, workbookParts, type WorkbookParts } from './workbookParts';
-import { ZIP_DATE } from '../zip/writeZip';
+import { ZipWriter } from '../zip/writeZip';
 
 /** A sheet's headings are looked for in about this much of its start. */
 const TOP_BYTES = 2 ** 17;
 /** What the library gets at a time, unless the styles that it reads each time are longer. */
-const PIECE_LENGTH = 2 ** 16;
+const PIECE_LENGTH = 2 ** 17;
 
 type Worksheet = WorkbookParts['worksheets'][number];
 type Grid = Map<number, Cell[]>;
@@ -38,9 +36,10 @@ type Grid = Map<number, Cell[]>;
 const isUncomputed = ({ value, formula }: Cell) => value === null && formula !== undefined;
 
 /** Adds the cells that hold something, by row. */
-function addCells(grid: Grid, { cells }: WorkbookSheet): void {
+function addCells(grid: Grid, { cells }: WorkbookSheet, plainAt: SheetMarkup['plainAt']): void {
   cells?.forEach((cell, key) => {
     if (cell.value === null && cell.formula === undefined) return;
+    if (cell.type === 'error') cell.value = plainAt(cell.value as string) ?? cell.value;
     const row = parseInt(key, 10);
     if (!grid.has(row)) grid.set(row, []);
     grid.get(row)![Number(key.slice(key.indexOf(',') + 1))] = cell;
@@ -112,7 +111,7 @@ export async function readWorkbook(
   async function readRows(
     { frame }: WorkbookParts,
     { index, path }: Worksheet,
-    { start, rows, end, wholeEnd }: SheetMarkup,
+    { start, rows, end, wholeEnd, plainAt }: SheetMarkup,
     ownPace: Pace,
   ): Promise<Sheet | undefined> {
     const pieceLength = Object.values(frame).reduce((sum, { length }) => sum + 2 * length, PIECE_LENGTH);
@@ -122,20 +121,19 @@ export async function readWorkbook(
       let xml = start;
       while (next < rows.length && xml.length < start.length + pieceLength) xml += rows[next++];
       const isLast = next === rows.length;
-      const piece = utf8fromStringLoose(xml + (isLast ? wholeEnd : end));
-      const { sheets, dateSystem } = await library.readXlsx(
-        zipSync({ ...frame, [path]: piece }, { level: 0, mtime: ZIP_DATE }),
-        {
-          readStyles: true,
-          sparse: true,
-          dates: 'serial',
-          sheets: [index],
-          range: `A1:${columnLetters(MAX_COLUMNS)}1048576`,
-        },
-      );
+      const zip = new ZipWriter();
+      for (const [name, part] of Object.entries({ ...frame, [path]: xml + (isLast ? wholeEnd : end) }))
+        zip.add(name, { isPacked: false }).end(part);
+      const { sheets, dateSystem } = await library.readXlsx(zip.end(), {
+        readStyles: true,
+        sparse: true,
+        dates: 'serial',
+        sheets: [index],
+        range: `A1:${columnLetters(MAX_COLUMNS)}1048576`,
+      });
       const [source] = sheets;
       if (source.hidden ?? source.veryHidden) return undefined;
-      addCells(grid, source);
+      addCells(grid, source, plainAt);
       if (!isLast) continue;
       const is1904 = dateSystem === '1904';
       const sheet = await finishAt(

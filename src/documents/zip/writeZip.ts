@@ -4,7 +4,7 @@ import { Zip, type ZipInputFile } from 'fflate';
 import { Deflate, Z_FINISH, Z_SYNC_FLUSH } from 'pako';
 
 /** A zip can't hold a date before 1980, which a phone's clock can show. */
-export const ZIP_DATE = '2000-06-15';
+const ZIP_DATE = '2000-06-15';
 /** As quick as the lowest on a sheet's markup. The next takes three times as long. */
 export const COMPRESSION_LEVEL = 3;
 

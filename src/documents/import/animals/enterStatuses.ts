@@ -23,11 +23,14 @@ function statedIn(
 }
 
 function statingRows({ rows }: Reading, { reproStatus, bredDate }: FieldValues): number[] {
-  const isStated = (index: number) =>
-    (reproStatus?.[index] ?? 'NotApplicable') !== 'NotApplicable' || bredDate?.[index];
-  return (reproStatus ?? bredDate)
-    ? [...rows.keys()].filter((index) => isStated(index) && rows[index].animal)
-    : [];
+  const indexes: number[] = [];
+  for (let index = 0; (reproStatus ?? bredDate) && index < rows.length; index++)
+    if (
+      ((reproStatus?.[index] ?? 'NotApplicable') !== 'NotApplicable' || bredDate?.[index]) &&
+      rows[index].animal
+    )
+      indexes.push(index);
+  return indexes;
 }
 
 export function skipTooYoung(reading: Reading, fields: FieldValues): void {
