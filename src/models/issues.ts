@@ -86,8 +86,7 @@ export type Issue = Coded<IssueDetails>;
 export type FieldIssues<Field extends string> = { [Key in Field]?: Issue };
 
 export function hasIssues(issues: FieldIssues<string>): boolean {
-  for (const field in issues) if (issues[field]) return true;
-  return false;
+  return Object.values(issues).some(Boolean);
 }
 
 export function checkLength(text: string | null, max: number): Issue | undefined {

@@ -123,7 +123,9 @@ export function applyRows(
   const { today, preferences } = context;
   const isDemo = reading.header.positions.demo === undefined ? [] : readWords(reading, 'demo');
   const check = (input: AnimalInput) => checkOwnFields(input, today);
-  const fields = Object.entries(byField).filter(([, values]) => values) as FieldColumn[];
+  const fields = Object.entries(byField).filter(([, values]) =>
+    values?.some((value) => value !== null),
+  ) as FieldColumn[];
 
   const leaving = (Object.keys(LEAVING_FIELDS) as (keyof typeof LEAVING_FIELDS)[]).filter(
     (field) => byField[field],
@@ -148,13 +150,15 @@ export function applyRows(
   }
 
   /** Leaves out the side cells that break a rule, and reports any other. */
-  function passes(index: number, input: AnimalInput, before: AnimalInput | undefined): boolean {
+  function passes(index: number, input: AnimalInput, stored: Animal | undefined): boolean {
+    if (!hasIssues(check(input))) return true;
+    const before = stored && unchangedInput(stored);
     const issues = newIssues(check, input, before);
     if (!hasIssues(issues)) return true;
     const side = SIDE_FIELDS.find((field) => issues[field] && input[field] !== (before?.[field] ?? null));
     if (side) {
       leaveCellOut(reading, index, COLUMN_OF_FIELD[side], issues[side]!);
-      return passes(index, Object.assign(input, { [side]: before?.[side] ?? null }), before);
+      return passes(index, Object.assign(input, { [side]: before?.[side] ?? null }), stored);
     }
     reportIssues(reading, index, issues);
     return false;
@@ -180,7 +184,7 @@ export function applyRows(
       edit.input.formerTags = formerTagsIfRetagged({ ...stored, formerTags: edit.input.formerTags });
       edit.input.earTag = row.earTag;
     }
-    if (!passes(index, edit.input, unchangedInput(stored))) return;
+    if (!passes(index, edit.input, stored)) return;
     complete(row, index, edit.input);
     // The rules may override a cell, as the age does a category.
     if (
