@@ -13,7 +13,7 @@ export interface Lineage {
   ancestry(animals: readonly number[]): Int32Array;
 }
 
-function createLineage(sires: Int32Array, dams: Int32Array): Lineage {
+export function createLineage(sires: Int32Array, dams: Int32Array): Lineage {
   const size = sires.length;
   const seenIn = new Int32Array(size);
   const stack = new Int32Array(size);

@@ -8,7 +8,7 @@ import { enumeratePaths } from '@test/pathEnumeration';
 import { finish } from '@/models/steps';
 
 import { kinshipTable } from './kinshipTable';
-import { everyAnimal, lineageOf } from './lineage';
+import { createLineage, everyAnimal, lineageOf } from './lineage';
 import { findLoops } from './loops';
 import { Pedigree } from './pedigree';
 import { figuresDiffer, matingRisk } from './risk';
