@@ -6,13 +6,14 @@ import { FormPage } from '@/components/form/FormPage';
 import { TextField } from '@/components/form/TextField';
 import { useAnimalForm } from '@/hooks/animal-form/useAnimalForm';
 import { useLocale } from '@/hooks/useLocale';
-import { BREEDS, PARENT_ROLES, SEXES } from '@/models/enums';
+import { BREEDS, PARENT_ROLES } from '@/models/enums';
 import { PARENT_FIELD } from '@/models/parentRules';
 
 import { BirthDateField } from './animal-form/BirthDateField';
 import { ColorField } from './animal-form/ColorField';
 import { FormerTagsField } from './animal-form/FormerTagsField';
 import { ParentField } from './animal-form/ParentField';
+import { SexField } from './animal-form/SexField';
 import { STANDING_FIELDS, StandingFields } from './animal-form/StandingFields';
 import { TodaysScoreField } from './animal-form/TodaysScoreField';
 import type { ScreenProps } from './screenProps';
@@ -38,13 +39,7 @@ export function AnimalFormScreen({ navigation, route }: ScreenProps<'AnimalForm'
       />
       <FormerTagsField form={form} />
       <TextField label={t.field.name} keyboard="name" {...bind('name')} />
-      <ChoiceField
-        isRequired
-        label={t.field.sex}
-        choices={SEXES}
-        labelOf={(sex) => t.sex[sex]}
-        {...bind('sex')}
-      />
+      <SexField {...bind('sex')} />
       <ChoiceField isRequired label={t.field.breed} choices={BREEDS} labelOf={String} {...bind('breed')} />
       <BirthDateField {...bind('birthDate')} />
       {PARENT_ROLES.map((role) => (

@@ -14,12 +14,13 @@ import { useHerd } from '@/hooks/useBook';
 import { useLocale } from '@/hooks/useLocale';
 import { useToast } from '@/hooks/useToast';
 import { animalLabel } from '@/models/earTag';
-import { BIRTH_OUTCOMES, SEXES } from '@/models/enums';
+import { BIRTH_OUTCOMES } from '@/models/enums';
 import type { Animal } from '@/models/types';
 import { size, space } from '@/theme';
 
 import { ColorPicker } from './animal-form/ColorPicker';
 import { ParentField } from './animal-form/ParentField';
+import { SexField } from './animal-form/SexField';
 import type { ScreenProps } from './screenProps';
 
 function CriaFields({ dam, onDone }: { dam: Animal; onDone(): void }): ReactElement {
@@ -51,13 +52,7 @@ function CriaFields({ dam, onDone }: { dam: Animal; onDone(): void }): ReactElem
               beside={<Chip role="button" label={t.mating.noTagYet} onPress={form.fillProvisionalTag} />}
               {...bind('earTag')}
             />
-            <ChoiceField
-              isRequired
-              label={t.field.sex}
-              choices={SEXES}
-              labelOf={(sex) => t.sex[sex]}
-              {...bind('sex')}
-            />
+            <SexField {...bind('sex')} />
           </>
         )}
         <DayOrMonthField
